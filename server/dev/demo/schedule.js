@@ -1,0 +1,81 @@
+import moment from 'moment-timezone';
+
+const TIMEZONE = 'Europe/Berlin';
+
+const CARS = [
+  {
+    number: '27',
+    name: 'Cayman GT4',
+    make: 'Porsche',
+    model: '718 Cayman',
+    trim: 'GT4 RS Clubsport',
+    year: 2024,
+    engineCc: 3996,
+    chassisId: 'GT4-0227',
+  },
+  {
+    number: '72',
+    name: 'M4 GT4',
+    make: 'BMW',
+    model: 'M4',
+    trim: 'GT4',
+    year: 2023,
+    engineCc: 2993,
+    chassisId: 'G82-0072',
+  },
+];
+
+// `startMin` counts from the event's anchor time. The live event is anchored at the present.
+const TIMETABLE = [
+  { type: 'practice', name: 'Practice 1', startMin: -270, durationMin: 30 },
+  { type: 'practice', name: 'Practice 2', startMin: -130, durationMin: 30 },
+  { type: 'qualifying', name: 'Qualifying', startMin: 45, durationMin: 20 },
+  { type: 'race', name: 'Race 1', startMin: 24 * 60, durationMin: 50 },
+];
+
+const EVENTS = [
+  { key: 'past', name: 'Round 2 · Sprint Cup', track: 'Lakeside Circuit', dayOffset: -28 },
+  { key: 'live', name: 'Round 3 · Sprint Cup', track: 'Lakeside Circuit', dayOffset: 0 },
+  { key: 'upcoming', name: 'Round 4 · Endurance', track: 'Hillcrest Raceway', dayOffset: 27 },
+];
+
+function getAnchorTime(dayOffset) {
+  const now = moment.tz(TIMEZONE).startOf('minute');
+  return dayOffset === 0
+    ? now.subtract(now.minute() % 5, 'minutes')
+    : now.add(dayOffset, 'days').set({ hour: 13, minute: 30 });
+}
+
+async function seedEvent(admin, { name, track, dayOffset }, entries) {
+  const getGridTime = (slot) => getAnchorTime(dayOffset).add(slot.startMin, 'minutes');
+  const event = await admin.createRecord('event', {
+    name,
+    track,
+    timezone: TIMEZONE,
+    startDate: getGridTime(TIMETABLE[0]).format('YYYY-MM-DD'),
+    endDate: getGridTime(TIMETABLE.at(-1)).format('YYYY-MM-DD'),
+  });
+  const sessions = [];
+  for (const slot of TIMETABLE) {
+    for (const entry of entries) {
+      const gridTime = getGridTime(slot).toISOString();
+      const session = { ...slot, ...entry, eventId: event.id, gridTime };
+      sessions.push(await admin.createRecord('session', session));
+    }
+  }
+  return { ...event, sessions };
+}
+
+/** Returns `{ cars, events: { past, live, upcoming } }`. Each event lists its `sessions` in order. */
+export async function seedSchedule({ admin, driver, secondDriver }) {
+  const cars = await Promise.all(CARS.map((car) => admin.createRecord('car', car)));
+  const entries = [driver, secondDriver].map(({ member }, index) => ({
+    carId: cars[index].id,
+    driverMemberId: member.id,
+  }));
+  const events = {};
+  for (const event of EVENTS) {
+    events[event.key] = await seedEvent(admin, event, entries);
+  }
+  return { cars, events };
+}

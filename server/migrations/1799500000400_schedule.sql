@@ -1,0 +1,54 @@
+-- Up Migration
+
+CREATE TABLE cars (
+  team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
+  id uuid NOT NULL,
+  number text NOT NULL,
+  name text NOT NULL,
+  chassis_id text NOT NULL,
+  make text NOT NULL,
+  model text NOT NULL,
+  trim text NOT NULL,
+  year integer,
+  engine_cc integer,
+  vehicle_type text NOT NULL,
+  is_retired boolean NOT NULL,
+  PRIMARY KEY (team_id, id)
+);
+CALL enable_sync('cars', 'car');
+
+CREATE TABLE events (
+  team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
+  id uuid NOT NULL,
+  name text NOT NULL,
+  track text NOT NULL,
+  start_date date NOT NULL,
+  end_date date NOT NULL CHECK (end_date >= start_date),
+  timezone text NOT NULL,
+  logistics text NOT NULL,
+  PRIMARY KEY (team_id, id)
+);
+CALL enable_sync('events', 'event');
+
+CREATE TABLE sessions (
+  team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
+  id uuid NOT NULL,
+  event_id uuid NOT NULL,
+  type text NOT NULL,
+  name text NOT NULL,
+  grid_time timestamptz NOT NULL,
+  duration_min integer NOT NULL,
+  car_id uuid,
+  driver_member_id uuid,
+  PRIMARY KEY (team_id, id),
+  FOREIGN KEY (team_id, event_id) REFERENCES events ON DELETE CASCADE,
+  -- A car that has sessions is retired, not deleted.
+  FOREIGN KEY (team_id, car_id) REFERENCES cars,
+  FOREIGN KEY (team_id, driver_member_id) REFERENCES members
+);
+CREATE INDEX sessions_event ON sessions (team_id, event_id);
+CALL enable_sync('sessions', 'session');
+
+-- Down Migration
+
+DROP TABLE sessions, events, cars;

@@ -1,0 +1,569 @@
+# Generated from src/**/openapi.yaml by `npm run generate:api`. Do not edit.
+openapi: 3.1.0
+info:
+  title: Outlap API
+  version: 1.0.0
+  description: An operation needs a bearer token unless its `security` is empty, and the caller's role
+    must hold the permission that its `x-permission` names. The team is always the token's team.
+security:
+  - bearerAuth: []
+paths:
+  /auth/signup:
+    post:
+      operationId: signUp
+      summary: Create an account, and either create a team or join one by invite code.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+                - password
+                - displayName
+              properties:
+                email:
+                  type: string
+                password:
+                  type: string
+                displayName:
+                  type: string
+                teamName:
+                  type: string
+                inviteCode:
+                  type: string
+      responses:
+        "201":
+          description: The device is signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Credentials"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/login:
+    post:
+      operationId: signIn
+      summary: Sign in with email and password.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+                - password
+              properties:
+                email:
+                  type: string
+                password:
+                  type: string
+                preferredMemberId:
+                  $ref: "#/components/schemas/Id"
+                  description: The membership to sign in to, if it is one of the account's.
+      responses:
+        "200":
+          description: The device is signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Credentials"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/refresh:
+    post:
+      operationId: refreshSignIn
+      summary: Exchange a refresh token for new tokens.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - refreshToken
+              properties:
+                refreshToken:
+                  type: string
+                  maxLength: 200
+      responses:
+        "200":
+          description: The device is signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Credentials"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/logout:
+    post:
+      operationId: signOut
+      summary: End this device's sign-in.
+      x-permission: account:use
+      responses:
+        "204":
+          description: The tokens are no longer valid.
+        default:
+          $ref: "#/components/responses/Error"
+  /billing/tier:
+    get:
+      operationId: getTier
+      summary: Get the team's tier.
+      x-permission: team:read
+      responses:
+        "200":
+          description: The team's tier.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TierSelection"
+        default:
+          $ref: "#/components/responses/Error"
+  /billing/purchase:
+    post:
+      operationId: purchaseTier
+      summary: Record an order for the operator to invoice, and apply its tier.
+      x-permission: team:own
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TierSelection"
+      responses:
+        "200":
+          description: The team's tier.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TierSelection"
+        default:
+          $ref: "#/components/responses/Error"
+  /billing/restore:
+    post:
+      operationId: restoreTier
+      summary: Apply the tier of the team's latest order again.
+      x-permission: team:own
+      responses:
+        "200":
+          description: The team's tier.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TierSelection"
+        default:
+          $ref: "#/components/responses/Error"
+  /files/{token}/{fileName}:
+    get:
+      operationId: getFile
+      summary: Download a stored file through a signed, expiring path. Supports range requests.
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema:
+            type: string
+        - name: fileName
+          in: path
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          description: The file.
+        "206":
+          description: The requested range.
+        "304":
+          description: The cached copy is current.
+        default:
+          $ref: "#/components/responses/Error"
+  /health:
+    get:
+      operationId: getHealth
+      summary: Report whether the server can reach its database.
+      security: []
+      responses:
+        "200":
+          description: The server is ready.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - status
+                properties:
+                  status:
+                    type: string
+                    const: ok
+        default:
+          $ref: "#/components/responses/Error"
+  /sync:
+    get:
+      operationId: pullChanges
+      summary: Get one page of the records that changed after a cursor.
+      x-permission: account:use
+      parameters:
+        - name: since
+          in: query
+          description: The cursor of the previous page. Omit it on the first pull.
+          allowEmptyValue: true
+          schema:
+            type: string
+            maxLength: 500
+      responses:
+        "200":
+          description: One page of changes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SyncPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /sync/ops:
+    post:
+      operationId: pushOps
+      summary: Apply queued ops in order. Each op is authorized and validated by itself.
+      x-permission: account:use
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - ops
+              properties:
+                ops:
+                  type: array
+                  maxItems: 200
+                  items:
+                    $ref: "#/components/schemas/SyncOp"
+      responses:
+        "200":
+          description: One result per op.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SyncResults"
+        "409":
+          description: The results up to the first op whose record has changed.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - $ref: "#/components/schemas/SyncResults"
+                  - type: object
+                    required:
+                      - error
+                      - conflict
+                    properties:
+                      error:
+                        $ref: "#/components/schemas/Error"
+        default:
+          $ref: "#/components/responses/Error"
+  /invites:
+    post:
+      operationId: createInvite
+      summary: Create an invite code that is valid for 14 days.
+      x-permission: team:manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - role
+              properties:
+                role:
+                  type: string
+                  enum:
+                    - admin
+                    - member
+                    - sponsor
+                jobTitle:
+                  $ref: "#/components/schemas/JobTitle"
+      responses:
+        "201":
+          description: The invite.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invite"
+        default:
+          $ref: "#/components/responses/Error"
+  /uploads/{id}:
+    put:
+      operationId: appendChunk
+      summary: Append a chunk of at most 8 MiB at the confirmed offset.
+      description: Another offset gives 409 `offset_mismatch`, with the upload in `error.details`.
+      x-permission: track:write
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: offset
+          in: query
+          required: true
+          schema:
+            type: integer
+            minimum: 0
+        - name: sha256
+          in: query
+          required: true
+          description: The chunk's SHA-256 digest in lowercase hexadecimal.
+          schema:
+            type: string
+            pattern: ^[0-9a-f]{64}$
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      responses:
+        "200":
+          description: The chunk is on disk.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Upload"
+        default:
+          $ref: "#/components/responses/Error"
+components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
+  responses:
+    Error:
+      description: The request was refused or failed.
+      content:
+        application/json:
+          schema:
+            type: object
+            required:
+              - error
+            properties:
+              error:
+                $ref: "#/components/schemas/Error"
+  schemas:
+    Id:
+      type: string
+      format: uuid
+      maxLength: 36
+    Role:
+      type: string
+      enum:
+        - owner
+        - admin
+        - member
+        - sponsor
+    JobTitle:
+      type: string
+      enum:
+        - driver
+        - engineer
+        - spotter
+        - media
+        - none
+    Tier:
+      type: string
+      enum:
+        - free
+        - plus
+        - pro
+    Error:
+      type: object
+      required:
+        - code
+        - message
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        details:
+          type: object
+          additionalProperties: true
+    Credentials:
+      type: object
+      required:
+        - accessToken
+        - refreshToken
+        - member
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        member:
+          type: object
+          required:
+            - id
+            - teamId
+            - role
+          properties:
+            id:
+              $ref: "#/components/schemas/Id"
+            teamId:
+              $ref: "#/components/schemas/Id"
+            role:
+              $ref: "#/components/schemas/Role"
+    TierSelection:
+      type: object
+      required:
+        - tier
+      properties:
+        tier:
+          $ref: "#/components/schemas/Tier"
+    SyncRecord:
+      type: object
+      required:
+        - id
+        - version
+      additionalProperties: true
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        version:
+          type: integer
+    SyncPage:
+      type: object
+      required:
+        - cursor
+        - hasMore
+        - reset
+        - changes
+      properties:
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        reset:
+          type: boolean
+          description: This page starts a snapshot that replaces every record on the device.
+        changes:
+          type: array
+          items:
+            type: object
+            required:
+              - entity
+              - id
+              - deleted
+              - record
+            properties:
+              entity:
+                type: string
+              id:
+                $ref: "#/components/schemas/Id"
+              deleted:
+                type: boolean
+              record:
+                oneOf:
+                  - $ref: "#/components/schemas/SyncRecord"
+                  - type: "null"
+    SyncOp:
+      type: object
+      required:
+        - id
+        - entity
+        - entityId
+        - op
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        entity:
+          type: string
+          maxLength: 100
+        entityId:
+          type: string
+          maxLength: 100
+        op:
+          type: string
+          maxLength: 100
+          description: "`create`, `update` or `delete`."
+        baseVersion:
+          type:
+            - integer
+            - "null"
+        payload:
+          description: The fields that the entity declares.
+    SyncResults:
+      type: object
+      required:
+        - results
+      properties:
+        results:
+          type: array
+          items:
+            type: object
+            required:
+              - id
+              - status
+            properties:
+              id:
+                $ref: "#/components/schemas/Id"
+              status:
+                type: string
+                enum:
+                  - applied
+                  - rejected
+              version:
+                type: integer
+                description: The version that the op produced.
+              record:
+                $ref: "#/components/schemas/SyncRecord"
+              error:
+                $ref: "#/components/schemas/Error"
+        conflict:
+          type: object
+          required:
+            - id
+          properties:
+            id:
+              $ref: "#/components/schemas/Id"
+            record:
+              $ref: "#/components/schemas/SyncRecord"
+    Invite:
+      type: object
+      required:
+        - code
+        - role
+        - jobTitle
+        - expiresAt
+      properties:
+        code:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        jobTitle:
+          $ref: "#/components/schemas/JobTitle"
+        expiresAt:
+          type: string
+          format: date-time
+    Upload:
+      type: object
+      required:
+        - uploadUrl
+        - sizeBytes
+        - receivedBytes
+      properties:
+        uploadUrl:
+          type: string
+          description: The path that takes the chunks.
+        sizeBytes:
+          type: integer
+        receivedBytes:
+          type: integer

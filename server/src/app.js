@@ -1,0 +1,41 @@
+import { fileURLToPath } from 'node:url';
+import compression from 'compression';
+import express from 'express';
+import OpenApiValidator from 'express-openapi-validator';
+import helmet from 'helmet';
+import { createSecurityHandler } from './features/auth/authentication.js';
+import { FEATURES } from './features/index.js';
+import { handleError, HttpError } from './http/errors.js';
+import { createRequestLogger } from './http/logging.js';
+
+const OPENAPI_PATH = fileURLToPath(new URL('../openapi.yaml', import.meta.url));
+const MAX_JSON_BYTES = 2 * 1024 * 1024;
+
+/** `middleware` runs before the API. `validateResponses` checks responses against the contract. */
+export function createApp(context, { middleware = [], validateResponses = false } = {}) {
+  const app = express();
+  app.set('trust proxy', context.config.trustedProxyCount);
+  app.set('etag', false);
+
+  app.use(createRequestLogger(context.logger), helmet(), ...middleware);
+  app.use(compression({ level: 1 }));
+  app.use(express.json({ limit: MAX_JSON_BYTES }));
+  app.use(
+    OpenApiValidator.middleware({
+      apiSpec: OPENAPI_PATH,
+      ajvFormats: { mode: 'full' },
+      fileUploader: false,
+      validateRequests: { allowUnknownQueryParameters: true },
+      validateResponses,
+      validateSecurity: { handlers: { bearerAuth: createSecurityHandler(context) } },
+    }),
+  );
+  for (const feature of FEATURES.filter(({ createRouter }) => createRouter)) {
+    app.use(feature.createRouter(context));
+  }
+  app.use((request) => {
+    throw new HttpError(404, 'not_found', `no route matches ${request.method} ${request.path}`);
+  });
+  app.use(handleError);
+  return app;
+}

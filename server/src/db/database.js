@@ -1,0 +1,117 @@
+import { DomainError } from '@outlap/domain/errors';
+import pg from 'pg';
+import { createQueryable, typeParsers } from './queryable.js';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+function createScopeSql(teamId) {
+  return `SET LOCAL ROLE outlap_team;
+    SELECT set_config('app.team_id', ${pg.escapeLiteral(teamId)}, true)`;
+}
+
+function createLockSql(teamId) {
+  const teamIdLiteral = pg.escapeLiteral(teamId);
+  return `SELECT set_config('app.locked_team_id', ${teamIdLiteral}, true);
+    UPDATE teams SET revision = revision + 1 WHERE id = ${teamIdLiteral} RETURNING revision`;
+}
+
+function createTransaction(client, teamId) {
+  return {
+    ...createQueryable(client),
+    teamId,
+    client,
+
+    /** Takes a team's lock inside a system transaction, which may then write its synced tables. */
+    async lockTeam(lockedTeamId) {
+      await client.query(createLockSql(lockedTeamId));
+    },
+
+    /** Runs `callback` without the team role, for tables that belong to no team. */
+    async runAsSystem(callback) {
+      if (!teamId) {
+        return callback();
+      }
+      await client.query('SET LOCAL ROLE NONE');
+      const result = await callback();
+      await client.query('SET LOCAL ROLE outlap_team');
+      return result;
+    },
+
+    /** Runs `callback` so that its failure undoes only its own writes. */
+    async runInSavepoint(callback) {
+      await client.query('SAVEPOINT operation');
+      try {
+        const result = await callback();
+        await client.query('RELEASE SAVEPOINT operation');
+        return result;
+      } catch (error) {
+        await client.query('ROLLBACK TO SAVEPOINT operation; RELEASE SAVEPOINT operation');
+        throw error;
+      }
+    },
+  };
+}
+
+/** `query` and `queryOne` bypass team isolation. They serve sign-in and other cross-team lookups. */
+export function createDatabase({ config, logger }) {
+  const pool = new pg.Pool({
+    connectionString: config.databaseUrl,
+    max: config.databasePoolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: typeParsers,
+  });
+  // A lost connection emits `error`, which would end the process. Its queries reject on their own.
+  pool.on('connect', (client) =>
+    client.on('error', (error) => logger.warn({ err: error }, 'database connection lost')),
+  );
+  pool.on('error', () => {});
+
+  async function runTransaction(beginSql, teamId, callback) {
+    const client = await pool.connect();
+    let rollbackError;
+    try {
+      const beginResults = await client.query(beginSql);
+      const result = await callback(createTransaction(client, teamId), beginResults);
+      await client.query('COMMIT');
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK').catch((cause) => (rollbackError = cause));
+      throw error;
+    } finally {
+      client.release(rollbackError);
+    }
+  }
+
+  return {
+    ...createQueryable(pool),
+
+    /** For writes to synced tables. It holds the team lock until it ends, so keep it short. */
+    runInTeamTransaction(teamId, callback) {
+      const beginSql = `BEGIN; ${createScopeSql(teamId)}; ${createLockSql(teamId)}`;
+      return runTransaction(beginSql, teamId, (transaction, beginResults) => {
+        if (beginResults.at(-1).rowCount === 0) {
+          throw new DomainError('team_deleted', `team ${teamId} does not exist`);
+        }
+        return callback(transaction);
+      });
+    },
+
+    /** For reads, and for writes to team tables that are not synced. It takes no team lock. */
+    runInTeamScope(teamId, callback) {
+      return runTransaction(`BEGIN; ${createScopeSql(teamId)}`, teamId, callback);
+    },
+
+    /** For several reads that must see one state of the team. */
+    runInTeamSnapshot(teamId, callback) {
+      const beginSql = `BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY; ${createScopeSql(teamId)}`;
+      return runTransaction(beginSql, teamId, callback);
+    },
+
+    /** For account tables. It bypasses team isolation. */
+    runInSystemTransaction(callback) {
+      return runTransaction('BEGIN', undefined, callback);
+    },
+
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,35 @@
+import { analysisFeature } from './analysis/index.js';
+import { authFeature } from './auth/index.js';
+import { billingFeature } from './billing/index.js';
+import { filesFeature } from './files/index.js';
+import { healthFeature } from './health/index.js';
+import { mediaFeature } from './media/index.js';
+import { privacyFeature } from './privacy/index.js';
+import { publishingFeature } from './publishing/index.js';
+import { syncFeature } from './sync/index.js';
+import { teamsFeature } from './teams/index.js';
+import { telemetryFeature } from './telemetry/index.js';
+import { uploadsFeature } from './uploads/index.js';
+
+/**
+ * Each feature declares what it adds to the server. Every key is optional.
+ * - `environment`: zod schemas of its environment variables, which become `config` keys.
+ * - `createDependencies(context)`: entries to add to the context. `stop(context)` releases them.
+ * - `createRouter(context)`: its Express router.
+ * - `jobs`: its job definitions (see jobs/job-queue.js).
+ * - `syncHandlers`: hooks by entity name (see sync/push.js).
+ */
+export const FEATURES = [
+  healthFeature,
+  authFeature,
+  teamsFeature,
+  billingFeature,
+  syncFeature,
+  uploadsFeature,
+  filesFeature,
+  telemetryFeature,
+  analysisFeature,
+  mediaFeature,
+  publishingFeature,
+  privacyFeature,
+];

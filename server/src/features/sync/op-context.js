@@ -1,0 +1,36 @@
+import { getEntity } from '@outlap/domain/entities';
+import { describeOp, listLinkedRecords } from '@outlap/domain/sync';
+import { TIER_LIMITS } from '@outlap/domain/tiers';
+import { selectRecords, selectRecordState } from './record-queries.js';
+
+/** Loads every record that the domain rules read for `op`, and returns their context. */
+export async function loadOpContext(transaction, { op, member, now }) {
+  const entity = getEntity(op.entity);
+  const statesByKey = new Map();
+  const isLimited = entity.tierResource && TIER_LIMITS[member.tier][entity.tierResource] < Infinity;
+  const countedRecords = isLimited ? await selectRecords(transaction, op.entity) : [];
+
+  const context = {
+    member,
+    tier: member.tier,
+    now,
+    getRecord: (entityName, id) => statesByKey.get(entityName + id)?.record,
+    isDeleted: (entityName, id) => statesByKey.get(entityName + id)?.isDeleted ?? false,
+    listRecords: () => countedRecords,
+  };
+
+  function listDependencies() {
+    const isEvaluated = op.op === 'create' || context.getRecord(op.entity, op.entityId);
+    return (isEvaluated && entity.listDependencies?.(describeOp(op, context))) || [];
+  }
+
+  let links = [{ entity: op.entity, id: op.entityId }, ...listLinkedRecords(op.entity, op.payload)];
+  while (links.length > 0) {
+    for (const link of links) {
+      const state = await selectRecordState(transaction, link.entity, link.id);
+      statesByKey.set(link.entity + link.id, state);
+    }
+    links = listDependencies().filter((link) => link.id && !statesByKey.has(link.entity + link.id));
+  }
+  return context;
+}

@@ -1,0 +1,127 @@
+import { getEntity, projectRecord } from '@outlap/domain/entities';
+import { DomainError } from '@outlap/domain/errors';
+import { applyOp, evaluateOp, parseOp } from '@outlap/domain/sync';
+import { idSchema } from '@outlap/domain/validation';
+import { translateDatabaseError } from '../../http/errors.js';
+import { runAsMember } from '../teams/membership.js';
+import { loadOpContext } from './op-context.js';
+import { insertOpOutcomes, selectOpOutcomes } from './queries.js';
+import { deleteRecord, insertRecord, selectRecord, updateRecord } from './record-queries.js';
+
+/**
+ * A sync handler is `{ beforeWrite, afterWrite }`, registered by entity name. Both run in the op's
+ * savepoint, for its side effects too, as `(context, transaction, { op, member, record, nextRecord })`.
+ * They do what needs SQL or a job, and reject the op by throwing a DomainError. Records that a
+ * cascade deletes reach no handler.
+ */
+async function storeWrite({ context, transaction, member }, op, opContext, write) {
+  const { entity, id, isNew } = write;
+  const handler = context.syncHandlers[entity];
+  const change = { op, member, record: opContext.getRecord(entity, id) };
+
+  await handler?.beforeWrite?.(context, transaction, {
+    ...change,
+    nextRecord: write.record ?? undefined,
+  });
+  let nextRecord;
+  if (write.record) {
+    nextRecord = await (isNew ? insertRecord : updateRecord)(transaction, entity, write.record);
+  } else {
+    await deleteRecord(transaction, entity, id);
+  }
+  await handler?.afterWrite?.(context, transaction, { ...change, nextRecord });
+  return nextRecord;
+}
+
+function getOwnVersions(batch, entity, id) {
+  if (!batch.ownVersionsByKey.has(entity + id)) {
+    batch.ownVersionsByKey.set(entity + id, new Set());
+  }
+  return batch.ownVersionsByKey.get(entity + id);
+}
+
+/** Returns the op's outcome, and its record when that is already loaded. */
+async function executeOp(batch, rawOp) {
+  const { context, transaction, member } = batch;
+  const op = parseOp(rawOp, member);
+  const now = new Date(context.clock.now()).toISOString();
+  const opContext = await loadOpContext(transaction, { op, member, now });
+
+  const decision = evaluateOp(op, opContext, getOwnVersions(batch, op.entity, op.entityId));
+  if (decision === 'conflict') {
+    return { outcome: { status: 'conflict' }, record: opContext.getRecord(op.entity, op.entityId) };
+  }
+  const writes = decision === 'apply' ? applyOp(op, opContext) : [];
+  const records = await transaction.runInSavepoint(async () => {
+    const storedRecords = [];
+    for (const write of writes) {
+      storedRecords.push(await storeWrite(batch, op, opContext, write));
+    }
+    return storedRecords;
+  });
+
+  const producedVersions = writes
+    .map(({ entity, id }, index) => ({ entity, id, version: records[index]?.version }))
+    .filter((_produced, index) => index === 0 || !writes[index].isNew);
+  return { outcome: { status: 'applied', producedVersions }, record: records[0] };
+}
+
+async function attemptOp(batch, op) {
+  try {
+    return await executeOp(batch, op);
+  } catch (cause) {
+    const error = cause instanceof DomainError ? cause : translateDatabaseError(cause);
+    if (!error) {
+      throw cause;
+    }
+    return { outcome: { status: 'rejected', error: error.toJSON() } };
+  }
+}
+
+/** Returns the op's record as it is now, if the caller's role may see it. */
+async function getVisibleRecord({ transaction, member }, op, loadedRecord) {
+  if (!getEntity(op.entity) || !idSchema.safeParse(op.entityId).success) {
+    return undefined;
+  }
+  const record = loadedRecord ?? (await selectRecord(transaction, op.entity, op.entityId));
+  return (record && projectRecord(op.entity, record, member)) ?? undefined;
+}
+
+async function runBatch(batch, ops) {
+  const { transaction, member } = batch;
+  const opIds = ops.map((op) => op.id);
+  const storedOutcomes = await selectOpOutcomes(transaction, member.id, opIds);
+  const newOutcomes = new Map();
+  const results = [];
+  let conflict;
+
+  for (const op of ops) {
+    const opId = op.id.toLowerCase();
+    const knownOutcome = storedOutcomes.get(opId) ?? newOutcomes.get(opId);
+    const attempt = knownOutcome ? { outcome: knownOutcome } : await attemptOp(batch, op);
+    const { status, error, producedVersions = [] } = attempt.outcome;
+    const record = await getVisibleRecord(batch, op, attempt.record);
+
+    if (status === 'conflict') {
+      conflict = { id: op.id, record };
+      break;
+    }
+    if (!knownOutcome) {
+      newOutcomes.set(opId, attempt.outcome);
+    }
+    for (const { entity, id, version } of producedVersions) {
+      getOwnVersions(batch, entity, id).add(version);
+    }
+    results.push({ id: op.id, status, error, version: producedVersions[0]?.version, record });
+  }
+
+  await insertOpOutcomes(transaction, member.id, newOutcomes);
+  return { results, conflict };
+}
+
+/** Applies `ops` in order, up to the first conflict. A repeated op ID returns its first outcome. */
+export function pushOps(context, signedInMember, ops) {
+  return runAsMember(context, signedInMember, 'account:use', (transaction, member) =>
+    runBatch({ context, transaction, member, ownVersionsByKey: new Map() }, ops),
+  );
+}

@@ -1,0 +1,25 @@
+export function selectRevisionsAfter(transaction, { revision, entity, id }, limit) {
+  return transaction.query(
+    `SELECT entity, id, revision, is_deleted FROM record_revisions
+     WHERE team_id = $1 AND (revision, entity, id) > ($2, $3, $4)
+     ORDER BY revision, entity, id LIMIT $5`,
+    [transaction.teamId, revision, entity, id, limit],
+  );
+}
+
+export async function selectOpOutcomes(transaction, memberId, opIds) {
+  const rows = await transaction.query(
+    'SELECT id, result FROM op_results WHERE team_id = $1 AND member_id = $2 AND id = ANY($3)',
+    [transaction.teamId, memberId, opIds],
+  );
+  return new Map(rows.map(({ id, result }) => [id, JSON.parse(result)]));
+}
+
+export function insertOpOutcomes(transaction, memberId, outcomesByOpId) {
+  const results = [...outcomesByOpId.values()].map((outcome) => JSON.stringify(outcome));
+  return transaction.query(
+    `INSERT INTO op_results (team_id, member_id, id, result)
+     SELECT $1, $2, id, result FROM unnest($3::uuid[], $4::text[]) AS outcomes (id, result)`,
+    [transaction.teamId, memberId, [...outcomesByOpId.keys()], results],
+  );
+}

@@ -1,0 +1,82 @@
+import { once } from 'node:events';
+import { mkdir } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { createApp } from './app.js';
+import { createDatabase } from './db/database.js';
+import { assertDatabaseIsMigrated } from './db/migrations.js';
+import { FEATURES } from './features/index.js';
+import { createLogger } from './http/logging.js';
+import { createJobQueue } from './jobs/job-queue.js';
+import { createMailer } from './mail/mailer.js';
+import { StartupError } from './startup-error.js';
+import { createFileSigner } from './storage/file-signer.js';
+import { createFileStorage } from './storage/file-storage.js';
+
+const CONNECTION_DRAIN_TIMEOUT_MS = 10_000;
+// Longer than the idle timeout of common proxies, so that they close a connection first.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
+/** Builds the context that routes, services and jobs receive. `overrides` replace its entries. */
+async function createContext(config, overrides) {
+  const context = { config, clock: Date, logger: createLogger(config), ...overrides };
+  context.database ??= createDatabase(context);
+  context.storage ??= createFileStorage(config);
+  context.fileSigner ??= createFileSigner(context);
+  context.mailer ??= createMailer(context);
+  context.syncHandlers = Object.assign({}, ...FEATURES.map((feature) => feature.syncHandlers));
+  for (const feature of FEATURES) {
+    Object.assign(context, await feature.createDependencies?.(context), overrides);
+  }
+  const jobDefinitions = FEATURES.flatMap((feature) => feature.jobs ?? []);
+  context.jobQueue = await createJobQueue(context, jobDefinitions);
+  return context;
+}
+
+async function startHttpServer(context, appOptions) {
+  const { port, host } = context.config;
+  const httpServer = createServer(createApp(context, appOptions));
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  try {
+    await once(httpServer.listen(port, host), 'listening');
+  } catch (error) {
+    throw new StartupError(`Cannot listen on port ${port} (${error.code}). Set another PORT.`);
+  }
+  return httpServer;
+}
+
+async function stopHttpServer(httpServer) {
+  const timer = setTimeout(() => httpServer.closeAllConnections(), CONNECTION_DRAIN_TIMEOUT_MS);
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 100);
+  await new Promise((resolve) => httpServer.close(resolve));
+  clearTimeout(timer);
+  clearInterval(idleTimer);
+}
+
+/** Starts the API, the job workers or both, as `config.processRole` says. */
+export async function startServer(config, { overrides, ...appOptions } = {}) {
+  await assertDatabaseIsMigrated(config.databaseUrl);
+  await mkdir(config.storageDirectory, { recursive: true });
+  const context = await createContext(config, overrides);
+
+  const httpServer =
+    config.processRole === 'worker' ? undefined : await startHttpServer(context, appOptions);
+  if (config.processRole !== 'api') {
+    await context.jobQueue.startWorkers(context);
+  }
+
+  async function stop() {
+    await Promise.all([httpServer && stopHttpServer(httpServer), context.jobQueue.stop()]);
+    await Promise.all(FEATURES.map((feature) => feature.stop?.(context)));
+    await context.database.close();
+  }
+
+  return { context, port: httpServer?.address().port, stop };
+}
+
+/** Lets requests and jobs finish before the process exits. */
+export function stopOnSignal(server) {
+  let stopPromise;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => (stopPromise ??= server.stop().then(() => process.exit(0))));
+  }
+}
