@@ -1,0 +1,116 @@
+import { Mutex } from 'async-mutex';
+import { createMemberApi } from '../../services/api/apiClient';
+import { createBlobStore } from '../../services/cache/blobStore';
+import {
+  readCredentials,
+  removeCredentials,
+  writeCredentials,
+} from '../../services/cache/credentials';
+import { openEncryptedCache } from '../../services/cache/encryptedCache';
+import {
+  CACHE_DAMAGE_NAME,
+  eraseMemberCache,
+  loadMemberCache,
+} from '../../services/cache/loadMemberCache';
+import { sessionClosed, sessionOpened, startFailed } from '../slices/authSlice';
+import { localValueChanged } from '../slices/localSlice';
+import { partitionsStored } from '../slices/recordsSlice';
+import { loadPreferences, savePreferences } from './preferences';
+import { createSessionThunk, ignoreClosedSession } from './sessionThunk';
+
+/**
+ * Returns to Sign-in. Unless `shouldErase` is set, the member's cache and queue stay on the device
+ * for their next sign-in. `reason` is the error code of a forced sign-out.
+ */
+export function closeSession({ shouldErase, reason }) {
+  return async (dispatch, _getState, services) => {
+    const { session, adapters } = services;
+    services.session = undefined;
+    await session.cache.close();
+    try {
+      if (shouldErase) {
+        await eraseMemberCache(session.cache, adapters.files);
+      }
+      await removeCredentials(adapters.secureStore);
+    } finally {
+      dispatch(sessionClosed(reason));
+    }
+  };
+}
+
+function createSession(dispatch, services, credentials) {
+  const { adapters, sendRequest, encryptedCache } = services;
+  const cache = encryptedCache.openScope(credentials.member.id);
+  const mutex = new Mutex();
+  const isCurrent = () => services.session === session;
+
+  const session = {
+    cache,
+    blobs: createBlobStore(cache, adapters.clock),
+    // Serializes every read-modify-write of the records, the queue and the uploads.
+    runExclusive: (callback) => mutex.runExclusive(callback),
+    // The state of running background work.
+    tasks: {},
+    api: createMemberApi({
+      sendRequest,
+      credentials,
+      onRefreshed: (tokens) => isCurrent() && writeCredentials(adapters.secureStore, tokens),
+      onSignInEnded: ({ code }) =>
+        isCurrent() &&
+        dispatch(closeSession({ shouldErase: code === 'membership_ended', reason: code })),
+    }),
+  };
+  return session;
+}
+
+/** It holds the lock, so that no sync writes a history partition before that has been read. */
+const finishLoading = createSessionThunk(({ dispatch, runExclusive, blobs }, loadHistory) =>
+  runExclusive(async () => {
+    const { entries, damage } = await loadHistory();
+    dispatch(partitionsStored({ partitions: entries, cursor: damage ? null : undefined }));
+    if (damage) {
+      dispatch(localValueChanged({ name: CACHE_DAMAGE_NAME, value: damage }));
+    }
+    await blobs.evictOldBlobs();
+  }),
+);
+
+function resumeSession(credentials) {
+  return async (dispatch, _getState, services) => {
+    const session = createSession(dispatch, services, credentials);
+    const { contents, loadHistory } = await loadMemberCache(session.cache);
+    services.session = session;
+    const loadPromise = dispatch(finishLoading(loadHistory));
+    dispatch(sessionOpened({ member: credentials.member, ...contents }));
+    await loadPromise.catch(ignoreClosedSession);
+  };
+}
+
+/** Signs this device in with the API's Credentials. A previous member's cache and queue stay. */
+export function openSession(credentials) {
+  return async (dispatch, _getState, services) => {
+    const previousSession = services.session;
+    services.session = undefined;
+    await previousSession?.cache.close();
+    await writeCredentials(services.adapters.secureStore, credentials);
+    await dispatch(savePreferences({ lastMemberId: credentials.member.id }));
+    await dispatch(resumeSession(credentials));
+  };
+}
+
+/** Opens the cached data of the signed-in member. It needs no network and no valid token. */
+export function startApp() {
+  return async (dispatch, _getState, services) => {
+    try {
+      services.encryptedCache = await openEncryptedCache(services.adapters);
+      services.deviceCache = services.encryptedCache.openScope('device');
+      await dispatch(loadPreferences());
+      const credentials = await readCredentials(services.adapters.secureStore);
+      await dispatch(credentials ? resumeSession(credentials) : sessionClosed());
+    } catch {
+      // The keystore or the storage is unavailable. Nothing is erased, and the user can retry.
+      services.session = undefined;
+      dispatch(startFailed());
+    }
+  };
+}
