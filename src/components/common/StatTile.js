@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { RADII, SPACING, useTheme } from '../../theme';
+import { Text } from './Text';
+
+/** A heavy number with its label. Tiles share a Row equally. */
+export function StatTile({ value, label, tone = 'neutral' }) {
+  const { colors } = useTheme();
+  const style = {
+    flex: 1,
+    alignSelf: 'stretch',
+    gap: 2,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: colors[`${tone}Tint`],
+  };
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={style}>
+      <Text variant="tile" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text variant="label" color={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}

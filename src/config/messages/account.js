@@ -1,0 +1,3 @@
+export const accountMessages = {
+  invalid_credentials: 'That email and password don’t match.',
+};

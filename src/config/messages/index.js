@@ -1,0 +1,27 @@
+import { accountMessages } from './account';
+import { analysisMessages } from './analysis';
+import { debriefMessages } from './debrief';
+import { generalMessages } from './general';
+import { mediaMessages } from './media';
+import { publishingMessages } from './publishing';
+import { scheduleMessages } from './schedule';
+import { setupMessages } from './setup';
+import { telemetryMessages } from './telemetry';
+
+/** The user's words for each error code: a string, or a function of the error's `details`. */
+const MESSAGES_BY_CODE = {
+  ...generalMessages,
+  ...accountMessages,
+  ...scheduleMessages,
+  ...setupMessages,
+  ...telemetryMessages,
+  ...analysisMessages,
+  ...debriefMessages,
+  ...mediaMessages,
+  ...publishingMessages,
+};
+
+export function getErrorMessage(error) {
+  const message = MESSAGES_BY_CODE[error.code] ?? 'Something went wrong. Try again.';
+  return typeof message === 'function' ? message(error.details) : message;
+}

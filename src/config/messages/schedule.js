@@ -1,0 +1,3 @@
+export const scheduleMessages = {
+  invalid_date_range: 'The end date must be on or after the start date.',
+};

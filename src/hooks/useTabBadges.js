@@ -1,0 +1,4 @@
+/** Returns the number of waiting items by tab name. */
+export function useTabBadges() {
+  return {};
+}

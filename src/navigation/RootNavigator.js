@@ -1,0 +1,50 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useAdapters } from '../hooks/useAdapters';
+import { useSignedInMember } from '../hooks/useMember';
+import { authRoutes } from '../screens/auth/routes';
+import { useTheme } from '../theme';
+import { createLinking } from './linking';
+import { MainNavigator } from './MainNavigator';
+
+const Stack = createNativeStackNavigator();
+const DOCUMENT_TITLE = { enabled: false };
+
+function AuthNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {authRoutes.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+function createNavigationTheme({ scheme, colors }) {
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}
+
+export function RootNavigator() {
+  const member = useSignedInMember();
+  const theme = useTheme();
+  const { linkPrefixes } = useAdapters();
+  const linking = useMemo(() => createLinking(linkPrefixes, member), [linkPrefixes, member]);
+
+  // The key drops every screen of the previous member. The new container reads the launch link
+  // again, so a link that led to Sign-in opens afterwards.
+  return (
+    <NavigationContainer
+      key={member?.id}
+      linking={linking}
+      theme={createNavigationTheme(theme)}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      <BottomSheetModalProvider>
+        {member ? <MainNavigator member={member} /> : <AuthNavigator />}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

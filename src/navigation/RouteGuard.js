@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { EmptyState, Screen, ScrollBody } from '../components/common';
+import { RouteOptionsContext } from '../components/common/Screen';
+import { ROLE_LABELS } from '../config/labels';
+import { usePermission, useSignedInMember } from '../hooks/useMember';
+import { listVisibleTabs } from './visibleTabs';
+
+function AccessDeniedScreen({ member }) {
+  const navigation = useNavigation();
+  const [homeTab] = listVisibleTabs(member);
+  const goHome = () => navigation.getParent().reset({ routes: [{ name: homeTab.name }] });
+  return (
+    <Screen title="Outlap">
+      <ScrollBody>
+        <EmptyState
+          icon="lock-closed-outline"
+          tone="warning"
+          title="Access denied"
+          message={`The ${ROLE_LABELS[member.role]} role can’t open this screen. Ask the team’s owner if you need it.`}
+          action={{ label: `Go to ${homeTab.label}`, onPress: goHome }}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+/** Mounts a route's screen only for a role that may open it. */
+export function RouteGuard({ routeOptions, children }) {
+  const member = useSignedInMember();
+  const isAllowed = usePermission(routeOptions.permission);
+  return (
+    <RouteOptionsContext value={routeOptions}>
+      {isAllowed ? children : member && <AccessDeniedScreen member={member} />}
+    </RouteOptionsContext>
+  );
+}

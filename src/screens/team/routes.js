@@ -1,0 +1,5 @@
+import { TeamScreen } from './TeamScreen';
+
+export const teamRoutes = [
+  { name: 'Team', component: TeamScreen, permission: 'team:read', path: 'team' },
+];

@@ -1,0 +1,69 @@
+import moment from 'moment-timezone';
+
+const MINUS_SIGN = '−';
+const pad = (number, length = 2) => String(number).padStart(length, '0');
+
+/** 92418 gives `1:32.418`. */
+export function formatLapTime(timeMs) {
+  const totalMs = Math.round(timeMs);
+  const seconds = Math.floor(totalMs / 1000);
+  return `${Math.floor(seconds / 60)}:${pad(seconds % 60)}.${pad(totalMs % 1000, 3)}`;
+}
+
+/** Always shows the sign: `+0.31`, `−0.62` or `±0.00`. */
+export function formatSigned(value, digitCount = 0) {
+  const magnitude = Math.abs(value).toFixed(digitCount);
+  if (Number(magnitude) === 0) {
+    return `±${magnitude}`;
+  }
+  return `${value < 0 ? MINUS_SIGN : '+'}${magnitude}`;
+}
+
+/** 708 gives `11:48`, and 3725 gives `1:02:05`. */
+export function formatDuration(durationSec) {
+  const seconds = Math.round(durationSec);
+  const minutes = Math.floor(seconds / 60);
+  return minutes < 60
+    ? `${minutes}:${pad(seconds % 60)}`
+    : `${Math.floor(minutes / 60)}:${pad(minutes % 60)}:${pad(seconds % 60)}`;
+}
+
+/** The two largest units of a time span: `42 min`, `3 h 5 min` or `2 days`. */
+export function formatTimeSpan(durationMs) {
+  const minutes = Math.ceil(Math.abs(durationMs) / 60_000);
+  const hours = Math.floor(minutes / 60);
+  if (hours >= 48) {
+    return `${Math.floor(hours / 24)} days`;
+  }
+  const parts = [
+    hours > 0 && `${hours} h`,
+    (minutes % 60 > 0 || hours === 0) && `${minutes % 60} min`,
+  ];
+  return parts.filter(Boolean).join(' ');
+}
+
+export function formatBytes(byteCount) {
+  const [divisor, unit] = [
+    [1e9, 'GB'],
+    [1e6, 'MB'],
+  ].find(([size]) => byteCount >= size) ?? [1e3, 'kB'];
+  return `${Number((byteCount / divisor).toFixed(1))} ${unit}`;
+}
+
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Without a `timezone`, this and the next two use the phone's. */
+const toMoment = (time, timezone) => (timezone ? moment.tz(time, timezone) : moment(time));
+
+export const formatTime = (time, timezone) => toMoment(time, timezone).format('HH:mm');
+export const formatDay = (time, timezone) => toMoment(time, timezone).format('ddd D MMM');
+export const formatDateTime = (time, timezone) =>
+  toMoment(time, timezone).format('ddd D MMM, HH:mm');
+
+/** Formats a `YYYY-MM-DD` date, which has no timezone. */
+export const formatDate = (date) => moment(date).format('ddd D MMM YYYY');
+
+/** Joins the parts that are present with a middle dot. */
+export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
