@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { usePlayback } from '../../hooks/usePlayback';
 import { RADII } from '../../theme';
@@ -7,24 +7,32 @@ import { getFrameAspectRatio, PlayButton, PlayerView } from './PlayerView';
 
 const FRAME_STYLE = { overflow: 'hidden', borderRadius: RADII.card };
 
-function StartedPlayer({ url, ...viewProps }) {
+function StartedPlayer({ url, request, onTimeChange, ...viewProps }) {
   const playback = usePlayback(url);
-  useEffect(() => playback.play(), [playback]);
+  useEffect(() => playback.playRange({ startSec: request.startSec }), [playback, request]);
+  useEffect(
+    () => playback.subscribe(() => onTimeChange?.(playback.getState().timeSec)),
+    [playback, onTimeChange],
+  );
   return <PlayerView playback={playback} {...viewProps} />;
 }
 
 /**
  * Shows a photo, or plays a video or a recording. `url` is undefined while it is being fetched. The
  * decoder is created on the first tap, because phones have few and a list may show many players.
+ * `ref.current.playFrom(timeSec)` jumps to a moment, and `onTimeChange(timeSec)` follows playback.
  */
-export function MediaPlayer(props) {
+export function MediaPlayer({ ref, ...props }) {
   const { url, kind = 'video', posterUrl, posterCacheKey, durationSec, label, style } = props;
-  // A recycled list row gets another URL, and must not start playing it.
-  const [started, setStarted] = useState(null);
+  const [request, setRequest] = useState(null);
   const isImage = kind === 'image';
+  // A recycled list row shows other content, which must not start playing.
+  const contentName = posterCacheKey ?? label;
+  const playFrom = (startSec) => setRequest({ contentName, startSec });
+  useImperativeHandle(ref, () => ({ playFrom }));
 
-  if (started && !isImage && (started.url ?? url) === url) {
-    return <StartedPlayer {...props} />;
+  if (request && request.contentName === contentName && !isImage) {
+    return <StartedPlayer request={request} {...props} />;
   }
   return (
     <View
@@ -39,7 +47,7 @@ export function MediaPlayer(props) {
         aspectRatio={getFrameAspectRatio(kind, props.aspectRatio)}
         contentFit="contain"
       >
-        {!isImage && <PlayButton label={`Play ${label}`} onPress={() => setStarted({ url })} />}
+        {!isImage && <PlayButton label={`Play ${label}`} onPress={() => playFrom(0)} />}
       </MediaThumbnail>
     </View>
   );
