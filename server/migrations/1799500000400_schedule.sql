@@ -25,6 +25,9 @@ CREATE TABLE events (
   start_date date NOT NULL,
   end_date date NOT NULL CHECK (end_date >= start_date),
   timezone text NOT NULL,
+  transport text NOT NULL DEFAULT '',
+  paddock_spot text NOT NULL DEFAULT '',
+  hotel text NOT NULL DEFAULT '',
   logistics text NOT NULL,
   PRIMARY KEY (team_id, id)
 );
@@ -40,6 +43,10 @@ CREATE TABLE sessions (
   duration_min integer NOT NULL,
   car_id uuid,
   driver_member_id uuid,
+  -- Not a foreign key: a run outlives the session that it was added to.
+  source_session_id uuid,
+  run_number integer NOT NULL DEFAULT 1,
+  created_by uuid,
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, event_id) REFERENCES events ON DELETE CASCADE,
   -- A car that has sessions is retired, not deleted.
@@ -47,6 +54,7 @@ CREATE TABLE sessions (
   FOREIGN KEY (team_id, driver_member_id) REFERENCES members
 );
 CREATE INDEX sessions_event ON sessions (team_id, event_id);
+CREATE INDEX sessions_car ON sessions (team_id, car_id);
 CALL enable_sync('sessions', 'session');
 
 -- Down Migration

@@ -20,7 +20,8 @@ export const SESSION_TYPE_LABELS = {
 export const WAITING_FOR_CONNECTION = 'Will run when online';
 
 export function getSessionName(session) {
-  return session.name || SESSION_TYPE_LABELS[session.type];
+  const slotName = session.name || SESSION_TYPE_LABELS[session.type];
+  return session.runNumber > 1 ? `${slotName}, run ${session.runNumber}` : slotName;
 }
 
 export function getMemberName(member) {

@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import { z } from 'zod';
+import { assertPermission } from '../access/index.js';
 import { DomainError } from '../errors/index.js';
 import {
   createRequiredTextSchema,
@@ -9,6 +10,13 @@ import {
   idSchema,
 } from '../validation/index.js';
 import { defineEntity } from './define-entity.js';
+
+// The fields that every session of one timetable slot shares.
+const SLOT_FIELDS = ['eventId', 'type', 'name', 'gridTime', 'durationMin'];
+
+function createIntegerSchema(min, max, message) {
+  return z.int(message).min(min, message).max(max, message);
+}
 
 const car = defineEntity({
   name: 'car',
@@ -20,8 +28,8 @@ const car = defineEntity({
     make: createTextSchema(60),
     model: createTextSchema(60),
     trim: createTextSchema(60),
-    year: z.int().min(1900).max(2100).nullable(),
-    engineCc: z.int().min(1).max(30000).nullable(),
+    year: createIntegerSchema(1900, 2100, 'Enter a year such as 2024').nullable(),
+    engineCc: createIntegerSchema(1, 30000, 'Enter whole cc, up to 30000').nullable(),
     vehicleType: z.enum(['car', 'kart']),
     isRetired: z.boolean(),
   },
@@ -49,9 +57,12 @@ const event = defineEntity({
     startDate: dateSchema,
     endDate: dateSchema,
     timezone: z.string().refine((name) => moment.tz.zone(name) !== null, 'Choose a timezone'),
+    transport: createTextSchema(1000),
+    paddockSpot: createTextSchema(200),
+    hotel: createTextSchema(1000),
     logistics: createTextSchema(4000),
   },
-  defaults: { logistics: '' },
+  defaults: { transport: '', paddockSpot: '', hotel: '', logistics: '' },
   permissions: { create: 'schedule:write', update: 'schedule:write', delete: 'schedule:write' },
   tierResource: 'events',
   validate({ nextRecord }) {
@@ -64,6 +75,19 @@ const event = defineEntity({
   },
 });
 
+/** Any crew member may add a run, change its driver, and delete a run that they added. */
+function isCrewEdit({ op, payload, record, context }) {
+  if (op.op === 'create') {
+    return payload.sourceSessionId !== null;
+  }
+  if (!record.sourceSessionId) {
+    return false;
+  }
+  return op.op === 'delete'
+    ? record.createdBy === context.member.id
+    : Object.keys(payload).every((field) => field === 'driverMemberId');
+}
+
 const session = defineEntity({
   name: 'session',
   table: 'sessions',
@@ -72,15 +96,44 @@ const session = defineEntity({
     type: z.enum(['practice', 'qualifying', 'race', 'test']),
     name: createTextSchema(60),
     gridTime: dateTimeSchema,
-    durationMin: z.int().min(1).max(1500),
+    durationMin: createIntegerSchema(1, 1500, 'Enter 1 to 1500 minutes'),
     carId: idSchema.nullable(),
     driverMemberId: idSchema.nullable(),
+    // An added run names the session whose slot and car it repeats.
+    sourceSessionId: idSchema.nullable(),
+    runNumber: z.int().min(1).max(99),
   },
-  defaults: { name: '', carId: null, driverMemberId: null },
-  immutableFields: ['eventId'],
+  defaults: { name: '', carId: null, driverMemberId: null, sourceSessionId: null, runNumber: 1 },
+  immutableFields: ['eventId', 'sourceSessionId', 'runNumber'],
+  authorField: 'createdBy',
   parents: { eventId: 'event' },
-  references: { carId: 'car', driverMemberId: 'member' },
-  permissions: { create: 'schedule:write', update: 'schedule:write', delete: 'schedule:write' },
+  references: { carId: 'car', driverMemberId: 'member', sourceSessionId: 'session' },
+  permissions: { create: 'track:write', update: 'track:write', delete: 'track:write' },
+  listDependencies: ({ op }) =>
+    op.op === 'update' ? [{ entity: 'setupSheet', id: op.entityId }] : [],
+  authorize(description) {
+    if (!isCrewEdit(description)) {
+      assertPermission(description.context.member, 'schedule:write');
+    }
+  },
+  validate({ op, payload, context }) {
+    const sheet = op.op === 'update' && context.getRecord('setupSheet', op.entityId);
+    if (sheet && payload.carId !== undefined && payload.carId !== sheet.carId) {
+      throw new DomainError(
+        'session_has_sheet',
+        `carId ${payload.carId} differs from carId ${sheet.carId} of the session's sheet`,
+      );
+    }
+  },
+  applyPayload({ payload, context }) {
+    // The slot comes from the source as it is now, so a run added offline follows a delay.
+    const source = payload.sourceSessionId && context.getRecord('session', payload.sourceSessionId);
+    if (!source) {
+      return payload;
+    }
+    const slotValues = Object.fromEntries(SLOT_FIELDS.map((field) => [field, source[field]]));
+    return { ...payload, ...slotValues, carId: source.carId };
+  },
 });
 
 export const scheduleEntities = [car, event, session];
