@@ -5,6 +5,7 @@ import { debriefRoutes } from '../screens/debrief/routes';
 import { eventRoutes } from '../screens/events/routes';
 import { gearingRoutes } from '../screens/gearing/routes';
 import { mediaRoutes } from '../screens/media/routes';
+import { networkRoutes } from '../screens/networks/routes';
 import { publishingRoutes } from '../screens/publishing/routes';
 import { setupRoutes } from '../screens/setup/routes';
 import { syncRoutes } from '../screens/sync/routes';
@@ -27,6 +28,7 @@ export const ROUTES = [
   ...mediaRoutes,
   ...publishingRoutes,
   ...teamRoutes,
+  ...networkRoutes,
   ...syncRoutes,
 ].map((route) => {
   const ownTab = TABS.find((tab) => tab.rootRoute === route.name);

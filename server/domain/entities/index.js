@@ -1,6 +1,7 @@
 import { analysisEntities } from './analysis.js';
 import { debriefEntities } from './debriefs.js';
 import { mediaEntities } from './media.js';
+import { networkEntities } from './networks.js';
 import { publishingEntities } from './publishing.js';
 import { scheduleEntities } from './schedule.js';
 import { setupEntities } from './setups.js';
@@ -15,6 +16,7 @@ export const ENTITIES = [
   ...analysisEntities,
   ...debriefEntities,
   ...mediaEntities,
+  ...networkEntities,
   ...publishingEntities,
 ];
 

@@ -4,6 +4,7 @@ import { billingFeature } from './billing/index.js';
 import { filesFeature } from './files/index.js';
 import { healthFeature } from './health/index.js';
 import { mediaFeature } from './media/index.js';
+import { networksFeature } from './networks/index.js';
 import { privacyFeature } from './privacy/index.js';
 import { publishingFeature } from './publishing/index.js';
 import { syncFeature } from './sync/index.js';
@@ -30,6 +31,7 @@ export const FEATURES = [
   telemetryFeature,
   analysisFeature,
   mediaFeature,
+  networksFeature,
   publishingFeature,
   privacyFeature,
 ];

@@ -3,6 +3,7 @@ import { analysisMessages } from './analysis';
 import { debriefMessages } from './debrief';
 import { generalMessages } from './general';
 import { mediaMessages } from './media';
+import { networkMessages } from './networks';
 import { publishingMessages } from './publishing';
 import { scheduleMessages } from './schedule';
 import { setupMessages } from './setup';
@@ -18,6 +19,7 @@ const MESSAGES_BY_CODE = {
   ...analysisMessages,
   ...debriefMessages,
   ...mediaMessages,
+  ...networkMessages,
   ...publishingMessages,
 };
 

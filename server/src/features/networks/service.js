@@ -1,0 +1,1 @@
+export { isPublishAttempted, NetworkError } from './network-error.js';
