@@ -1,1 +1,11 @@
+export * from './catalog.js';
+export * from './copy.js';
+export * from './derived.js';
+export * from './diff.js';
+export { getLeafPath, listLeafPaths, POSITIONS_BY_SCOPE } from './field-builders.js';
+export * from './fields.js';
 export * from './paths.js';
+export * from './safety.js';
+export * from './safety-items.js';
+export * from './schemas.js';
+export * from './values.js';
