@@ -35,6 +35,8 @@ module.exports = () => {
     android: {
       package: APP_ID,
       allowBackup: false,
+      // Without it, Android may deliver a grid time reminder late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       adaptiveIcon: {
         foregroundImage: './assets/mark.png',
         monochromeImage: './assets/mark.png',

@@ -75,6 +75,15 @@ export function createTestAdapters({ storage = createDeviceStorage(), httpAdapte
         return () => networkListeners.delete(listener);
       },
     },
+    notifications: {
+      reminders: [],
+      hasPermission: async () => true,
+      requestPermission: async () => true,
+      addOpenListener: () => () => {},
+      async replaceReminders(reminders) {
+        this.reminders = reminders;
+      },
+    },
     appState: { isActive: () => true, addForegroundListener: () => () => {} },
     ...overrides,
   };

@@ -1,2 +1,3 @@
+export * from './reminders.js';
 export * from './sessions.js';
 export * from './track-time.js';

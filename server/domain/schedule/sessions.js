@@ -1,6 +1,6 @@
 import { getTrackDate } from './track-time.js';
 
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
 
 const compareText = (a, b) => Number(a > b) - Number(a < b);
 

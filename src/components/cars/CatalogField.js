@@ -1,0 +1,128 @@
+import { Picker } from '@react-native-picker/picker';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
+import { createUseStyles, RADII, SPACING, useTheme } from '../../theme';
+import { Column, IconButton, Row, TextField } from '../common';
+
+// The height of a field's label, which the button stands below.
+const LABEL_HEIGHT = 21;
+
+function CatalogPicker({ label, options, value, onChange, onClose }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const pickerRef = useRef(null);
+  const isDialog = Platform.OS === 'android';
+
+  // Android opens its list on focus. iOS shows a wheel in position.
+  useEffect(() => {
+    if (isDialog) {
+      pickerRef.current?.focus();
+    }
+  }, [isDialog]);
+
+  function handleValueChange(option) {
+    if (option) {
+      onChange(option);
+    }
+    if (isDialog) {
+      onClose();
+    }
+  }
+
+  return (
+    <View style={styles.pickerFrame}>
+      <Picker
+        ref={pickerRef}
+        accessibilityLabel={`${label} catalog`}
+        prompt={label}
+        selectedValue={options.includes(value) ? value : ''}
+        onValueChange={handleValueChange}
+        dropdownIconColor={colors.textMuted}
+        itemStyle={styles.pickerItem}
+        style={styles.picker}
+      >
+        <Picker.Item label="Choose…" value="" />
+        {options.map((option) => (
+          <Picker.Item key={option} label={option} value={option} />
+        ))}
+      </Picker>
+    </View>
+  );
+}
+
+/** A text field whose value can also be picked from `options`. `onPick` follows a picked change. */
+export function CatalogField({ label, options, value, onChange, onPick, ...textFieldProps }) {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const hasOptions = options.length > 0;
+
+  function togglePicker() {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
+  function pickOption(option) {
+    if (option !== value) {
+      onChange(option);
+      onPick?.();
+    }
+  }
+
+  return (
+    <Column gap="sm">
+      <Row align="flex-start">
+        <TextField
+          isFlexible
+          label={label}
+          value={value}
+          onChange={onChange}
+          placeholder={hasOptions ? 'Type, or pick from the catalog' : 'Type it in'}
+          autoCorrect={false}
+          {...textFieldProps}
+        />
+        {hasOptions && (
+          <IconButton
+            label={`Pick ${label.toLowerCase()} from the catalog`}
+            aria-expanded={isOpen}
+            icon={isOpen ? 'chevron-up' : 'list'}
+            color="primary"
+            onPress={togglePicker}
+            style={styles.button}
+          />
+        )}
+      </Row>
+      {isOpen && hasOptions && (
+        <CatalogPicker
+          label={label}
+          options={options}
+          value={value}
+          onChange={pickOption}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  button: {
+    width: 52,
+    height: 52,
+    marginTop: LABEL_HEIGHT,
+    borderRadius: RADII.input,
+    backgroundColor: colors.primaryTint,
+  },
+  pickerFrame: {
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.input,
+    backgroundColor: colors.fill,
+  },
+  picker: {
+    minHeight: 52,
+    borderWidth: 0,
+    fontSize: 16,
+    color: colors.text,
+    backgroundColor: colors.fill,
+  },
+  pickerItem: { color: colors.text },
+}));

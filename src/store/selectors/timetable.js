@@ -1,0 +1,89 @@
+import {
+  getSlotId,
+  groupIntoSlots,
+  listDoubleBookings,
+  sortSessions,
+} from '@outlap/domain/schedule';
+import { createSelector } from '@reduxjs/toolkit';
+import { getMemberName, getSessionName } from '../../config/labels';
+import { formatTime } from '../../utils/format';
+import { formatCarLabel } from '../../utils/scheduleFormat';
+import { selectRecord, selectRecords, selectRecordsWhere } from './records';
+
+const NUMBER_WIDTH = 6;
+
+/** Orders by race number, so that 7 comes before 27. */
+export function compareCars(a, b) {
+  const getSortKey = (car) => (car?.number ?? '').padStart(NUMBER_WIDTH, '0');
+  return getSortKey(a).localeCompare(getSortKey(b));
+}
+
+const selectEventSessions = (state, eventId) =>
+  selectRecordsWhere(state, 'session', 'eventId', eventId);
+
+export const selectSortedCars = createSelector([(state) => selectRecords(state, 'car')], (cars) =>
+  [...cars].sort(compareCars),
+);
+
+export const selectSortedSessions = createSelector(
+  [(state) => selectRecords(state, 'session')],
+  sortSessions,
+);
+
+/** Returns the event's slots in time order, with the sessions of each by car number and run. */
+export const selectEventSlots = createSelector(
+  [selectEventSessions, selectSortedCars],
+  (sessions, cars) => {
+    const getCarIndex = (session) => cars.findIndex((car) => car.id === session.carId);
+    const compareEntries = (a, b) => getCarIndex(a) - getCarIndex(b) || a.runNumber - b.runNumber;
+    return groupIntoSlots(sessions).map((slot) => ({
+      ...slot,
+      sessions: slot.sessions.sort(compareEntries),
+    }));
+  },
+);
+
+export const selectEventCars = createSelector(
+  [selectEventSessions, selectSortedCars],
+  (sessions, cars) => cars.filter((car) => sessions.some((session) => session.carId === car.id)),
+);
+
+export function selectSessionSlot(state, sessionId) {
+  const session = selectRecord(state, 'session', sessionId);
+  return (
+    session && selectEventSlots(state, session.eventId).find(({ id }) => id === getSlotId(session))
+  );
+}
+
+/** Returns the team's earliest slot that has not started at `nowMs`. */
+export function selectNextSlot(state, nowMs) {
+  const now = new Date(nowMs).toISOString();
+  const session = selectSortedSessions(state).find(({ gridTime }) => gridTime > now);
+  return selectSessionSlot(state, session?.id);
+}
+
+function describeDoubleBooking(state, session, { field, session: other }) {
+  const subject =
+    field === 'carId'
+      ? formatCarLabel(selectRecord(state, 'car', other.carId))
+      : getMemberName(selectRecord(state, 'member', other.driverMemberId));
+  if (getSlotId(other) === getSlotId(session)) {
+    return `${subject} is entered twice in this session.`;
+  }
+  const event = selectRecord(state, 'event', other.eventId);
+  const eventText = other.eventId === session.eventId ? '' : ` of ${event?.name}`;
+  const time = formatTime(other.gridTime, event?.timezone);
+  return `${subject} is also in ${getSessionName(other)}${eventText} at ${time}.`;
+}
+
+/** Compares the `sessions` of one slot with each other and with every other session of the team. */
+export function selectDoubleBookingMessages(state, sessions) {
+  const ids = new Set(sessions.map((session) => session.id));
+  const otherSessions = selectRecords(state, 'session').filter(({ id }) => !ids.has(id));
+  const messages = sessions.flatMap((session) =>
+    listDoubleBookings(session, [...sessions, ...otherSessions]).map((booking) =>
+      describeDoubleBooking(state, session, booking),
+    ),
+  );
+  return [...new Set(messages)];
+}
