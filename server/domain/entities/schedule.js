@@ -109,20 +109,9 @@ const session = defineEntity({
   parents: { eventId: 'event' },
   references: { carId: 'car', driverMemberId: 'member', sourceSessionId: 'session' },
   permissions: { create: 'track:write', update: 'track:write', delete: 'track:write' },
-  listDependencies: ({ op }) =>
-    op.op === 'update' ? [{ entity: 'setupSheet', id: op.entityId }] : [],
   authorize(description) {
     if (!isCrewEdit(description)) {
       assertPermission(description.context.member, 'schedule:write');
-    }
-  },
-  validate({ op, payload, context }) {
-    const sheet = op.op === 'update' && context.getRecord('setupSheet', op.entityId);
-    if (sheet && payload.carId !== undefined && payload.carId !== sheet.carId) {
-      throw new DomainError(
-        'session_has_sheet',
-        `carId ${payload.carId} differs from carId ${sheet.carId} of the session's sheet`,
-      );
     }
   },
   applyPayload({ payload, context }) {
