@@ -1,0 +1,107 @@
+import { listCorners, listCornerZones } from './corners.js';
+import { findBestLap, getRangeTimeMs, isLapOnLayout, listRepresentativeLaps } from './lap-stats.js';
+import { findMinBy, getExtent, getMedian, roundToTenth } from './numeric.js';
+import { findBrakePointM, getSpeedKph, listSpeedPoints } from './profile.js';
+import { getScaleByLength } from './track-scale.js';
+
+// Shares of the lap's top speed, so that the classes suit karts and cars alike.
+const MAX_SLOW_RATIO = 0.42;
+const MAX_MEDIUM_RATIO = 0.6;
+
+/** Searches from the speed peak after the previous corner. The pedal goes down just before it. */
+function findBrakeM(layout, lap, { corner, previousApexM, slowestM }) {
+  const approach = listSpeedPoints(layout, lap, previousApexM, slowestM);
+  const peakM = findMinBy(approach, (point) => -point.speedKph).distanceM;
+  const fromM = Math.max(previousApexM, peakM - getScaleByLength(layout.lengthM).searchWindowM * 2);
+  const brakePointM = findBrakePointM(layout, lap, fromM, Math.min(slowestM, corner.apexM));
+  return brakePointM === null ? null : Math.round(corner.apexM - brakePointM);
+}
+
+/**
+ * Returns each corner with the lap's `minSpeedKph`, `exitSpeedKph`, `timeMs` and `brakeM`, which is
+ * the distance before the apex, or null without braking. Is empty for a lap without a profile.
+ */
+export function getCornerStats(layout, lap) {
+  if (!isLapOnLayout(layout, lap)) {
+    return [];
+  }
+  const corners = listCorners(layout);
+  const zones = listCornerZones(layout);
+  return corners.map((corner, index) => {
+    const points = listSpeedPoints(layout, lap, corner.startM, corner.endM);
+    const slowest = findMinBy(points, (point) => point.speedKph);
+    const previousApexM =
+      corners[index - 1]?.apexM ?? (layout.isClosed ? corners.at(-1).apexM - layout.lengthM : 0);
+    return {
+      ...corner,
+      minSpeedKph: roundToTenth(slowest.speedKph),
+      exitSpeedKph: roundToTenth(getSpeedKph(layout, lap, corner.endM)),
+      brakeM: findBrakeM(layout, lap, { corner, previousApexM, slowestM: slowest.distanceM }),
+      isBrakeEstimated: lap.profile.isBrakeEstimated,
+      timeMs: getRangeTimeMs(layout, lap, zones[index]),
+    };
+  });
+}
+
+const subtract = (a, b) => (a === null || b === null ? null : roundToTenth(a - b));
+
+/** Adds `lap` minus `referenceLap` to its corners. A positive `brakeDeltaM` brakes earlier. */
+export function compareCorners(layout, lap, referenceLap) {
+  const references = getCornerStats(layout, referenceLap);
+  const corners = references.length > 0 ? getCornerStats(layout, lap) : [];
+  return corners.map((corner, index) => ({
+    ...corner,
+    deltaMs: corner.timeMs - references[index].timeMs,
+    minSpeedDeltaKph: subtract(corner.minSpeedKph, references[index].minSpeedKph),
+    exitSpeedDeltaKph: subtract(corner.exitSpeedKph, references[index].exitSpeedKph),
+    brakeDeltaM: subtract(corner.brakeM, references[index].brakeM),
+  }));
+}
+
+function getSpeedClass(speedRatio) {
+  if (speedRatio <= MAX_SLOW_RATIO) {
+    return 'slow';
+  }
+  return speedRatio <= MAX_MEDIUM_RATIO ? 'medium' : 'fast';
+}
+
+/** Returns the median of each figure. `brakeM` is null unless most of the `passes` brake. */
+function getTypicalPass(passes) {
+  const getTypical = (name) => {
+    const values = passes.map((pass) => pass[name]).filter((value) => value !== null);
+    return values.length > passes.length / 2 ? roundToTenth(getMedian(values)) : null;
+  };
+  const names = ['timeMs', 'minSpeedKph', 'exitSpeedKph', 'brakeM'];
+  return Object.fromEntries(names.map((name) => [name, getTypical(name)]));
+}
+
+/**
+ * Returns the best lap's corners with, over the representative laps, the `bestPass` through each,
+ * the `typicalPass` of the other laps, and `timeLostMs` between the two.
+ */
+export function summarizeCorners(layout, laps) {
+  const alignedLaps = listRepresentativeLaps(laps.filter((lap) => isLapOnLayout(layout, lap)));
+  const bestLap = findBestLap(alignedLaps);
+  if (!bestLap) {
+    return [];
+  }
+  const rows = alignedLaps.map((lap) => getCornerStats(layout, lap));
+  const topSpeedKph = getExtent(bestLap.profile.speedsKph).max;
+
+  return rows[alignedLaps.indexOf(bestLap)].map((corner, index) => {
+    const passes = rows.map((row, lapIndex) => {
+      const { timeMs, minSpeedKph, exitSpeedKph, brakeM } = row[index];
+      return { lapNumber: alignedLaps[lapIndex].number, timeMs, minSpeedKph, exitSpeedKph, brakeM };
+    });
+    const bestPass = findMinBy(passes, (pass) => pass.timeMs);
+    const otherPasses = passes.filter((pass) => pass !== bestPass);
+    const typicalPass = getTypicalPass(otherPasses.length > 0 ? otherPasses : passes);
+    return {
+      ...corner,
+      bestPass,
+      typicalPass,
+      timeLostMs: Math.round(typicalPass.timeMs - bestPass.timeMs),
+      speedClass: getSpeedClass(corner.minSpeedKph / topSpeedKph),
+    };
+  });
+}

@@ -1,0 +1,25 @@
+export { analyzeLog, runSteps } from './analyze-log.js';
+export { compareCorners, getCornerStats, summarizeCorners } from './corner-stats.js';
+export { findCornerAt, listCorners, listCornerZones, listSectors } from './corners.js';
+export {
+  calculateConsistency,
+  calculateDeltasMs,
+  calculateIdealLapMs,
+  findBestLap,
+  findLayoutId,
+  getBestSectorTimesMs,
+  getSectorTimesMs,
+  isLapOnLayout,
+  isValidLap,
+  listRepresentativeLaps,
+} from './lap-stats.js';
+export { applyCornerEdit, findNextCorner, MIN_CORNER_LENGTH_M } from './layout-edits.js';
+export { clamp, findMinBy, getExtent, interpolateAtIndex, interpolateAtKey } from './numeric.js';
+export { getLapDistanceM, getLayoutDistanceM, getSpeedKph } from './profile.js';
+export { createProjection } from './projection.js';
+export {
+  getLinePoint,
+  getLineProjection,
+  listLinePoints,
+  normalizeDistanceM,
+} from './reference-line.js';
