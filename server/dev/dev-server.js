@@ -9,7 +9,6 @@ import { createPasswordHasher } from '../src/features/auth/password-hasher.js';
 import { startServer } from '../src/server.js';
 import { dropDatabase, generateTemporaryDatabaseUrl, prepareDatabase } from './databases.js';
 import { createMailStandIn } from './fake-mailer.js';
-import { createModelStandIn } from './model-server/index.js';
 import { createNetworkStandIns } from './networks/index.js';
 
 export const DEV_SECRET_KEY = 'development-secret-key-of-outlap-never-for-production';
@@ -20,7 +19,7 @@ const MIN_BCRYPT_COST = 4;
  * `environment` (defaults for variables), `overrides` (context entries), `router`, `stop()`, and
  * `controls` (handles for tests).
  */
-const STAND_IN_FACTORIES = [createMailStandIn, createNetworkStandIns, createModelStandIn];
+const STAND_IN_FACTORIES = [createMailStandIn, createNetworkStandIns];
 
 /** Starts the real server with stand-ins for everything that is not on this machine. */
 export async function startDevServer({ environment, overrides, middleware = [], ...appOptions }) {

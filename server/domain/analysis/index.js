@@ -1,6 +1,7 @@
 export { analyzeLog, runSteps } from './analyze-log.js';
 export { compareCorners, getCornerStats, summarizeCorners } from './corner-stats.js';
 export { findCornerAt, listCorners, listCornerZones, listSectors } from './corners.js';
+export { extractFindings, getFindingsKey } from './findings.js';
 export {
   calculateConsistency,
   calculateDeltasMs,
@@ -15,7 +16,7 @@ export {
 } from './lap-stats.js';
 export { applyCornerEdit, findNextCorner, MIN_CORNER_LENGTH_M } from './layout-edits.js';
 export { clamp, findMinBy, getExtent, interpolateAtIndex, interpolateAtKey } from './numeric.js';
-export { getLapDistanceM, getLayoutDistanceM, getSpeedKph } from './profile.js';
+export { getElapsedMs, getLapDistanceM, getLayoutDistanceM, getSpeedKph } from './profile.js';
 export { createProjection } from './projection.js';
 export {
   getLinePoint,
@@ -23,3 +24,5 @@ export {
   listLinePoints,
   normalizeDistanceM,
 } from './reference-line.js';
+export { compareSeason, MAX_COMPARED_SESSION_COUNT } from './season.js';
+export { getCornerLabel, isSummaryGrounded, writeAdvice, writeSummary } from './summary.js';
