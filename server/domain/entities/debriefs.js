@@ -28,7 +28,9 @@ const CREW_EDITS = { create: 'track:write', update: 'track:write' };
 
 const scoreSchema = z.int().min(1).max(5).nullable();
 const cornerNumberSchema = z.int().min(1).max(MAX_CORNER_COUNT);
-const temperatureSchema = z.number().min(-50).max(100).nullable();
+const createReadingSchema = (min, max) =>
+  z.number('Enter a number').min(min, 'This is too low').max(max, 'This is too high').nullable();
+const temperatureSchema = createReadingSchema(-50, 100);
 const createChoiceSchema = (choices) => z.enum(choices).nullable();
 const mapFields = (fields, value) => Object.fromEntries(fields.map((field) => [field, value]));
 
@@ -46,7 +48,7 @@ const debriefAnswerFields = {
   grip: scoreSchema,
   airTemperatureC: temperatureSchema,
   trackTemperatureC: temperatureSchema,
-  fuelLiters: z.number().min(0).max(500).nullable(),
+  fuelLiters: createReadingSchema(0, 500),
   tireSet: createTextSchema(40).nullable(),
   confidence: scoreSchema,
   brakingStability: scoreSchema,

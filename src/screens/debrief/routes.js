@@ -1,1 +1,10 @@
-export const debriefRoutes = [];
+import { DebriefScreen } from './DebriefScreen';
+
+export const debriefRoutes = [
+  {
+    name: 'Debrief',
+    component: DebriefScreen,
+    permission: 'track:read',
+    path: 'sessions/:sessionId/debrief',
+  },
+];

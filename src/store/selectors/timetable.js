@@ -87,3 +87,7 @@ export function selectDoubleBookingMessages(state, sessions) {
   );
   return [...new Set(messages)];
 }
+
+export function selectSessionEvent(state, sessionId) {
+  return selectRecord(state, 'event', selectRecord(state, 'session', sessionId)?.eventId);
+}

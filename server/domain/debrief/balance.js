@@ -1,0 +1,73 @@
+import { PHASES } from './choices.js';
+
+export const SPEED_CLASSES = ['slow', 'medium', 'fast'];
+
+const sumMagnitudes = (values) => values.reduce((sum, value) => sum + Math.abs(value), 0);
+
+function listBalances(corners, phase) {
+  return corners.map(({ rating }) => rating[`${phase}Balance`]).filter((value) => value !== null);
+}
+
+/**
+ * Returns `{ tendency, severity, cornerCount }`, or null when nothing is rated. Opposite ratings
+ * are `mixed`, never averaged; `severity` is the mean magnitude of the `cornerCount` affected corners.
+ */
+function summarizePhase(balances) {
+  if (balances.length === 0) {
+    return null;
+  }
+  const affected = balances.filter((value) => value !== 0);
+  if (affected.length === 0) {
+    return { tendency: 'neutral', severity: 0, cornerCount: balances.length };
+  }
+  const tendencies = new Set(affected.map((value) => (value < 0 ? 'understeer' : 'oversteer')));
+  return {
+    tendency: tendencies.size > 1 ? 'mixed' : [...tendencies][0],
+    severity: sumMagnitudes(affected) / affected.length,
+    cornerCount: affected.length,
+  };
+}
+
+function groupBySpeedClass(corners) {
+  return SPEED_CLASSES.map((speedClass) => ({
+    speedClass,
+    corners: corners.filter((corner) => corner.speedClass === speedClass),
+  }));
+}
+
+/** Returns `{ speedClass, entry, mid, exit }` for `all` corners and each rated speed class. */
+export function summarizeBalance(corners) {
+  return [{ speedClass: 'all', corners }, ...groupBySpeedClass(corners)]
+    .map((group) => ({
+      speedClass: group.speedClass,
+      ...Object.fromEntries(
+        PHASES.map((phase) => [phase, summarizePhase(listBalances(group.corners, phase))]),
+      ),
+    }))
+    .filter((row) => PHASES.some((phase) => row[phase]));
+}
+
+/**
+ * Returns the heaviest complaint as `{ speedClass, phase, tendency, cornerNumbers }`, or undefined
+ * without one. `speedClass` is `all` when no corner has a class.
+ */
+export function findMainComplaint(corners) {
+  const hasSpeedClasses = corners.some((corner) => corner.speedClass);
+  const groups = hasSpeedClasses ? groupBySpeedClass(corners) : [{ speedClass: 'all', corners }];
+  const complaints = groups.flatMap((group) =>
+    PHASES.flatMap((phase) =>
+      Object.entries({ understeer: -1, oversteer: 1 }).map(([tendency, sign]) => {
+        const affected = group.corners.filter(({ rating }) => rating[`${phase}Balance`] * sign > 0);
+        return {
+          speedClass: group.speedClass,
+          phase,
+          tendency,
+          cornerNumbers: affected.map((corner) => corner.number),
+          weight: sumMagnitudes(listBalances(affected, phase)),
+        };
+      }),
+    ),
+  );
+  const { weight, ...complaint } = complaints.sort((a, b) => b.weight - a.weight)[0];
+  return weight > 0 ? complaint : undefined;
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { useInstantSave } from '../../hooks/useInstantSave';
+import { useRecord } from '../../hooks/useRecords';
+import { useSetupFormat } from '../../hooks/useSetupFormat';
+import { selectChangeLog } from '../../store/selectors/setups';
+import { updateRecord } from '../../store/thunks/edits';
+import { formatSetupChange } from '../../utils/debriefFormat';
+import { Icon, ListGroup, ListRow, SectionLabel, SelectSheet } from '../common';
+import { ActionItemRow } from './ActionItemRow';
+import { ActionItemSheet } from './ActionItemSheet';
+
+function ChangePicker({ itemId, onClose }) {
+  const save = useInstantSave();
+  const setupFormat = useSetupFormat();
+  const item = useRecord('actionItem', itemId);
+  const changes = useSelector(
+    (state) => selectChangeLog(state, item?.dueSessionId ?? undefined),
+    shallowEqual,
+  );
+  const options = changes.map((change) => ({
+    value: change.id,
+    label: formatSetupChange(change, setupFormat),
+    subtitle: change.reason,
+  }));
+  return (
+    <SelectSheet
+      isOpen
+      title="Which change closed it?"
+      options={[...options, { value: null, label: 'None of these' }]}
+      value={item?.setupChangeId ?? undefined}
+      onChange={(setupChangeId) => save(updateRecord('actionItem', itemId, { setupChangeId }))}
+      onClose={onClose}
+    />
+  );
+}
+
+/** A checklist of `rows`, each `{ item, detail, dueSessionId }`. "Add a job" starts from `newItem`. */
+export function ActionItemGroup({ label, rows, newItem }) {
+  const [editedItem, setEditedItem] = useState();
+  const [linkedItemId, setLinkedItemId] = useState();
+  const doneCount = rows.filter(({ item }) => item.isDone).length;
+
+  return (
+    <>
+      <SectionLabel
+        label={label}
+        icon="construct-outline"
+        detail={rows.length > 0 ? `${doneCount} of ${rows.length} done` : undefined}
+      />
+      <ListGroup>
+        {rows.map((row) => (
+          <ActionItemRow
+            key={row.item.id}
+            {...row}
+            onEdit={() => setEditedItem(row.item)}
+            onLinkChange={() => setLinkedItemId(row.item.id)}
+          />
+        ))}
+        <ListRow
+          title="Add a job"
+          titleColor="primary"
+          leading={<Icon name="add" size={24} color="primary" />}
+          trailing={null}
+          onPress={() => setEditedItem(newItem)}
+        />
+      </ListGroup>
+      {editedItem && <ActionItemSheet item={editedItem} onClose={() => setEditedItem()} />}
+      {linkedItemId && <ChangePicker itemId={linkedItemId} onClose={() => setLinkedItemId()} />}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { shallowEqual, useSelector } from 'react-redux';
+import { getSessionName } from '../../config/labels';
+import { useNow } from '../../hooks/useNow';
+import { useRecord } from '../../hooks/useRecords';
+import { selectDueItems, selectRaisedItems } from '../../store/selectors/actionItems';
+import { formatDueSession } from '../../utils/debriefFormat';
+import { joinParts } from '../../utils/format';
+import { ActionItemGroup } from './ActionItemGroup';
+
+function describeOrigin({ source, dueSession }, session) {
+  if (dueSession.id !== session.id) {
+    return `open since ${getSessionName(dueSession)}`;
+  }
+  return source.id === session.id ? undefined : `from ${getSessionName(source)}`;
+}
+
+/** The jobs to do before a session, with those carried over from earlier ones. */
+export function ActionItemList({ sessionId, labelSuffix, isHiddenWhenEmpty = false }) {
+  const now = useNow();
+  const session = useRecord('session', sessionId);
+  const entries = useSelector((state) => selectDueItems(state, sessionId, now), shallowEqual);
+  if (!session || (isHiddenWhenEmpty && entries.length === 0)) {
+    return null;
+  }
+  return (
+    <ActionItemGroup
+      label={joinParts(`Before ${getSessionName(session)}`, labelSuffix)}
+      newItem={{ sessionId, dueSessionId: sessionId }}
+      rows={entries.map((entry) => ({
+        item: entry.item,
+        detail: describeOrigin(entry, session),
+        dueSessionId: sessionId,
+      }))}
+    />
+  );
+}
+
+/** The jobs that came out of a session's debrief. */
+export function RaisedActionItemList({ sessionId }) {
+  const entries = useSelector((state) => selectRaisedItems(state, sessionId), shallowEqual);
+  return (
+    <ActionItemGroup
+      label="Jobs from this run"
+      newItem={{ sessionId }}
+      rows={entries.map(({ item, dueSession }) => ({
+        item,
+        detail: `before ${formatDueSession(dueSession)}`,
+        dueSessionId: dueSession?.id,
+      }))}
+    />
+  );
+}

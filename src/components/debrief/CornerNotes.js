@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectDebriefCorners, selectRunNotes } from '../../store/selectors/debriefs';
+import { Button, Column } from '../common';
+import { NoteCard } from './NoteCard';
+import { NoteSheet } from './NoteSheet';
+
+/** `entries` are `{ note, corner? }`. A new note goes on `corner`, or on the run without one. */
+function NoteList({ sessionId, entries, corner, addLabel }) {
+  const [editedEntry, setEditedEntry] = useState();
+  return (
+    <Column gap="md">
+      {entries.map((entry) => (
+        <NoteCard
+          key={entry.note.id}
+          note={entry.note}
+          cornerLabel={!corner && entry.corner && `Turn ${entry.corner.number}`}
+          onEdit={() => setEditedEntry(entry)}
+        />
+      ))}
+      <Button
+        isCompact
+        variant="tinted"
+        icon="chatbubble-ellipses-outline"
+        label={addLabel}
+        onPress={() => setEditedEntry({ corner })}
+      />
+      {editedEntry && (
+        <NoteSheet sessionId={sessionId} {...editedEntry} onClose={() => setEditedEntry()} />
+      )}
+    </Column>
+  );
+}
+
+const listCornerEntries = (corner) => corner.notes.map((note) => ({ note, corner }));
+
+/** The crew's notes on the corner with the number `corner`. */
+export function CornerNotes({ sessionId, corner: cornerNumber }) {
+  const corners = useSelector((state) => selectDebriefCorners(state, sessionId));
+  const corner = corners.find(({ number }) => number === cornerNumber);
+  return (
+    corner && (
+      <NoteList
+        sessionId={sessionId}
+        corner={corner}
+        entries={listCornerEntries(corner)}
+        addLabel="Add a note"
+      />
+    )
+  );
+}
+
+/** The notes on the whole run. `hasCornerNotes` adds those of every corner. */
+export function RunNotes({ sessionId, hasCornerNotes = false }) {
+  const corners = useSelector((state) => selectDebriefCorners(state, sessionId));
+  const runNotes = useSelector((state) => selectRunNotes(state, sessionId));
+  const entries = [
+    ...runNotes.map((note) => ({ note })),
+    ...(hasCornerNotes ? corners.flatMap(listCornerEntries) : []),
+  ];
+  return <NoteList sessionId={sessionId} entries={entries} addLabel="Add a note on the run" />;
+}

@@ -1,0 +1,76 @@
+import { MAX_CORNER_COUNT } from '@outlap/domain/debrief';
+import { useWindowDimensions } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useInstantSave } from '../../hooks/useInstantSave';
+import { selectCornerCount, selectDebriefLayout } from '../../store/selectors/debriefs';
+import { saveDebriefAnswers } from '../../store/thunks/debriefs';
+import { TrackMap } from '../charts/TrackMap';
+import { Card, ChipTabs, Column, Row, Stepper, Text } from '../common';
+import { CornerCard } from './CornerCard';
+import { CornerNotes } from './CornerNotes';
+
+const MAP_HEIGHT = 150;
+// On a shorter screen, the map goes below the scales so that they need no scrolling.
+const MIN_HEIGHT_FOR_TOP_MAP = 740;
+
+function CornerCountCard({ sessionId }) {
+  const save = useInstantSave();
+  const cornerCount = useSelector((state) => selectCornerCount(state, sessionId));
+  return (
+    <Card>
+      <Row gap="md">
+        <Column isFlexible>
+          <Text variant="bodyStrong">Corners on this track</Text>
+          <Text variant="secondary" color="textMuted">
+            The map appears with the first logger file.
+          </Text>
+        </Column>
+        <Stepper
+          label="corner count"
+          value={cornerCount}
+          min={1}
+          max={MAX_CORNER_COUNT}
+          onChange={(count) => save(saveDebriefAnswers(sessionId, { cornerCount: count }))}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+/** `corner` is the selected one of `corners`. `onSelectCorner` receives a number. */
+export function CornerStep({ sessionId, corners, corner, onSelectCorner }) {
+  const layout = useSelector((state) => selectDebriefLayout(state, sessionId));
+  const hasMap = layout?.corners.length > 0;
+  const isMapOnTop = useWindowDimensions().height >= MIN_HEIGHT_FOR_TOP_MAP;
+
+  const map = hasMap && (
+    <Card isFlush>
+      <TrackMap
+        layout={layout}
+        height={MAP_HEIGHT}
+        selectedCornerId={corner.id}
+        onSelectCorner={({ number }) => onSelectCorner(number)}
+      />
+    </Card>
+  );
+  const cornerOptions = corners.map(({ number, isRated }) => ({
+    value: number,
+    label: `T${number}`,
+    icon: isRated ? 'checkmark' : undefined,
+  }));
+
+  return (
+    <>
+      {isMapOnTop && map}
+      {!hasMap && (
+        <Card isFlush>
+          <ChipTabs options={cornerOptions} value={corner.number} onChange={onSelectCorner} />
+        </Card>
+      )}
+      <CornerCard sessionId={sessionId} corner={corner} />
+      {!isMapOnTop && map}
+      <CornerNotes sessionId={sessionId} corner={corner.number} />
+      {!hasMap && <CornerCountCard sessionId={sessionId} />}
+    </>
+  );
+}

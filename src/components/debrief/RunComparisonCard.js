@@ -1,0 +1,143 @@
+import { formatQuantity } from '@outlap/domain/units';
+import { useSelector } from 'react-redux';
+import { RUN_CONDITION_FIELDS, VERDICT_TONES } from '../../config/debriefLabels';
+import { useRecord } from '../../hooks/useRecords';
+import { useUnits } from '../../hooks/useUnits';
+import { selectPreviousRunName, selectRunComparison } from '../../store/selectors/debriefs';
+import {
+  formatComparisonCaveat,
+  formatConditionChange,
+  formatCornerName,
+  formatMissingLaps,
+  formatTimeDelta,
+  formatVerdict,
+  getDeltaTone,
+} from '../../utils/debriefFormat';
+import { formatLapTime } from '../../utils/format';
+import { Badge, Card, Column, Divider, Icon, Notice, Row, SectionLabel, Text } from '../common';
+import { SetupDiffRow } from '../setup/SetupDiffList';
+
+const LISTED_CORNER_COUNT = 3;
+
+function LapDelta({ comparison }) {
+  const { lapDeltaMs, bestLap, previousBestLap } = comparison;
+  if (lapDeltaMs === null) {
+    return <Text color="textMuted">{formatMissingLaps(comparison)}</Text>;
+  }
+  return (
+    <Column>
+      <Text variant="tile" color={getDeltaTone(lapDeltaMs)}>
+        {formatTimeDelta(lapDeltaMs)}
+      </Text>
+      <Text variant="secondary" color="textMuted">
+        Best lap {formatLapTime(previousBestLap.timeMs)} → {formatLapTime(bestLap.timeMs)}
+      </Text>
+    </Column>
+  );
+}
+
+function CornerDelta({ corner }) {
+  const units = useUnits();
+  const speedDelta = formatQuantity(corner.minSpeedDeltaKph, 'speed', units, 1);
+  return (
+    <Row>
+      <Column isFlexible>
+        <Text variant="bodyStrong">{formatCornerName(corner)}</Text>
+        <Text variant="secondary" color="textMuted">
+          Min speed {corner.minSpeedDeltaKph > 0 ? `+${speedDelta}` : speedDelta}
+        </Text>
+      </Column>
+      <Badge label={formatTimeDelta(corner.deltaMs, 2)} tone={getDeltaTone(corner.deltaMs, 2)} />
+    </Row>
+  );
+}
+
+function ConditionRow({ condition }) {
+  const units = useUnits();
+  const { name, isSignificant } = condition;
+  return (
+    <Row justify="space-between">
+      <Text color="textMuted">{RUN_CONDITION_FIELDS[name].label}</Text>
+      <Row gap="xs" style={{ flexShrink: 1 }}>
+        {isSignificant && <Icon name="alert-circle" size={15} color="warning" />}
+        <Text
+          variant="bodyStrong"
+          color={isSignificant ? 'warning' : 'text'}
+          align="right"
+          style={{ flexShrink: 1 }}
+        >
+          {formatConditionChange(condition, units)}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+function Part({ label, gap = 'sm', children }) {
+  return (
+    <>
+      <Divider />
+      <Column gap={gap}>
+        <Text variant="label" color="textMuted">
+          {label}
+        </Text>
+        {children}
+      </Column>
+    </>
+  );
+}
+
+/** "Did the change work?": a session against the car's previous run. A first run shows nothing. */
+export function RunComparisonCard({ sessionId }) {
+  const comparison = useSelector((state) => selectRunComparison(state, sessionId));
+  const previousRunName = useSelector((state) => selectPreviousRunName(state, sessionId));
+  const debrief = useRecord('debrief', sessionId);
+  if (!comparison) {
+    return null;
+  }
+  const { changes, conditions, cornerDeltas } = comparison;
+  const verdict = formatVerdict(debrief);
+  const caveat = formatComparisonCaveat(comparison);
+  const largestDeltas = [...cornerDeltas]
+    .sort((a, b) => Math.abs(b.deltaMs) - Math.abs(a.deltaMs))
+    .slice(0, LISTED_CORNER_COUNT);
+
+  return (
+    <>
+      <SectionLabel label="Did the change work?" icon="git-compare-outline" />
+      <Card>
+        <Row justify="space-between" isWrapping>
+          <Text variant="cardTitle" style={{ flexShrink: 1 }}>
+            Against {previousRunName}
+          </Text>
+          <Badge
+            icon="person"
+            label={verdict || 'No verdict yet'}
+            tone={VERDICT_TONES[debrief?.verdict]}
+          />
+        </Row>
+        <LapDelta comparison={comparison} />
+        {caveat && <Notice tone="warning" message={caveat} />}
+        <Part label="Setup changes" gap="xs">
+          {changes.map((change) => (
+            <SetupDiffRow key={change.path} change={change} />
+          ))}
+          {changes.length === 0 && <Text color="textMuted">No changes are recorded.</Text>}
+        </Part>
+        {largestDeltas.length > 0 && (
+          <Part label="Biggest corner differences">
+            {largestDeltas.map((corner) => (
+              <CornerDelta key={corner.id} corner={corner} />
+            ))}
+          </Part>
+        )}
+        <Part label="Tires, fuel and temperature">
+          {conditions.map((condition) => (
+            <ConditionRow key={condition.name} condition={condition} />
+          ))}
+          {conditions.length === 0 && <Text color="textMuted">Not recorded for either run.</Text>}
+        </Part>
+      </Card>
+    </>
+  );
+}

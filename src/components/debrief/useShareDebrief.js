@@ -1,0 +1,26 @@
+import { useStore } from 'react-redux';
+import { getSessionName } from '../../config/labels';
+import { useAction } from '../../hooks/useAction';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useSetupFormat } from '../../hooks/useSetupFormat';
+import { useUnits } from '../../hooks/useUnits';
+import { selectDebriefReport } from '../../store/selectors/debriefReport';
+import { renderDebriefDocument } from './pdf/debriefDocument';
+
+/** Returns `[shareDebrief, isSharing]`. The PDF is made on the phone, so it works offline. */
+export function useShareDebrief(sessionId) {
+  const store = useStore();
+  const { sharing } = useAdapters();
+  const units = useUnits();
+  const setupFormat = useSetupFormat();
+  const logoUri = undefined;
+
+  return useAction(() => {
+    const report = selectDebriefReport(store.getState(), sessionId);
+    const nameParts = ['Debrief', report.car?.number, getSessionName(report.session)];
+    return sharing.sharePdf({
+      html: String(renderDebriefDocument({ ...report, units, setupFormat, logoUri })),
+      fileName: `${nameParts.filter(Boolean).join(' ')}.pdf`,
+    });
+  });
+}

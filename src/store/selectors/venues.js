@@ -1,0 +1,15 @@
+import { selectEventLayout } from './analysis';
+import { selectRecord, selectRecordsWhere } from './records';
+
+/** Returns the event's layout or, until it has data, that of the latest event with its track name. */
+export function selectVenueLayout(state, eventId) {
+  const ownLayout = selectEventLayout(state, eventId);
+  if (ownLayout) {
+    return ownLayout;
+  }
+  const track = selectRecord(state, 'event', eventId)?.track;
+  const visit = selectRecordsWhere(state, 'event', 'track', track)
+    .filter((event) => selectEventLayout(state, event.id))
+    .sort((a, b) => b.startDate.localeCompare(a.startDate))[0];
+  return visit && selectEventLayout(state, visit.id);
+}

@@ -1,0 +1,129 @@
+import { CORNER_TAGS, PHASES } from '@outlap/domain/debrief';
+import { formatQuantity } from '@outlap/domain/units';
+import {
+  CONDITION_QUESTIONS,
+  CORNER_TAG_LABELS,
+  DECISION_QUESTION,
+  DRIVER_INPUT_LABELS,
+  HANDLING_QUESTIONS,
+  LIMITATION_QUESTION,
+  PHASE_LABELS,
+  RUN_CONDITION_FIELDS,
+  TENDENCY_LABELS,
+  VERDICT_QUESTION,
+} from '../config/debriefLabels';
+import { getSessionName } from '../config/labels';
+import { formatCount, formatDuration, formatSigned, joinParts } from './format';
+
+const PHASE_PHRASES = { entry: 'on entry', mid: 'mid-corner', exit: 'on exit' };
+const ADVICE_BY_SPEED_CLASS = {
+  slow: 'In slow corners, that points to mechanical settings.',
+  fast: 'In fast corners, that points to aerodynamics.',
+};
+
+export function getTendency(balance) {
+  return balance === 0 ? 'neutral' : (balance < 0 && 'understeer') || 'oversteer';
+}
+
+/** −2 gives `Understeer 2`. */
+export function formatBalance(balance) {
+  return [TENDENCY_LABELS[getTendency(balance)], Math.abs(balance)].filter(Boolean).join(' ');
+}
+
+export function formatCornerName({ number, name }) {
+  return joinParts(`Turn ${number}`, name);
+}
+
+/** Describes a corner rating's tags, driver inputs and confidence. */
+export function formatRatingDetails(rating) {
+  const inputs = PHASES.filter((phase) => rating[`${phase}Input`]).map(
+    (phase) =>
+      `${PHASE_LABELS[phase]}: ${DRIVER_INPUT_LABELS[rating[`${phase}Input`]].toLowerCase()}`,
+  );
+  return joinParts(
+    ...CORNER_TAGS.filter((tag) => rating[tag]).map((tag) => CORNER_TAG_LABELS[tag]),
+    ...inputs,
+    rating.confidence && `Confidence ${rating.confidence} of 5`,
+  );
+}
+
+export function formatComplaint({ speedClass, phase, tendency, cornerNumbers }) {
+  const turns = `${cornerNumbers.length === 1 ? 'Turn' : 'Turns'} ${cornerNumbers.join(', ')}`;
+  const complaint = `${TENDENCY_LABELS[tendency]} ${PHASE_PHRASES[phase]} in ${turns}.`;
+  return [complaint, ADVICE_BY_SPEED_CLASS[speedClass]].filter(Boolean).join(' ');
+}
+
+/** Returns `{ label, text }` for each answered question on conditions and handling. */
+export function listAnswers(debrief) {
+  return [LIMITATION_QUESTION, ...HANDLING_QUESTIONS, ...CONDITION_QUESTIONS]
+    .filter(({ field }) => debrief?.[field])
+    .map(({ field, label, choices }) => ({
+      label,
+      text: choices ? choices[debrief[field]] : `${debrief[field]} of 5`,
+    }));
+}
+
+export function formatVerdict(debrief) {
+  return joinParts(
+    VERDICT_QUESTION.choices[debrief?.verdict],
+    DECISION_QUESTION.choices[debrief?.decision],
+  );
+}
+
+export function formatRunCondition(name, value, units) {
+  const { quantity, choices } = RUN_CONDITION_FIELDS[name];
+  if (value === null) {
+    return '–';
+  }
+  return quantity ? formatQuantity(value, quantity, units) : (choices?.[value] ?? String(value));
+}
+
+export function formatConditionChange({ name, previousValue, value }, units) {
+  const texts = [previousValue, value].map((each) => formatRunCondition(name, each, units));
+  return [...new Set(texts)].join(' → ');
+}
+
+export const formatTimeDelta = (deltaMs, digitCount = 3) =>
+  `${formatSigned(deltaMs / 1000, digitCount)} s`;
+
+/** Returns the tone of a time difference as it is shown with `digitCount` decimals. */
+export function getDeltaTone(deltaMs, digitCount = 3) {
+  const shownDelta = Number((deltaMs / 1000).toFixed(digitCount));
+  return shownDelta === 0 ? 'neutral' : (shownDelta < 0 && 'success') || 'danger';
+}
+
+/** Names what else differed between the two runs of `comparison`, or returns undefined. */
+export function formatComparisonCaveat({ hasOtherDriver, conditions }) {
+  const names = conditions
+    .filter((condition) => condition.isSignificant)
+    .map(({ name }) => RUN_CONDITION_FIELDS[name].label);
+  const list = [hasOtherDriver && 'driver', ...names].filter(Boolean).join(', ').toLowerCase();
+  return list ? `Also different: ${list}. That can outweigh a setup change.` : undefined;
+}
+
+/** `setupFormat` comes from useSetupFormat. */
+export function formatSetupChange({ path, oldValue, newValue }, { getLabel, formatValue }) {
+  const oldText = formatValue(path, oldValue, { hasSymbol: newValue === null });
+  return `${getLabel(path)}: ${oldText} → ${formatValue(path, newValue)}`;
+}
+
+export const formatDueSession = (session) =>
+  session ? getSessionName(session) : 'the next session';
+
+export function formatClipMarker({ label, inMs, outMs }) {
+  return `${label || 'Clip'} ${formatDuration(inMs / 1000)}–${formatDuration(outMs / 1000)}`;
+}
+
+/** Returns `{ tendency, text, detail }` for a phase of summarizeBalance. `text` is its severity. */
+export function formatPhaseSummary({ tendency, severity, cornerCount }) {
+  const hasSeverity = tendency === 'understeer' || tendency === 'oversteer';
+  const text = hasSeverity ? String(Number(severity.toFixed(1))) : '';
+  return { tendency, text, detail: formatCount(cornerCount, 'turn') };
+}
+
+/** Says why `comparison` has no lap time difference. */
+export function formatMissingLaps({ isOtherTrack }) {
+  return isOtherTrack
+    ? 'That run was on another track, so the lap times don’t compare.'
+    : 'Lap times compare once both runs have logger data.';
+}
