@@ -253,6 +253,270 @@ paths:
                     const: ok
         default:
           $ref: "#/components/responses/Error"
+  /media/limits:
+    get:
+      operationId: getMediaLimits
+      summary: Get the file size limit and the team's use of its storage quota.
+      x-permission: media:read
+      responses:
+        "200":
+          description: The limits. `quotaBytes` is null on an unlimited tier.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MediaLimits"
+        default:
+          $ref: "#/components/responses/Error"
+  /media/upload-url:
+    post:
+      operationId: beginMediaUpload
+      summary: Start or resume the upload of one file of a mediaAsset.
+      description: A file over the limit gives 413, and one over the quota gives 403 `tier_limit`.
+      x-permission: media:write
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - assetId
+                - fileName
+                - sizeBytes
+              properties:
+                assetId:
+                  $ref: "#/components/schemas/Id"
+                fileIndex:
+                  type: integer
+                  minimum: 0
+                  description: The file's position in a joined asset. It is 0 when omitted.
+                fileName:
+                  type: string
+                  maxLength: 255
+                sizeBytes:
+                  type: integer
+                  minimum: 1
+      responses:
+        "200":
+          description: The upload, with the offset to continue at.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Upload"
+        default:
+          $ref: "#/components/responses/Error"
+  /media/urls:
+    post:
+      operationId: listMediaUrls
+      summary: Get signed paths of the files of several assets.
+      x-permission: media:read
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - assetIds
+              properties:
+                assetIds:
+                  type: array
+                  maxItems: 200
+                  items:
+                    $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: One entry for each asset that the team has.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - expiresAt
+                  - assets
+                properties:
+                  expiresAt:
+                    type: string
+                    format: date-time
+                  assets:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/MediaUrls"
+        default:
+          $ref: "#/components/responses/Error"
+  /media/logo:
+    get:
+      operationId: getLogo
+      summary: Get the team's logo.
+      x-permission: account:use
+      responses:
+        "200":
+          description: Every field is null without a logo.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Logo"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: setLogo
+      summary: Make a finished logo upload the team's logo.
+      description: An unreadable picture gives 422 `invalid_logo`.
+      x-permission: team:manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - id
+              properties:
+                id:
+                  $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: The team's watermarkSettings record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WatermarkSettings"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: removeLogo
+      summary: Remove the team's logo. Existing outputs keep theirs.
+      x-permission: team:manage
+      responses:
+        "200":
+          description: The team's watermarkSettings record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WatermarkSettings"
+        default:
+          $ref: "#/components/responses/Error"
+  /media/logo/upload-url:
+    post:
+      operationId: beginLogoUpload
+      summary: Start or resume the upload of a logo of at most 20 MB, under an ID of the client.
+      x-permission: team:manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - id
+                - sizeBytes
+              properties:
+                id:
+                  $ref: "#/components/schemas/Id"
+                sizeBytes:
+                  type: integer
+                  minimum: 1
+      responses:
+        "200":
+          description: The upload, with the offset to continue at.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Upload"
+        default:
+          $ref: "#/components/responses/Error"
+  /media/{id}:
+    get:
+      operationId: getMediaAsset
+      summary: Get an asset's state, with its latest output.
+      x-permission: media:read
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The mediaAsset record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MediaAsset"
+        default:
+          $ref: "#/components/responses/Error"
+  /media/{id}/levels:
+    get:
+      operationId: getMediaLevels
+      summary: Get the level envelope of the original, from which silences are detected.
+      description: Before the asset has a `source`, this gives 409 `media_not_ready`.
+      x-permission: media:read
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The envelope never changes. It is empty without audio.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MediaLevels"
+        default:
+          $ref: "#/components/responses/Error"
+  /media/{id}/process:
+    post:
+      operationId: processMediaAsset
+      summary: End the asset's finished uploads, and process it from its original.
+      description: Omitted options keep the asset's values. A joined asset stays `uploading` until its
+        last file. Without any complete file, this gives 409 `upload_incomplete`.
+      x-permission: media:write
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                requestId:
+                  type: string
+                  format: uuid
+                  description: Repeating the asset's latest request ID changes nothing.
+                watermark:
+                  type: boolean
+                trimSilence:
+                  type: boolean
+                split:
+                  type: boolean
+                silenceThresholdDb:
+                  type: integer
+                minSilenceMs:
+                  type: integer
+                keptSilenceTimesMs:
+                  type: array
+                  items:
+                    type: integer
+      responses:
+        "200":
+          description: The mediaAsset record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MediaAsset"
+        default:
+          $ref: "#/components/responses/Error"
+  /media/{id}/cancel:
+    post:
+      operationId: cancelMediaProcessing
+      summary: Stop processing. The asset keeps its original and its earlier output.
+      x-permission: media:write
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The mediaAsset record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MediaAsset"
+        default:
+          $ref: "#/components/responses/Error"
   /sync:
     get:
       operationId: pullChanges
@@ -539,6 +803,253 @@ components:
       properties:
         tier:
           $ref: "#/components/schemas/Tier"
+    MediaKind:
+      type: string
+      enum:
+        - video
+        - image
+        - audio
+    MediaAsset:
+      type: object
+      description: The synced mediaAsset record. Its other fields are declared in the domain package.
+      required:
+        - id
+        - version
+        - name
+        - kind
+        - status
+        - error
+        - outputId
+        - progress
+      additionalProperties: true
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        version:
+          type: integer
+        name:
+          type: string
+        kind:
+          $ref: "#/components/schemas/MediaKind"
+        status:
+          type: string
+          enum:
+            - pending
+            - uploading
+            - processing
+            - ready
+            - failed
+        errorCode:
+          type:
+            - string
+            - "null"
+        error:
+          type:
+            - string
+            - "null"
+          description: The reason of a failure in the user's words.
+        durationSec:
+          type:
+            - number
+            - "null"
+        outputId:
+          type:
+            - string
+            - "null"
+        output:
+          oneOf:
+            - $ref: "#/components/schemas/MediaOutput"
+            - type: "null"
+        progress:
+          type:
+            - object
+            - "null"
+          required:
+            - fraction
+            - completedPartCount
+            - partCount
+            - remainingSec
+          properties:
+            fraction:
+              type: number
+            completedPartCount:
+              type: integer
+            partCount:
+              type: integer
+            remainingSec:
+              type:
+                - integer
+                - "null"
+    MediaOutput:
+      type: object
+      required:
+        - id
+        - kind
+        - width
+        - height
+        - durationSec
+        - sizeBytes
+        - hasWatermark
+        - cuts
+        - trimOutcome
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          $ref: "#/components/schemas/MediaKind"
+        width:
+          type:
+            - integer
+            - "null"
+        height:
+          type:
+            - integer
+            - "null"
+        durationSec:
+          type:
+            - number
+            - "null"
+        sizeBytes:
+          type: integer
+        hasWatermark:
+          type: boolean
+        partCount:
+          type: integer
+        trimOutcome:
+          type: string
+          enum:
+            - off
+            - trimmed
+            - no_audio
+            - no_silence
+            - all_silent
+        cuts:
+          type: array
+          description: The removed ranges, in the original's time.
+          items:
+            type: object
+            required:
+              - startMs
+              - endMs
+            properties:
+              startMs:
+                type: number
+              endMs:
+                type: number
+    MediaUrls:
+      type: object
+      description: Paths relative to the API's address. Each is null until its file exists.
+      required:
+        - id
+        - thumbnailUrl
+        - proxyUrl
+        - outputId
+        - outputUrl
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        thumbnailUrl:
+          type:
+            - string
+            - "null"
+        proxyUrl:
+          type:
+            - string
+            - "null"
+          description: The original in a playable format.
+        outputId:
+          type:
+            - string
+            - "null"
+        outputUrl:
+          type:
+            - string
+            - "null"
+    MediaLevels:
+      type: object
+      required:
+        - windowMs
+        - levelsDb
+      properties:
+        windowMs:
+          type: integer
+        levelsDb:
+          type: array
+          description: The RMS level of the loudest channel in each window, in dBFS.
+          items:
+            type: integer
+    MediaLimits:
+      type: object
+      required:
+        - maxFileBytes
+        - usedBytes
+        - quotaBytes
+      properties:
+        maxFileBytes:
+          type: integer
+        usedBytes:
+          type: integer
+        quotaBytes:
+          type:
+            - integer
+            - "null"
+    Logo:
+      type: object
+      required:
+        - logoId
+        - url
+        - dataUrl
+      properties:
+        logoId:
+          type:
+            - string
+            - "null"
+        url:
+          type:
+            - string
+            - "null"
+        dataUrl:
+          type:
+            - string
+            - "null"
+          description: A small PNG to keep for offline use.
+    WatermarkSettings:
+      type: object
+      required:
+        - id
+        - version
+        - corner
+        - sizePercent
+        - opacityPercent
+        - logoId
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        version:
+          type: integer
+        corner:
+          type: string
+          enum:
+            - topLeft
+            - topRight
+            - bottomLeft
+            - bottomRight
+        sizePercent:
+          type: integer
+        opacityPercent:
+          type: integer
+        logoId:
+          type:
+            - string
+            - "null"
+        logoWidth:
+          type:
+            - integer
+            - "null"
+        logoHeight:
+          type:
+            - integer
+            - "null"
     SyncRecord:
       type: object
       required:

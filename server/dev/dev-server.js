@@ -73,6 +73,8 @@ export async function startTemporaryServer({ environment, overrides, ...options 
       HOST: '127.0.0.1',
       PORT: await findFreePort(),
       LOG_LEVEL: 'error',
+      // Beside other test processes, a low priority would starve the encodes that a test waits for.
+      FFMPEG_NICENESS: 0,
       ...environment,
     },
     overrides: { passwordHasher: createPasswordHasher(MIN_BCRYPT_COST), ...overrides },

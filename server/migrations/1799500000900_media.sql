@@ -104,12 +104,11 @@ CREATE TABLE media_renditions (
   team_id uuid NOT NULL,
   id uuid NOT NULL,
   output_id uuid NOT NULL,
-  framing text NOT NULL,
-  has_logo boolean NOT NULL,
+  spec jsonb NOT NULL,
   file jsonb,
   error_code text,
   PRIMARY KEY (team_id, id),
-  UNIQUE (team_id, output_id, framing, has_logo),
+  UNIQUE (team_id, output_id, spec),
   FOREIGN KEY (team_id, output_id) REFERENCES media_outputs ON DELETE CASCADE
 );
 CALL enable_team_isolation('media_renditions');
@@ -121,8 +120,9 @@ CREATE TABLE media_renders (
   asset_id uuid NOT NULL,
   purpose text NOT NULL CHECK (purpose IN ('output', 'proxy', 'clip', 'rendition')),
   request jsonb NOT NULL,
+  recipe jsonb,
   plan jsonb,
-  planned_at timestamptz,
+  started_at timestamptz,
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, asset_id) REFERENCES media_assets ON DELETE CASCADE
 );

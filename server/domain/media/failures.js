@@ -3,6 +3,7 @@ export const MEDIA_FAILURE_MESSAGES = {
   unsupported_media: 'This file is not a video, photo or recording that Outlap can read.',
   damaged_media: 'This file is damaged or incomplete. Copy it from the camera again.',
   image_too_large: 'This picture is larger than 200 megapixels. Export a smaller one.',
+  image_too_small: 'This picture is too small to carry the team logo.',
   video_too_large: 'This video is larger than 8K. Export a smaller one.',
   media_too_long: 'This recording is longer than 25 hours. Upload it in shorter pieces.',
   incompatible_files: 'Only videos, or only audio recordings, can be joined into one.',

@@ -1,16 +1,7 @@
-const SIZES_BY_FRAMING = {
-  '9:16': { width: 1080, height: 1920 },
-  '1:1': { width: 1080, height: 1080 },
-  '4:5': { width: 1080, height: 1350 },
-};
+const RATIOS_BY_FRAMING = { '9:16': { width: 9, height: 16 }, '1:1': { width: 1, height: 1 } };
+const STANDARD_CLIP_WIDTHS = [360, 720, 1080];
 
-export const FRAMINGS = ['original', ...Object.keys(SIZES_BY_FRAMING)];
-export const CLIP_FRAMINGS = ['original', '9:16', '1:1'];
-
-// The range that every social network accepts.
-const MIN_VIDEO_SIDE = 360;
-const MAX_SHORTER_SIDE = 1080;
-const MAX_LONGER_SIDE = 1920;
+export const CLIP_FRAMINGS = ['original', ...Object.keys(RATIOS_BY_FRAMING)];
 
 /** H.264 with 4:2:0 chroma needs even dimensions. */
 export function floorToEven(value) {
@@ -24,12 +15,21 @@ export function scaleSize({ width, height }, scale) {
   };
 }
 
+/** Returns `size`, reduced so that its longer side is at most `maxSide`. */
+export function limitSize({ width, height }, maxSide) {
+  const scale = maxSide / Math.max(width, height);
+  return scale < 1 ? scaleSize({ width, height }, scale) : { width, height };
+}
+
+/** Returns the largest size with the ratio of `size` that fits inside `bounds`. */
+export function fitSize(size, bounds) {
+  return scaleSize(size, Math.min(bounds.width / size.width, bounds.height / size.height));
+}
+
 /** Returns the largest centered `{ left, top, width, height }` of `frame` with the framing's ratio. */
 export function calculateCrop(frame, framing) {
-  const target = SIZES_BY_FRAMING[framing];
-  const { width, height } = target
-    ? scaleSize(target, Math.min(frame.width / target.width, frame.height / target.height))
-    : frame;
+  const { width, height } =
+    framing === 'original' ? frame : fitSize(RATIOS_BY_FRAMING[framing], frame);
   return {
     left: Math.floor((frame.width - width) / 2),
     top: Math.floor((frame.height - height) / 2),
@@ -38,16 +38,15 @@ export function calculateCrop(frame, framing) {
   };
 }
 
-/** Returns the `{ width, height }` at which `output` is sent to a social network. */
-export function calculateRenditionSize(output, framing) {
-  if (framing !== 'original') {
-    return SIZES_BY_FRAMING[framing];
+/** A reframed clip gets the smallest standard size that keeps the detail of its crop. */
+export function calculateClipSize(frame, framing) {
+  const crop = calculateCrop(frame, framing);
+  if (framing === 'original') {
+    return { width: crop.width, height: crop.height };
   }
-  const shorterSide = Math.min(output.width, output.height);
-  const longerSide = Math.max(output.width, output.height);
-  const preferredScale = output.kind === 'video' ? Math.max(1, MIN_VIDEO_SIDE / shorterSide) : 1;
-  return scaleSize(
-    output,
-    Math.min(preferredScale, MAX_SHORTER_SIDE / shorterSide, MAX_LONGER_SIDE / longerSide),
-  );
+  const width =
+    STANDARD_CLIP_WIDTHS.find((candidate) => candidate >= crop.width) ??
+    Math.max(...STANDARD_CLIP_WIDTHS);
+  const ratio = RATIOS_BY_FRAMING[framing];
+  return scaleSize(ratio, width / ratio.width);
 }

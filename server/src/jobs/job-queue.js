@@ -13,6 +13,7 @@ const DEFAULT_QUEUE_OPTIONS = {
 const DEFAULT_WORK_OPTIONS = {
   includeMetadata: true,
   burstWhenBatchFull: true,
+  pollingIntervalSeconds: 1,
   notifyPollingIntervalSeconds: 1,
 };
 

@@ -7,7 +7,7 @@ import { HttpError } from '../../http/errors.js';
 import * as queries from './queries.js';
 
 export const MAX_CHUNK_BYTES = 8 * 1024 * 1024;
-const ABANDONED_AFTER_MS = 7 * 24 * 60 * 60 * 1000;
+export const ABANDONED_AFTER_MS = 7 * 24 * 60 * 60 * 1000;
 
 function describeUpload({ id, sizeBytes, receivedBytes }) {
   return { uploadUrl: `/uploads/${id}`, sizeBytes, receivedBytes };
