@@ -38,6 +38,8 @@ export function createBlobStore(cache, clock) {
       : undefined;
   }
 
+  const hasBlob = async (name) => Boolean(await cache.readValue(BLOB_PREFIX + name));
+
   async function evictOldBlobs() {
     const { entries } = await cache.readEntries(filterNames(await cache.listNames(), BLOB_PREFIX));
     const expiredNames = entries
@@ -49,5 +51,5 @@ export function createBlobStore(cache, clock) {
     await cache.removeEntries(expiredNames);
   }
 
-  return { writeBlob, readBlob, evictOldBlobs };
+  return { writeBlob, readBlob, hasBlob, evictOldBlobs };
 }

@@ -1,1 +1,9 @@
-export const telemetryUploadKinds = {};
+import { beginTelemetryUpload, processTelemetryFile } from '../api/telemetry';
+
+export const telemetryUploadKinds = {
+  telemetry: {
+    label: 'Logger file',
+    begin: (api, { recordId, sizeBytes }) => beginTelemetryUpload(api, recordId, sizeBytes),
+    finish: (api, { recordId }) => processTelemetryFile(api, recordId),
+  },
+};
