@@ -16,7 +16,7 @@ export function usePlayback(url) {
   return playback;
 }
 
-/** Returns `select(state)`, and renders again only when that primitive value changes. */
+/** Returns `select(state)`, and renders again only when that value changes. */
 export function usePlaybackState(playback, select) {
   return useSyncExternalStore(playback.subscribe, () => select(playback.getState()));
 }

@@ -4,6 +4,7 @@ import { TABS } from '../config/tabs';
 import { useLocalTelemetry } from '../hooks/useLocalTelemetry';
 import { useSessionReminders } from '../hooks/useSessionReminders';
 import { useSyncScheduler } from '../hooks/useSyncScheduler';
+import { useTeamLogo } from '../hooks/useTeamLogo';
 import { RouteGuard } from './RouteGuard';
 import { getRoute, ROUTES } from './routes';
 import { TabBar } from './TabBar';
@@ -37,6 +38,8 @@ function BackgroundWork() {
   useSyncScheduler();
   useSessionReminders();
   useLocalTelemetry();
+  // Keeps the logo cached, for PDFs that are made offline.
+  useTeamLogo();
   return null;
 }
 

@@ -1,15 +1,10 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
+import { KIND_ICONS } from '../../config/mediaLabels';
 import { useFileUrl } from '../../hooks/useFileUrl';
 import { createUseStyles, RADII, SPACING } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { Icon, Text } from '../common';
-
-export const KIND_ICONS = {
-  video: 'videocam-outline',
-  image: 'image-outline',
-  audio: 'mic-outline',
-};
 
 /** A short text on top of a picture. */
 export function MediaTag({ label }) {

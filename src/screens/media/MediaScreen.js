@@ -1,9 +1,81 @@
-import { EmptyState, ListBody, Screen } from '../../components/common';
+import { useState } from 'react';
+import { ChipTabs, Column, FloatingButton, IconButton, Row, Screen } from '../../components/common';
+import {
+  hasActiveFilter,
+  LibraryFilterSheet,
+  NO_FILTERS,
+} from '../../components/media/LibraryFilterSheet';
+import { MediaLibrary } from '../../components/media/MediaLibrary';
+import { PublishQueue } from '../../components/publishing/PublishQueue';
+import { useBackgroundRefresh } from '../../hooks/useBackgroundRefresh';
+import { usePublishQueueCount } from '../../hooks/usePosts';
+import { refreshMediaLimits } from '../../store/thunks/mediaUploads';
+import { SPACING } from '../../theme';
+import { joinParts } from '../../utils/format';
 
-export function MediaScreen() {
+export function MediaScreen({ navigation, route }) {
+  const isLibrary = route.params?.tab !== 'queue';
+  const queueCount = usePublishQueueCount();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const isFiltered = hasActiveFilter(filters);
+  useBackgroundRefresh(refreshMediaLimits);
+
+  function openUpload() {
+    // A filter could hide what is about to be added.
+    setFilters(NO_FILTERS);
+    navigation.navigate('MediaUpload');
+  }
+
+  const toolbar = (
+    <Row gap={null} style={{ paddingRight: SPACING.sm }}>
+      <Column isFlexible>
+        <ChipTabs
+          options={[
+            { value: 'library', label: 'Library' },
+            { value: 'queue', label: joinParts('Publish queue', queueCount) },
+          ]}
+          value={isLibrary ? 'library' : 'queue'}
+          onChange={(tab) => navigation.setParams({ tab })}
+        />
+      </Column>
+      {isLibrary && (
+        <IconButton
+          label={isFiltered ? 'Filter, active' : 'Filter'}
+          icon={isFiltered ? 'funnel' : 'funnel-outline'}
+          color={isFiltered ? 'primary' : 'textMuted'}
+          size={20}
+          onPress={() => setIsFilterOpen(true)}
+        />
+      )}
+    </Row>
+  );
+
   return (
-    <Screen title="Media">
-      <ListBody data={[]} emptyState={<EmptyState icon="film-outline" title="No media yet" />} />
+    <Screen
+      title="Media"
+      toolbar={toolbar}
+      floatingButton={
+        isLibrary && (
+          <FloatingButton label="Upload" icon="cloud-upload-outline" onPress={openUpload} />
+        )
+      }
+    >
+      {isLibrary ? (
+        <MediaLibrary
+          filters={filters}
+          onClearFilters={() => setFilters(NO_FILTERS)}
+          onUpload={openUpload}
+        />
+      ) : (
+        <PublishQueue />
+      )}
+      <LibraryFilterSheet
+        filters={filters}
+        onChange={setFilters}
+        isOpen={isFilterOpen}
+        onClose={() => setIsFilterOpen(false)}
+      />
     </Screen>
   );
 }

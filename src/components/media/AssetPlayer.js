@@ -1,0 +1,42 @@
+import { RADII } from '../../theme';
+import { MediaPlayer } from './MediaPlayer';
+import { MediaThumbnail } from './MediaThumbnail';
+import { getFrameAspectRatio, PlayerView } from './PlayerView';
+
+/** Shows the result of useAssetPlayback. */
+export function AssetPlayer({ assetPlayback }) {
+  const { asset, playback, url, urls, isAvailable, durationSec } = assetPlayback;
+  const { kind, source } = asset;
+  const aspectRatio = source?.height ? source.width / source.height : undefined;
+  const viewProps = {
+    kind,
+    aspectRatio,
+    label: asset.name,
+    posterUrl: urls.thumbnailUrl,
+    posterCacheKey: urls.thumbnailCacheKey,
+  };
+
+  if (!isAvailable) {
+    return (
+      <MediaThumbnail
+        url={urls.thumbnailUrl}
+        cacheKey={urls.thumbnailCacheKey}
+        kind={kind}
+        tag={asset.status === 'failed' ? 'No preview' : 'No preview yet'}
+        aspectRatio={getFrameAspectRatio(kind, aspectRatio)}
+        contentFit="contain"
+        style={{ borderRadius: RADII.card }}
+      />
+    );
+  }
+  return kind === 'image' ? (
+    <MediaPlayer url={url} {...viewProps} />
+  ) : (
+    <PlayerView
+      playback={playback}
+      durationSec={durationSec}
+      onRetry={urls.reloadUrls}
+      {...viewProps}
+    />
+  );
+}

@@ -1,0 +1,159 @@
+import { getMarkerSourceRange } from '@outlap/domain/media';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useSelector } from 'react-redux';
+import {
+  Button,
+  ChipGroup,
+  MissingRecordScreen,
+  RecordSyncBadge,
+  Row,
+  Screen,
+  ScrollBody,
+} from '../../components/common';
+import { AssetDetails, AssetResultRows } from '../../components/media/AssetDetails';
+import { AssetPlayer } from '../../components/media/AssetPlayer';
+import {
+  LinkAssetSheet,
+  RenameAssetSheet,
+  ReprocessAssetSheet,
+} from '../../components/media/AssetSheets';
+import { AssetStageCard } from '../../components/media/AssetStageCard';
+import { ClipSection } from '../../components/media/ClipSection';
+import { KIND_LABELS } from '../../config/mediaLabels';
+import { useAssetActions } from '../../hooks/useAssetActions';
+import { useAssetPlayback } from '../../hooks/useAssetPlayback';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useRecord, useRecords } from '../../hooks/useRecords';
+import { selectAssetStage } from '../../store/selectors/media';
+import { formatDuration, joinParts } from '../../utils/format';
+
+const SHEETS = { rename: RenameAssetSheet, link: LinkAssetSheet, reprocess: ReprocessAssetSheet };
+
+function listVersionOptions({ source, durationSec }) {
+  const createLabel = (name, seconds) => joinParts(name, seconds > 0 && formatDuration(seconds));
+  return [
+    { value: 'result', label: createLabel('Result', durationSec) },
+    { value: 'original', label: createLabel('Original', source?.durationMs / 1000) },
+  ];
+}
+
+/** The asset's own markers, and those of its session that fall inside it. */
+function useAssetMarkers(asset) {
+  const sessionId = asset.clip ? null : asset.sessionId;
+  return useRecords('clipMarker').filter(
+    (marker) =>
+      marker.mediaAssetId === asset.id ||
+      (sessionId && marker.sessionId === sessionId && getMarkerSourceRange(marker, asset)),
+  );
+}
+
+/** Plays the result or the original, and stays on the same moment when the user switches. */
+function useVersionPlayback(asset) {
+  const [{ version, sourceMs }, setSelection] = useState({ version: 'result', sourceMs: 0 });
+  const assetPlayback = useAssetPlayback(asset, version);
+  const restorePosition = useEffectEvent(
+    () => sourceMs > 0 && assetPlayback.seekToSource(sourceMs),
+  );
+  useEffect(() => {
+    restorePosition();
+  }, [version]);
+
+  const switchVersion = (nextVersion) =>
+    setSelection({ version: nextVersion, sourceMs: assetPlayback.getSourceMs() });
+  return { assetPlayback, version, switchVersion };
+}
+
+function AssetView({ asset }) {
+  const navigation = useNavigation();
+  const { showMenu } = useDialogs();
+  const actions = useAssetActions(asset);
+  const stage = useSelector((state) => selectAssetStage(state, asset));
+  const markers = useAssetMarkers(asset);
+  const { assetPlayback, version, switchVersion } = useVersionPlayback(asset);
+  const [sheetName, setSheetName] = useState(null);
+  const OpenSheet = SHEETS[sheetName];
+  const hasResult = asset.outputId !== null;
+
+  const openMenu = () =>
+    showMenu(asset.name, [
+      { label: 'Rename', icon: 'pencil-outline', onPress: () => setSheetName('rename') },
+      { label: 'Link to a session', icon: 'flag-outline', onPress: () => setSheetName('link') },
+      asset.isUploaded && {
+        label: 'Process again',
+        icon: 'refresh',
+        onPress: () => setSheetName('reprocess'),
+      },
+      {
+        label: 'Delete',
+        icon: 'trash-outline',
+        isDestructive: true,
+        onPress: actions.confirmDelete,
+      },
+    ]);
+
+  const footer = hasResult && (
+    <>
+      <Button
+        label="Share"
+        icon="share-outline"
+        variant={asset.kind === 'audio' ? 'primary' : 'secondary'}
+        isFlexible
+        isLoading={actions.isSharing}
+        onPress={actions.shareResult}
+      />
+      {asset.kind !== 'audio' && (
+        <Button
+          label="Create post"
+          isFlexible
+          onPress={() => navigation.navigate('PostComposer', { assetId: asset.id })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={asset.name}
+      subtitle={joinParts(
+        KIND_LABELS[asset.kind],
+        asset.durationSec && formatDuration(asset.durationSec),
+      )}
+      onOpenMenu={openMenu}
+      footer={footer}
+    >
+      <ScrollBody isRefreshable>
+        <AssetPlayer assetPlayback={assetPlayback} />
+        {hasResult && (
+          <Row isWrapping justify="space-between">
+            <ChipGroup
+              label="Version"
+              options={listVersionOptions(asset)}
+              value={version}
+              onChange={switchVersion}
+            />
+            {stage === 'ready' && <RecordSyncBadge entity="mediaAsset" id={asset.id} />}
+          </Row>
+        )}
+        {stage !== 'ready' && <AssetStageCard asset={asset} stage={stage} actions={actions} />}
+        {(asset.kind === 'image' ? hasResult : Boolean(asset.source)) && (
+          <AssetResultRows asset={asset} onReprocess={() => setSheetName('reprocess')} />
+        )}
+        {asset.kind === 'video' && (assetPlayback.isAvailable || markers.length > 0) && (
+          <ClipSection markers={markers} assetPlayback={assetPlayback} />
+        )}
+        <AssetDetails asset={asset} onLink={() => setSheetName('link')} />
+      </ScrollBody>
+      {OpenSheet && <OpenSheet asset={asset} onClose={() => setSheetName(null)} />}
+    </Screen>
+  );
+}
+
+export function MediaAssetScreen({ route }) {
+  const asset = useRecord('mediaAsset', route.params.assetId);
+  return asset ? (
+    <AssetView key={asset.id} asset={asset} />
+  ) : (
+    <MissingRecordScreen title="Media" noun="file" />
+  );
+}
