@@ -9,13 +9,11 @@ jest.mock(
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-video', () => ({
   VideoView: 'VideoView',
-  useVideoPlayer: () =>
-    require('react').useState(() => ({
-      addListener: () => ({ remove() {} }),
-      play() {},
-      pause() {},
-      replaceAsync: async () => {},
-    }))[0],
+  useVideoPlayer: (source) =>
+    require('react').useMemo(
+      () => require('./fakeVideoPlayer').createFakeVideoPlayer(source),
+      [source],
+    ),
 }));
 
 // Without measurements, FlashList renders every row.

@@ -1,12 +1,16 @@
+import { ClipMarkerScreen } from './ClipMarkerScreen';
 import { MediaAssetScreen } from './MediaAssetScreen';
 import { MediaScreen } from './MediaScreen';
 import { MediaTrimScreen } from './MediaTrimScreen';
 import { MediaUploadScreen } from './MediaUploadScreen';
+import { VideoAlignmentScreen } from './VideoAlignmentScreen';
 import { WatermarkSettingsScreen } from './WatermarkSettingsScreen';
 
 const editRoutes = [
   { name: 'MediaUpload', component: MediaUploadScreen, path: 'media/upload' },
   { name: 'MediaTrim', component: MediaTrimScreen, path: 'media/assets/:assetId/trim' },
+  { name: 'VideoAlignment', component: VideoAlignmentScreen, path: 'media/assets/:assetId/align' },
+  { name: 'ClipMarker', component: ClipMarkerScreen, path: 'media/clip' },
 ].map((route) => ({ ...route, permission: 'media:write', tab: 'MediaTab' }));
 
 export const mediaRoutes = [

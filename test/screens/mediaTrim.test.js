@@ -1,0 +1,107 @@
+import { act, screen } from '@testing-library/react-native';
+import { createRecording } from '../fakeApi/fakeMedia';
+import {
+  createMediaWorld,
+  findText,
+  loadPlayer,
+  pressButton,
+  waitForSync,
+} from '../support/mediaWorld';
+import { renderApp } from '../support/renderApp';
+
+const TWO_SILENCES = {
+  silencesSec: [
+    [10, 13],
+    [20, 30],
+  ],
+};
+
+async function openTrimScreen(recordingOptions, assetValues) {
+  const world = createMediaWorld();
+  const asset = world.media.seedReadyAsset(assetValues, createRecording(recordingOptions));
+  return { ...(await renderApp({ world, path: `media/assets/${asset.id}/trim` })), asset };
+}
+
+test('it shows the length before and after, and each silence', async () => {
+  await openTrimScreen(TWO_SILENCES);
+
+  expect(await findText('2 silences · 0:13')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1:00 before, 0:47 after')).toBeOnTheScreen();
+  expect(screen.getByText('0:20 – 0:30')).toBeOnTheScreen();
+});
+
+test('a kept silence stays in the processed result', async () => {
+  const { user, team, asset } = await openTrimScreen(TWO_SILENCES);
+
+  await pressButton(user, 'Keep 0:20 – 0:30');
+  expect(screen.getByLabelText('1:00 before, 0:57 after')).toBeOnTheScreen();
+  await pressButton(user, 'Process');
+
+  await waitForSync(() =>
+    expect(team.getRecord('mediaAsset', asset.id).durationSec).toBeCloseTo(57.2, 1),
+  );
+});
+
+test('listening plays a silence with a second of sound before it', async () => {
+  const { user } = await openTrimScreen(TWO_SILENCES);
+  const player = await loadPlayer('/original', 60);
+
+  await pressButton(user, 'Listen to 0:20 – 0:30');
+
+  expect(player).toMatchObject({ currentTime: 19, playing: true });
+});
+
+test('playback previews the result by skipping the cuts', async () => {
+  const { user } = await openTrimScreen(TWO_SILENCES);
+  const player = await loadPlayer('/original', 60);
+  await findText('2 silences · 0:13');
+
+  await pressButton(user, 'Play Onboard');
+  act(() => player.advanceTo(20.2));
+
+  expect(player.currentTime).toBe(29.88);
+});
+
+test('a higher threshold finds the pauses in loud in-car audio', async () => {
+  const { user } = await openTrimScreen({ ...TWO_SILENCES, quietDb: -39 });
+  expect(await findText('Nothing to cut')).toBeOnTheScreen();
+
+  await pressButton(user, 'Increase Threshold');
+
+  expect(screen.getByText('2 silences · 0:13')).toBeOnTheScreen();
+});
+
+test('a longer minimum length leaves short pauses alone', async () => {
+  const { user } = await openTrimScreen(TWO_SILENCES, { minSilenceMs: 3000 });
+
+  await pressButton(user, 'Adjust');
+  await pressButton(user, 'Increase Minimum length');
+
+  expect(screen.getByText('1 silence · 0:10')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ hasAudio: false }, 'This video has no audio'],
+  [{ silencesSec: [[0, 60]] }, 'Silent from start to end'],
+  [{ silencesSec: [[20, 21.9]] }, 'Nothing to cut'],
+])('the recording %j says "%s"', async (recordingOptions, expectedTitle) => {
+  await openTrimScreen(recordingOptions);
+
+  expect(await findText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('an audio briefing can be trimmed, and offers no logo', async () => {
+  await openTrimScreen(TWO_SILENCES, { kind: 'audio' });
+
+  expect(await findText('2 silences · 0:13')).toBeOnTheScreen();
+  expect(screen.queryByText(/logo/i)).toBeNull();
+});
+
+test('leaving with unprocessed choices asks first', async () => {
+  const { user } = await openTrimScreen(TWO_SILENCES);
+
+  await pressButton(user, 'Keep 0:20 – 0:30');
+  await pressButton(user, 'Back');
+
+  expect(await findText('Discard your changes?')).toBeOnTheScreen();
+});
