@@ -33,6 +33,17 @@ const TIMETABLE = [
   { type: 'race', name: 'Race 1', startMin: 24 * 60, durationMin: 50 },
 ];
 
+const LOGISTICS_BY_TRACK = {
+  'Lakeside Circuit': {
+    transport:
+      'Tom takes the truck, leaving the workshop at 05:30 on the day before.\nThe crew van follows at 09:00.',
+    paddockSpot: 'Garage 14, truck bay B3',
+    hotel: 'Hotel Seeblick, Uferweg 8. Six rooms under Apex 27, ten minutes from the gate.',
+    logistics: 'Passes are at the welcome center. The tire service closes at 18:00.',
+  },
+  'Hillcrest Raceway': { paddockSpot: 'Garage 6, shared with one other team' },
+};
+
 const EVENTS = [
   { key: 'past', name: 'Round 2 · Sprint Cup', track: 'Lakeside Circuit', dayOffset: -28 },
   { key: 'live', name: 'Round 3 · Sprint Cup', track: 'Lakeside Circuit', dayOffset: 0 },
@@ -51,6 +62,7 @@ async function seedEvent(admin, { name, track, dayOffset }, entries) {
   const event = await admin.createRecord('event', {
     name,
     track,
+    ...LOGISTICS_BY_TRACK[track],
     timezone: TIMEZONE,
     startDate: getGridTime(TIMETABLE[0]).format('YYYY-MM-DD'),
     endDate: getGridTime(TIMETABLE.at(-1)).format('YYYY-MM-DD'),

@@ -3,6 +3,7 @@ import { getSessionName } from '../../config/labels';
 import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useSetupFormat } from '../../hooks/useSetupFormat';
+import { useTeamLogo } from '../../hooks/useTeamLogo';
 import { useUnits } from '../../hooks/useUnits';
 import { selectDebriefReport } from '../../store/selectors/debriefReport';
 import { renderDebriefDocument } from './pdf/debriefDocument';
@@ -13,7 +14,7 @@ export function useShareDebrief(sessionId) {
   const { sharing } = useAdapters();
   const units = useUnits();
   const setupFormat = useSetupFormat();
-  const logoUri = undefined;
+  const logoUri = useTeamLogo();
 
   return useAction(() => {
     const report = selectDebriefReport(store.getState(), sessionId);

@@ -1,12 +1,150 @@
-import { EmptyState, ListBody, Screen } from '../../components/common';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import {
+  Button,
+  ChipTabs,
+  Column,
+  EmptyState,
+  FloatingButton,
+  IconButton,
+  ListBody,
+  Row,
+  Screen,
+  SearchField,
+  SectionLabel,
+} from '../../components/common';
+import { EventCard } from '../../components/events/EventCard';
+import { MySessionCard } from '../../components/events/MySessionCard';
+import { NextSessionCard } from '../../components/events/NextSessionCard';
+import { usePermission, useSignedInMember } from '../../hooks/useMember';
+import { useNow } from '../../hooks/useNow';
+import { useOpenCreateForm } from '../../hooks/useOpenCreateForm';
+import { useRecords, useRecordsWhere } from '../../hooks/useRecords';
+import { selectNextSlot } from '../../store/selectors/timetable';
+import { SPACING } from '../../theme';
+import { listEventRows, listSearchRows, listSessionRows } from './eventListRows';
+
+const TABS = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+  { value: 'mine', label: 'My sessions' },
+];
+
+const EMPTY_STATES = {
+  upcoming: {
+    icon: 'calendar-outline',
+    title: 'Nothing coming up',
+    message: 'Finished weekends are under Past.',
+  },
+  past: {
+    icon: 'time-outline',
+    title: 'No past events',
+    message: 'An event moves here after its last day.',
+  },
+  mine: {
+    icon: 'person-outline',
+    title: 'No sessions for you',
+    message: 'The sessions that you are assigned to drive appear here.',
+  },
+  search: {
+    icon: 'search-outline',
+    title: 'No event matches',
+    message: 'Search by name, track or year.',
+  },
+  firstForAdmin: {
+    icon: 'flag-outline',
+    title: 'No events yet – create your first race weekend',
+    message: 'An event holds the timetable, and each session its setup, data and debrief.',
+  },
+  firstForMember: {
+    icon: 'flag-outline',
+    title: 'No events yet',
+    message: 'Race weekends appear here once an admin adds them.',
+  },
+};
+
+/** `query` is null while the search is closed. */
+function Toolbar({ tab, query, onChangeTab, onChangeQuery }) {
+  if (query === null) {
+    return (
+      <Row style={{ gap: 0, paddingRight: SPACING.sm }}>
+        <Column isFlexible>
+          <ChipTabs options={TABS} value={tab} onChange={onChangeTab} />
+        </Column>
+        <IconButton
+          label="Search events"
+          icon="search"
+          color="textMuted"
+          onPress={() => onChangeQuery('')}
+        />
+      </Row>
+    );
+  }
+  return (
+    <Row style={{ minHeight: 56, paddingLeft: SPACING.lg, paddingRight: SPACING.md }}>
+      <Column isFlexible>
+        <SearchField autoFocus label="Name, track or year" value={query} onChange={onChangeQuery} />
+      </Column>
+      <Button variant="link" label="Cancel" onPress={() => onChangeQuery(null)} />
+    </Row>
+  );
+}
+
+function renderRow(row, now) {
+  if (row.type === 'label') {
+    return <SectionLabel label={row.label} icon="calendar-outline" />;
+  }
+  return row.type === 'event' ? (
+    <EventCard event={row.event} now={now} />
+  ) : (
+    <MySessionCard session={row.session} isFinished={row.isFinished} />
+  );
+}
 
 export function EventsScreen() {
+  const now = useNow();
+  const canCreate = usePermission('schedule:write');
+  const openEventForm = useOpenCreateForm('event', 'EventForm');
+  const events = useRecords('event');
+  const mySessions = useRecordsWhere('session', 'driverMemberId', useSignedInMember()?.id);
+  const nextSlot = useSelector((state) => selectNextSlot(state, now));
+  const [tab, setTab] = useState('upcoming');
+  const [query, setQuery] = useState(null);
+
+  const hasEvents = events.length > 0;
+  const view = query === null ? tab : 'search';
+  const firstRunState = canCreate ? EMPTY_STATES.firstForAdmin : EMPTY_STATES.firstForMember;
+  const createAction = canCreate && { label: 'Create event', onPress: () => openEventForm() };
+
+  function listRows() {
+    if (view === 'search') {
+      return listSearchRows(events, query, now);
+    }
+    return view === 'mine' ? listSessionRows(mySessions, now) : listEventRows(events, view, now);
+  }
+
   return (
-    <Screen title="Events">
+    <Screen
+      title="Events"
+      toolbar={
+        hasEvents && (
+          <Toolbar tab={tab} query={query} onChangeTab={setTab} onChangeQuery={setQuery} />
+        )
+      }
+      floatingButton={hasEvents && createAction && <FloatingButton {...createAction} />}
+    >
       <ListBody
-        data={[]}
+        key={view}
+        data={listRows()}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => renderRow(item, now)}
+        header={view === 'upcoming' && nextSlot && <NextSessionCard slot={nextSlot} now={now} />}
         emptyState={
-          <EmptyState icon="flag-outline" title="No events yet – create your first race weekend" />
+          hasEvents ? (
+            <EmptyState {...EMPTY_STATES[view]} />
+          ) : (
+            <EmptyState {...firstRunState} action={createAction} />
+          )
         }
       />
     </Screen>

@@ -1,0 +1,153 @@
+const DRY_DAY = { trackCondition: 'dry', wind: 'calm' };
+
+// `runIndex` counts a car's sessions within the event. `balances` are entry, mid and exit by corner
+// number. A note is `[user, corner number, text]`, and a job's `path` is the field that closed it.
+export const DEMO_DEBRIEFS = [
+  {
+    eventKey: 'past',
+    carIndex: 0,
+    runIndex: 1,
+    answers: {
+      ...DRY_DAY,
+      grip: 3,
+      traffic: 'some',
+      confidence: 4,
+      limitation: 'topSpeed',
+      verdict: 'better',
+      decision: 'keep',
+    },
+    balances: { 1: [0, -1, 0], 5: [0, -1, 0], 6: [0, 0, 0] },
+    notes: [
+      ['driver', null, 'The extra camber keeps the fronts alive. We lose time on the straight.'],
+    ],
+    jobs: [
+      {
+        kind: 'setup',
+        text: 'Take some rear wing off',
+        owner: 'engineer',
+        path: 'chassis.wingAngle.rear',
+      },
+    ],
+  },
+  {
+    eventKey: 'past',
+    carIndex: 0,
+    runIndex: 3,
+    answers: {
+      ...DRY_DAY,
+      grip: 4,
+      traffic: 'heavy',
+      confidence: 4,
+      traction: 3,
+      balanceTrend: 'moreOversteer',
+      limitation: 'tires',
+      verdict: 'unsure',
+    },
+    balances: { 3: [0, 0, 1], 5: [0, 0, 2], 7: [0, 0, 2] },
+    notes: [['spotter', 5, 'Visibly sliding on exit from lap 8 onward.']],
+    jobs: [
+      { kind: 'repair', text: 'Replace the cracked splitter stay', owner: 'admin', isDone: true },
+    ],
+  },
+  {
+    eventKey: 'live',
+    carIndex: 0,
+    runIndex: 0,
+    answers: {
+      ...DRY_DAY,
+      grip: 2,
+      traffic: 'some',
+      confidence: 3,
+      brakingStability: 2,
+      traction: 2,
+      curbRiding: 4,
+      balanceTrend: 'stable',
+      limitation: 'braking',
+    },
+    balances: { 1: [-2, -1, 0], 3: [-1, -1, 1], 5: [0, -1, 2], 6: [0, 0, 0] },
+    details: {
+      1: { hasLockUp: true, entryInput: 'braking' },
+      5: { hasWheelspin: true, exitInput: 'onPower' },
+    },
+    notes: [['driver', 1, 'The inside front locks as soon as I turn in on the brake.']],
+    jobs: [
+      {
+        kind: 'setup',
+        text: 'Move the brake bias rearward',
+        owner: 'engineer',
+        path: 'chassis.brakeBias',
+      },
+      {
+        kind: 'setup',
+        text: 'More differential preload',
+        owner: 'engineer',
+        path: 'gearing.differentialPreload',
+      },
+    ],
+  },
+  {
+    eventKey: 'live',
+    carIndex: 0,
+    runIndex: 1,
+    answers: {
+      ...DRY_DAY,
+      grip: 4,
+      traffic: 'clear',
+      confidence: 4,
+      brakingStability: 4,
+      traction: 4,
+      curbRiding: 3,
+      balanceTrend: 'moreUndersteer',
+      limitation: 'understeer',
+      verdict: 'better',
+      decision: 'keep',
+    },
+    balances: {
+      1: [0, -1, 0],
+      2: [0, 0, 0],
+      3: [0, -2, 1],
+      4: [-1, 0, 0],
+      5: [-1, -2, 0],
+      6: [1, 0, 0],
+      7: [0, -1, 0],
+    },
+    details: { 3: { midInput: 'releasing', confidence: 2 }, 6: { hasBottoming: true } },
+    notes: [
+      ['driver', 3, 'Front washes out once I come off the brake.'],
+      ['spotter', 3, 'He misses the apex by half a car on most laps.'],
+      ['engineer', 4, 'The data shows a lift that the best lap doesn’t have.'],
+      [
+        'driver',
+        null,
+        'Braking is fixed. Give me more front in the slow corners and there is half a second in it.',
+      ],
+    ],
+    jobs: [
+      {
+        kind: 'setup',
+        text: 'Soften the front anti-roll bar',
+        owner: 'engineer',
+        path: 'suspension.antiRollBarPosition.front',
+      },
+      { kind: 'repair', text: 'Bleed the rear brakes', owner: 'admin' },
+      { kind: 'driving', text: 'Stay flat through Turn 4', owner: 'driver' },
+    ],
+  },
+  {
+    eventKey: 'live',
+    carIndex: 1,
+    runIndex: 0,
+    answers: {
+      ...DRY_DAY,
+      grip: 2,
+      traffic: 'heavy',
+      confidence: 3,
+      traction: 2,
+      limitation: 'traction',
+    },
+    balances: { 5: [0, 0, 2], 7: [1, 0, 2] },
+    details: { 7: { hasSnap: true } },
+    notes: [['secondDriver', 7, 'It snaps when the inside rear touches the curb.']],
+    jobs: [{ kind: 'repair', text: 'Fix the radio’s push-to-talk button', owner: 'admin' }],
+  },
+];

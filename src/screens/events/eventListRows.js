@@ -1,0 +1,60 @@
+import { getEventStatus, getSessionStatus, sortSessions } from '@outlap/domain/schedule';
+import { formatCount } from '../../utils/format';
+
+const compareStartDates = (a, b) =>
+  a.startDate.localeCompare(b.startDate) || a.name.localeCompare(b.name);
+
+/** Drops letter case and accents, so that `nurburg` finds `Nürburgring`. */
+const normalizeText = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+function createSection(label, rows) {
+  return rows.length > 0 ? [{ id: label, type: 'label', label }, ...rows] : [];
+}
+
+const toEventRow = (event) => ({ id: event.id, type: 'event', event });
+
+function splitEvents(events, now) {
+  const sortedEvents = [...events].sort(compareStartDates);
+  const isPast = (event) => getEventStatus(event, now) === 'past';
+  return {
+    upcoming: sortedEvents.filter((event) => !isPast(event)).map(toEventRow),
+    past: sortedEvents.filter(isPast).reverse().map(toEventRow),
+  };
+}
+
+/** `tab` is `upcoming`, soonest first, or `past`, latest first. */
+export function listEventRows(events, tab, now) {
+  const rows = splitEvents(events, now)[tab];
+  return createSection(formatCount(rows.length, 'race weekend'), rows);
+}
+
+/** Finds the events, upcoming and past, whose name, track or year has every word of `query`. */
+export function listSearchRows(events, query, now) {
+  const words = normalizeText(query).split(/\s+/);
+  const matches = events.filter(({ name, track, startDate }) => {
+    const text = normalizeText(`${name} ${track} ${startDate.slice(0, 4)}`);
+    return words.every((word) => text.includes(word));
+  });
+  const { upcoming, past } = splitEvents(matches, now);
+  return [...createSection('Upcoming', upcoming), ...createSection('Past', past)];
+}
+
+export function listSessionRows(sessions, now) {
+  const rows = sortSessions(sessions).map((session) => ({
+    id: session.id,
+    type: 'session',
+    session,
+    isFinished: getSessionStatus(session, now) === 'finished',
+  }));
+  return [
+    ...createSection(
+      'Coming up',
+      rows.filter((row) => !row.isFinished),
+    ),
+    ...createSection('Driven', rows.filter((row) => row.isFinished).reverse()),
+  ];
+}
