@@ -51,15 +51,15 @@ function findEstimatedTimes({ timeMs, speedKph }) {
   return [...onsetTimes];
 }
 
-/** Returns the distances at which braking begins. Below 5 Hz there are none. */
-export function findBrakePointsM(trace, { isLowRate, brakeExtent }) {
+/** Returns the distances at which braking begins. Below 5 Hz it returns null. */
+export function findBrakePointsM(trace, { isLowRate, brakeExtent }, maxCount) {
   if (isLowRate) {
-    return [];
+    return null;
   }
   const onsetTimes = brakeExtent
     ? findMeasuredTimes(trace, brakeExtent)
     : findEstimatedTimes(trace);
-  return onsetTimes.map((timeMs) =>
+  return onsetTimes.slice(0, maxCount).map((timeMs) =>
     Math.round(interpolateAtKey(trace.timeMs, trace.distanceM, timeMs)),
   );
 }

@@ -77,7 +77,8 @@ function getTypicalPass(passes) {
 
 /**
  * Returns the best lap's corners with, over the representative laps, the `bestPass` through each,
- * the `typicalPass` of the other laps, and `timeLostMs` between the two.
+ * the `typicalPass` of the other laps, and `timeLostMs` between the two. `bestPassLap` and
+ * `typicalPassLap` are the laps that show them.
  */
 export function summarizeCorners(layout, laps) {
   const alignedLaps = listRepresentativeLaps(laps.filter((lap) => isLapOnLayout(layout, lap)));
@@ -96,10 +97,13 @@ export function summarizeCorners(layout, laps) {
     const bestPass = findMinBy(passes, (pass) => pass.timeMs);
     const otherPasses = passes.filter((pass) => pass !== bestPass);
     const typicalPass = getTypicalPass(otherPasses.length > 0 ? otherPasses : passes);
+    const getLap = (pass) => alignedLaps[passes.indexOf(pass)];
     return {
       ...corner,
       bestPass,
       typicalPass,
+      bestPassLap: getLap(bestPass),
+      typicalPassLap: getLap(findMinBy(otherPasses, (p) => Math.abs(p.timeMs - typicalPass.timeMs))),
       timeLostMs: Math.round(typicalPass.timeMs - bestPass.timeMs),
       speedClass: getSpeedClass(corner.minSpeedKph / topSpeedKph),
     };

@@ -36,7 +36,7 @@ export function createProfile({ trace, timeMs, startM }, samples) {
     minima: findExtrema(speedKph, MINIMUM_PROMINENCE_KPH)
       .valleys.slice(0, MAX_EVENT_COUNT)
       .map((index) => [Math.round(distanceM[index]), roundToTenth(speedKph[index])]),
-    brakePointsM: findBrakePointsM(trace, samples).slice(0, MAX_EVENT_COUNT),
+    brakePointsM: findBrakePointsM(trace, samples, MAX_EVENT_COUNT),
     isBrakeEstimated: !samples.brake,
   };
 }
@@ -104,7 +104,7 @@ export function listSpeedPoints(layout, lap, fromM, toM) {
 /** Returns the first brake point from `fromM` to `toM`, or null. */
 export function findBrakePointM(layout, lap, fromM, toM) {
   const firstM = Math.min(
-    ...lap.profile.brakePointsM.map((lapM) => unwrapDistanceM(layout, lap, lapM, fromM)),
+    ...(lap.profile.brakePointsM ?? []).map((lapM) => unwrapDistanceM(layout, lap, lapM, fromM)),
   );
   return firstM <= toM ? firstM : null;
 }

@@ -1,13 +1,12 @@
 import { z } from 'zod';
-import { applyCornerEdit, isCornerEditPossible } from '../analysis/layout-edits.js';
+import { applyCornerEdit, cornerNameSchema, isCornerEditPossible } from '../analysis/layout-edits.js';
 import { DomainError } from '../errors/index.js';
-import { createTextSchema, idSchema } from '../validation/index.js';
+import { idSchema } from '../validation/index.js';
 import { defineEntity } from './define-entity.js';
 
 const MAX_CORNER_COUNT = 300;
 
 const cornerIdSchema = z.string().min(1).max(36);
-export const cornerNameSchema = createTextSchema(40);
 
 // An edit names what it changes, so that two people can edit different corners at the same time.
 const cornerEditSchema = z.discriminatedUnion('type', [

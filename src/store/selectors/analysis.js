@@ -6,10 +6,8 @@ import {
 } from '@outlap/domain/analysis';
 import { sortSessions } from '@outlap/domain/schedule';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { selectLocalLayouts, selectSessionLaps } from './laps';
 import { selectRecord, selectRecordsWhere } from './records';
-
-const selectSessionLaps = (state, id) => selectRecordsWhere(state, 'lap', 'sessionId', id);
-const selectLocalLayouts = () => [];
 
 const getLayoutId = weakMapMemoize(findLayoutId);
 const getBestLap = weakMapMemoize(findBestLap);

@@ -1,0 +1,106 @@
+import { listCornerZones } from '@outlap/domain/analysis';
+import { formatQuantity } from '@outlap/domain/units';
+import { useMemo } from 'react';
+import { useLapTraces } from '../../hooks/useLapTraces';
+import { useUnits } from '../../hooks/useUnits';
+import { useTheme } from '../../theme';
+import { formatDeltaSec, getDeltaTone } from '../../utils/analysisFormat';
+import { joinParts } from '../../utils/format';
+import { DistanceCharts } from '../charts/DistanceCharts';
+import { Badge, Card, Column, Divider, Row, Text } from '../common';
+import { createPedalPanel, createSpeedPanel, hasSeries } from './lapPanels';
+
+const SPEED_CLASS_LABELS = { slow: 'Slow', medium: 'Medium', fast: 'Fast' };
+const VALUE_STYLE = { width: '30%' };
+
+function PassTable({ corner, hasBrakePoints }) {
+  const units = useUnits();
+  const { bestPass, typicalPass, isBrakeEstimated, timeLostMs } = corner;
+  const passes = timeLostMs > 0 ? [bestPass, typicalPass] : [bestPass];
+  const formatSpeed = (speedKph) => formatQuantity(speedKph, 'speed', units);
+  const rows = [
+    ['Min speed', (pass) => formatSpeed(pass.minSpeedKph)],
+    hasBrakePoints && [
+      isBrakeEstimated ? 'Brake point (est.)' : 'Brake point',
+      ({ brakeM }) => (brakeM === null ? 'None' : formatQuantity(brakeM, 'distance', units)),
+    ],
+    ['Exit speed', (pass) => formatSpeed(pass.exitSpeedKph)],
+    ['Time', (pass) => `${(pass.timeMs / 1000).toFixed(2)} s`],
+  ].filter(Boolean);
+  const headings = [`Best · L${bestPass.lapNumber}`, 'Typical'];
+  const tones = ['best', 'primary'];
+
+  return (
+    <Column gap="sm">
+      <Row gap="xs" justify="flex-end">
+        {passes.map((_, index) => (
+          <Text key={index} variant="label" color={tones[index]} align="right" style={VALUE_STYLE}>
+            {headings[index]}
+          </Text>
+        ))}
+      </Row>
+      {rows.map(([label, formatValue]) => (
+        <Row key={label} accessible gap="xs">
+          <Text color="textMuted" style={{ flex: 1 }}>
+            {label}
+          </Text>
+          {passes.map((pass, index) => (
+            <Text key={index} variant="bodyStrong" align="right" style={VALUE_STYLE}>
+              {formatValue(pass)}
+            </Text>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** Draws the best pass through the corner over a typical one. */
+function PassCharts({ layout, corner, cursor }) {
+  const { colors } = useTheme();
+  const units = useUnits();
+  const { bestPassLap: bestLap, typicalPassLap: typicalLap } = corner;
+  const [bestTrace, typicalTrace] = useLapTraces([bestLap, typicalLap]).traces;
+  const zone = listCornerZones(layout)[corner.number - 1];
+  const corners = useMemo(() => [corner], [corner]);
+  const panels = useMemo(() => {
+    const laps = [
+      { lap: bestLap, trace: bestTrace, label: 'best pass', color: colors.best },
+      { lap: typicalLap, trace: typicalTrace, label: 'typical pass', color: colors.primary },
+    ].filter(({ lap }) => lap);
+    const pedalPanels = ['brake', 'throttle'].map((name) => createPedalPanel({ layout }, laps, name));
+    return [createSpeedPanel({ layout }, laps, units), ...pedalPanels].filter(hasSeries);
+  }, [layout, bestLap, bestTrace, typicalLap, typicalTrace, colors, units]);
+
+  return <DistanceCharts {...{ panels, corners, cursor }} startM={zone.startM} endM={zone.endM} />;
+}
+
+/** One corner of summarizeCorners. `hasBrakePoints` is false for a logger below 5 Hz. */
+export function CornerCard({ layout, corner, cursor, hasBrakePoints }) {
+  const { number, name, direction, speedClass, timeLostMs } = corner;
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Column isFlexible>
+          <Text role="heading" variant="heading">
+            Turn {number}
+          </Text>
+          <Text variant="secondary" color="textMuted">
+            {joinParts(name, `${SPEED_CLASS_LABELS[speedClass]} ${direction}`)}
+          </Text>
+        </Column>
+        {timeLostMs > 0 && (
+          <Badge label={`${formatDeltaSec(timeLostMs)} a lap`} tone={getDeltaTone(timeLostMs)} />
+        )}
+      </Row>
+      <PassTable corner={corner} hasBrakePoints={hasBrakePoints} />
+      <Text variant="secondary" color="textMuted">
+        {hasBrakePoints
+          ? 'The brake point is the distance before the apex.'
+          : 'Brake points need GPS at 5 Hz or more.'}
+      </Text>
+      <Divider />
+      <PassCharts layout={layout} corner={corner} cursor={cursor} />
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { findMinBy } from '@outlap/domain/analysis';
+import { useEffect, useMemo, useRef } from 'react';
+import { SPACING } from '../../theme';
+import { useCursor } from '../charts/cursor';
+import { Card, IconButton, Notice, Row, ScrollBody, SectionLabel } from '../common';
+import { CornerNotes } from '../debrief/CornerNotes';
+import { TimeLostMap } from './ColoredMaps';
+import { CornerCard } from './CornerCard';
+import { CornerTable } from './CornerTable';
+import { NoLayoutNotice } from './NoLayoutNotice';
+
+const STEP_BUTTONS_STYLE = { position: 'absolute', left: 0, right: 0, bottom: 0 };
+
+function CornerBrowser({ sessionId, layout, corners, header, cornerNumber, onSelectNumber }) {
+  const navigation = useNavigation();
+  const scrollRef = useRef(null);
+  const corner = corners[cornerNumber - 1] ?? findMinBy(corners, (c) => -c.timeLostMs);
+  const cursor = useCursor(corner.apexM);
+  const deltasMs = useMemo(() => corners.map(({ timeLostMs }) => timeLostMs), [corners]);
+  useEffect(() => cursor.moveTo(corner.apexM), [cursor, corner.apexM]);
+
+  const stepBy = (step) => onSelectNumber(corners.at((corner.number - 1 + step) % corners.length).number);
+
+  function selectFromTable({ number }) {
+    onSelectNumber(number);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  return (
+    <ScrollBody ref={scrollRef} isRefreshable>
+      {header}
+      <Card style={{ paddingTop: SPACING.sm }}>
+        <TimeLostMap
+          {...{ layout, deltasMs, cursor }}
+          height={170}
+          selectedCornerId={corner.id}
+          onSelectCorner={({ number }) => onSelectNumber(number)}
+        />
+        <Row justify="space-between" pointerEvents="box-none" style={STEP_BUTTONS_STYLE}>
+          <IconButton label="Previous corner" icon="chevron-back" onPress={() => stepBy(-1)} />
+          <IconButton label="Next corner" icon="chevron-forward" onPress={() => stepBy(1)} />
+        </Row>
+      </Card>
+      <CornerCard
+        {...{ layout, corner, cursor }}
+        hasBrakePoints={corner.bestPassLap.profile.brakePointsM !== null}
+      />
+      <CornerNotes sessionId={sessionId} corner={corner.number} />
+      <SectionLabel
+        label="Best lap by corner"
+        detail="Edit corners"
+        onPressDetail={() => navigation.navigate('TrackLayout', { layoutId: layout.id })}
+      />
+      <CornerTable corners={corners} selectedId={corner.id} onSelect={selectFromTable} />
+    </ScrollBody>
+  );
+}
+
+export function CornersTab({ laps, ...props }) {
+  if (props.corners.length > 0) {
+    return <CornerBrowser {...props} />;
+  }
+  return (
+    <ScrollBody isRefreshable>
+      {props.header}
+      {props.layout ? (
+        <Notice
+          tone="neutral"
+          title="No corner figures"
+          message="They need a lap that counts. The Laps tab says why each one is left out."
+        />
+      ) : (
+        <NoLayoutNotice laps={laps} />
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,132 @@
+import { compareCorners, isLapOnLayout, listCorners } from '@outlap/domain/analysis';
+import { useMemo, useState } from 'react';
+import { useLapTraces } from '../../hooks/useLapTraces';
+import { useUnits } from '../../hooks/useUnits';
+import { SPACING, useTheme } from '../../theme';
+import { useCursor } from '../charts/cursor';
+import { DistanceCharts } from '../charts/DistanceCharts';
+import { Button, Card, Chip, Notice, Row, Skeleton } from '../common';
+import { SpeedMap, TimeLostMap } from './ColoredMaps';
+import { LapPicker } from './LapPicker';
+import {
+  createLapDeltaPanel,
+  createPedalPanel,
+  createRpmPanel,
+  createSpeedPanel,
+  hasSeries,
+} from './lapPanels';
+
+const MAP_HEIGHT = 170;
+const NO_CORNERS = [];
+
+function ComparisonMap({ layout, reference, compared, ...mapProps }) {
+  const [mode, setMode] = useState('timeLost');
+  const deltasMs = useMemo(
+    () => compareCorners(layout, compared?.lap, reference.lap).map((corner) => corner.deltaMs),
+    [layout, compared, reference],
+  );
+  const canShowTimeLost = deltasMs.length > 0;
+  const modeChip = (value, label) => (
+    <Chip label={label} isPlain isSelected={mode === value} onPress={() => setMode(value)} />
+  );
+
+  return (
+    <>
+      {canShowTimeLost && (
+        <Row role="radiogroup" aria-label="Map colors" gap="xs" style={{ marginTop: -SPACING.sm }}>
+          {modeChip('timeLost', 'Time lost')}
+          {modeChip('speed', 'Speed')}
+        </Row>
+      )}
+      {canShowTimeLost && mode === 'timeLost' ? (
+        <TimeLostMap layout={layout} deltasMs={deltasMs} height={MAP_HEIGHT} {...mapProps} />
+      ) : (
+        <SpeedMap layout={layout} lap={reference.lap} height={MAP_HEIGHT} {...mapProps} />
+      )}
+    </>
+  );
+}
+
+/** Takes the result of useLapSelection, and draws its two laps on a map and in charts. */
+export function LapComparisonCard({ layout: sessionLayout, selection, initialCursorM }) {
+  const { choices, reference, compared, selectReference, selectCompared } = selection;
+  const { colors } = useTheme();
+  const units = useUnits();
+  const cursor = useCursor(initialCursorM);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { traces, isLoading, error, reload } = useLapTraces([reference.lap, compared?.lap]);
+  const [referenceTrace, comparedTrace] = traces;
+  const layout = isLapOnLayout(sessionLayout, reference.lap) ? sessionLayout : null;
+  const lengthM = layout?.lengthM ?? referenceTrace?.distanceM.at(-1);
+
+  const [mainPanels, extraPanels] = useMemo(() => {
+    const track = { layout, lengthM };
+    const laps = [
+      { ...reference, trace: referenceTrace, color: colors.best },
+      compared && { ...compared, trace: comparedTrace, color: colors.primary },
+    ].filter(Boolean);
+    const pedalPanels = ['throttle', 'brake'].map((name) => createPedalPanel(track, laps, name));
+    return [
+      [createSpeedPanel(track, laps, units), createLapDeltaPanel(track, laps)].filter(hasSeries),
+      [...pedalPanels, createRpmPanel(track, laps)].filter(hasSeries),
+    ];
+  }, [layout, lengthM, reference, referenceTrace, compared, comparedTrace, colors, units]);
+
+  const expandButton = extraPanels.length > 0 && (
+    <Button
+      variant="link"
+      isCompact
+      label={isExpanded ? 'Less' : 'More'}
+      accessibilityLabel={isExpanded ? 'Hide pedals and RPM' : 'Show pedals and RPM'}
+      icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+      onPress={() => setIsExpanded(!isExpanded)}
+    />
+  );
+
+  return (
+    <Card style={{ gap: SPACING.xs }}>
+      {layout && (
+        <ComparisonMap
+          {...{ layout, reference, compared, cursor }}
+          onSelectCorner={(corner) => cursor.moveTo(corner.apexM)}
+        />
+      )}
+      <Row>
+        <LapPicker
+          title="Reference lap"
+          tone="best"
+          choices={choices}
+          value={reference}
+          onChange={selectReference}
+        />
+        {compared && (
+          <LapPicker
+            title="Compared lap"
+            tone="primary"
+            choices={choices}
+            value={compared}
+            onChange={selectCompared}
+          />
+        )}
+      </Row>
+      {lengthM > 0 && (
+        <DistanceCharts
+          panels={isExpanded ? [...mainPanels, ...extraPanels] : mainPanels}
+          corners={layout ? listCorners(layout) : NO_CORNERS}
+          cursor={cursor}
+          endM={lengthM}
+          accessory={expandButton}
+        />
+      )}
+      {!lengthM && isLoading && <Skeleton height={160} />}
+      {error && (
+        <Notice
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message={`${layout ? 'Pedals and RPM' : 'The charts'} aren’t on this phone yet. Tap to load them.`}
+          onPress={reload}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { RADII } from '../../theme';
+import { Row, Text } from '../common';
+
+const SWATCH_HEIGHT = 5;
+
+/** A color scale from `startLabel` to `endLabel`. */
+export function MapLegend({ colors, startLabel, endLabel }) {
+  return (
+    <Row accessible aria-label={`Map colors from ${startLabel} to ${endLabel}`} justify="center">
+      <Text variant="caption" color="textMuted">
+        {startLabel}
+      </Text>
+      <Row style={{ gap: 0, width: 72, borderRadius: RADII.pill, overflow: 'hidden' }}>
+        {colors.map((color) => (
+          <View key={color} style={{ flex: 1, height: SWATCH_HEIGHT, backgroundColor: color }} />
+        ))}
+      </Row>
+      <Text variant="caption" color="textMuted">
+        {endLabel}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,11 @@
+/** From slow to fast. The ramp also rises in lightness, so it reads without color vision. */
+export const SPEED_RAMPS = {
+  light: ['#4c1d95', '#4338ca', '#2563eb', '#0284c7', '#0d9488', '#16a34a', '#65a30d', '#ca8a04'],
+  dark: ['#8b5cf6', '#6d74f7', '#3b82f6', '#0ea5e9', '#14b8a6', '#22c55e', '#a3e635', '#fde047'],
+};
+
+/** One color for each compared session, after the reference. */
+export const SERIES_COLORS = {
+  light: ['#2563eb', '#c2410c', '#0f766e', '#be185d', '#4d7c0f', '#7c3aed'],
+  dark: ['#60a5fa', '#fb923c', '#2dd4bf', '#f472b6', '#a3e635', '#a78bfa'],
+};
