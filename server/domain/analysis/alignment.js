@@ -2,7 +2,9 @@ import { findFloorIndex, findMinBy, getQuantile, wrap } from './numeric.js';
 import { getLinePath, getLineProjection } from './reference-line.js';
 import { getScaleByLength } from './track-scale.js';
 
-export const MAX_LENGTH_ERROR = 0.03;
+const MAX_LENGTH_ERROR = 0.03;
+// A wide line only lengthens a lap, and on a small track by more than the share above.
+const EXTRA_LENGTH_M = 10;
 // Prefers the expected distance where both sides of a hairpin are about equally near.
 const JUMP_PENALTY = 0.02;
 const DIRECTION_BASE_M = 10;
@@ -70,7 +72,9 @@ function findStartEstimateM(layout, path, drivenM) {
 export function alignTrace(layout, trace) {
   const { lengthM, isClosed } = layout;
   const drivenM = trace.distanceM;
-  if (Math.abs(drivenM.at(-1) / lengthM - 1) > MAX_LENGTH_ERROR) {
+  const maxErrorM = lengthM * MAX_LENGTH_ERROR;
+const errorM = drivenM.at(-1) - lengthM;
+if (errorM < -maxErrorM || errorM > maxErrorM + EXTRA_LENGTH_M) {
     return null;
   }
   const path = getLineProjection(layout).toPath(trace);
@@ -89,7 +93,7 @@ export function alignTrace(layout, trace) {
     distanceM[index] = Math.min(lengthM, lineM - startM);
     squaredOffsets[index] = location.squaredOffset;
   }
-  if (Math.abs((lineM - startM) / lengthM - 1) > MAX_LENGTH_ERROR) {
+  if (Math.abs(lineM - startM - lengthM) > maxErrorM) {
     return null;
   }
   distanceM[distanceM.length - 1] = lengthM;

@@ -1,12 +1,14 @@
 import { listCorners, listCornerZones } from './corners.js';
 import { findBestLap, getRangeTimeMs, isLapOnLayout, listRepresentativeLaps } from './lap-stats.js';
-import { findMinBy, getExtent, getMedian, roundToTenth } from './numeric.js';
+import { findMinBy, getExtent, getMedian, getQuantile, roundToTenth } from './numeric.js';
 import { findBrakePointM, getSpeedKph, listSpeedPoints } from './profile.js';
 import { getScaleByLength } from './track-scale.js';
 
 // Shares of the lap's top speed, so that the classes suit karts and cars alike.
 const MAX_SLOW_RATIO = 0.42;
 const MAX_MEDIUM_RATIO = 0.6;
+const SPEED_SAMPLE_COUNT = 24;
+const BEST_PASS_SPEED_QUANTILE = 0.6;
 
 /** Searches from the speed peak after the previous corner. The pedal goes down just before it. */
 function findBrakeM(layout, lap, { corner, previousApexM, slowestM }) {
@@ -65,6 +67,26 @@ function getSpeedClass(speedRatio) {
   return speedRatio <= MAX_MEDIUM_RATIO ? 'medium' : 'fast';
 }
 
+/** The harmonic mean, which ranks passes by time without using their positions. */
+function getMeanSpeedKph(layout, lap, { startM, endM }) {
+  let paceSum = 0;
+  for (let index = 0; index < SPEED_SAMPLE_COUNT; index += 1) {
+    const distanceM = startM + ((endM - startM) * (index + 0.5)) / SPEED_SAMPLE_COUNT;
+    paceSum += 1 / Math.max(1, getSpeedKph(layout, lap, distanceM));
+  }
+  return SPEED_SAMPLE_COUNT / paceSum;
+}
+
+/** A drift in position can make a pass look quick, so its logged speed has to agree. */
+function findBestPass(passes, meanSpeedsKph) {
+  const minSpeedKph = getQuantile(meanSpeedsKph, BEST_PASS_SPEED_QUANTILE);
+  const maxTimeMs = getMedian(passes.map((pass) => pass.timeMs));
+  const confirmedPasses = passes.filter(
+    (pass, index) => meanSpeedsKph[index] >= minSpeedKph && pass.timeMs <= maxTimeMs,
+  );
+  return findMinBy(confirmedPasses.length > 0 ? confirmedPasses : passes, (pass) => pass.timeMs);
+}
+
 /** Returns the median of each figure. `brakeM` is null unless most of the `passes` brake. */
 function getTypicalPass(passes) {
   const getTypical = (name) => {
@@ -87,14 +109,16 @@ export function summarizeCorners(layout, laps) {
     return [];
   }
   const rows = alignedLaps.map((lap) => getCornerStats(layout, lap));
-  const topSpeedKph = getExtent(bestLap.profile.speedsKph).max;
+  const zones = listCornerZones(layout);
+const topSpeedKph = getExtent(bestLap.profile.speedsKph).max;
 
   return rows[alignedLaps.indexOf(bestLap)].map((corner, index) => {
     const passes = rows.map((row, lapIndex) => {
       const { timeMs, minSpeedKph, exitSpeedKph, brakeM } = row[index];
       return { lapNumber: alignedLaps[lapIndex].number, timeMs, minSpeedKph, exitSpeedKph, brakeM };
     });
-    const bestPass = findMinBy(passes, (pass) => pass.timeMs);
+    const meanSpeedsKph = alignedLaps.map((lap) => getMeanSpeedKph(layout, lap, zones[index]));
+const bestPass = findBestPass(passes, meanSpeedsKph);
     const otherPasses = passes.filter((pass) => pass !== bestPass);
     const typicalPass = getTypicalPass(otherPasses.length > 0 ? otherPasses : passes);
     const getLap = (pass) => alignedLaps[passes.indexOf(pass)];

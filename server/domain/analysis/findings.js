@@ -5,7 +5,7 @@ const FINDINGS_NAMESPACE = '6d1c7a52-3f0b-4f6e-9a57-0c2f5b8e41d3';
 // Smaller differences are within the noise of GPS.
 const MIN_TIME_LOST_MS = 30;
 const MIN_BRAKE_DIFFERENCE_M = 4;
-const MIN_SPEED_DIFFERENCE_KPH = 1.5;
+const MIN_SPEED_DIFFERENCE_KPH = 1;
 
 const roundIfSignificant = (value, minimum) => (Math.abs(value) >= minimum ? Math.round(value) : 0);
 

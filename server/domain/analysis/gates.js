@@ -11,10 +11,20 @@ const PROPOSAL_COUNT = 6;
 // A proposed gate lies on the straight, where the speed is this share of the peak that follows.
 const PROPOSAL_SPEED_RATIO = 0.92;
 
+/** Of two crossings less than a lap apart, the one further out belongs to a nearby straight. */
+function addCrossing(crossings, crossing) {
+  const previous = crossings.at(-1);
+  if (!previous || crossing.timeMs - previous.timeMs >= MIN_LAP_TIME_MS) {
+    crossings.push(crossing);
+  } else if (crossing.offsetM < previous.offsetM) {
+    crossings[crossings.length - 1] = crossing;
+  }
+}
+
 /** Returns the interpolated times at which the samples pass `gate` in its direction. */
 export function findCrossingTimes({ timeMs, x, y, speedKph }, gate) {
   const { x: gateX, y: gateY, directionX, directionY, halfWidthM } = gate;
-  const crossingTimes = [];
+  const crossings = [];
   let previousAheadM = Infinity;
 
   for (let index = 0; index < timeMs.length; index += 1) {
@@ -25,19 +35,17 @@ export function findCrossingTimes({ timeMs, x, y, speedKph }, gate) {
         values[index - 1] + (values[index] - values[index - 1]) * fraction;
       const lateralM =
         (interpolate(x) - gateX) * directionY - (interpolate(y) - gateY) * directionX;
-      const crossingMs = Math.round(interpolate(timeMs));
+      
       if (
         Math.abs(lateralM) <= halfWidthM &&
         interpolate(speedKph) > MIN_CROSSING_SPEED_KPH &&
-        timeMs[index] - timeMs[index - 1] <= MAX_GAP_MS &&
-        crossingMs - (crossingTimes.at(-1) ?? -Infinity) >= MIN_LAP_TIME_MS
-      ) {
-        crossingTimes.push(crossingMs);
+        timeMs[index] - timeMs[index - 1] <= MAX_GAP_MS
+) { addCrossing(crossings, { timeMs: Math.round(interpolate(timeMs)), offsetM: Math.abs(lateralM) });
       }
     }
     previousAheadM = aheadM;
   }
-  return crossingTimes;
+  return crossings.map((crossing) => crossing.timeMs);
 }
 
 export function getLayoutGate(layout, samples) {

@@ -15,7 +15,8 @@ const getDistanceM = (samples, timeMs) =>
   interpolateAtKey(samples.timeMs, samples.distanceM, timeMs);
 
 /** Adds what the samples say about a span. `isCovered` is false when they hold only part of it. */
-function describeSpan(samples, { startMs, endMs, type }) {
+function describeSpan(samples, span) {
+const { startMs, endMs } = span;
   const { timeMs, speedKph, distanceM, intervalMs } = samples;
   const startM = getDistanceM(samples, startMs);
   const drivenM = getDistanceM(samples, endMs) - startM;
@@ -35,7 +36,7 @@ function describeSpan(samples, { startMs, endMs, type }) {
     }
   }
   const isCovered = startMs >= timeMs[0] - intervalMs && endMs <= timeMs.at(-1) + intervalMs;
-  return { startMs, endMs, type, drivenM, hasGap, isCovered, stopRatios };
+  return { ...span, drivenM, hasGap, isCovered, stopRatios };
 }
 
 function addPartialSpans(samples, spans) {
@@ -46,8 +47,8 @@ function addPartialSpans(samples, spans) {
   const isWorthKeeping = ({ startMs, endMs }) =>
     endMs - startMs >= MIN_LAP_TIME_MS &&
     getDistanceM(samples, endMs) - getDistanceM(samples, startMs) >= MIN_PARTIAL_LAP_M;
-  const outSpan = { startMs: firstMs, endMs: spans[0].startMs, type: 'out' };
-  const inSpan = { startMs: spans.at(-1).endMs, endMs: lastMs, type: 'in' };
+  const outSpan = { startMs: firstMs, endMs: spans[0].startMs, type: 'out', isPartial: true };
+  const inSpan = { startMs: spans.at(-1).endMs, endMs: lastMs, type: 'in', isPartial: true };
   return [...[outSpan].filter(isWorthKeeping), ...spans, ...[inSpan].filter(isWorthKeeping)];
 }
 
@@ -82,7 +83,11 @@ function classifySpans(samples, spans) {
 /** Completes timed spans with the out lap and the in lap, and describes and classifies them all. */
 export function completeSpans(samples, timedSpans) {
   const spans = addPartialSpans(samples, timedSpans).map((span) => describeSpan(samples, span));
-  return classifySpans(samples, spans);
+  // Where the line crosses the pit lane, what lies beyond it is no second out lap or in lap.
+  return classifySpans(samples, spans).filter((span, index, all) => {
+    const neighbor = all[span.type === 'out' ? index + 1 : index - 1];
+    return !span.isPartial || neighbor?.type !== span.type;
+  });
 }
 
 /** Cuts laps at `gate`, or runs from `gate` to `finishGate` on a point-to-point course. */

@@ -67,15 +67,15 @@ function pickValues(values, indexes) {
   return result;
 }
 
-/** Below 5 Hz, straight steps between positions cut the corners, so the speed is integrated. */
-function measureDrivenDistance({ timeMs, speedKph, x, y, isLowRate }) {
+/** Follows the positions, and the speed where there are none or where they only drift. */
+function measureDrivenDistance({ timeMs, speedKph, x, y }) {
   const distanceM = new Float64Array(timeMs.length);
   for (let index = 1; index < timeMs.length; index += 1) {
     const intervalMs = timeMs[index] - timeMs[index - 1];
     const meanSpeedKph = (speedKph[index] + speedKph[index - 1]) / 2;
     const isGap = intervalMs > MAX_GAP_MS;
     let stepM = isGap ? 0 : Math.max(0, (meanSpeedKph / KPH_PER_MPS) * (intervalMs / 1000));
-    if (x && (isGap || (!isLowRate && meanSpeedKph >= MIN_MOVING_SPEED_KPH))) {
+    if (x && (isGap || meanSpeedKph >= MIN_MOVING_SPEED_KPH)) {
       stepM = Math.hypot(x[index] - x[index - 1], y[index] - y[index - 1]);
     }
     distanceM[index] = distanceM[index - 1] + stepM;
