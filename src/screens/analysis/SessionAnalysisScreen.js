@@ -12,7 +12,6 @@ import {
 } from '../../components/common';
 import { SessionDebriefPanel } from '../../components/debrief/SessionDebriefPanel';
 import { SessionVideoPanel } from '../../components/media/SessionVideoPanel';
-import { TelemetryStatus } from '../../components/telemetry/TelemetryStatus';
 import { getSessionName } from '../../config/labels';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLapSelection } from '../../hooks/useLapSelection';
@@ -68,7 +67,7 @@ function SessionAnalysis({ session, tab, navigation }) {
   }
 
   function renderTab() {
-    const header = <TelemetryStatus sessionId={sessionId} />;
+    const header = null;
     const props = { sessionId, layout, laps, corners, selection, header };
     if (tab === 'video') {
       return <SessionVideoPanel sessionId={sessionId} />;
