@@ -24,7 +24,7 @@ export function waitForAsset(client, assetId, isExpected) {
       const asset = await client.call('GET', `/media/${assetId}`);
       return isExpected(asset) && asset;
     },
-    { timeoutMs: PROCESSING_TIMEOUT_MS },
+    { timeoutMs: PROCESSING_TIMEOUT_MS, intervalMs: 200 },
   );
 }
 

@@ -1,7 +1,7 @@
 import { createTeamOwner } from '../api-client.js';
 import { seedDebriefs } from './debriefs.js';
 import { DEMO_LOGINS } from './logins.js';
-import { seedMedia } from './media.js';
+import { alignOnboard, seedMedia } from './media.js';
 import { seedPosts } from './posts.js';
 import { seedSchedule } from './schedule.js';
 import { seedSetups } from './setups.js';
@@ -44,5 +44,8 @@ export async function seedDemoTeam(baseUrl, stepNames = SEQUENCES.flatMap(Object
       }
     }),
   );
+  if (demo.media && demo.telemetry) {
+    await alignOnboard(demo);
+  }
   return demo;
 }

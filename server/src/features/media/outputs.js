@@ -25,9 +25,17 @@ export async function releaseOutputHold(transaction, holderId) {
   }
 }
 
-export function describeRenditionFile(storageKey, { kind, sizeBytes, width, height, durationSec }) {
+export function describeRenditionFile(keys, { kind, sizeBytes, width, height, durationSec }) {
   const contentType = kind === 'image' ? 'image/jpeg' : 'video/mp4';
-  return { storageKey, contentType, sizeBytes, width, height, durationSec };
+  return {
+    storageKey: keys.file,
+    thumbnailKey: keys.thumbnail,
+    contentType,
+    sizeBytes,
+    width,
+    height,
+    durationSec,
+  };
 }
 
 function canSendOutput(output, spec) {
@@ -51,8 +59,8 @@ export async function requestRendition(context, transaction, { outputId, spec: g
   const { width, height, fit, hasLogo, maxBytes } = givenSpec;
   const spec = { width, height, fit, maxBytes, hasLogo: hasLogo && Boolean(output.watermark) };
   if (canSendOutput(output, spec)) {
-    const storageKey = getOutputKeys(transaction.teamId, output).file;
-    return { status: 'ready', file: describeRenditionFile(storageKey, output) };
+    const keys = getOutputKeys(transaction.teamId, output);
+    return { status: 'ready', file: describeRenditionFile(keys, output) };
   }
 
   const rendition = await queries.selectRendition(transaction, outputId, spec);

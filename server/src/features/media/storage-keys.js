@@ -21,7 +21,10 @@ export function getOutputKeys(teamId, { id, assetId, kind }) {
     file: `${directory}/result.${EXTENSIONS_BY_KIND[kind]}`,
     thumbnail: `${directory}/thumbnail.jpg`,
     logo: `${directory}/logo.png`,
-    getRendition: (renditionId) => `${directory}/${renditionId}.${EXTENSIONS_BY_KIND[kind]}`,
+    getRendition: (renditionId) => ({
+      file: `${directory}/${renditionId}.${EXTENSIONS_BY_KIND[kind]}`,
+      thumbnail: `${directory}/${renditionId}-thumbnail.jpg`,
+    }),
   };
 }
 

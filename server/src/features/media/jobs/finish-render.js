@@ -27,7 +27,7 @@ export async function finishRender(context, render, { signal }) {
       : writePicture({ ...render, files }, outputPath),
   );
   const path = workspace.resolvePath(WORKSPACE_FILES.result);
-  if (purpose === 'output' && probe.kind !== 'audio') {
+  if (PURPOSES[purpose].hasThumbnail && probe.kind !== 'audio') {
     await workspace.writeAtomically(WORKSPACE_FILES.thumbnail, (thumbnailPath) =>
       writeThumbnail(ffmpeg, { path, probe }, thumbnailPath, { signal }),
     );

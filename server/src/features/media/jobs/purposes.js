@@ -1,6 +1,7 @@
 // What differs between the files that a render can make. Each purpose has:
 // - `priority`: the rank of its tasks in the queue.
 // - `showsProgress`: whether the asset's `status` and `progress` follow it.
+// - `hasThumbnail`: whether a thumbnail of the finished picture is made.
 // - `createRecipe(context, render, source)`: see pipeline/recipes.js.
 // - `storeResult(context, transaction, render, result)`: gives the finished file its key.
 // - `storeFailure(transaction, render, errorCode)`, where somebody waits for the file.
@@ -22,6 +23,7 @@ function failAsset(transaction, { assetId }, errorCode) {
 
 const output = {
   priority: 1000,
+  hasThumbnail: true,
   showsProgress: true,
   storeFailure: failAsset,
 
@@ -97,6 +99,7 @@ const clip = {
 // A post may be due, so its rendition goes first.
 const rendition = {
   priority: 2000,
+  hasThumbnail: true,
 
   storeFailure: (transaction, { id }, errorCode) => updateRendition(transaction, id, { errorCode }),
 
@@ -113,9 +116,10 @@ const rendition = {
 
   async storeResult(context, transaction, render, result) {
     const baseOutput = await selectExistingOutput(transaction, render.request.outputId);
-    const key = getOutputKeys(render.teamId, baseOutput).getRendition(render.id);
-    await updateRendition(transaction, render.id, { file: describeRenditionFile(key, result) });
-    await keepWorkspaceFile(context, render, WORKSPACE_FILES.result, key);
+    const keys = getOutputKeys(render.teamId, baseOutput).getRendition(render.id);
+    await updateRendition(transaction, render.id, { file: describeRenditionFile(keys, result) });
+    await keepWorkspaceFile(context, render, WORKSPACE_FILES.result, keys.file);
+    await keepWorkspaceFile(context, render, WORKSPACE_FILES.thumbnail, keys.thumbnail);
   },
 };
 
