@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { compareRunConditions, getRunConditions } from '@outlap/domain/debrief';
+
+function listSignificantNames(previousDebrief, debrief) {
+  const conditions = [previousDebrief, debrief].map((each) => getRunConditions(undefined, each));
+  return compareRunConditions(...conditions)
+    .filter(({ isSignificant }) => isSignificant)
+    .map(({ name }) => name);
+}
+
+test('the sheet’s reading replaces the debrief’s', () => {
+  const sheet = { sections: { build: { fuelStart: 0 } } };
+
+  const conditions = getRunConditions(sheet, { fuelLiters: 40, airTemperatureC: 18 });
+
+  assert.deepEqual([conditions.fuelLiters, conditions.airTemperatureC], [0, 18]);
+});
+
+test('10 L of fuel is significant and 4 °C of air is not', () => {
+  const names = listSignificantNames(
+    { fuelLiters: 50, airTemperatureC: 18 },
+    { fuelLiters: 40, airTemperatureC: 22 },
+  );
+
+  assert.deepEqual(names, ['fuelLiters']);
+});
+
+test('another tire set is significant', () => {
+  assert.deepEqual(listSignificantNames({ tireSet: 'Set 2' }, { tireSet: 'Set 3' }), ['tireSet']);
+});
+
+test('a value recorded for only one run is not significant', () => {
+  assert.deepEqual(listSignificantNames({}, { fuelLiters: 40 }), []);
+});
