@@ -7,7 +7,6 @@ import { networkMessages } from './networks';
 import { publishingMessages } from './publishing';
 import { scheduleMessages } from './schedule';
 import { setupMessages } from './setup';
-import { telemetryMessages } from './telemetry';
 
 /** The user's words for each error code: a string, or a function of the error's `details`. */
 const MESSAGES_BY_CODE = {
@@ -15,7 +14,6 @@ const MESSAGES_BY_CODE = {
   ...accountMessages,
   ...scheduleMessages,
   ...setupMessages,
-  ...telemetryMessages,
   ...analysisMessages,
   ...debriefMessages,
   ...mediaMessages,

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { selectFileImport, selectSessionFiles } from '../../store/selectors/telemetryFiles';
+import { Notice } from '../common';
+import { getStageBadge } from './importStatus';
+
+/** Returns the import of the session's newest file that has not ended well. */
+function selectOpenImport(state, sessionId) {
+  return selectSessionFiles(state, sessionId)
+    .map((file) => selectFileImport(state, file.id))
+    .find(({ stage }) => stage !== 'ready' && stage !== 'duplicate');
+}
+
+function describeImport({ file, upload, result, error, stage, localFraction }) {
+  const { label, icon, tone } = getStageBadge(stage);
+  if (localFraction !== undefined) {
+    const title = `Finding laps on this phone · ${Math.round(localFraction * 100)} %`;
+    return { title, message: file.fileName, icon: 'sync-outline', tone: 'primary' };
+  }
+  if (stage === 'failed') {
+    return { title: file.fileName, message: error, icon, tone };
+  }
+  const percent =
+    stage === 'uploading' && upload && (100 * upload.receivedBytes) / upload.sizeBytes;
+  return {
+    title: percent ? `${label} · ${Math.round(percent)} %` : label,
+    message:
+      result.status === 'ready'
+        ? `Upload of ${file.fileName}. Its laps were read on this phone.`
+        : file.fileName,
+    icon,
+    tone,
+  };
+}
+
+/** Tells of a logger file of the session that is on its way or has failed, and links to it. */
+export function TelemetryStatus({ sessionId }) {
+  const navigation = useNavigation();
+  const fileImport = useSelector((state) => selectOpenImport(state, sessionId), shallowEqual);
+  return fileImport ? (
+    <Notice
+      {...describeImport(fileImport)}
+      onPress={() => navigation.navigate('TelemetryUpload', { sessionId })}
+    />
+  ) : null;
+}

@@ -1,0 +1,33 @@
+import { retryTelemetryFile } from '../../services/api/telemetry';
+import { selectFileUpload } from '../selectors/telemetryFiles';
+import { createRecord, deleteRecord } from './edits';
+import { createSessionThunk } from './sessionThunk';
+import { syncNow } from './sync';
+import { cancelUpload, enqueueUpload } from './uploads';
+
+/** Queues a picked file for the session. A file over the size limit is refused before any copy. */
+export const addTelemetryFile = createSessionThunk(async ({ dispatch }, sessionId, file) => {
+  const payload = { sessionId, fileName: file.name, sizeBytes: file.sizeBytes };
+  const recordId = await dispatch(createRecord('telemetryFile', payload));
+  try {
+    await dispatch(enqueueUpload({ kind: 'telemetry', entity: 'telemetryFile', recordId, file }));
+  } catch (error) {
+    await dispatch(deleteRecord('telemetryFile', recordId));
+    throw error;
+  }
+  return recordId;
+});
+
+/** Deletes the file with its laps, and stops its upload. */
+export const removeTelemetryFile = createSessionThunk(async ({ dispatch, getState }, fileId) => {
+  const upload = selectFileUpload(getState(), fileId);
+  if (upload) {
+    await dispatch(cancelUpload(upload.id));
+  }
+  await dispatch(deleteRecord('telemetryFile', fileId));
+});
+
+export const retryParse = createSessionThunk(async ({ api, dispatch }, fileId) => {
+  await retryTelemetryFile(api, fileId);
+  await dispatch(syncNow());
+});
