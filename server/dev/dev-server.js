@@ -15,16 +15,18 @@ export const DEV_SECRET_KEY = 'development-secret-key-of-outlap-never-for-produc
 const MIN_BCRYPT_COST = 4;
 
 /**
- * Each factory takes `{ publicUrl }` and returns what it adds to the server. Every key is optional:
- * `environment` (defaults for variables), `overrides` (context entries), `router`, `stop()`, and
- * `controls` (handles for tests).
+ * Each factory takes `{ publicUrl, clock }` and returns what it adds to the server. Every key is
+ * optional: `environment` (defaults for variables), `overrides` (context entries), `router`,
+ * `stop()`, and `controls` (handles for tests).
  */
 const STAND_IN_FACTORIES = [createMailStandIn, createNetworkStandIns];
 
 /** Starts the real server with stand-ins for everything that is not on this machine. */
 export async function startDevServer({ environment, overrides, middleware = [], ...appOptions }) {
   const publicUrl = environment.PUBLIC_URL ?? `http://localhost:${environment.PORT}`;
-  const standIns = await Promise.all(STAND_IN_FACTORIES.map((create) => create({ publicUrl })));
+  const standIns = await Promise.all(
+    STAND_IN_FACTORIES.map((create) => create({ publicUrl, clock: overrides?.clock })),
+  );
   const collect = (key) => Object.assign({}, ...standIns.map((standIn) => standIn[key]));
 
   const config = createConfig({

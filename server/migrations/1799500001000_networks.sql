@@ -20,10 +20,13 @@ CALL enable_sync('social_accounts', 'socialAccount');
 CREATE TABLE social_credentials (
   team_id uuid NOT NULL,
   account_id uuid NOT NULL,
+  -- Names the network user who authorized it. Revoking a grant ends every link that shares it.
+  grant_id text NOT NULL,
   encrypted_tokens text NOT NULL,
   PRIMARY KEY (team_id, account_id),
   FOREIGN KEY (team_id, account_id) REFERENCES social_accounts ON DELETE CASCADE
 );
+CREATE INDEX social_credentials_grant ON social_credentials (grant_id);
 CALL enable_team_isolation('social_credentials');
 
 -- An authorization in progress. encrypted_choices holds the accounts that the network offered.
