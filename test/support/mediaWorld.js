@@ -7,6 +7,7 @@ import { createFakeWorld } from './renderApp';
 export const SYNC_TIMEOUT = { timeout: 30_000 };
 
 export function createMediaWorld({ tier, ...mediaSettings } = {}) {
+  createdPlayers.length = 0;
   const world = createFakeWorld({ tier });
   return { ...world, media: addFakeMedia(world, mediaSettings) };
 }

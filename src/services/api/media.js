@@ -50,7 +50,7 @@ export function deleteLogo(api) {
   return api.delete('/media/logo');
 }
 
-/** @returns {Promise<Schemas['TeamLogo']>} */
+/** @returns {Promise<Schemas['Logo']>} */
 export function getLogo(api) {
   return api.get('/media/logo');
 }

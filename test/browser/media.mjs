@@ -1,0 +1,56 @@
+import { simulateLogFile } from '../../server/dev/simulator/index.js';
+import { uploadTelemetry } from '../../server/dev/upload-telemetry.js';
+
+export const toPickedFile = (name, buffer, mimeType = 'video/mp4') => ({ name, mimeType, buffer });
+
+/** Earlier screens of a stack stay in the page, hidden, and roles match only visible elements. */
+export const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: typeof name === 'string' });
+
+/** Returns the state of the newest video element. */
+export function readVideoState(page) {
+  return page
+    .locator('video')
+    .last()
+    .evaluate(({ currentTime, duration, paused, videoWidth }) => ({
+      currentTime,
+      duration,
+      paused,
+      videoWidth,
+    }));
+}
+
+export async function createPracticeSession(owner) {
+  const dates = { startDate: '2026-05-15', endDate: '2026-05-17', timezone: 'Europe/Berlin' };
+  const event = await owner.createRecord('event', { name: 'Round 3', track: 'Lakeside', ...dates });
+  return owner.createRecord('session', {
+    eventId: event.id,
+    type: 'practice',
+    gridTime: '2026-05-15T08:00:00.000Z',
+    durationMin: 30,
+  });
+}
+
+/** Returns a session and its `laps`: an out lap, two flying laps and an in lap. */
+export async function createSessionWithLaps(owner) {
+  const session = await createPracticeSession(owner);
+  const logFile = simulateLogFile({ circuit: 'lakeside', lapCount: 2 });
+  return { session, ...(await uploadTelemetry(owner, session.id, logFile)) };
+}
+
+/**
+ * Holds back every upload chunk after the first until the returned `release()` is called, so that a
+ * test can act in the middle of an upload. `held` resolves when the first one is waiting.
+ */
+export async function holdLaterChunks(page) {
+  let release;
+  let reportHeld;
+  const released = new Promise((resolve) => (release = resolve));
+  const held = new Promise((resolve) => (reportHeld = resolve));
+  await page.route(/\/uploads\/.*offset=[1-9]/, async (route) => {
+    reportHeld();
+    await released;
+    await route.fallback();
+  });
+  return { held, release };
+}
