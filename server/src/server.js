@@ -60,11 +60,15 @@ export async function startServer(config, { overrides, ...appOptions } = {}) {
 
   const httpServer =
     config.processRole === 'worker' ? undefined : await startHttpServer(context, appOptions);
+  const featureWorkers = [];
   if (config.processRole !== 'api') {
     await context.jobQueue.startWorkers(context);
+    featureWorkers.push(...FEATURES.flatMap((feature) => feature.startWorker?.(context) ?? []));
   }
 
   async function stop() {
+    // These stop first, because their last steps still enqueue jobs and serve files.
+    await Promise.all(featureWorkers.map((worker) => worker.stop()));
     await Promise.all([httpServer && stopHttpServer(httpServer), context.jobQueue.stop()]);
     await Promise.all(FEATURES.map((feature) => feature.stop?.(context)));
     await context.database.close();

@@ -29,7 +29,10 @@ export function listPostProblems(post, output, accounts) {
   );
   const hasOutput = output !== undefined && output.assetId === post.mediaAssetId;
   return [
-    !hasOutput && { field: 'media', message: 'Choose a video or photo that has been processed.' },
+    !hasOutput && {
+      field: 'media',
+      message: 'Choose media that has finished processing, or save a draft meanwhile.',
+    },
     post.networks.length === 0 && { field: 'networks', message: 'Choose at least one network.' },
     ...refusals,
   ].filter(Boolean);

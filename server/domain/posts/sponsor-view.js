@@ -2,10 +2,17 @@
 // never reaches their phone.
 import { CONTENT_FIELDS } from './content.js';
 
-const PUBLIC_POST_FIELDS = ['id', 'version', 'title', 'media', 'publishedAt', ...CONTENT_FIELDS];
+const PUBLIC_POST_FIELDS = [
+  'id',
+  'version',
+  'contentVersion',
+  'title',
+  'media',
+  'publishedAt',
+  ...CONTENT_FIELDS,
+];
 const REVIEW_POST_FIELDS = [
   'state',
-  'contentVersion',
   'needsApproval',
   'sponsorMemberId',
   'scheduledAt',

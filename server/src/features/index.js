@@ -18,6 +18,7 @@ import { uploadsFeature } from './uploads/index.js';
  * - `createDependencies(context)`: entries to add to the context. `stop(context)` releases them.
  * - `createRouter(context)`: its Express router.
  * - `jobs`: its job definitions (see jobs/job-queue.js).
+ * - `startWorker(context)`: starts a loop of its own in worker processes, and returns `{ stop }`.
  * - `syncHandlers`: hooks by entity name (see sync/push.js).
  */
 export const FEATURES = [
