@@ -2,14 +2,28 @@
 import { NETWORKS } from '@outlap/domain/networks';
 import express, { Router } from 'express';
 import { createControlRouter } from './control.js';
+import { createFacebookFake } from './facebook.js';
+import { createMetaLoginFake } from './graph.js';
+import { createInstagramFake } from './instagram.js';
 import { renderPostsPage } from './pages.js';
 import { createState, FAKE_APP } from './state.js';
+import { createTikTokLoginFake } from './tiktok-login.js';
+import { createTikTokFake } from './tiktok.js';
 import { createYouTubeFake } from './youtube.js';
 
 const BASE_PATH = '/dev/networks';
 const MAX_REQUEST_BYTES = 320e6;
 // The app itself, Expo Go, and the browser preview on this machine or its local network.
 const RETURN_URL_PATTERN = /^(outlap:\/\/|exp:\/\/|http:\/\/(localhost|[\d.]+)(:\d+)?\/)/;
+
+const FAKE_FACTORIES = [
+  createYouTubeFake,
+  createMetaLoginFake,
+  createInstagramFake,
+  createFacebookFake,
+  createTikTokLoginFake,
+  createTikTokFake,
+];
 
 /** The browser preview links in a popup, which these headers would cut off from its opener. */
 function allowPopup(_request, response, next) {
@@ -35,7 +49,7 @@ export function createNetworkStandIns({ publicUrl, clock = Date }) {
   const fakeRouter = Router()
     .use('/control', createControlRouter(state))
     .use(express.raw({ type: () => true, limit: MAX_REQUEST_BYTES }))
-    .use(createYouTubeFake(state))
+    .use(FAKE_FACTORIES.map((createFake) => createFake(state)))
     .get('/www.:hostname/*path', createSiteHandler(state));
 
   const networkSettings = {

@@ -1,4 +1,7 @@
 import { NetworkError } from '../network-error.js';
+import { createFacebookClient } from './facebook.js';
+import { createInstagramClient } from './instagram.js';
+import { createTikTokClient } from './tiktok.js';
 import { createYouTubeClient } from './youtube.js';
 
 /**
@@ -17,6 +20,9 @@ import { createYouTubeClient } from './youtube.js';
  */
 const CLIENT_FACTORIES = {
   youtube: createYouTubeClient,
+  instagram: createInstagramClient,
+  facebook: createFacebookClient,
+  tiktok: createTikTokClient,
 };
 
 export function createClient(context, network) {
