@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'react-redux',
   '@reduxjs',
+  '@gorhom',
   'uuid',
   'fflate',
 ];

@@ -13,7 +13,7 @@ import {
   VERDICT_QUESTION,
 } from '../config/debriefLabels';
 import { getSessionName } from '../config/labels';
-import { formatCount, formatDuration, formatSigned, joinParts } from './format';
+import { formatCount, formatDuration, joinParts } from './format';
 
 const PHASE_PHRASES = { entry: 'on entry', mid: 'mid-corner', exit: 'on exit' };
 const ADVICE_BY_SPEED_CLASS = {
@@ -22,16 +22,15 @@ const ADVICE_BY_SPEED_CLASS = {
 };
 
 export function getTendency(balance) {
-  return balance === 0 ? 'neutral' : (balance < 0 && 'understeer') || 'oversteer';
+  if (balance === 0) {
+    return 'neutral';
+  }
+  return balance < 0 ? 'understeer' : 'oversteer';
 }
 
 /** −2 gives `Understeer 2`. */
 export function formatBalance(balance) {
   return [TENDENCY_LABELS[getTendency(balance)], Math.abs(balance)].filter(Boolean).join(' ');
-}
-
-export function formatCornerName({ number, name }) {
-  return joinParts(`Turn ${number}`, name);
 }
 
 /** Describes a corner rating's tags, driver inputs and confidence. */
@@ -81,15 +80,6 @@ export function formatRunCondition(name, value, units) {
 export function formatConditionChange({ name, previousValue, value }, units) {
   const texts = [previousValue, value].map((each) => formatRunCondition(name, each, units));
   return [...new Set(texts)].join(' → ');
-}
-
-export const formatTimeDelta = (deltaMs, digitCount = 3) =>
-  `${formatSigned(deltaMs / 1000, digitCount)} s`;
-
-/** Returns the tone of a time difference as it is shown with `digitCount` decimals. */
-export function getDeltaTone(deltaMs, digitCount = 3) {
-  const shownDelta = Number((deltaMs / 1000).toFixed(digitCount));
-  return shownDelta === 0 ? 'neutral' : (shownDelta < 0 && 'success') || 'danger';
 }
 
 /** Names what else differed between the two runs of `comparison`, or returns undefined. */

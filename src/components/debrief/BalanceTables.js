@@ -7,10 +7,10 @@ import {
   TENDENCY_TONES,
 } from '../../config/debriefLabels';
 import { createUseStyles, MIN_TOUCH_SIZE, RADII, useTheme } from '../../theme';
+import { formatCornerTitle } from '../../utils/analysisFormat';
 import {
   formatBalance,
   formatComplaint,
-  formatCornerName,
   formatPhaseSummary,
   formatRatingDetails,
   getTendency,
@@ -109,7 +109,7 @@ export function CornerBalanceTable({ corners, onSelectCorner }) {
         return (
           <Touchable
             key={corner.number}
-            label={joinParts(formatCornerName(corner), description, details)}
+            label={joinParts(formatCornerTitle(corner), description, details)}
             onPress={() => onSelectCorner(corner)}
             style={styles.cornerRow}
           >

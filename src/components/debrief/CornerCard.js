@@ -12,12 +12,8 @@ import { useInstantSave } from '../../hooks/useInstantSave';
 import { useUnits } from '../../hooks/useUnits';
 import { saveCornerAnswers } from '../../store/thunks/debriefs';
 import { SPACING } from '../../theme';
-import {
-  formatBalance,
-  formatRatingDetails,
-  formatTimeDelta,
-  getTendency,
-} from '../../utils/debriefFormat';
+import { formatDeltaSec } from '../../utils/analysisFormat';
+import { formatBalance, formatRatingDetails, getTendency } from '../../utils/debriefFormat';
 import { joinParts } from '../../utils/format';
 import { Badge, Button, Card, Chip, Column, Divider, ListRow, Row, Sheet, Text } from '../common';
 import { AnswerScale, Question } from './AnswerScale';
@@ -49,7 +45,7 @@ function CornerHeading({ corner: { number, name, stats } }) {
           {name}
         </Text>
         {stats?.timeLostMs >= MIN_SHOWN_LOSS_MS && (
-          <Badge tone="danger" label={`${formatTimeDelta(stats.timeLostMs, 2)} a lap`} />
+          <Badge tone="danger" label={`${formatDeltaSec(stats.timeLostMs)} a lap`} />
         )}
       </Row>
       {stats && (

@@ -26,10 +26,7 @@ const BUTTON_STYLE = { marginVertical: -8, marginRight: -12 };
 
 function ClipLink({ marker }) {
   const navigation = useNavigation();
-  const openClip = () =>
-    marker.mediaAssetId
-      ? navigation.navigate('MediaAsset', { assetId: marker.mediaAssetId, markerId: marker.id })
-      : navigation.navigate('SessionAnalysis', { sessionId: marker.sessionId, tab: 'video' });
+  const openClip = () => navigation.navigate('ClipMarker', { markerId: marker.id });
   return (
     <Touchable hitSlop={10} onPress={openClip} style={{ flexDirection: 'row' }}>
       <Badge icon="play" tone="primary" label={formatClipMarker(marker)} />

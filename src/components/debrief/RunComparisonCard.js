@@ -4,14 +4,12 @@ import { RUN_CONDITION_FIELDS, VERDICT_TONES } from '../../config/debriefLabels'
 import { useRecord } from '../../hooks/useRecords';
 import { useUnits } from '../../hooks/useUnits';
 import { selectPreviousRunName, selectRunComparison } from '../../store/selectors/debriefs';
+import { formatCornerTitle, formatDeltaSec, getDeltaTone } from '../../utils/analysisFormat';
 import {
   formatComparisonCaveat,
   formatConditionChange,
-  formatCornerName,
   formatMissingLaps,
-  formatTimeDelta,
   formatVerdict,
-  getDeltaTone,
 } from '../../utils/debriefFormat';
 import { formatLapTime } from '../../utils/format';
 import { Badge, Card, Column, Divider, Icon, Notice, Row, SectionLabel, Text } from '../common';
@@ -27,7 +25,7 @@ function LapDelta({ comparison }) {
   return (
     <Column>
       <Text variant="tile" color={getDeltaTone(lapDeltaMs)}>
-        {formatTimeDelta(lapDeltaMs)}
+        {formatDeltaSec(lapDeltaMs, 3)}
       </Text>
       <Text variant="secondary" color="textMuted">
         Best lap {formatLapTime(previousBestLap.timeMs)} → {formatLapTime(bestLap.timeMs)}
@@ -42,12 +40,12 @@ function CornerDelta({ corner }) {
   return (
     <Row>
       <Column isFlexible>
-        <Text variant="bodyStrong">{formatCornerName(corner)}</Text>
+        <Text variant="bodyStrong">{formatCornerTitle(corner)}</Text>
         <Text variant="secondary" color="textMuted">
           Min speed {corner.minSpeedDeltaKph > 0 ? `+${speedDelta}` : speedDelta}
         </Text>
       </Column>
-      <Badge label={formatTimeDelta(corner.deltaMs, 2)} tone={getDeltaTone(corner.deltaMs, 2)} />
+      <Badge label={formatDeltaSec(corner.deltaMs)} tone={getDeltaTone(corner.deltaMs)} />
     </Row>
   );
 }

@@ -9,21 +9,19 @@ import {
   TENDENCY_TONES,
 } from '../../../config/debriefLabels';
 import { getSessionName } from '../../../config/labels';
+import { formatCornerTitle, formatDeltaSec, getDeltaTone } from '../../../utils/analysisFormat';
 import {
   formatBalance,
   formatComparisonCaveat,
   formatComplaint,
   formatConditionChange,
-  formatCornerName,
   formatDueSession,
   formatMissingLaps,
   formatPhaseSummary,
   formatRatingDetails,
   formatRunCondition,
   formatSetupChange,
-  formatTimeDelta,
   formatVerdict,
-  getDeltaTone,
   getTendency,
   listAnswers,
 } from '../../../utils/debriefFormat';
@@ -79,8 +77,8 @@ function renderLapDelta(comparison) {
   }
   const lapTimes = [previousBestLap, bestLap].map((lap) => formatLapTime(lap.timeMs)).join(' → ');
   return html`<div>
-    <span class="figure ${getDeltaTone(lapDeltaMs)}">${formatTimeDelta(lapDeltaMs)}</span> Best lap
-    ${lapTimes}
+    <span class="figure ${getDeltaTone(lapDeltaMs)}">${formatDeltaSec(lapDeltaMs, 3)}</span> Best
+    lap ${lapTimes}
   </div>`;
 }
 
@@ -160,8 +158,8 @@ function renderCorners({ corners, comparison, units }) {
     return html`<td class="right nowrap">
         ${stats && formatQuantity(stats.minSpeedKph, 'speed', units)}
       </td>
-      <td class="right nowrap ${hasDelta && getDeltaTone(deltaMs, 2)}">
-        ${hasDelta ? formatTimeDelta(deltaMs, 2) : '–'}
+      <td class="right nowrap ${hasDelta && getDeltaTone(deltaMs)}">
+        ${hasDelta ? formatDeltaSec(deltaMs) : '–'}
       </td>`;
   }
 
@@ -170,7 +168,7 @@ function renderCorners({ corners, comparison, units }) {
     .map(
       (corner) =>
         html`<tr>
-          <td style="min-width: 44pt"><b>${formatCornerName(corner)}</b></td>
+          <td style="min-width: 44pt"><b>${formatCornerTitle(corner)}</b></td>
           ${PHASES.map((phase) => renderPhase(corner.rating[`${phase}Balance`]))}
           <td>${formatRatingDetails(corner.rating)}</td>
           ${hasStats && renderStats(corner)}

@@ -1,0 +1,87 @@
+import { CAR, createWeekend, EVENT, SESSION } from '../../server/test/support/records.js';
+import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
+
+const tap = (page, role, name) => page.getByRole(role, { name, exact: true }).click();
+
+test('a phone in Los Angeles schedules a daylight-saving weekend in track time', async ({
+  createOwner,
+  openApp,
+}) => {
+  const owner = await createOwner();
+  const event = await owner.createRecord('event', {
+    ...EVENT,
+    startDate: '2027-03-27',
+    endDate: '2027-03-28',
+  });
+  await owner.createRecord('session', {
+    ...SESSION,
+    eventId: event.id,
+    gridTime: '2027-03-27T08:00:00Z',
+  });
+  const page = await openApp(owner, `/events/${event.id}?tab=2027-03-27`, {
+    timezoneId: 'America/Los_Angeles',
+  });
+  await expect(getVisibleText(page, 'times in CET')).toBeVisible();
+  await expect(getVisibleText(page, '09:00', { exact: true })).toBeVisible();
+
+  await tap(page, 'tab', 'Sun 28');
+  await tap(page, 'button', 'Add session');
+  await tap(page, 'radio', 'Race');
+  await tap(page, 'button', 'Save session');
+
+  await expect(getVisibleText(page, 'times in CEST')).toBeVisible();
+  await expect(getVisibleText(page, '09:00', { exact: true })).toBeVisible();
+  const getRaceTime = async () =>
+    (await owner.listRecords('session')).find(({ type }) => type === 'race')?.gridTime;
+  await expect.poll(getRaceTime).toBe('2027-03-28T07:00:00.000Z');
+});
+
+test('a car picked from the catalog reaches the server', async ({ createOwner, openApp }) => {
+  const owner = await createOwner();
+  const page = await openApp(owner, '/cars');
+
+  await tap(page, 'button', 'Add car');
+  await page.getByLabel('Number', { exact: true }).fill(CAR.number);
+  await page.getByLabel('Name', { exact: true }).fill(CAR.name);
+  for (const [label, option] of Object.entries({
+    Make: 'Porsche',
+    Model: '718 Cayman',
+    Trim: 'GT4 RS Clubsport',
+  })) {
+    await tap(page, 'button', `Pick ${label.toLowerCase()} from the catalog`);
+    await page.getByLabel(`${label} catalog`).selectOption(option);
+  }
+  await tap(page, 'button', 'Save car');
+
+  await expect
+    .poll(() => owner.listRecords('car'))
+    .toMatchObject([{ make: 'Porsche', model: '718 Cayman', trim: 'GT4 RS Clubsport' }]);
+});
+
+test('a job from an offline debrief reaches the crew’s list for the next session', async ({
+  createOwner,
+  openApp,
+}) => {
+  const owner = await createOwner();
+  const { event, car, session } = await createWeekend(owner);
+  const nextSession = { ...SESSION, type: 'qualifying', gridTime: '2099-05-15T12:00:00Z' };
+  await owner.createRecord('session', { ...nextSession, eventId: event.id, carId: car.id });
+  const driverPage = await openApp(
+    await owner.addMember('member'),
+    `/sessions/${session.id}/debrief`,
+  );
+  await expect(getVisibleText(driverPage, 'Grip')).toBeVisible();
+  await setOffline(driverPage, true);
+
+  await tap(driverPage, 'button', 'Add job');
+  await tap(driverPage, 'radio', 'Repair');
+  await driverPage.getByLabel('What needs doing').fill('Bleed the rear brakes');
+  await tap(driverPage, 'button', 'Save job');
+  await tap(driverPage, 'tab', 'Verdict');
+  await tap(driverPage, 'button', 'Finish');
+  await setOffline(driverPage, false);
+  await owner.waitForRecord('debrief', session.id, (debrief) => debrief.completedAt);
+
+  const crewPage = await openApp(owner, `/events/${event.id}?tab=2099-05-15`);
+  await expect(crewPage.getByRole('checkbox', { name: 'Bleed the rear brakes' })).toBeVisible();
+});

@@ -1,0 +1,66 @@
+import { startReminderScheduler } from '../../src/store/reminderScheduler';
+import { signOut } from '../../src/store/thunks/auth';
+import { savePreferences } from '../../src/store/thunks/preferences';
+import { createScheduleWorld, LUNCH_CLOCK } from '../support/scheduleWorld';
+import { startDevice } from '../support/testDevice';
+
+async function startRemindedDevice(reminderLeadMin = 15) {
+  const world = createScheduleWorld();
+  const device = await startDevice({
+    credentials: world.driver,
+    httpAdapter: world.api.httpAdapter,
+    clock: LUNCH_CLOCK,
+  });
+  await device.sync();
+  await device.dispatch(savePreferences({ reminderLeadMin }));
+  const stopScheduler = startReminderScheduler(device, device.adapters);
+  return { ...world, device, stopScheduler, notifications: device.adapters.notifications };
+}
+
+test('a reminder names the session, its track time and its car', async () => {
+  const { notifications, event } = await startRemindedDevice();
+
+  expect(notifications.reminders).toEqual([
+    {
+      title: 'Qualifying in 15 min',
+      body: 'Grid at 14:10 track time · No. 27 · Lakeside Circuit',
+      path: `/events/${event.id}`,
+      remindAtMs: Date.parse('2027-05-15T11:55:00Z'),
+    },
+  ]);
+});
+
+test('a reminder follows a delay that arrives by sync', async () => {
+  const { device, notifications, seed, qualifying } = await startRemindedDevice();
+
+  seed('session', { id: qualifying.id, gridTime: '2027-05-15T12:40:00.000Z' });
+  await device.sync();
+
+  expect(notifications.reminders.map(({ remindAtMs }) => remindAtMs)).toEqual([
+    Date.parse('2027-05-15T12:25:00Z'),
+  ]);
+});
+
+test('turning reminders off cancels them', async () => {
+  const { device, notifications } = await startRemindedDevice();
+
+  await device.dispatch(savePreferences({ reminderLeadMin: null }));
+
+  expect(notifications.reminders).toEqual([]);
+});
+
+test('signing out cancels the reminders', async () => {
+  const { device, notifications } = await startRemindedDevice();
+
+  await device.dispatch(signOut());
+
+  expect(notifications.reminders).toEqual([]);
+});
+
+test('closing the app keeps the reminders', async () => {
+  const { stopScheduler, notifications } = await startRemindedDevice();
+
+  stopScheduler();
+
+  expect(notifications.reminders).toHaveLength(1);
+});
