@@ -25,7 +25,7 @@ function measureLap(layout, { trace, profile }, stepCount) {
   const { lengthM, isClosed } = layout;
   const spacingM = lengthM / stepCount;
   const sampleSpacingM = lengthM / trace.distanceM.length;
-  const sigma = Math.max(getScaleByLength(lengthM).smoothingM, sampleSpacingM / 2) / spacingM;
+  const sigma = Math.max(getScaleByLength(lengthM).smoothingM, sampleSpacingM / 3) / spacingM;
   const resample = (values) => resampleEvenly(trace.distanceM, values, stepCount);
   // Smoothing steps, not positions, keeps the offset between the lap's two ends out of the result.
   const smoothSteps = (values) =>
@@ -102,7 +102,10 @@ export function* detectCorners(layout, laps) {
   const medians = { speedsKph: rotate(medianSpeedsKph), lateralG: rotate(medianLateralG) };
   const toLineM = (index) => Math.floor(((index + shift) % stepCount) * spacingM);
 
-  const corners = findCornerRanges(medians.lateralG, scale.cornerGapM / spacingM)
+  // Sparse samples blur each corner into the gap beside it.
+  const blurM = lengthM / laps[0].trace.distanceM.length / 2;
+  const maxGapCount = Math.max(1, (scale.cornerGapM - blurM) / spacingM);
+  const corners = findCornerRanges(medians.lateralG, maxGapCount)
     .filter(({ start, end }) => (end - start) * spacingM >= scale.smoothingM)
     .map((range) => {
       const apexIndex = findApexIndex(range, medians);

@@ -12,11 +12,12 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useRecord } from '../../hooks/useRecords';
 import { updateLaps } from '../../store/thunks/laps';
 import { SPACING, useTheme } from '../../theme';
 import { formatLapTime } from '../../utils/format';
 import { LapTimeChart } from '../charts/LapTimeChart';
-import { Card, ListBody, Row, SectionLabel, StatTile, Text } from '../common';
+import { Card, Column, ListBody, Row, SectionLabel, StatTile, Text } from '../common';
 import { LapRow, SectorTimes } from './LapRow';
 
 const MIN_CHART_LAP_COUNT = 3;
@@ -42,6 +43,13 @@ function describeSectors(layout) {
       return `S${index + 1}:\u00a0${numbers.length > 0 ? turns : 'straight'}`;
     })
     .join(' · ');
+}
+
+/** Each file numbers its own laps. */
+function FileLabel({ fileId }) {
+  return (
+    <SectionLabel icon="document-outline" label={useRecord('telemetryFile', fileId)?.fileName} />
+  );
 }
 
 function PaceSummary({ laps, bestLap }) {
@@ -99,6 +107,7 @@ export function LapsTab({ layout, laps, header, selection, onCompare }) {
   const { showDialog, showMenu } = useDialogs();
   const [setExcluded] = useAction((lap, isExcluded) => dispatch(updateLaps([lap], { isExcluded })));
   const bestLap = findBestLap(laps);
+  const hasSeveralFiles = laps[0].telemetryFileId !== laps.at(-1).telemetryFileId;
   const bestTimesMs = getBestSectorTimesMs(layout, laps);
 
   function openLap(lap) {
@@ -130,16 +139,21 @@ export function LapsTab({ layout, laps, header, selection, onCompare }) {
         <>
           {header}
           <PaceSummary laps={laps} bestLap={bestLap} />
-          <SectionLabel label="All laps" />
+          {!hasSeveralFiles && <SectionLabel label="All laps" />}
         </>
       }
       ItemSeparatorComponent={renderSeparator}
-      renderItem={({ item: lap }) => (
-        <LapRow
-          {...{ lap, bestLap, bestTimesMs }}
-          sectorTimesMs={getSectorTimesMs(layout, lap)}
-          onPress={openLap}
-        />
+      renderItem={({ item: lap, index }) => (
+        <Column gap="sm">
+          {hasSeveralFiles && lap.telemetryFileId !== laps[index - 1]?.telemetryFileId && (
+            <FileLabel fileId={lap.telemetryFileId} />
+          )}
+          <LapRow
+            {...{ lap, bestLap, bestTimesMs }}
+            sectorTimesMs={getSectorTimesMs(layout, lap)}
+            onPress={openLap}
+          />
+        </Column>
       )}
       ListFooterComponent={
         bestTimesMs?.length > 1 ? <IdealLapCard {...{ layout, laps, bestTimesMs }} /> : null

@@ -1,0 +1,70 @@
+import { DomainError } from '@outlap/domain/errors';
+import { screen } from '@testing-library/react-native';
+import { createAnalysisWorld } from '../support/analysisWorld';
+import { renderApp } from '../support/renderApp';
+
+const PATH = 'season-comparison';
+
+/** The second session is about 2 % slower, with more pressure in the front left tire. */
+function createSeason(teamOptions) {
+  const world = createAnalysisWorld(teamOptions);
+  [
+    { name: 'Practice', gridTime: '2027-05-14T07:00:00.000Z', pace: 1, pressure: 1.6 },
+    { name: 'Qualifying', gridTime: '2027-05-15T07:00:00.000Z', pace: 1.02, pressure: 1.7 },
+  ].forEach(({ pressure, ...values }) => {
+    const { id } = world.seedSession(values).session;
+    const sections = { tires: { coldPressure: { fl: pressure } } };
+    world.seed('setupSheet', { id, sessionId: id, carId: world.car.id, sections });
+  });
+  return world;
+}
+
+test('a later session is compared with the earliest one', async () => {
+  await renderApp({ world: createSeason(), path: PATH });
+
+  expect(await screen.findByRole('button', { name: /Qualifying.*\+1\.\d{3} s/ })).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/^Turn \d: \+0\.\d\d s, min speed/)).toHaveLength(9);
+});
+
+test('the setup differences between the two sessions are listed', async () => {
+  await renderApp({ world: createSeason(), path: PATH });
+
+  expect(await screen.findByLabelText(/from 1\.60 to 1\.70 bar/)).toBeOnTheScreen();
+});
+
+test('another session can become the reference', async () => {
+  const { user } = await renderApp({ world: createSeason(), path: PATH });
+
+  await user.press(await screen.findByRole('button', { name: /Qualifying.*\+1\.\d{3} s/ }));
+  await user.press(await screen.findByRole('button', { name: 'Use as the reference' }));
+
+  expect(await screen.findByRole('button', { name: /Practice.*−1\.\d{3} s/ })).toBeOnTheScreen();
+});
+
+test('one session at a track leaves nothing to compare', async () => {
+  const world = createAnalysisWorld();
+  world.seedSession();
+  await renderApp({ world, path: PATH });
+
+  expect(await screen.findByText('Nothing to compare yet')).toBeOnTheScreen();
+});
+
+test('the free tier sees an upgrade prompt and no comparison', async () => {
+  await renderApp({ world: createSeason({ tier: 'free' }), path: PATH });
+
+  expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
+  expect(screen.queryByText('Best-lap trend')).toBeNull();
+});
+
+test("the server's refusal overrides the tier on the phone", async () => {
+  const world = createSeason();
+  world.api.addRoute('POST', '/analyses/season-comparison', () => {
+    throw new DomainError('tier_limit', 'tier free', {
+      tier: 'free',
+      resource: 'seasonComparison',
+    });
+  });
+  await renderApp({ world, path: PATH });
+
+  expect(await screen.findByText('Upgrade your plan')).toBeOnTheScreen();
+});
