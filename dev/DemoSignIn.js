@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Avatar, ListGroup, ListRow, SectionLabel } from '../src/components/common';
-import { JOB_TITLE_LABELS, ROLE_LABELS } from '../src/config/labels';
+import { describePosition } from '../src/components/team/roles';
 import { useAdapters } from '../src/hooks/useAdapters';
-import { joinParts } from '../src/utils/format';
 
 const RETRY_INTERVAL_MS = 2000;
 
@@ -34,10 +33,7 @@ export function DemoSignIn({ onSignIn }) {
               key={email}
               leading={<Avatar name={displayName} />}
               title={displayName}
-              subtitle={joinParts(
-                ROLE_LABELS[role],
-                jobTitle !== 'none' && JOB_TITLE_LABELS[jobTitle],
-              )}
+              subtitle={describePosition({ role, jobTitle })}
               onPress={() => onSignIn({ email, password })}
             />
           ))}

@@ -2,6 +2,7 @@ import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { Platform } from 'react-native';
 import { DemoSignIn } from './DemoSignIn';
 import { showToast } from './DevToast';
+import { createFakeBilling } from './fakeBilling';
 
 const API_PORT = 4000;
 
@@ -24,7 +25,14 @@ function loadPlatformAdapters() {
     : { ...phoneAdapters, passkeys: require('../src/device/passkeys').passkeys };
 }
 
+/** Billing is the real one unless a behavior for the fake is chosen. */
+function createBillingOverride() {
+  const behavior = globalThis.OUTLAP_BILLING ?? process.env.EXPO_PUBLIC_BILLING;
+  const billing = behavior && createFakeBilling(behavior);
+  return billing && { createBilling: () => billing };
+}
+
 /** The dev API speaks plain HTTP, so nothing is pinned. */
 export function createDevAdapters() {
-  return { ...loadPlatformAdapters(), apiUrl: getApiUrl(), showToast, SignInExtras: DemoSignIn };
+  return { ...loadPlatformAdapters(), ...createBillingOverride(), apiUrl: getApiUrl(), showToast, SignInExtras: DemoSignIn };
 }

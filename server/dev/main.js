@@ -12,6 +12,7 @@ import { startDevServer } from './dev-server.js';
 const DEFAULT_ENVIRONMENT = {
   PORT: '4000',
   LOG_LEVEL: 'warn',
+  PASSKEY_ORIGINS: 'http://localhost:8081',
   STORAGE_DIRECTORY: fileURLToPath(new URL('../.storage', import.meta.url)),
 };
 

@@ -104,7 +104,8 @@ CALL enable_sync('teams', 'team', 'OLD.revision = NEW.revision');
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text NOT NULL UNIQUE,
-  password_hash text NOT NULL,
+  -- Null for an account that signs in with passkeys only.
+  password_hash text,
   created_at timestamptz NOT NULL DEFAULT now()
 );
 
@@ -119,11 +120,27 @@ CREATE TABLE members (
   is_active boolean NOT NULL DEFAULT true,
   -- Raised with every role change, which makes the member's devices pull a snapshot.
   access_epoch integer NOT NULL DEFAULT 1,
+  invite_code text,
   PRIMARY KEY (team_id, id),
-  UNIQUE (user_id, team_id)
+  UNIQUE (user_id, team_id),
+  CHECK (is_active OR role <> 'owner')
 );
 CREATE UNIQUE INDEX members_one_owner ON members (team_id) WHERE role = 'owner';
 CALL enable_sync('members', 'member');
+
+-- The index above allows at most one owner. This demands at least one when a transaction commits.
+CREATE FUNCTION assert_team_has_owner() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF EXISTS (SELECT FROM teams WHERE id = OLD.team_id)
+     AND NOT EXISTS (SELECT FROM members WHERE team_id = OLD.team_id AND role = 'owner') THEN
+    RAISE check_violation USING MESSAGE = format('team %s has no owner', OLD.team_id);
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE CONSTRAINT TRIGGER assert_team_has_owner AFTER UPDATE OR DELETE ON members
+  DEFERRABLE INITIALLY DEFERRED
+  FOR EACH ROW WHEN (OLD.role = 'owner') EXECUTE FUNCTION assert_team_has_owner();
 
 CREATE FUNCTION increment_access_epoch() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -149,4 +166,4 @@ CALL enable_team_isolation('op_results');
 
 DROP TABLE op_results, members, users, record_revisions, teams, database_epoch;
 DROP ROUTINE enable_sync, enable_team_isolation, stamp_revision, increment_version,
-  increment_access_epoch;
+  increment_access_epoch, assert_team_has_owner;

@@ -1,3 +1,5 @@
+import { FORMER_MEMBER_NAME } from '@outlap/domain/accounts';
+
 export const ROLE_LABELS = { owner: 'Owner', admin: 'Admin', member: 'Member', sponsor: 'Sponsor' };
 
 export const JOB_TITLE_LABELS = {
@@ -25,5 +27,5 @@ export function getSessionName(session) {
 }
 
 export function getMemberName(member) {
-  return member?.displayName ?? 'former member';
+  return member?.displayName ?? FORMER_MEMBER_NAME;
 }

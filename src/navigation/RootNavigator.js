@@ -2,8 +2,10 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import { useAdapters } from '../hooks/useAdapters';
 import { useSignedInMember } from '../hooks/useMember';
+import { NoTeamScreen } from '../screens/auth/NoTeamScreen';
 import { authRoutes } from '../screens/auth/routes';
 import { useTheme } from '../theme';
 import { createLinking } from './linking';
@@ -13,6 +15,10 @@ const Stack = createNativeStackNavigator();
 const DOCUMENT_TITLE = { enabled: false };
 
 function AuthNavigator() {
+  const hasNoTeam = useSelector((state) => state.auth.accountToken !== null);
+  if (hasNoTeam) {
+    return <NoTeamScreen />;
+  }
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {authRoutes.map(({ name, component }) => (

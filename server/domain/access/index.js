@@ -1,5 +1,6 @@
 import { DomainError } from '../errors/index.js';
 
+/** From most access to least. */
 export const ROLES = ['owner', 'admin', 'member', 'sponsor'];
 export const INVITABLE_ROLES = ['admin', 'member', 'sponsor'];
 export const JOB_TITLES = ['driver', 'engineer', 'spotter', 'media', 'none'];

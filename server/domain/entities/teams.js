@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { assertPermission, JOB_TITLES } from '../access/index.js';
 import { displayNameSchema, teamNameSchema } from '../accounts/index.js';
+import { DomainError } from '../errors/index.js';
 import { defineEntity } from './define-entity.js';
 
 const team = defineEntity({
@@ -21,6 +22,11 @@ const member = defineEntity({
   authorize({ op, context }) {
     if (op.entityId !== context.member.id) {
       assertPermission(context.member, 'team:manage');
+    }
+  },
+  validate({ record }) {
+    if (!record.isActive) {
+      throw new DomainError('deleted', `member ${record.id} has left the team`);
     }
   },
   projectForSponsor: (record, sponsor) => (record.id === sponsor.id ? record : null),

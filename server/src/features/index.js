@@ -1,3 +1,4 @@
+import { accountFeature } from './account/index.js';
 import { analysisFeature } from './analysis/index.js';
 import { authFeature } from './auth/index.js';
 import { billingFeature } from './billing/index.js';
@@ -5,6 +6,7 @@ import { filesFeature } from './files/index.js';
 import { healthFeature } from './health/index.js';
 import { mediaFeature } from './media/index.js';
 import { networksFeature } from './networks/index.js';
+import { passkeysFeature } from './passkeys/index.js';
 import { privacyFeature } from './privacy/index.js';
 import { publishingFeature } from './publishing/index.js';
 import { syncFeature } from './sync/index.js';
@@ -24,6 +26,8 @@ import { uploadsFeature } from './uploads/index.js';
 export const FEATURES = [
   healthFeature,
   authFeature,
+  passkeysFeature,
+  accountFeature,
   teamsFeature,
   billingFeature,
   syncFeature,

@@ -57,6 +57,16 @@ export async function createJobQueue({ config, logger }, definitions) {
       return transaction.runAsSystem(() => boss.send(name, data, { ...options, db }));
     },
 
+    /** Deletes the jobs of every queue whose data contains `data`. */
+    async deleteJobs(data) {
+      for (const { name } of definitions) {
+        const jobIds = (await boss.findJobs(name, { data })).map((job) => job.id);
+        if (jobIds.length > 0) {
+          await boss.deleteJob(name, jobIds);
+        }
+      }
+    },
+
     async startWorkers(context) {
       for (const definition of definitions) {
         const workOptions = { ...DEFAULT_WORK_OPTIONS, ...definition.workOptions };

@@ -30,8 +30,8 @@ export function ListGroup({ children, ...props }) {
 }
 
 /**
- * `icon` draws a circle in `tone`; `leading` replaces it. `value` is text at the right, and
- * `trailing` replaces the chevron that a pressable row has.
+ * `icon` draws a circle in `tone`; `leading` replaces it. `value` is text at the right,
+ * `badge` follows it, and `trailing` replaces the chevron that a pressable row has.
  */
 export function ListRow({
   title,
@@ -41,6 +41,7 @@ export function ListRow({
   tone,
   titleColor,
   leading,
+  badge,
   trailing,
   ...props
 }) {
@@ -64,6 +65,7 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
+      {badge}
       {trailing === undefined ? chevron : trailing}
     </Container>
   );

@@ -1,3 +1,17 @@
 export const accountMessages = {
   invalid_credentials: 'That email and password don’t match.',
+  email_taken: 'This email already has an account. Sign in instead.',
+  invalid_invite: 'This invite code isn’t valid any more. Ask your team for a new one.',
+  already_member: 'You’re already in this team.',
+  rate_limited: 'Too many attempts. Wait 15 minutes and try again.',
+  wrong_password: 'That isn’t your current password.',
+  invalid_reset_code: 'This code is wrong or has expired. Check the email, or ask for a new code.',
+  mail_not_configured: 'This server can’t send email. Ask whoever runs it to set that up.',
+  invalid_passkey: 'This passkey isn’t linked to an Outlap account.',
+  passkey_unavailable: 'This phone couldn’t use a passkey. Check that it has a screen lock.',
+  last_credential: 'This passkey is your only way to sign in. Set a password first.',
+  is_owner: 'You own a team. Make a teammate its owner, or delete the team, and then try again.',
+  wrong_team_name: 'That isn’t the team’s name.',
+  account_deleted: 'Your account has been deleted.',
+  purchase_refused: 'The order was refused. Your plan hasn’t changed.',
 };

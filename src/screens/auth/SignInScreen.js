@@ -1,70 +1,61 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signInSchema } from '@outlap/domain/accounts';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  Button,
-  Card,
-  Column,
-  FormField,
-  Logo,
-  Notice,
-  ScrollBody,
-  Text,
-} from '../../components/common';
+import { EmailField, FormError, PasswordField } from '../../components/auth/AccountFields';
+import { AuthLayout } from '../../components/auth/AuthLayout';
+import { Button, Notice, Row } from '../../components/common';
 import { getErrorMessage } from '../../config/messages';
 import { useAdapters } from '../../hooks/useAdapters';
-import { signIn } from '../../store/thunks/auth';
+import { useSubmit } from '../../hooks/useSubmit';
+import { signIn, signInWithPasskey } from '../../store/thunks/auth';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const dispatch = useDispatch();
-  const { SignInExtras } = useAdapters();
+  const { passkeys, SignInExtras } = useAdapters();
   const signOutReason = useSelector((state) => state.auth.reason);
-  const [error, setError] = useState(signOutReason && { code: signOutReason });
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
-  const submitSignIn = (values) => dispatch(signIn(values)).catch(setError);
+  const { submit, error, isSubmitting } = useSubmit(form);
+  const submitLogin = (login) => submit(() => dispatch(signIn(login)));
+
+  const footer = (
+    <>
+      <Row justify="space-between" isWrapping>
+        <Button variant="link" label="Create an account" onPress={() => navigation.navigate('SignUp')} />
+        <Button variant="link" label="Forgot password" onPress={() => navigation.navigate('ResetPassword')} />
+      </Row>
+      {SignInExtras && <SignInExtras onSignIn={submitLogin} />}
+    </>
+  );
 
   return (
-    <SafeAreaView style={{ flex: 1 }}>
-      <ScrollBody gap="xl">
-        <Column gap="sm" align="center">
-          <Logo />
-          <Text role="heading" variant="title">
-            Outlap
-          </Text>
-        </Column>
-        <Card>
-          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-          <FormField
-            control={control}
-            name="email"
-            label="Email"
-            icon="mail-outline"
-            inputMode="email"
-            autoCapitalize="none"
-            autoComplete="email"
-          />
-          <FormField
-            control={control}
-            name="password"
-            label="Password"
-            icon="lock-closed-outline"
-            isPassword
-            autoComplete="current-password"
-          />
-          <Button
-            label="Sign in"
-            isLoading={formState.isSubmitting}
-            onPress={handleSubmit(submitSignIn)}
-          />
-        </Card>
-        {SignInExtras && <SignInExtras onSignIn={submitSignIn} />}
-      </ScrollBody>
-    </SafeAreaView>
+    <AuthLayout title="Outlap" subtitle="Everything between two sessions" footer={footer}>
+      {signOutReason && <Notice message={getErrorMessage({ code: signOutReason })} />}
+      <EmailField
+        control={form.control}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        returnKeyType="go"
+        onSubmitEditing={form.handleSubmit(submitLogin)}
+      />
+      <FormError error={error} />
+      <Button label="Sign in" isLoading={isSubmitting} onPress={form.handleSubmit(submitLogin)} />
+      {passkeys?.isSupported() && (
+        <Button
+          variant="secondary"
+          icon="finger-print"
+          label="Use a passkey"
+          onPress={() => submit(() => dispatch(signInWithPasskey()))}
+        />
+      )}
+    </AuthLayout>
   );
 }

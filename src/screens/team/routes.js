@@ -1,5 +1,26 @@
+import { AddTeamScreen } from './AddTeamScreen';
+import { DeleteTeamScreen } from './DeleteTeamScreen';
+import { InvitesScreen } from './InvitesScreen';
+import { MembersScreen } from './MembersScreen';
+import { PasskeysScreen } from './PasskeysScreen';
+import { PasswordScreen } from './PasswordScreen';
+import { ProfileScreen } from './ProfileScreen';
+import { SubscriptionScreen } from './SubscriptionScreen';
 import { TeamScreen } from './TeamScreen';
 
-export const teamRoutes = [
+const settingsRoutes = [
   { name: 'Team', component: TeamScreen, permission: 'team:read', path: 'team' },
-];
+  { name: 'Members', component: MembersScreen, permission: 'team:read', path: 'team/members' },
+  { name: 'Invites', component: InvitesScreen, permission: 'team:manage', path: 'team/invites' },
+  { name: 'Subscription', component: SubscriptionScreen, permission: 'team:manage', path: 'team/subscription' },
+  { name: 'DeleteTeam', component: DeleteTeamScreen, permission: 'team:own', path: 'team/delete' },
+].map((route) => ({ ...route, tab: 'TeamTab' }));
+
+const profileRoutes = [
+  { name: 'Profile', component: ProfileScreen, path: 'profile' },
+  { name: 'Password', component: PasswordScreen, path: 'profile/password' },
+  { name: 'Passkeys', component: PasskeysScreen, path: 'profile/passkeys' },
+  { name: 'AddTeam', component: AddTeamScreen, path: 'profile/add-team' },
+].map((route) => ({ ...route, permission: 'account:use' }));
+
+export const teamRoutes = [...settingsRoutes, ...profileRoutes];

@@ -57,6 +57,10 @@ export async function loadMemberCache(cache) {
   };
 }
 
+export async function countUnsentEntries(cache) {
+  return filterNames(await cache.listNames(), OP_PREFIX, UPLOAD_PREFIX).length;
+}
+
 /** Erases a member's cache, and the copies of the files that were waiting to upload. */
 export async function eraseMemberCache(cache, files) {
   const { entries } = await cache.readEntries(filterNames(await cache.listNames(), UPLOAD_PREFIX));

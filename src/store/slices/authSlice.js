@@ -1,21 +1,26 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+const INITIAL_STATE = {
+  // starting, startFailed, signedOut or signedIn
+  status: 'starting',
+  member: null,
+  // The message code that explains a sign-out which the user did not choose.
+  reason: null,
+  // Proves who a signed-out user is while their account has no team.
+  accountToken: null,
+};
+
 const authSlice = createSlice({
   name: 'auth',
-  // status: starting, startFailed, signedOut or signedIn. `reason` explains a forced sign-out.
-  initialState: { status: 'starting', member: null, reason: null },
+  initialState: INITIAL_STATE,
   reducers: {
-    startFailed: () => ({ status: 'startFailed', member: null, reason: null }),
-    sessionOpened: (_state, { payload }) => ({
+    startFailed: () => ({ ...INITIAL_STATE, status: 'startFailed' }),
+    sessionOpened: (_state, { payload: { member } }) => ({
+      ...INITIAL_STATE,
       status: 'signedIn',
-      member: payload.member,
-      reason: null,
+      member,
     }),
-    sessionClosed: (_state, { payload: reason = null }) => ({
-      status: 'signedOut',
-      member: null,
-      reason,
-    }),
+    sessionClosed: (_state, { payload }) => ({ ...INITIAL_STATE, ...payload, status: 'signedOut' }),
   },
 });
 

@@ -1,23 +1,40 @@
-import { requestSignIn, requestSignOut, requestSignUp } from '../../services/api/auth';
-import { closeSession, openSession } from './session';
-import { callPublicApi, createSessionThunk } from './sessionThunk';
+import { requestPasswordReset, requestSignIn, requestSignUp } from '../../services/api/auth';
+import { requestPasskeySignIn } from '../../services/api/passkeys';
+import { sessionClosed } from '../slices/authSlice';
+import { openSession } from './session';
 
-export function signIn({ email, password }) {
-  return async (dispatch, getState) => {
-    const preferredMemberId = getState().preferences.lastMemberId ?? undefined;
-    const body = { email, password, preferredMemberId };
-    await dispatch(openSession(await dispatch(callPublicApi(requestSignIn, body))));
+/** `requestCredentials(services, preferredMemberId)` resolves to Credentials, or null if cancelled. */
+function authenticate(requestCredentials) {
+  return async (dispatch, getState, services) => {
+    try {
+      const preferredMemberId = getState().preferences.lastMemberId ?? undefined;
+      const credentials = await requestCredentials(services, preferredMemberId);
+      if (credentials) {
+        await dispatch(openSession(credentials));
+      }
+    } catch (error) {
+      if (error.code !== 'no_team') {
+        throw error;
+      }
+      dispatch(sessionClosed({ accountToken: error.details.accountToken }));
+    }
   };
 }
 
-export function signUp(account) {
-  return async (dispatch) => {
-    await dispatch(openSession(await dispatch(callPublicApi(requestSignUp, account))));
-  };
-}
+export const signIn = ({ email, password }) =>
+  authenticate(({ publicApi }, preferredMemberId) =>
+    requestSignIn(publicApi, { email, password, preferredMemberId }),
+  );
 
-/** Erases the member's cache, unsent work included. It does not wait for the server. */
-export const signOut = createSessionThunk(async ({ api, dispatch }) => {
-  await dispatch(closeSession({ shouldErase: true }));
-  requestSignOut(api).catch(() => {});
-});
+export const signUp = (account) => authenticate(({ publicApi }) => requestSignUp(publicApi, account));
+
+/** With `account`, it signs up with a new passkey. */
+export const signInWithPasskey = (account) =>
+  authenticate(({ publicApi, adapters }, preferredMemberId) =>
+    requestPasskeySignIn(publicApi, adapters.passkeys, { account, preferredMemberId }),
+  );
+
+export const resetPassword = (reset) =>
+  authenticate(({ publicApi }, preferredMemberId) =>
+    requestPasswordReset(publicApi, { ...reset, preferredMemberId }),
+  );

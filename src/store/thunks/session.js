@@ -20,20 +20,29 @@ import { createSessionThunk, ignoreClosedSession } from './sessionThunk';
 
 /**
  * Returns to Sign-in. Unless `shouldErase` is set, the member's cache and queue stay on the device
- * for their next sign-in. `reason` is the error code of a forced sign-out.
+ * for their next sign-in. `reason` and `accountToken` go to the auth state.
  */
-export function closeSession({ shouldErase, reason }) {
+export function closeSession({ shouldErase, ...authState }) {
   return async (dispatch, _getState, services) => {
     const { session, adapters } = services;
-    services.session = undefined;
-    await session.cache.close();
-    try {
+
+    async function endSession() {
+      await session.cache.close();
       if (shouldErase) {
         await eraseMemberCache(session.cache, adapters.files);
       }
       await removeCredentials(adapters.secureStore);
+    }
+
+    // The user's request and a background sync can both learn that the membership has ended.
+    if (session) {
+      services.session = undefined;
+      services.closePromise = endSession();
+    }
+    try {
+      await services.closePromise;
     } finally {
-      dispatch(sessionClosed(reason));
+      dispatch(sessionClosed(authState));
     }
   };
 }

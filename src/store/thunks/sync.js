@@ -39,3 +39,10 @@ export const syncNow = createSessionThunk((scope) => {
   });
   return tasks.nextSyncRound;
 });
+
+/** Runs `request(api, ...rest)` and then syncs, so that its effect is on screen when it resolves. */
+export const callApiAndSync = createSessionThunk(async ({ api, dispatch }, request, ...rest) => {
+  const result = await request(api, ...rest);
+  await dispatch(syncNow());
+  return result;
+});

@@ -27,6 +27,7 @@ paths:
     post:
       operationId: signIn
       summary: Sign in with email and password.
+      description: An account without a team gets 403 `no_team`, with `error.details.accountToken`.
       security: []
       requestBody:
         required: true
@@ -66,6 +67,58 @@ paths:
       x-permission: account:use
       responses:
         '204': { description: The tokens are no longer valid. }
+  /auth/password:
+    put:
+      operationId: changePassword
+      summary: Set a new password, and end the account's other sign-ins.
+      x-permission: account:use
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [newPassword]
+              properties:
+                currentPassword: { type: string, description: Required when the account has one. }
+                newPassword: { type: string }
+      responses:
+        '204': { description: The password is changed. }
+  /auth/password-reset/code:
+    post:
+      operationId: requestPasswordReset
+      summary: Email a reset code. The response is the same whether or not the account exists.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email: { type: string }
+      responses:
+        '204': { description: The request is accepted. }
+  /auth/password-reset:
+    post:
+      operationId: resetPassword
+      summary: Set a new password with an emailed code, end every sign-in, and sign this device in.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, code, newPassword]
+              properties:
+                email: { type: string }
+                code: { type: string }
+                newPassword: { type: string }
+                preferredMemberId: { $ref: '#/components/schemas/Id' }
+      responses:
+        '200': *credentials
 schemas:
   Credentials:
     type: object

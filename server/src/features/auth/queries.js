@@ -14,12 +14,16 @@ export function selectUserByEmail(database, email) {
   return database.queryOne('SELECT id, password_hash FROM users WHERE email = $1', [email]);
 }
 
+export function selectUser(database, userId) {
+  return database.queryOne('SELECT id, email, password_hash FROM users WHERE id = $1', [userId]);
+}
+
 /** Returns undefined when the email is taken. */
-export function insertUser(transaction, { email, passwordHash }) {
+export function insertUser(transaction, { id, email, passwordHash }) {
   return transaction.queryOne(
-    `INSERT INTO users (email, password_hash) VALUES ($1, $2)
+    `INSERT INTO users (id, email, password_hash) VALUES ($1, $2, $3)
      ON CONFLICT (email) DO NOTHING RETURNING id`,
-    [email, passwordHash],
+    [id, email, passwordHash],
   );
 }
 

@@ -1,29 +1,58 @@
+import { randomUUID } from 'node:crypto';
 import {
-  createTeamSignUpSchema,
-  joinTeamSignUpSchema,
+  getTeamChoiceSchema,
+  newAccountSchema,
+  newPasswordSchema,
   signInSchema,
 } from '@outlap/domain/accounts';
 import { parseInput } from '@outlap/domain/validation';
+import { z } from 'zod';
 import { HttpError } from '../../http/errors.js';
-import { createTeam, joinTeam } from '../teams/service.js';
+import { getValidInvite } from '../teams/invites.js';
+import { enterTeam } from '../teams/service.js';
 import * as queries from './queries.js';
-import { startSignIn } from './sign-ins.js';
+import { signInUser, startSignIn } from './sign-ins.js';
+
+function createEmailTakenError() {
+  return new HttpError(409, 'email_taken', 'email belongs to an existing account');
+}
+
+/** Returns `{ email, hasPassword }`. */
+export async function getUser({ database }, userId) {
+  const user = await queries.selectUser(database, userId);
+  if (!user) {
+    throw new HttpError(401, 'unauthenticated', `user ${userId} was deleted`);
+  }
+  return { email: user.email, hasPassword: user.passwordHash !== null };
+}
+
+export async function assertAccountCanBeCreated(context, body) {
+  const { email, inviteCode } = parseInput(newAccountSchema.and(getTeamChoiceSchema(body)), body);
+  if (inviteCode) {
+    await getValidInvite(context, context.database, inviteCode);
+  }
+  if (await queries.selectUserByEmail(context.database, email)) {
+    throw createEmailTakenError();
+  }
+}
+
+/** Creates a user with their first membership inside a system transaction, and signs them in. */
+export async function createAccount(context, transaction, body, { userId, passwordHash }) {
+  const { email, displayName } = parseInput(newAccountSchema, body);
+  if (!(await queries.insertUser(transaction, { id: userId, email, passwordHash }))) {
+    throw createEmailTakenError();
+  }
+  const member = await enterTeam(context, transaction, { userId, displayName }, body);
+  return startSignIn(context, transaction, member);
+}
 
 export async function signUp(context, body) {
-  const schema = 'inviteCode' in body ? joinTeamSignUpSchema : createTeamSignUpSchema;
-  const { email, password, displayName, teamName, inviteCode } = parseInput(schema, body);
+  const { password } = parseInput(z.object({ password: newPasswordSchema }), body);
+  await assertAccountCanBeCreated(context, body);
   const passwordHash = await context.passwordHasher.hashPassword(password);
-
-  return context.database.runInSystemTransaction(async (transaction) => {
-    const user = await queries.insertUser(transaction, { email, passwordHash });
-    if (!user) {
-      throw new HttpError(409, 'email_taken', 'email belongs to an existing account');
-    }
-    const member = inviteCode
-      ? await joinTeam(context, transaction, { userId: user.id, displayName, inviteCode })
-      : await createTeam(transaction, { userId: user.id, displayName, teamName });
-    return startSignIn(context, transaction, member);
-  });
+  return context.database.runInSystemTransaction((transaction) =>
+    createAccount(context, transaction, body, { userId: randomUUID(), passwordHash }),
+  );
 }
 
 export async function signIn(context, body) {
@@ -32,15 +61,5 @@ export async function signIn(context, body) {
   if (!(await context.passwordHasher.verifyPassword(password, user?.passwordHash))) {
     throw new HttpError(401, 'invalid_credentials', 'email or password is wrong');
   }
-
-  const member = await queries.selectDefaultMember(context.database, {
-    userId: user.id,
-    preferredMemberId: body.preferredMemberId,
-  });
-  if (!member) {
-    throw new HttpError(403, 'no_team', 'the account belongs to no team');
-  }
-  return context.database.runInSystemTransaction((transaction) =>
-    startSignIn(context, transaction, member),
-  );
+  return signInUser(context, user.id, body.preferredMemberId);
 }

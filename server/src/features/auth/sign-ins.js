@@ -32,6 +32,18 @@ export async function startSignIn(context, transaction, member) {
   return issueTokens(context, transaction, { member, signInId: signIn.id });
 }
 
+/** Signs an authenticated user in to one of their teams, or throws `no_team` with a token. */
+export async function signInUser(context, userId, preferredMemberId) {
+  const member = await queries.selectDefaultMember(context.database, { userId, preferredMemberId });
+  if (!member) {
+    const accountToken = await context.accountTokens.signToken({ userId });
+    throw new HttpError(403, 'no_team', 'the account belongs to no team', { accountToken });
+  }
+  return context.database.runInSystemTransaction((transaction) =>
+    startSignIn(context, transaction, member),
+  );
+}
+
 /** A refresh token stays valid until a successor is used, so a lost response signs nobody out. */
 export function refreshSignIn(context, refreshToken) {
   const memberId = idSchema.safeParse(refreshToken.split('.')[0]).data;

@@ -18,3 +18,14 @@ export function updateTier(transaction, tier) {
     tier,
   ]);
 }
+
+export function selectAllOrders(database) {
+  return database.query(
+    `SELECT o.created_at, o.tier, t.id AS team_id, t.name AS team_name, u.email AS owner_email
+     FROM orders o
+     JOIN teams t ON t.id = o.team_id
+     JOIN members m ON m.team_id = t.id AND m.role = 'owner'
+     JOIN users u ON u.id = m.user_id
+     ORDER BY o.id`,
+  );
+}

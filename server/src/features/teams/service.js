@@ -1,43 +1,35 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
+import { getTeamChoiceSchema } from '@outlap/domain/accounts';
+import { parseInput } from '@outlap/domain/validation';
 import { HttpError } from '../../http/errors.js';
-import { runAsMember } from './membership.js';
+import { getValidInvite } from './invites.js';
 import * as queries from './queries.js';
 
-const INVITE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
-const INVITE_CODE_LENGTH = 12;
-// Without 0, O, 1, I and L, which are confused when a code is read aloud or retyped.
-const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-
-function generateInviteCode() {
-  return Array.from(
-    { length: INVITE_CODE_LENGTH },
-    () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)],
-  ).join('');
-}
-
-/** Creates a team inside a system transaction, and returns its owner. */
-export async function createTeam(transaction, { userId, displayName, teamName }) {
+async function createTeam(transaction, user, name) {
   const teamId = randomUUID();
   await transaction.lockTeam(teamId);
-  await queries.insertTeam(transaction, { id: teamId, name: teamName });
-  const owner = { teamId, userId, displayName, role: 'owner', jobTitle: 'none' };
-  return queries.insertMember(transaction, owner);
+  await queries.insertTeam(transaction, { id: teamId, name });
+  return queries.upsertMember(transaction, { ...user, teamId, role: 'owner', jobTitle: 'none' });
 }
 
-/** Adds the user to the invite's team inside a system transaction, and returns the member. */
-export async function joinTeam({ clock }, transaction, { userId, displayName, inviteCode }) {
-  const now = new Date(clock.now());
-  const invite = await queries.selectValidInvite(transaction, { code: inviteCode, now });
-  if (!invite) {
-    throw new HttpError(400, 'invalid_invite', 'inviteCode is unknown, revoked or expired');
+async function joinTeam(context, transaction, user, inviteCode) {
+  await transaction.lockTeam((await getValidInvite(context, transaction, inviteCode)).teamId);
+  // The invite may have been revoked while this transaction waited for the lock.
+  const invite = await getValidInvite(context, transaction, inviteCode);
+  const member = await queries.upsertMember(transaction, { ...user, ...invite, inviteCode });
+  if (!member) {
+    throw new HttpError(409, 'already_member', `the user already belongs to team ${invite.teamId}`);
   }
-  await transaction.lockTeam(invite.teamId);
-  return queries.insertMember(transaction, { ...invite, userId, displayName });
+  return member;
 }
 
-export function createInvite(context, member, { role, jobTitle = 'none' }) {
-  const expiresAt = new Date(context.clock.now() + INVITE_LIFETIME_MS);
-  return runAsMember(context, member, 'team:manage', (transaction) =>
-    queries.insertInvite(transaction, { code: generateInviteCode(), role, jobTitle, expiresAt }),
-  );
+/**
+ * Inside a system transaction, makes `user` (`{ userId, displayName }`) the owner of the new team
+ * `teamChoice.teamName`, or a member of the team of `teamChoice.inviteCode`. Returns the member.
+ */
+export function enterTeam(context, transaction, user, teamChoice) {
+  const { teamName, inviteCode } = parseInput(getTeamChoiceSchema(teamChoice), teamChoice);
+  return inviteCode
+    ? joinTeam(context, transaction, user, inviteCode)
+    : createTeam(transaction, user, teamName);
 }

@@ -4,18 +4,19 @@ import { deriveKey } from '../../secret-keys.js';
 
 const LIFETIME_SEC = 15 * 60;
 
-export async function createAccessTokens({ config, clock }) {
+/** Signs and verifies 15-minute tokens. Each `purpose` has its own key. */
+export async function createTokenSigner({ config, clock }, purpose) {
   const key = await crypto.subtle.importKey(
     'raw',
-    deriveKey(config, 'access-tokens'),
+    deriveKey(config, purpose),
     { name: 'HMAC', hash: 'SHA-256' },
     false,
     ['sign', 'verify'],
   );
 
   return {
-    signToken({ signInId, memberId, teamId }) {
-      return new SignJWT({ signInId, memberId, teamId })
+    signToken(claims) {
+      return new SignJWT(claims)
         .setProtectedHeader({ alg: 'HS256' })
         .setExpirationTime(Math.floor(clock.now() / 1000) + LIFETIME_SEC)
         .sign(key);
@@ -26,7 +27,7 @@ export async function createAccessTokens({ config, clock }) {
         const options = { algorithms: ['HS256'], currentDate: new Date(clock.now()) };
         return (await jwtVerify(token, key, options)).payload;
       } catch {
-        throw new HttpError(401, 'unauthenticated', 'the access token is invalid or expired');
+        throw new HttpError(401, 'unauthenticated', 'the token is invalid or expired');
       }
     },
   };

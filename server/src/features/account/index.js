@@ -1,0 +1,3 @@
+import { createRouter } from './routes.js';
+
+export const accountFeature = { createRouter };

@@ -1,0 +1,25 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import { useTeamLogo } from '../../hooks/useTeamLogo';
+import { createUseStyles, RADII } from '../../theme';
+import { Avatar } from '../common';
+
+const SIZE = 60;
+
+/** The logo stands on a dark ground, because watermarks are usually light. */
+export function TeamLogo({ name }) {
+  const styles = useStyles();
+  const logoUri = useTeamLogo();
+  return logoUri ? (
+    <View style={styles.ground}>
+      <Image accessibilityLabel="Team logo" source={logoUri} contentFit="contain" style={styles.image} />
+    </View>
+  ) : (
+    <Avatar name={name} size={SIZE} />
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  ground: { width: SIZE, height: SIZE, padding: 5, borderRadius: RADII.card, backgroundColor: colors.mediaScrim },
+  image: { flex: 1 },
+}));
