@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useState } from 'react';
+import { createContext, Fragment, useContext, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useDispatch, useSelector } from 'react-redux';
@@ -81,11 +81,12 @@ function ItemSeparator() {
 }
 
 /** A FlashList with pull to refresh. `header` scrolls with it; `emptyState` replaces the rows. */
-export function ListBody({ data, header, emptyState, ...listProps }) {
+export function ListBody({ data, header, emptyState, needsRecords = true, ...listProps }) {
   const padding = useContentPadding();
   const refreshControl = useRefreshControl();
+  const Gate = needsRecords ? FirstSyncGate : Fragment;
   return (
-    <FirstSyncGate>
+    <Gate>
       <FlashList
         data={data}
         keyExtractor={(item) => item.id}
@@ -103,6 +104,6 @@ export function ListBody({ data, header, emptyState, ...listProps }) {
         contentContainerStyle={padding}
         {...listProps}
       />
-    </FirstSyncGate>
+    </Gate>
   );
 }

@@ -1,1 +1,3 @@
-export const syncRoutes = [];
+import { SyncScreen } from './SyncScreen';
+
+export const syncRoutes = [{ name: 'Sync', component: SyncScreen, permission: 'account:use', path: 'sync' }];

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { CACHE_DAMAGE_NAME } from '../../services/cache/loadMemberCache';
 import { getRecordKey, listOpsOfRecord } from '../../services/sync/opQueue';
 import { getStoredRecord } from '../../services/sync/recordTables';
 import { listMergeFields } from '../../services/sync/sheetMerge';
@@ -28,14 +29,19 @@ export function selectRecordSyncStatus(state, entity, id) {
   return selectStatusesByRecord(state).get(getRecordKey(entity, id));
 }
 
-export const selectSyncCounts = createSelector([selectQueue, selectUploads], (ops, uploads) => {
+export const LAST_SYNC_NAME = 'lastSyncAt';
+export const selectLastSyncTime = (state) => state.sync.lastSuccessAt ?? state.local[LAST_SYNC_NAME];
+
+export const selectCacheDamage = (state) => state.local[CACHE_DAMAGE_NAME];
+
+export const selectSyncCounts = createSelector([selectQueue, selectUploads, selectCacheDamage], (ops, uploads, cacheDamage) => {
   const countOps = (status) => ops.filter((op) => op.status === status).length;
   const heldSheetIds = new Set(ops.filter((op) => op.status === 'held').map((op) => op.entityId));
   const failedUploadCount = uploads.filter((upload) => upload.status === 'failed').length;
   return {
     unsentCount: ops.length + uploads.length,
     waitingCount: countOps('pending') + uploads.length - failedUploadCount,
-    attentionCount: countOps('rejected') + heldSheetIds.size + failedUploadCount,
+    attentionCount: countOps('rejected') + heldSheetIds.size + failedUploadCount + (cacheDamage ? 1 : 0),
   };
 });
 

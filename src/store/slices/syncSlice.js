@@ -6,6 +6,7 @@ const syncSlice = createSlice({
     // Why the server cannot be used: the code of the last failure, or null after a success.
     errorCode: null,
     isSlow: false,
+    // In this launch. The cache keeps an earlier one (see selectLastSyncTime).
     lastSuccessAt: null,
   },
   reducers: {

@@ -1,19 +1,31 @@
 import { DomainError } from '@outlap/domain/errors';
+import { LAST_SYNC_NAME } from '../selectors/sync';
 import { syncFailed, syncSlowed, syncSucceeded } from '../slices/syncSlice';
+import { saveLocalValue, selectLocalValue } from './localValues';
 import { pullChanges } from './pull';
 import { pushQueue } from './push';
 import { createSessionThunk, ignoreClosedSession } from './sessionThunk';
 
 const SLOW_SYNC_MS = 1500;
 
+/** The cached time changes at most once a minute, so that polling writes almost nothing. */
+async function recordSuccess({ dispatch, getState, adapters }) {
+  const now = new Date(adapters.clock.now());
+  dispatch(syncSucceeded(now.toISOString()));
+  const cachedTime = Date.parse(selectLocalValue(getState(), LAST_SYNC_NAME));
+  if (Math.floor(cachedTime / 60_000) !== Math.floor(now / 60_000)) {
+    await dispatch(saveLocalValue(LAST_SYNC_NAME, now.toISOString()));
+  }
+}
+
 async function runSyncRound(scope) {
-  const { dispatch, adapters } = scope;
+  const { dispatch } = scope;
   const markAsSlow = async () => dispatch(syncSlowed());
   const slowTimer = setTimeout(() => markAsSlow().catch(ignoreClosedSession), SLOW_SYNC_MS);
   try {
     await pushQueue(scope);
     await pullChanges(scope);
-    dispatch(syncSucceeded(new Date(adapters.clock.now()).toISOString()));
+    await recordSuccess(scope);
     return true;
   } catch (error) {
     if (!(error instanceof DomainError)) {
