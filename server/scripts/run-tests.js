@@ -4,7 +4,11 @@ import { globSync } from 'tinyglobby';
 
 const [suffix, ...nodeOptions] = process.argv.slice(2);
 const testFiles = globSync(`test/**/*.${suffix}.js`);
-const { status } = spawnSync(process.execPath, ['--test', ...nodeOptions, ...testFiles], {
-  stdio: 'inherit',
-});
+const { status } = spawnSync(
+  process.execPath,
+  ['--test', '--test-force-exit', ...nodeOptions, ...testFiles],
+  {
+    stdio: 'inherit',
+  },
+);
 process.exitCode = status ?? 1;
