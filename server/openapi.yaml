@@ -8,6 +8,92 @@ info:
 security:
   - bearerAuth: []
 paths:
+  /account:
+    get:
+      operationId: getAccount
+      summary: Get the caller's account and its teams.
+      x-permission: account:use
+      responses:
+        "200":
+          description: The account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Account"
+        default:
+          $ref: "#/components/responses/Error"
+  /memberships:
+    post:
+      operationId: addMembership
+      summary: Create a further team or join one, and sign in to it.
+      x-permission: account:use
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewMembership"
+      responses:
+        "201":
+          description: The tokens of that membership.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Credentials"
+        default:
+          $ref: "#/components/responses/Error"
+  /memberships/{id}/sign-in:
+    post:
+      operationId: switchMembership
+      summary: Sign in to another of the account's teams.
+      x-permission: account:use
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The tokens of that membership.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Credentials"
+        default:
+          $ref: "#/components/responses/Error"
+  /team/departure:
+    post:
+      operationId: leaveTeam
+      summary: Leave the team. Its owner must first transfer ownership.
+      x-permission: account:use
+      responses:
+        "200":
+          description: How the device continues.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Continuation"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/membership:
+    post:
+      operationId: addFirstMembership
+      summary: Create or join a team with the `accountToken` of an account that has none.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: "#/components/schemas/NewMembership"
+                - $ref: "#/components/schemas/AccountProof"
+      responses:
+        "201":
+          description: The tokens of that membership.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Credentials"
+        default:
+          $ref: "#/components/responses/Error"
   /analyses/season-comparison:
     post:
       operationId: getSeasonComparison
@@ -97,6 +183,7 @@ paths:
     post:
       operationId: signIn
       summary: Sign in with email and password.
+      description: An account without a team gets 403 `no_team`, with `error.details.accountToken`.
       security: []
       requestBody:
         required: true
@@ -158,6 +245,84 @@ paths:
       responses:
         "204":
           description: The tokens are no longer valid.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/password:
+    put:
+      operationId: changePassword
+      summary: Set a new password, and end the account's other sign-ins.
+      x-permission: account:use
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - newPassword
+              properties:
+                currentPassword:
+                  type: string
+                  description: Required when the account has one.
+                newPassword:
+                  type: string
+      responses:
+        "204":
+          description: The password is changed.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/password-reset/code:
+    post:
+      operationId: requestPasswordReset
+      summary: Email a reset code. The response is the same whether or not the account exists.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+              properties:
+                email:
+                  type: string
+      responses:
+        "204":
+          description: The request is accepted.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/password-reset:
+    post:
+      operationId: resetPassword
+      summary: Set a new password with an emailed code, end every sign-in, and sign this device in.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+                - code
+                - newPassword
+              properties:
+                email:
+                  type: string
+                code:
+                  type: string
+                newPassword:
+                  type: string
+                preferredMemberId:
+                  $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: The device is signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Credentials"
         default:
           $ref: "#/components/responses/Error"
   /billing/tier:
@@ -703,6 +868,238 @@ paths:
           description: The account is unlinked.
         default:
           $ref: "#/components/responses/Error"
+  /.well-known/apple-app-site-association:
+    get:
+      operationId: getAppleAssociation
+      summary: List the iOS apps that may use this domain's passkeys.
+      security: []
+      responses:
+        "200":
+          description: The association file.
+          content:
+            application/json:
+              schema:
+                type: object
+        default:
+          $ref: "#/components/responses/Error"
+  /.well-known/assetlinks.json:
+    get:
+      operationId: getAndroidAssociation
+      summary: List the Android apps that may use this domain's passkeys.
+      security: []
+      responses:
+        "200":
+          description: The association file.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/passkey/options:
+    post:
+      operationId: beginPasskeySignIn
+      summary: Begin a passkey sign-in or, with `account`, a passkey sign-up.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                account:
+                  type: object
+                  required:
+                    - email
+                    - displayName
+                  properties:
+                    email:
+                      type: string
+                    displayName:
+                      type: string
+                    teamName:
+                      type: string
+                    inviteCode:
+                      type: string
+      responses:
+        "200":
+          description: WebAuthn options, valid once for 5 minutes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PasskeyChallenge"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/passkey:
+    post:
+      operationId: finishPasskeySignIn
+      summary: Verify the authenticator's response, and sign in or sign up.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: "#/components/schemas/PasskeyProof"
+                - type: object
+                  properties:
+                    account:
+                      type: object
+                      required:
+                        - email
+                        - displayName
+                      properties:
+                        email:
+                          type: string
+                        displayName:
+                          type: string
+                        teamName:
+                          type: string
+                        inviteCode:
+                          type: string
+                    preferredMemberId:
+                      $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: The device is signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Credentials"
+        default:
+          $ref: "#/components/responses/Error"
+  /passkey-options:
+    post:
+      operationId: beginAddingPasskey
+      summary: Begin adding a passkey to the account.
+      x-permission: account:use
+      responses:
+        "200":
+          description: WebAuthn options, valid once for 5 minutes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PasskeyChallenge"
+        default:
+          $ref: "#/components/responses/Error"
+  /passkeys:
+    get:
+      operationId: listPasskeys
+      summary: List the account's passkeys.
+      x-permission: account:use
+      responses:
+        "200":
+          description: The passkeys, oldest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - passkeys
+                properties:
+                  passkeys:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Passkey"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: finishAddingPasskey
+      summary: Verify and store a new passkey.
+      x-permission: account:use
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasskeyProof"
+      responses:
+        "204":
+          description: The passkey is stored.
+        default:
+          $ref: "#/components/responses/Error"
+  /passkeys/{id}:
+    delete:
+      operationId: removePasskey
+      summary: Remove a passkey, unless it is the account's only way to sign in.
+      x-permission: account:use
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The passkey is removed.
+        default:
+          $ref: "#/components/responses/Error"
+  /account/deletion:
+    post:
+      operationId: deleteAccount
+      summary: Delete the account and its personal data in every team. It must own no team.
+      x-permission: account:use
+      responses:
+        "204":
+          description: The account is deleted and the erasure is queued.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/deletion:
+    post:
+      operationId: deleteAccountWithoutTeam
+      summary: Delete an account that has no team, with its `accountToken`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AccountProof"
+      responses:
+        "204":
+          description: The account is deleted and the erasure is queued.
+        default:
+          $ref: "#/components/responses/Error"
+  /team/deletion:
+    post:
+      operationId: deleteTeam
+      summary: Delete the team with its records, files, jobs and network tokens.
+      x-permission: team:own
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - teamName
+              properties:
+                teamName:
+                  type: string
+                  description: The team's name, as a confirmation.
+      responses:
+        "200":
+          description: How the device continues.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Continuation"
+        default:
+          $ref: "#/components/responses/Error"
+  /team/export:
+    post:
+      operationId: exportTeam
+      summary: Create a ZIP of the team's records as JSON, with setups and laps also as CSV.
+      x-permission: team:manage
+      responses:
+        "201":
+          description: Where to download the export.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamExport"
+        default:
+          $ref: "#/components/responses/Error"
   /posts/{id}/renditions:
     get:
       operationId: getPostRenditions
@@ -786,6 +1183,26 @@ paths:
         default:
           $ref: "#/components/responses/Error"
   /invites:
+    get:
+      operationId: listInvites
+      summary: List the team's valid invites.
+      x-permission: team:manage
+      responses:
+        "200":
+          description: The invites, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - invites
+                properties:
+                  invites:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Invite"
+        default:
+          $ref: "#/components/responses/Error"
     post:
       operationId: createInvite
       summary: Create an invite code that is valid for 14 days.
@@ -814,6 +1231,74 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Invite"
+        default:
+          $ref: "#/components/responses/Error"
+  /invites/{code}:
+    delete:
+      operationId: revokeInvite
+      summary: Revoke an invite.
+      x-permission: team:manage
+      parameters:
+        - name: code
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 40
+      responses:
+        "204":
+          description: The code no longer works.
+        default:
+          $ref: "#/components/responses/Error"
+  /members/{id}:
+    delete:
+      operationId: removeMember
+      summary: Remove a member, and revoke the invite codes that they know.
+      x-permission: team:manage
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The member has lost access.
+        default:
+          $ref: "#/components/responses/Error"
+  /members/{id}/role:
+    put:
+      operationId: changeRole
+      summary: Change a member's role. A demotion revokes the invite codes that they know.
+      x-permission: team:manage
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - role
+              properties:
+                role:
+                  type: string
+                  enum:
+                    - admin
+                    - member
+                    - sponsor
+      responses:
+        "204":
+          description: The role applies from the member's next request.
+        default:
+          $ref: "#/components/responses/Error"
+  /members/{id}/ownership:
+    post:
+      operationId: transferOwnership
+      summary: Make a member the owner. The caller becomes an admin.
+      x-permission: team:own
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The team has its new owner.
         default:
           $ref: "#/components/responses/Error"
   /telemetry/upload:
@@ -1000,6 +1485,62 @@ components:
         details:
           type: object
           additionalProperties: true
+    AccountProof:
+      type: object
+      required:
+        - accountToken
+      properties:
+        accountToken:
+          type: string
+          maxLength: 1000
+    NewMembership:
+      type: object
+      required:
+        - displayName
+      properties:
+        displayName:
+          type: string
+        teamName:
+          type: string
+        inviteCode:
+          type: string
+    Continuation:
+      type: object
+      description: The tokens of another of the account's teams or, without one, an account token.
+      properties:
+        credentials:
+          $ref: "#/components/schemas/Credentials"
+        accountToken:
+          type: string
+    Account:
+      type: object
+      required:
+        - email
+        - hasPassword
+        - memberships
+      properties:
+        email:
+          type: string
+        hasPassword:
+          type: boolean
+        memberships:
+          type: array
+          items:
+            type: object
+            required:
+              - id
+              - teamId
+              - teamName
+              - role
+            properties:
+              id:
+                $ref: "#/components/schemas/Id"
+              teamId:
+                $ref: "#/components/schemas/Id"
+              teamName:
+                type: string
+              role:
+                $ref: "#/components/schemas/Role"
     SeasonComparison:
       type: object
       required:
@@ -1436,6 +1977,62 @@ components:
         capabilities:
           type: object
           additionalProperties: true
+    PasskeyChallenge:
+      type: object
+      required:
+        - challengeId
+        - options
+      properties:
+        challengeId:
+          $ref: "#/components/schemas/Id"
+        options:
+          type: object
+          additionalProperties: true
+    PasskeyProof:
+      type: object
+      required:
+        - challengeId
+        - response
+      properties:
+        challengeId:
+          $ref: "#/components/schemas/Id"
+        response:
+          type: object
+          required:
+            - id
+          additionalProperties: true
+          properties:
+            id:
+              type: string
+              maxLength: 2000
+    Passkey:
+      type: object
+      required:
+        - id
+        - createdAt
+        - lastUsedAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+    TeamExport:
+      type: object
+      required:
+        - fileName
+        - path
+      properties:
+        fileName:
+          type: string
+        path:
+          type: string
+          description: A signed path that is valid for at least 10 minutes.
     PostRenditions:
       type: object
       required:
