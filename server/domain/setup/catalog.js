@@ -95,8 +95,6 @@ export const SETUP_FIELDS = [
   ...defineSection('gearing', {
     Drivetrain: [
       defineField('finalDrive', 'Final drive', 'car', inUnit('', [1, 10], 0.001)),
-      defineField('driveTeeth', 'Engine sprocket', 'car', inUnit('teeth', [8, 30], 1)),
-      defineField('drivenTeeth', 'Axle sprocket', 'car', inUnit('teeth', [20, 100], 1)),
       defineField('primaryRatio', 'Primary or drop gear', 'car', RATIO),
       defineField('revLimit', 'Rev limit', 'car', RPM),
       defineField('shiftRpm', 'Upshift at', 'car', RPM),
@@ -105,6 +103,10 @@ export const SETUP_FIELDS = [
     Gears: [
       defineField('gearCount', 'Forward gears', 'car', inUnit('', [1, MAX_GEAR_COUNT], 1)),
       ...GEAR_NAMES.map((name, index) => defineField(`ratios.gear${index + 1}`, `${name} gear`, 'car', RATIO, { gearNumber: index + 1 })),
+    ],
+    'Chain drive': [
+      defineField('driveTeeth', 'Engine sprocket', 'car', inUnit('teeth', [8, 30], 1)),
+      defineField('drivenTeeth', 'Axle sprocket', 'car', inUnit('teeth', [20, 100], 1)),
     ],
     Differential: [
       defineField('differentialPreload', 'Differential preload', 'car', inQuantity('torque', [0, 400], 5, 5), CARS_ONLY),
@@ -136,25 +138,25 @@ export const SETUP_FIELDS = [
     ],
   }),
   ...defineSection('tires', {
-    Pressures: [
-      defineField('coldPressure', 'Cold pressure', 'wheel', inBar([0.3, 3.5]), NOT_MECHANICAL),
-      defineField('targetHotPressure', 'Hot target', 'wheel', inBar([0.4, 4]), NOT_MECHANICAL),
-    ],
     'Tire set': [
       defineField('compound', 'Compound', 'car'),
       defineField('setId', 'Tire set', 'car', { copy: 'never' }),
       defineField('heatCycles', 'Earlier runs on this set', 'car', inUnit('', [0, 40], 1), READING),
     ],
-    Temperatures: [
-      defineField('fillTemperature', 'Tires when set cold', 'car', inCelsius([-10, 100], 0.5), READING),
-      defineField('airTemperature', 'Air temperature', 'car', inCelsius([-10, 70], 0.5), READING),
-      defineField('trackTemperature', 'Track temperature', 'car', inCelsius([-10, 70], 0.5), READING),
-    ],
-    'After the run': [
+    Pressures: [
+      defineField('coldPressure', 'Cold pressure', 'wheel', inBar([0.3, 3.5]), NOT_MECHANICAL, { isRequired: true }),
       defineField('hotPressure', 'Hot pressure', 'wheel', inBar([0.4, 4]), READING),
       defineField('innerTemperature', 'Inner tread', 'wheel', TREAD_TEMPERATURE),
       defineField('middleTemperature', 'Middle tread', 'wheel', TREAD_TEMPERATURE),
       defineField('outerTemperature', 'Outer tread', 'wheel', TREAD_TEMPERATURE),
+    ],
+    Temperatures: [
+      defineField('airTemperature', 'Air temperature', 'car', inCelsius([-10, 70], 0.5), READING),
+      defineField('trackTemperature', 'Track temperature', 'car', inCelsius([-10, 70], 0.5), READING),
+      defineField('fillTemperature', 'Tires when set cold', 'car', inCelsius([-10, 100], 0.5), READING),
+    ],
+    'Hot target': [defineField('targetHotPressure', 'Hot target', 'wheel', inBar([0.4, 4]), NOT_MECHANICAL)],
+    'After the run': [
       defineField('bleedPressure', 'Pressure let out', 'wheel', inBar([0, 1]), READING),
       defineField('treadDepth', 'Tread depth', 'wheel', inQuantity('treadDepth', [0, 10], 0.1, 0.5), READING),
     ],
@@ -165,7 +167,7 @@ export const SETUP_FIELDS = [
     ],
   }),
   ...defineSection('scales', {
-    'Corner weights': [defineField('cornerWeight', 'Corner weight', 'wheel', inKg([10, 700]), WEIGH_IN, { isMeasured: true })],
+    'Corner weight': [defineField('cornerWeight', 'Corner weight', 'wheel', inKg([10, 700]), WEIGH_IN, { isMeasured: true })],
     'Weigh-in': [
       defineField('weighedAt', 'Weighed', 'car', WEIGH_IN, { type: 'dateTime' }),
       defineField('includesDriver', 'Driver aboard', 'car', WEIGH_IN, { type: 'boolean' }),

@@ -1,4 +1,5 @@
-import { describePath } from './fields.js';
+import { diffSections, isReadingPath } from './diff.js';
+import { describePath, getPathSection } from './fields.js';
 import { applyChanges, getFieldValue, listFieldPaths } from './paths.js';
 
 function listValues(sections, copyRule) {
@@ -38,4 +39,15 @@ export function createSheetCopy({ source, sourceName, carId, carSections = {} })
     baselineName: sourceName.slice(0, 80),
     baselineSections: sections,
   };
+}
+
+/**
+ * Returns the changes that fit `sections` to another car, whose latest values are `carSections`.
+ * The inspection of the previous car is cleared, and the other readings stay.
+ */
+export function listCarMoveChanges(sections, carSections) {
+  const copy = copySections(sections, carSections);
+  return diffSections(sections, copy, { includesReadings: true }).filter(
+    ({ path }) => !isReadingPath(path) || getPathSection(path) === 'safety',
+  );
 }

@@ -4,7 +4,9 @@
 // - `copy`: always, sameCar or never.
 // - `isMechanical`: a change to it voids the safety sign-off.
 // A number also has `min`, `max` and `step` in its stored unit, and either a `quantity` with an
-// `imperialStep`, or a fixed `symbol`.
+// `imperialStep`, or a fixed `symbol`. A value outside the range is saved with a warning, unless
+// `isRangeEnforced`. `isMeasured` turns mirroring off, `isRequired` keeps a team from hiding the
+// field, and `itemLabel` marks the expiry date of a safety item.
 
 export const POSITIONS_BY_SCOPE = {
   car: [null],

@@ -114,8 +114,8 @@ export function getVisibilityId(fieldPath) {
   return createNameUuid(fieldPath, VISIBILITY_NAMESPACE);
 }
 
-/** The sign-off depends on the checklist and the expiry dates, so a team cannot hide them. */
-export const isHideable = (field) => !field.isChecklist && !field.itemLabel;
+/** The sign-off depends on the expiry dates, so a team cannot hide them. */
+export const isHideable = (field) => !field.isRequired && !field.itemLabel;
 
 /** Returns a section's fields in display order, with the team's own before the notes. */
 export function listSectionFields(section, teamFields = []) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DomainError } from '../errors/index.js';
-import { createTextSchema, dateSchema, dateTimeSchema, idSchema } from '../validation/index.js';
+import { createRequiredTextSchema, createTextSchema, dateSchema, dateTimeSchema, idSchema } from '../validation/index.js';
 import { getCatalogField, getPathLabel, GROUP_PATHS, listAncestorPaths } from './fields.js';
 import { getFieldValue, listFieldPaths, SECTION_NAMES, setFieldValue } from './paths.js';
 import { SAFETY_STATUSES } from './safety-items.js';
@@ -15,6 +15,8 @@ const MAX_MAGNITUDE = 1e12;
 
 const KEY_SOURCE = '[A-Za-z0-9][\\w-]{0,39}';
 const PATH_PATTERN = new RegExp(`^(${SECTION_NAMES.join('|')})(\\.${KEY_SOURCE}){1,3}$`);
+
+export const baselineNameSchema = createRequiredTextSchema(80, 'Enter a name for the baseline');
 
 const numberSchema = z.number().min(-MAX_MAGNITUDE).max(MAX_MAGNITUDE);
 const valueSchema = z.union([

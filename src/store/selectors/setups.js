@@ -1,3 +1,4 @@
+import { sortSessions } from '@outlap/domain/schedule';
 import {
   diffSections,
   EXPIRY_FIELDS,
@@ -18,9 +19,7 @@ const compareBy =
     return field ? (a[field] < b[field] ? -1 : 1) : 0;
   };
 
-const sortSessions = weakMapMemoize((sessions) =>
-  [...sessions].sort(compareBy('gridTime', 'createdAt', 'id')),
-);
+const getSortedSessions = weakMapMemoize(sortSessions);
 const getDifferences = weakMapMemoize(diffSections);
 const getTeamField = weakMapMemoize(toTeamField);
 
@@ -39,7 +38,7 @@ export const selectHiddenFieldPaths = createSelector(
 
 /** Returns the car's sessions of every event, earliest first. */
 export function selectCarSessions(state, carId) {
-  return sortSessions(selectRecordsWhere(state, 'session', 'carId', carId ?? undefined));
+  return getSortedSessions(selectRecordsWhere(state, 'session', 'carId', carId ?? undefined));
 }
 
 function splitCarSessions(state, sessionId) {
@@ -94,6 +93,16 @@ export function selectCarSheets(state, carId) {
 export function selectSheetName(state, sheetId) {
   const session = selectRecord(state, 'session', sheetId);
   return session ? getSessionName(session) : selectSheet(state, sheetId)?.name || 'Baseline';
+}
+
+/** Like selectSheetName, with the event when that is not the one of the sheet `viewerSheetId`. */
+export function selectSheetTitle(state, sheetId, viewerSheetId) {
+  const [eventId, viewerEventId] = [sheetId, viewerSheetId].map(
+    (id) => selectRecord(state, 'session', id)?.eventId,
+  );
+  const event = eventId !== viewerEventId && selectRecord(state, 'event', eventId);
+  const name = selectSheetName(state, sheetId);
+  return event ? `${name} (${event.name})` : name;
 }
 
 /** Returns the saved `{ path, oldValue, newValue }` differences from the sheet's baseline. */

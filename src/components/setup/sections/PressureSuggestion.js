@@ -1,0 +1,108 @@
+import {
+  getCatalogField,
+  getFieldValue,
+  parseFieldNumber,
+  POSITION_LABELS,
+  snapToKnownValue,
+  suggestColdPressures,
+} from '@outlap/domain/setup';
+import { formatQuantity, getUnit } from '@outlap/domain/units';
+import { useStore } from 'react-redux';
+import { useUnits } from '../../../hooks/useUnits';
+import { selectRecord } from '../../../store/selectors/records';
+import { selectEarlierSheets, selectSheetTitle } from '../../../store/selectors/setups';
+import { selectKnownValues } from '../../../store/selectors/sheetDrafts';
+import { RADII, SPACING, useTheme } from '../../../theme';
+import { Button, Column, Icon, Row, Text } from '../../common';
+import { useDerivedValue, useSheetEditor } from '../SheetEditorContext';
+
+const COLD_PRESSURE = getCatalogField('tires.coldPressure.fl');
+const MAX_REFERENCE_AGE_RUNS = 12;
+
+const normalizeName = (name) => name?.trim().toLowerCase();
+
+/** Uses the latest run on the same compound, in the same wet or dry conditions. */
+function selectSuggestion(state, sheetId, getValue) {
+  const isWet = (id) => ['damp', 'wet'].includes(selectRecord(state, 'debrief', id)?.trackCondition);
+  const compound = normalizeName(getValue('tires.compound'));
+  const isConditionKnown = Boolean(selectRecord(state, 'debrief', sheetId)?.trackCondition);
+  const expectsWet = isConditionKnown ? isWet(sheetId) : /wet|rain|inter/.test(compound ?? '');
+
+  for (const sheet of selectEarlierSheets(state, sheetId).slice(0, MAX_REFERENCE_AGE_RUNS)) {
+    const getReferenceValue = (path) => getFieldValue(sheet.sections, path);
+    const suggestion =
+      normalizeName(getReferenceValue('tires.compound')) === compound &&
+      isWet(sheet.id) === expectsWet &&
+      suggestColdPressures(getValue, getReferenceValue);
+    if (suggestion) {
+      return { ...suggestion, runName: selectSheetTitle(state, sheet.id, sheetId) };
+    }
+  }
+  return null;
+}
+
+function describeReference({ runName, fillDifferenceCelsius: difference }, units) {
+  if (difference === null) {
+    return `From ${runName}, assuming the same temperature.`;
+  }
+  const amount = formatQuantity(Math.abs(difference), 'temperatureDifference', units);
+  return parseFloat(amount) === 0
+    ? `From ${runName}, at the same temperature.`
+    : `It is ${amount} ${difference > 0 ? 'warmer' : 'colder'} than in ${runName}.`;
+}
+
+/** Cold pressures that reach the hot targets. It is hidden once the run has its own readings. */
+export function PressureSuggestion() {
+  const store = useStore();
+  const units = useUnits();
+  const { colors } = useTheme();
+  const { sheetId, editFields } = useSheetEditor();
+  const suggestion = useDerivedValue((getValue, state) =>
+    getValue('tires.hotPressure.fl') === null ? selectSuggestion(state, sheetId, getValue) : null,
+  );
+  if (!suggestion) {
+    return null;
+  }
+
+  const pressures = suggestion.pressures.map(({ wheelPosition, coldBar }) => ({
+    path: `${COLD_PRESSURE.path}.${wheelPosition}`,
+    label: POSITION_LABELS[wheelPosition],
+    text: formatQuantity(coldBar, 'pressure', units).split(' ')[0],
+  }));
+
+  function applyPressures() {
+    const edits = pressures.map(({ path, text }) => {
+      const knownValues = selectKnownValues(store.getState(), sheetId, path);
+      const value = parseFieldNumber(COLD_PRESSURE, text, units);
+      return { path, newValue: snapToKnownValue(COLD_PRESSURE, value, knownValues, units) };
+    });
+    editFields(edits);
+  }
+
+  const style = {
+    padding: SPACING.md,
+    borderRadius: RADII.input,
+    backgroundColor: colors.primaryTint,
+  };
+  return (
+    <Row align="flex-start" style={style}>
+      <Icon name="bulb-outline" size={18} color="primary" />
+      <Column isFlexible accessible gap="xs">
+        <Text variant="secondary" color="primary">
+          {describeReference(suggestion, units)} To reach the hot target, start at (
+          {getUnit('pressure', units).symbol}):
+        </Text>
+        <Text variant="secondaryStrong" color="primary">
+          {pressures.map(({ label, text }) => `${label}\u00a0${text}`).join('   ')}
+        </Text>
+      </Column>
+      <Button
+        isCompact
+        label="Use"
+        accessibilityLabel="Use the suggested cold pressures"
+        style={{ alignSelf: 'center' }}
+        onPress={applyPressures}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,56 @@
+import { groupFields, listGearRatios, listVisibleFields } from '@outlap/domain/setup';
+import { Fragment, useMemo } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { selectHiddenFieldPaths, selectTeamFields } from '../../../store/selectors/setups';
+import { SectionLabel } from '../../common';
+import { FieldGrid } from '../fields/FieldGrid';
+import { useDerivedValue, useSheetEditor } from '../SheetEditorContext';
+import { GearSpeeds, RakeSummary, SprocketRatio, WeightSummary } from './DerivedValues';
+import { PressureSuggestion } from './PressureSuggestion';
+import { TireCards } from './TireCards';
+import { TireSetRow } from './TireSetRow';
+
+const DEFAULT_GEAR_COUNTS = { car: 6, kart: 1 };
+
+function GearFields({ fields }) {
+  const { vehicleType } = useSheetEditor();
+  const gearCount = useDerivedValue(
+    (getValue) =>
+      getValue('gearing.gearCount') ??
+      Math.max(listGearRatios(getValue).length, DEFAULT_GEAR_COUNTS[vehicleType]),
+  );
+  return <FieldGrid fields={fields.filter(({ gearNumber = 0 }) => gearNumber <= gearCount)} />;
+}
+
+/** The catalog groups that replace the plain grid, or that derived values follow. */
+const LAYOUTS_BY_GROUP = {
+  'Ride height': { Summary: RakeSummary },
+  Gears: { Fields: GearFields, Summary: GearSpeeds },
+  'Chain drive': { Summary: SprocketRatio },
+  'Tire set': { Fields: TireSetRow, isLabelHidden: true },
+  Pressures: { Fields: TireCards, Summary: PressureSuggestion, isLabelHidden: true },
+  'Corner weight': { Summary: WeightSummary },
+};
+
+/** A baseline describes no run, so it has no readings. */
+export function SectionFields({ section, hasReadings }) {
+  const { vehicleType } = useSheetEditor();
+  const teamFields = useSelector(selectTeamFields, shallowEqual);
+  const hiddenPaths = useSelector(selectHiddenFieldPaths, shallowEqual);
+  const groups = useMemo(() => {
+    const fields = listVisibleFields(section, { teamFields, hiddenPaths, vehicleType });
+    return groupFields(fields.filter((field) => hasReadings || field.copy !== 'never'));
+  }, [section, teamFields, hiddenPaths, vehicleType, hasReadings]);
+
+  return groups.map(({ group, fields }) => {
+    const layout = LAYOUTS_BY_GROUP[group] ?? {};
+    const { Fields = FieldGrid, Summary, isLabelHidden = fields[0].label === group } = layout;
+    return (
+      <Fragment key={group}>
+        {!isLabelHidden && <SectionLabel label={group} />}
+        <Fields fields={fields} />
+        {Summary && <Summary />}
+      </Fragment>
+    );
+  });
+}

@@ -1,0 +1,38 @@
+import { getMemberName } from '../../config/labels';
+import { selectRecord, selectTeam } from './records';
+import {
+  selectHiddenFieldPaths,
+  selectPreviousSheet,
+  selectSafetyState,
+  selectSessionChanges,
+  selectSheet,
+  selectSheetName,
+  selectSheetTitle,
+  selectTeamFields,
+} from './setups';
+
+/** Collects everything that createSheetPdf prints. */
+export function selectSheetPrintout(state, sheetId) {
+  const sheet = selectSheet(state, sheetId);
+  const session = selectRecord(state, 'session', sheetId);
+  const previousSheet = selectPreviousSheet(state, sheetId);
+  const getName = (memberId) => memberId && getMemberName(selectRecord(state, 'member', memberId));
+  return {
+    sheet,
+    session,
+    name: selectSheetName(state, sheetId),
+    teamName: selectTeam(state).name,
+    car: selectRecord(state, 'car', sheet.carId),
+    event: selectRecord(state, 'event', session?.eventId),
+    driverName: getName(session?.driverMemberId),
+    signerName: getName(sheet.safetySignedBy),
+    safetyState: selectSafetyState(state, sheetId),
+    changes: selectSessionChanges(state, sheetId),
+    changesSince: previousSheet
+      ? selectSheetTitle(state, previousSheet.id, sheetId)
+      : sheet.baselineName,
+    teamFields: selectTeamFields(state),
+    hiddenPaths: selectHiddenFieldPaths(state),
+    units: state.preferences.units,
+  };
+}

@@ -1,0 +1,102 @@
+import {
+  createSheetCopy,
+  diffSections,
+  getVisibilityId,
+  listCarMoveChanges,
+} from '@outlap/domain/setup';
+import { selectRecord } from '../selectors/records';
+import {
+  selectCarBaselines,
+  selectCarSheets,
+  selectPreviousSheet,
+  selectSheet,
+  selectSheetName,
+} from '../selectors/setups';
+import { createRecord, saveEdits } from './edits';
+import { createSessionThunk } from './sessionThunk';
+
+/** Returns the edit that logs each of `changes` with `reason`, and writes the other `values`. */
+export function createSheetUpdate({ adapters }, sheetId, { changes, reason, ...values }) {
+  const at = new Date(adapters.clock.now()).toISOString();
+  const loggedChanges = changes.map((change) => ({
+    ...change,
+    id: adapters.createId(),
+    reason,
+    at,
+  }));
+  const payload = { ...values, changes: loggedChanges };
+  return { entity: 'setupSheet', op: 'update', entityId: sheetId, payload };
+}
+
+/** Takes the arguments of createSheetUpdate. */
+export const updateSheet = createSessionThunk((scope, sheetId, update) =>
+  scope.dispatch(saveEdits([createSheetUpdate(scope, sheetId, update)])),
+);
+
+function selectCopy(state, sourceId, carId, carSheet) {
+  const source = selectSheet(state, sourceId);
+  if (!source) {
+    return { carId };
+  }
+  const sourceCar = source.carId !== carId && selectRecord(state, 'car', source.carId);
+  const sourceName = `${sourceCar ? `No. ${sourceCar.number} ` : ''}${selectSheetName(state, sourceId)}`;
+  return createSheetCopy({ source, sourceName, carId, carSections: carSheet?.sections });
+}
+
+/** Returns the sheet that holds the latest values of the session's car, before the session. */
+export function selectLatestCarSheet(state, session) {
+  return selectPreviousSheet(state, session.id) ?? selectCarBaselines(state, session.carId)[0];
+}
+
+/** Returns the create payload of a session's sheet. Without `sourceId`, the sheet is empty. */
+export function selectNewSheet(state, session, sourceId) {
+  const copy = selectCopy(state, sourceId, session.carId, selectLatestCarSheet(state, session));
+  return { ...copy, sessionId: session.id };
+}
+
+export const startSheet = createSessionThunk(({ dispatch, getState }, session, sourceId) =>
+  dispatch(createRecord('setupSheet', selectNewSheet(getState(), session, sourceId), session.id)),
+);
+
+/** Resolves to the baseline's ID. Without `sourceId`, the baseline is empty. */
+export const createBaseline = createSessionThunk((scope, { carId, name, sourceId }) => {
+  const state = scope.getState();
+  const { sections = {} } = selectCopy(state, sourceId, carId, selectCarSheets(state, carId)[0]);
+  return scope.dispatch(createRecord('setupSheet', { carId, name, isBaseline: true, sections }));
+});
+
+/**
+ * Returns the update that gives the sheet `targetId` the setup of `sourceId`. The target keeps its
+ * readings, and takes the source as its baseline only when the source is one.
+ */
+export function selectCopyUpdate(state, sourceId, targetId) {
+  const target = selectSheet(state, targetId);
+  const { sections, carId, ...baseline } = selectCopy(state, sourceId, target.carId, target);
+  return {
+    ...(selectSheet(state, sourceId).isBaseline && baseline),
+    changes: diffSections(target.sections, sections),
+    reason: `Copied from ${selectSheetName(state, sourceId)}`,
+  };
+}
+
+/** Gives a session's sheet to the car that the session has now. */
+export const moveSheetToSessionCar = createSessionThunk(({ dispatch, getState }, session) => {
+  const state = getState();
+  const carSheet = selectLatestCarSheet(state, session);
+  const { baselineId, baselineName, baselineSections } = carSheet
+    ? selectCopy(state, carSheet.id, session.carId)
+    : { baselineId: null, baselineName: '', baselineSections: null };
+  return dispatch(
+    updateSheet(session.id, {
+      carId: session.carId,
+      baselineId,
+      baselineName,
+      baselineSections,
+      changes: listCarMoveChanges(selectSheet(state, session.id).sections, carSheet?.sections ?? {}),
+      reason: `Moved to No. ${selectRecord(state, 'car', session.carId).number}`,
+    }),
+  );
+});
+
+export const setFieldHidden = (path, isHidden) =>
+  createRecord('setupFieldVisibility', { path, isHidden }, getVisibilityId(path));

@@ -1,0 +1,26 @@
+import { createWeekend } from '../../server/test/support/records.js';
+
+const WHEEL_PRESSURES = { fl: 1.6, fr: 1.6, rl: 1.55, rr: 1.55 };
+
+/** Creates a car with a baseline of 1.6 bar at the front, and a session of that car. */
+export async function createWeekendWithBaseline(admin, sections = {}) {
+  const weekend = await createWeekend(admin);
+  const baseline = await admin.createRecord('setupSheet', {
+    carId: weekend.car.id,
+    name: 'Dry baseline',
+    isBaseline: true,
+    sections: { tires: { coldPressure: WHEEL_PRESSURES }, ...sections },
+  });
+  return { ...weekend, baseline };
+}
+
+/** Like createWeekendWithBaseline, with the session's sheet copied from the baseline. */
+export async function createWeekendWithCopy(admin, sections) {
+  const weekend = await createWeekendWithBaseline(admin, sections);
+  const { session, car, baseline } = weekend;
+  const payload = { sessionId: session.id, carId: car.id, baselineId: baseline.id };
+  return { ...weekend, sheet: await admin.createRecord('setupSheet', payload, session.id) };
+}
+
+export const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
