@@ -12,3 +12,29 @@ export function calculateRpm({ speedKph, tireCircumferenceM, overallRatio }) {
 export function calculateSpeedKph({ rpm, tireCircumferenceM, overallRatio }) {
   return rpm / calculateRpm({ speedKph: 1, tireCircumferenceM, overallRatio });
 }
+
+// A gearing is `{ gearRatios, primaryRatio, finalDrive, tireCircumferenceM, revLimit, shiftRpm }`.
+// `shiftRpm` may be null.
+
+export function listOverallRatios({ gearRatios, primaryRatio, finalDrive }) {
+  return gearRatios.map((ratio) => ratio * primaryRatio * finalDrive);
+}
+
+/** Returns each gear's engine speed at 1 km/h. */
+export function listRpmPerKph(gearing) {
+  const { tireCircumferenceM } = gearing;
+  return listOverallRatios(gearing).map((overallRatio) =>
+    calculateRpm({ speedKph: 1, tireCircumferenceM, overallRatio }),
+  );
+}
+
+/** Returns the index of the ratio in `ratios` that differs from `ratio` by the smallest factor. */
+export function findNearestRatioIndex(ratios, ratio) {
+  const errors = ratios.map((candidate) => Math.abs(Math.log(ratio / candidate)));
+  return errors.indexOf(Math.min(...errors));
+}
+
+/** Returns the largest final drive that stays within the rev limit at `topSpeedKph`. */
+export function calculateMaxFinalDrive(gearing, topSpeedKph) {
+  return (gearing.finalDrive * gearing.revLimit) / (topSpeedKph * listRpmPerKph(gearing).at(-1));
+}

@@ -1,6 +1,6 @@
 // Values computed on read. Each function takes `getValue(path)`, and returns null when an input is
 // missing.
-import { calculateSpeedKph, MAX_GEAR_COUNT } from '../gearing/formulas.js';
+import { calculateSpeedKph, listOverallRatios, MAX_GEAR_COUNT } from '../gearing/formulas.js';
 import { POSITIONS_BY_SCOPE } from './field-builders.js';
 
 const ATMOSPHERIC_PRESSURE_BAR = 1.01325;
@@ -61,7 +61,7 @@ export function calculateTreadTemperatures(getValue, wheelPosition) {
 
 /** Sprockets, when both are set, replace the typed final drive. */
 export function getFinalDrive(getValue) {
-  const [driveTeeth, drivenTeeth] = ['gearing.driveTeeth', 'gearing.drivenTeeth'].map(getValue);
+  const [driveTeeth, drivenTeeth] = ['gearing.driveTeeth', 'gearing.drivenTeeth'].map((path) => getValue(path));
   return driveTeeth > 0 && drivenTeeth > 0
     ? drivenTeeth / driveTeeth
     : getValue('gearing.finalDrive');
@@ -76,19 +76,28 @@ export function listGearRatios(getValue) {
   return ratios.slice(0, Math.max(0, getValue('gearing.gearCount') ?? filledCount));
 }
 
+/** Returns the sheet's gearing, as `@outlap/domain/gearing` takes it. Inputs may be null. */
+export function getGearing(getValue) {
+  const gearRatios = listGearRatios(getValue);
+  return {
+    // A single-speed vehicle needs no gear ratio.
+    gearRatios: gearRatios.length <= 1 ? [gearRatios[0] ?? 1] : gearRatios,
+    primaryRatio: getValue('gearing.primaryRatio') ?? 1,
+    finalDrive: getFinalDrive(getValue),
+    tireCircumferenceM: getValue('gearing.tireCircumference'),
+    revLimit: getValue('gearing.revLimit'),
+    shiftRpm: getValue('gearing.shiftRpm'),
+  };
+}
+
 /** Returns `{ gearNumber, overallRatio, speedKph, rpmAfterUpshift }` per gear, at the rev limit. */
 export function listGearSpeeds(getValue) {
-  const finalDrive = getFinalDrive(getValue);
-  const rpm = getValue('gearing.revLimit');
-  const tireCircumferenceM = getValue('gearing.tireCircumference');
+  const gearing = getGearing(getValue);
+  const { gearRatios: ratios, finalDrive, revLimit: rpm, tireCircumferenceM } = gearing;
   if (!(finalDrive > 0 && rpm > 0 && tireCircumferenceM > 0)) {
     return null;
   }
-  const gearRatios = listGearRatios(getValue);
-  // A single-speed vehicle needs no gear ratio.
-  const ratios = gearRatios.length <= 1 ? [gearRatios[0] ?? 1] : gearRatios;
-  return ratios.flatMap((ratio, index) => {
-    const overallRatio = ratio * (getValue('gearing.primaryRatio') ?? 1) * finalDrive;
+  return listOverallRatios(gearing).flatMap((overallRatio, index) => {
     if (!(overallRatio > 0)) {
       return [];
     }
@@ -96,7 +105,7 @@ export function listGearSpeeds(getValue) {
       gearNumber: index + 1,
       overallRatio,
       speedKph: calculateSpeedKph({ rpm, tireCircumferenceM, overallRatio }),
-      rpmAfterUpshift: ratios[index + 1] ? (rpm * ratios[index + 1]) / ratio : null,
+      rpmAfterUpshift: ratios[index + 1] ? (rpm * ratios[index + 1]) / ratios[index] : null,
     };
   });
 }
