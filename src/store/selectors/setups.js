@@ -89,6 +89,11 @@ export function selectCarSheets(state, carId) {
   ];
 }
 
+/** Returns the sheet that holds the latest values of the session's car, before the session. */
+export function selectLatestCarSheet(state, session) {
+  return selectPreviousSheet(state, session.id) ?? selectCarBaselines(state, session.carId)[0];
+}
+
 /** Returns a baseline's name, or the name of the sheet's session. */
 export function selectSheetName(state, sheetId) {
   const session = selectRecord(state, 'session', sheetId);

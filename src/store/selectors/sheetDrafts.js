@@ -1,6 +1,9 @@
 // A draft is `{ fields: { [path]: { oldValue, newValue, invalidText? } }, reason }`, a local value.
 // `oldValue` is the saved value when the user began to edit the field, so a teammate's later change
 // to it leads to a merge. `invalidText` is typed text that is not a number.
+//
+// A variant is a further draft of a sheet that is never saved, such as a gearing candidate. Its ID
+// from createVariantId stands in for `sheetId` in these selectors and in editDraft.
 import {
   applyChanges,
   comparePaths,
@@ -16,7 +19,10 @@ const EMPTY_DRAFT = { fields: {}, reason: '' };
 const NO_SECTIONS = {};
 const KEEP_FEW_RESULTS = { memoize: lruMemoize, memoizeOptions: { maxSize: 4 } };
 
-export const getDraftName = (sheetId) => `sheetDraft/${sheetId}`;
+export const createVariantId = (sheetId, variantName) => `${sheetId}#${variantName}`;
+
+export const getDraftName = (sheetId) =>
+  `${sheetId.includes('#') ? 'sheetVariant' : 'sheetDraft'}/${sheetId}`;
 
 export const selectDraft = (state, sheetId) => state.local[getDraftName(sheetId)] ?? EMPTY_DRAFT;
 export const selectHasDraft = (state, sheetId) => selectDraft(state, sheetId) !== EMPTY_DRAFT;
@@ -24,7 +30,7 @@ export const selectHasDraft = (state, sheetId) => selectDraft(state, sheetId) !=
 const selectDraftFields = (state, sheetId) => selectDraft(state, sheetId).fields;
 
 export const selectSavedSections = (state, sheetId) =>
-  selectSheet(state, sheetId)?.sections ?? NO_SECTIONS;
+  selectSheet(state, sheetId.split('#')[0])?.sections ?? NO_SECTIONS;
 
 /** Returns what highlights compare against: the baseline's snapshot, or else the saved values. */
 export const selectReferenceSections = (state, sheetId) =>

@@ -6,9 +6,8 @@ import {
 } from '@outlap/domain/setup';
 import { selectRecord } from '../selectors/records';
 import {
-  selectCarBaselines,
   selectCarSheets,
-  selectPreviousSheet,
+  selectLatestCarSheet,
   selectSheet,
   selectSheetName,
 } from '../selectors/setups';
@@ -41,11 +40,6 @@ function selectCopy(state, sourceId, carId, carSheet) {
   const sourceCar = source.carId !== carId && selectRecord(state, 'car', source.carId);
   const sourceName = `${sourceCar ? `No. ${sourceCar.number} ` : ''}${selectSheetName(state, sourceId)}`;
   return createSheetCopy({ source, sourceName, carId, carSections: carSheet?.sections });
-}
-
-/** Returns the sheet that holds the latest values of the session's car, before the session. */
-export function selectLatestCarSheet(state, session) {
-  return selectPreviousSheet(state, session.id) ?? selectCarBaselines(state, session.carId)[0];
 }
 
 /** Returns the create payload of a session's sheet. Without `sourceId`, the sheet is empty. */

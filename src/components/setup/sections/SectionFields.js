@@ -12,7 +12,8 @@ import { TireSetRow } from './TireSetRow';
 
 const DEFAULT_GEAR_COUNTS = { car: 6, kart: 1 };
 
-function GearFields({ fields }) {
+/** Leaves out the ratios of gears that the gearbox does not have. */
+export function GearFields({ fields }) {
   const { vehicleType } = useSheetEditor();
   const gearCount = useDerivedValue(
     (getValue) =>
