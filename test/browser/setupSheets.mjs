@@ -24,3 +24,16 @@ export async function createWeekendWithCopy(admin, sections) {
 
 export const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** Shares the open sheet, and prints the page that the browser downloads. It replaces the app. */
+export async function downloadSheetPdf(page, path) {
+  await getButton(page, 'More actions').click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Share as PDF').click(),
+  ]);
+  const chunks = await (await download.createReadStream()).toArray();
+  await page.goto('about:blank');
+  await page.setContent(Buffer.concat(chunks).toString());
+  return page.pdf({ path, format: 'A4' });
+}

@@ -1,7 +1,12 @@
 import { createPressureChange } from '../../server/test/support/records.js';
 import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
 import { captureScreen } from '../browser/screenshots.mjs';
-import { createWeekendWithCopy, getButton, getField } from '../browser/setupSheets.mjs';
+import {
+  createWeekendWithCopy,
+  downloadSheetPdf,
+  getButton,
+  getField,
+} from '../browser/setupSheets.mjs';
 
 const findSession = (demo, name, carIndex = 0) =>
   demo.events.live.sessions.find(
@@ -64,12 +69,7 @@ test('a sheet after its run', async ({ demo, openApp }) => {
 
 test('setup PDF', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.admin, `/sheets/${findSession(demo, 'Qualifying').id}`);
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    chooseMenuItem(page, 'Share as PDF'),
-  ]);
-  await page.setContent(Buffer.concat(await (await download.createReadStream()).toArray()).toString());
-  await page.pdf({ path: 'screenshots/setups/sheet.pdf', format: 'A4' });
+  await downloadSheetPdf(page, 'screenshots/setups/sheet.pdf');
 });
 
 test('setup merge and warnings', async ({ createOwner, openApp }) => {

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { DomainError } from '../errors/index.js';
-import { createRequiredTextSchema, createTextSchema, dateSchema, dateTimeSchema, idSchema } from '../validation/index.js';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  dateSchema,
+  dateTimeSchema,
+  idSchema,
+} from '../validation/index.js';
 import { getCatalogField, getPathLabel, GROUP_PATHS, listAncestorPaths } from './fields.js';
 import { getFieldValue, listFieldPaths, SECTION_NAMES, setFieldValue } from './paths.js';
 import { SAFETY_STATUSES } from './safety-items.js';
@@ -68,6 +74,20 @@ const createGroupSchema = (childSchema) =>
   z.record(z.string().regex(new RegExp(`^${KEY_SOURCE}$`)), childSchema);
 const nestValue = (childSchema) => z.union([valueSchema, createGroupSchema(childSchema)]);
 
+const isGroup = (node) => node !== null && typeof node === 'object';
+
+/** Returns `{ path, message }` for each value of `group`, or group below it, that cannot be stored. */
+function listProblems(group, prefix = '') {
+  return Object.entries(group).flatMap(([key, node]) => {
+    const path = prefix + key;
+    if (isGroup(node) && !getCatalogField(path)) {
+      return listProblems(node, `${path}.`);
+    }
+    const message = findValueProblem(path, node);
+    return message ? { path, message } : [];
+  });
+}
+
 function isWithinSizeLimit(sections) {
   return (
     JSON.stringify(sections).length <= MAX_SHEET_LENGTH &&
@@ -79,11 +99,8 @@ export const sectionsSchema = z
   .partialRecord(z.enum(SECTION_NAMES), createGroupSchema(nestValue(nestValue(valueSchema))))
   .refine(isWithinSizeLimit, { error: 'This setup sheet is too large', abort: true })
   .superRefine((sections, context) => {
-    for (const path of listFieldPaths(sections)) {
-      const message = findValueProblem(path, getFieldValue(sections, path));
-      if (message) {
-        context.addIssue({ code: 'custom', path: path.split('.'), message });
-      }
+    for (const { path, message } of listProblems(sections)) {
+      context.addIssue({ code: 'custom', path: path.split('.'), message });
     }
   });
 
@@ -104,8 +121,6 @@ const changeSchema = z
   });
 
 export const changesSchema = z.array(changeSchema).max(MAX_FIELD_COUNT);
-
-const isGroup = (node) => node !== null && typeof node === 'object';
 
 /** Returns the first of `changes` whose path runs through a value or ends on a group. */
 export function findBlockedChange(sections, changes) {

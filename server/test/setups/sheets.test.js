@@ -85,21 +85,28 @@ for (const [description, path] of [
   ['onto a stored group', 'build.turbo'],
 ]) {
   test(`a path ${description} is rejected instead of merged`, async () => {
-    const result = await pushChanges([createChange(path, null, 1)], { build: { turbo: { size: 5 } } });
+    const result = await pushChanges([createChange(path, null, 1)], {
+      build: { turbo: { size: 5 } },
+    });
 
     assert.equal(result.error.code, 'invalid');
   });
 }
 
-test('a create with a value in the position of a group is rejected', async () => {
-  const owner = await getOwner();
-  const { car } = await createWeekend(owner);
-  const payload = { carId: car.id, isBaseline: true, sections: { tires: { coldPressure: 1.6 } } };
+for (const [description, sections] of [
+  ['a value in the position of a group', { tires: { coldPressure: 1.6 } }],
+  ['a group in the position of a value', { chassis: { brakeBias: {} } }],
+]) {
+  test(`a create with ${description} is rejected`, async () => {
+    const owner = await getOwner();
+    const { car } = await createWeekend(owner);
+    const payload = { carId: car.id, isBaseline: true, sections };
 
-  const result = await owner.pushOp('create', 'setupSheet', randomUUID(), payload);
+    const result = await owner.pushOp('create', 'setupSheet', randomUUID(), payload);
 
-  assert.equal(result.error.code, 'invalid');
-});
+    assert.equal(result.error.code, 'invalid');
+  });
+}
 
 test('an implausible value is saved', async () => {
   const result = await pushChanges([createPressureChange(1.6, 17)]);
@@ -118,7 +125,9 @@ test('an update that makes the sheet too large is rejected', async () => {
 test('a change with a stale old value is a conflict', async () => {
   const owner = await getOwner();
   const { sheet } = await createWeekendWithSheet(owner);
-  const op = createOp('update', 'setupSheet', sheet.id, { changes: [createPressureChange(1.5, 2)] });
+  const op = createOp('update', 'setupSheet', sheet.id, {
+    changes: [createPressureChange(1.5, 2)],
+  });
 
   const { status } = await owner.request('POST', '/sync/ops', { ops: [op] });
 

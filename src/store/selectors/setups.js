@@ -143,7 +143,7 @@ export const selectChangeLog = createSelector(
 
 export function selectLatestSignOff(state, sheetId) {
   const signOffs = selectRecordsWhere(state, 'safetySignOff', 'sheetId', sheetId);
-  return [...signOffs].sort(compareBy('createdAt')).at(-1);
+  return [...signOffs].sort(compareBy('createdAt', 'signedAt')).at(-1);
 }
 
 /** Returns whether the session no longer has the car that its sheet was written for. */
@@ -164,8 +164,11 @@ export function selectSafetyState(state, sessionId) {
 /** Returns the changes that voided the latest sign-off, as a new array. */
 export function selectVoidingChanges(state, sheetId) {
   const signOff = selectLatestSignOff(state, sheetId);
+  // The ops of one request share a `createdAt`, so the device's own times order them.
+  const isLater = ({ createdAt, at }) =>
+    createdAt === signOff?.createdAt ? at > signOff.signedAt : createdAt > signOff?.createdAt;
   return selectChangeLog(state, sheetId).filter(
-    (change) => change.createdAt > signOff?.createdAt && isSignedPath(change.path),
+    (change) => isLater(change) && isSignedPath(change.path),
   );
 }
 

@@ -32,9 +32,7 @@ export const editDraft = createSessionThunk((scope, sheetId, edits) => {
   const fields = { ...draft.fields };
   for (const { path, newValue, invalidText } of edits) {
     const savedValue = getFieldValue(sections, path);
-    // A user who returns to the first value has seen the teammate's, and replaces that one.
-    const keepsOldValue = path in fields && fields[path].oldValue !== newValue;
-    const oldValue = keepsOldValue ? fields[path].oldValue : savedValue;
+    const oldValue = path in fields ? fields[path].oldValue : savedValue;
     fields[path] = { oldValue, newValue, invalidText };
     if (newValue === savedValue && !invalidText) {
       delete fields[path];
@@ -63,14 +61,18 @@ async function saveDraftWith(scope, sheetId, laterEdits) {
   }
   const { fields: savedFields, reason } = selectDraft(state, sheetId);
   const changes = selectUnsavedChanges(state, sheetId);
-  const updates = changes.length > 0 ? [createSheetUpdate(scope, sheetId, { changes, reason })] : [];
+  const updates =
+    changes.length > 0 ? [createSheetUpdate(scope, sheetId, { changes, reason })] : [];
   await scope.dispatch(saveEdits([...updates, ...laterEdits]));
 
   // What the user typed during the write stays in the draft, on top of the values just saved.
   const sections = selectSavedSections(scope.getState(), sheetId);
   const remainingFields = Object.entries(selectDraft(scope.getState(), sheetId).fields)
     .filter(([path, draftField]) => draftField !== savedFields[path])
-    .map(([path, draftField]) => [path, { ...draftField, oldValue: getFieldValue(sections, path) }]);
+    .map(([path, draftField]) => [
+      path,
+      { ...draftField, oldValue: getFieldValue(sections, path) },
+    ]);
   await storeDraft(scope, sheetId, { fields: Object.fromEntries(remainingFields), reason: '' });
   return changes.length;
 }
