@@ -7,7 +7,7 @@ import { listRoleCandidates, normalizeName } from '../trace/channel-roles.js';
 import { assertSampleCount } from '../trace/number-list.js';
 import { removeRepeatedFixes } from '../trace/select-rows.js';
 import { findSpeedFactor } from '../trace/speed.js';
-import { positionReportedLaps } from '../trace/stated-laps.js';
+import { MAX_CROSSING_DELAY_MS, positionReportedLaps } from '../trace/stated-laps.js';
 
 const FILE_HEADER_BYTES = 414;
 const CHANNEL_RECORD_BYTES = 84;
@@ -100,16 +100,27 @@ function* readValues(source, channel, times, ArrayType = Float32Array) {
   return values;
 }
 
-/** The Lap Time channel holds the last completed lap in seconds. */
-function* readStatedLaps(source, channel) {
-  const times = createTimes(channel);
-  const lapSeconds = yield* readValues(source, channel, times, Float64Array);
+/** Lap Time holds the last completed lap in seconds. Only Lap Number shows two equal laps apart. */
+function* readStatedLaps(source, lapTime, lapNumber) {
+  const times = createTimes(lapTime);
+  const lapSeconds = yield* readValues(source, lapTime, times, Float64Array);
+  const lapNumbers = lapNumber && (yield* readValues(source, lapNumber, times));
   const reports = [];
-  lapSeconds.forEach((seconds, index) => {
-    if (index > 0 && seconds > 0 && seconds !== lapSeconds[index - 1]) {
-      reports.push({ reportedAtMs: times[index], durationMs: Math.round(seconds * 1000) });
+  for (let index = 1; index < times.length; index += 1) {
+    const durationMs = Math.round(lapSeconds[index] * 1000);
+    const elapsedMs = times[index] - reports.at(-1)?.reportedAtMs;
+    const isRepeated =
+      lapNumbers?.[index] > lapNumbers?.[index - 1] &&
+      Math.abs(elapsedMs - durationMs) <= MAX_CROSSING_DELAY_MS;
+    const isChanged = lapSeconds[index] !== lapSeconds[index - 1];
+    if (isChanged && elapsedMs <= MAX_CROSSING_DELAY_MS) {
+      // The lap number rose just before this time arrived.
+      reports.pop();
     }
-  });
+    if (durationMs > 0 && (isChanged || isRepeated)) {
+      reports.push({ reportedAtMs: times[index], durationMs });
+    }
+  }
   return positionReportedLaps(reports);
 }
 
@@ -120,6 +131,7 @@ export function* parseMotecLd({ source }) {
   const longitude = latitude && findColumn(records, COLUMN_NAMES.longitude);
   const speed = findColumn(records, COLUMN_NAMES.speed);
   const lapTime = findColumn(records, [/^laptime$/]);
+  const lapNumber = findColumn(records, COLUMN_NAMES.lap);
   if (!longitude && !speed) {
     const details = { column: 'position or speed' };
     throw new DomainError('missing_column', 'no channel holds a position or a speed', details);
@@ -139,7 +151,7 @@ export function* parseMotecLd({ source }) {
     speeds: speed && (yield* readValues(source, speed, times)),
     speedFactor: speed && findSpeedFactor(speed.unit),
     channels,
-    statedLaps: lapTime && (yield* readStatedLaps(source, lapTime)),
+    statedLaps: lapTime && (yield* readStatedLaps(source, lapTime, lapNumber)),
     driverName: readString(header, 158, 64),
     vehicleName: readString(header, 222, 64),
     trackName: readString(header, 350, 64),

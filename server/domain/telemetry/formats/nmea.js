@@ -60,7 +60,8 @@ function readLines(reader, bytes) {
     let fieldCount = 1;
     let offset = lineStart + 1;
     for (; bytes[offset] !== ASTERISK && bytes[offset] >= SPACE; offset += 1) {
-      checksum ^= bytes[offset];
+      // A second `$` sets a bit that no checksum has, because joined lines can match by chance.
+      checksum = bytes[offset] === DOLLAR ? 0x100 : checksum ^ bytes[offset];
       if (bytes[offset] === COMMA && fieldCount <= USED_FIELD_COUNT) {
         fieldStarts[fieldCount] = offset + 1;
         fieldCount += 1;

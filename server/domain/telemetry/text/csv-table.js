@@ -54,7 +54,8 @@ function namesPositions(cells) {
 function namesVehicleChannels(cells) {
   const columns = describeColumns(cells);
   const hasChannel = findColumn(columns, COLUMN_NAMES.speed) || columns.some(findChannelRole);
-  const isTable = findColumn(columns, COLUMN_NAMES.time) || cells.filter(Boolean).length > 4;
+  // A preamble row has a key and a value, and then an empty cell or none.
+  const isTable = findColumn(columns, COLUMN_NAMES.time) || (cells[0] && cells[2]);
   return hasChannel && isTable && !isComment(cells) && !cells.some(isNumeric);
 }
 

@@ -1,4 +1,5 @@
-const MAX_CROSSING_DELAY_MS = 2000;
+/** How long after a crossing a logger can report it. */
+export const MAX_CROSSING_DELAY_MS = 2000;
 
 /**
  * Returns the laps between changes of a lap number column. Lap 0 and NaN lie outside the timed laps.

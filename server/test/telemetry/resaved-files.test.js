@@ -1,0 +1,116 @@
+// A file that went through a spreadsheet gives the same laps, or an error that names the cause.
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import Papa from 'papaparse';
+import { createCircleRecording, LINE_WRITERS } from '../../dev/logger-files/index.js';
+import { listStatedTimesMs, parseBytes, parseLines } from './support.js';
+
+const recording = createCircleRecording();
+const CSV_DIALECTS = Object.keys(LINE_WRITERS).filter(
+  (dialect) => dialect.endsWith('Csv') && dialect !== 'alfanoCsv',
+);
+
+function resave(lines, { delimiter = ',', convertCell = (cell) => cell, isPadded = false }) {
+  const rows = Papa.parse(lines.join('\n'), { delimiter: ',' }).data;
+  const width = isPadded ? Math.max(...rows.map((cells) => cells.length)) + 2 : 0;
+  const padRow = (cells) => [...cells, ...Array(Math.max(0, width - cells.length)).fill('')];
+  return rows.map((cells) => Papa.unparse([padRow(cells.map(convertCell))], { delimiter }));
+}
+
+const toDecimalComma = (cell) => cell.replace(/^(-?\d+)\.(\d+)$/, '$1,$2');
+const toGrouped = (cell) => cell.replace(/^(\d)(\d{3})$/, '$1,$2');
+const joinLines = (lines) => lines.join('\n');
+
+const VARIANTS = {
+  'semicolons and decimal commas': (lines) =>
+    joinLines(resave(lines, { delimiter: ';', convertCell: toDecimalComma })),
+  'quoted decimal commas': (lines) => joinLines(resave(lines, { convertCell: toDecimalComma })),
+  'digit grouping': (lines) => joinLines(resave(lines, { convertCell: toGrouped })),
+  tabs: (lines) => joinLines(resave(lines, { delimiter: '\t' })),
+  'padded rows': (lines) => joinLines(resave(lines, { isPadded: true })),
+  'upper case': (lines) => joinLines(lines).toUpperCase(),
+  'title rows': (lines) => joinLines(['Round 3, practice 2', '', ...lines]),
+  'empty rows': (lines) => lines.join('\n\n'),
+  'carriage returns': (lines) => lines.join('\r'),
+  'a byte-order mark': (lines) => `\ufeff${joinLines(lines)}`,
+  'UTF-16': (lines) => Buffer.from(`\ufeff${joinLines(lines)}`, 'utf16le'),
+};
+
+function summarizeLog(log) {
+  const { t, lat, speed } = log.samples;
+  return [log.dialect, t.length, t.at(-1), lat?.[7], speed[7], log.maxRpm, listStatedTimesMs(log)];
+}
+
+for (const dialect of [...CSV_DIALECTS, 'raceCapture']) {
+  describe(dialect, () => {
+    const lines = LINE_WRITERS[dialect](recording).map((line) =>
+      // A spreadsheet reads a RaceCapture descriptor as one cell without its first pair of quotes.
+      dialect === 'raceCapture' ? line.replace(/"(\w+)"\|"/g, '$1|"') : line,
+    );
+    const expected = summarizeLog(parseLines(lines));
+    for (const [name, createVariant] of Object.entries(VARIANTS)) {
+      test(`gives the same log with ${name}`, () => {
+        assert.deepEqual(summarizeLog(parseBytes(Buffer.from(createVariant(lines)))), expected);
+      });
+    }
+  });
+}
+
+function parseWithCells(dialect, convertCell) {
+  return parseLines(resave(LINE_WRITERS[dialect](recording), { convertCell }));
+}
+
+test('Harry’s times that lost their hours give the same laps', () => {
+  const log = parseWithCells('harrysCsv', (cell) =>
+    cell.replace(/^\d\d:(\d\d:\d\d\.\d)\d+$/, '$1'),
+  );
+  assert.deepEqual(listStatedTimesMs(log), [30_000, 30_000, 30_000]);
+});
+
+test('times rounded to seconds are refused', () => {
+  const roundTime = (cell) => cell.replace(/^(2027.*:\d\d)\.\d+Z$/, '$1');
+  assert.throws(() => parseWithCells('raceBoxCsv', roundTime), { code: 'rounded_times' });
+});
+
+test('timestamps in scientific notation are refused', () => {
+  const roundTime = (cell) => (cell > 1e9 ? Number(cell).toExponential(5) : cell);
+  assert.throws(() => parseWithCells('raceChronoCsv', roundTime), { code: 'rounded_times' });
+});
+
+test('positions rounded to three decimals are refused', () => {
+  const roundPosition = (cell) => cell.replace(/(\.\d{3})\d{4}$/, '$1');
+  assert.throws(() => parseWithCells('genericCsv', roundPosition), { code: 'rounded_positions' });
+});
+
+test('positions that lost their decimal mark are refused', () => {
+  const mangle = (cell) => cell.replace(/\.(\d{7})$/, '$1');
+  assert.throws(() => parseWithCells('genericCsv', mangle), { code: 'invalid_positions' });
+});
+
+test('an unreadable column is named with an example', () => {
+  const addUnit = (cell) => cell.replace(/^20\.000$/, '20 m/s');
+  assert.throws(() => parseWithCells('genericCsv', addUnit), {
+    code: 'unreadable_value',
+    details: { column: 'speed', value: '20 m/s' },
+  });
+});
+
+test('unquoted decimal commas between commas are refused', () => {
+  const lines = LINE_WRITERS.genericCsv(recording).map((line) => line.replace(/\./g, ','));
+  assert.throws(() => parseLines(lines), { code: 'uneven_rows' });
+});
+
+test('rows in reverse order are refused', () => {
+  const [header, ...rows] = LINE_WRITERS.genericCsv(recording);
+  assert.throws(() => parseLines([header, ...rows.reverse()]), { code: 'unordered_times' });
+});
+
+test('a table without a time column names it', () => {
+  const lines = LINE_WRITERS.genericCsv(recording).map((line) => line.replace(/^[^,]*,/, ''));
+  assert.throws(() => parseLines(lines), { code: 'missing_column', details: { column: 'time' } });
+});
+
+test('NMEA sentences that lost their leading zeros are refused', () => {
+  const lines = LINE_WRITERS.nmea(recording).map((line) => line.replace(',07', ',7'));
+  assert.throws(() => parseLines(lines), { code: 'bad_checksums' });
+});
