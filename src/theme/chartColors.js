@@ -9,3 +9,9 @@ export const SERIES_COLORS = {
   light: ['#2563eb', '#c2410c', '#0f766e', '#be185d', '#4d7c0f', '#7c3aed'],
   dark: ['#60a5fa', '#fb923c', '#2dd4bf', '#f472b6', '#a3e635', '#a78bfa'],
 };
+
+/** The tones as strokes and bars. The light theme's text colors are too alike for that. */
+export const DELTA_COLORS = {
+  light: { success: '#16a34a', neutral: '#cbd5e1', warning: '#f59e0b', danger: '#dc2626' },
+  dark: { success: '#4ade80', neutral: '#52525b', warning: '#fbbf24', danger: '#f87171' },
+};

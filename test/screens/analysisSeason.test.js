@@ -5,6 +5,8 @@ import { renderApp } from '../support/renderApp';
 
 const PATH = 'season-comparison';
 
+const findSessionRow = async (name) => (await screen.findAllByRole('button', { name }))[0];
+
 /** The second session is about 2 % slower, with more pressure in the front left tire. */
 function createSeason(teamOptions) {
   const world = createAnalysisWorld(teamOptions);
@@ -22,7 +24,7 @@ function createSeason(teamOptions) {
 test('a later session is compared with the earliest one', async () => {
   await renderApp({ world: createSeason(), path: PATH });
 
-  expect(await screen.findByRole('button', { name: /Qualifying.*\+1\.\d{3} s/ })).toBeOnTheScreen();
+  expect(await findSessionRow('Qualifying · 15 May')).toHaveTextContent(/\+1\.\d{3} s/);
   expect(screen.getAllByLabelText(/^Turn \d: \+0\.\d\d s, min speed/)).toHaveLength(9);
 });
 
@@ -35,10 +37,10 @@ test('the setup differences between the two sessions are listed', async () => {
 test('another session can become the reference', async () => {
   const { user } = await renderApp({ world: createSeason(), path: PATH });
 
-  await user.press(await screen.findByRole('button', { name: /Qualifying.*\+1\.\d{3} s/ }));
+  await user.press(await findSessionRow('Qualifying · 15 May'));
   await user.press(await screen.findByRole('button', { name: 'Use as the reference' }));
 
-  expect(await screen.findByRole('button', { name: /Practice.*−1\.\d{3} s/ })).toBeOnTheScreen();
+  expect(await findSessionRow('Practice · 14 May')).toHaveTextContent(/−1\.\d{3} s/);
 });
 
 test('one session at a track leaves nothing to compare', async () => {

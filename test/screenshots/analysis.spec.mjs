@@ -1,6 +1,6 @@
 import { simulateLogFile } from '../../server/dev/simulator/index.js';
 import { uploadTelemetry } from '../../server/dev/upload-telemetry.js';
-import { createWeekend } from '../../server/test/support/records.js';
+import { createWeekend, EVENT } from '../../server/test/support/records.js';
 import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
 import { captureScreen } from '../browser/screenshots.mjs';
 
@@ -15,8 +15,11 @@ const scrollTo = (page, text, block = 'start') =>
     .evaluate((element, position) => element.scrollIntoView({ block: position }), block);
 
 /** Changes the synced analysis records, since this server has no model server. */
-function overrideAnalyses(page, values) {
-  return page.route(/\/sync(\?|$)/, async (route) => {
+async function overrideAnalyses(page, owner, values) {
+  await setOffline(page, true);
+  // The app stores a pull only when its cursor has moved.
+  await owner.createRecord('event', EVENT);
+  await page.route(/\/sync(\?|$)/, async (route) => {
     const response = await route.fetch({ url: route.request().url().split('?')[0] });
     const json = await response.json();
     for (const { record } of json.changes.filter(({ entity }) => entity === 'analysis')) {
@@ -24,6 +27,7 @@ function overrideAnalyses(page, values) {
     }
     await route.fulfill({ response, json });
   });
+  await setOffline(page, false);
 }
 
 async function createSessionWithLaps(owner) {
@@ -47,10 +51,10 @@ test('session analysis', async ({ demo, openApp }) => {
   await scrollTo(page, 'Driver summary', 'center');
   await captureScreen(page, 'analysis/summary');
 
-  await page.getByRole('radio', { name: 'Speed' }).click();
+  await pressButton(page, 'Color the map by speed');
   await pressButton(page, 'Show pedals and RPM');
   await pressButton(page, 'Zoom in');
-  await scrollTo(page, 'Time lost');
+  await scrollTo(page, 'Delta', 'center');
   await captureScreen(page, 'analysis/channels');
 
   await openTab(page, 'Laps');
@@ -107,12 +111,15 @@ test('summary states with long names', async ({ createOwner, openApp }) => {
   await owner.updateRecord('event', event.id, {
     track: 'Autodromo Internazionale della Collina e dei Laghi del Nord',
   });
-  await owner.updateRecord('session', session.id, { name: 'Free practice for bronze drivers only' });
+  await owner.updateRecord('session', session.id, {
+    name: 'Free practice for bronze drivers only',
+  });
   await owner.updateRecord('trackLayout', layoutId, {
     cornerEdit: { type: 'rename', cornerId: '8', name: 'Tornante del Vecchio Mulino di Sopra' },
   });
   await owner.waitForRecord('analysis', session.id, ({ summary }) => summary.includes('Tornante'));
   const page = await openApp(owner, getAnalysisPath(session));
+  await expect(page.getByText('Driver summary')).toBeVisible();
   const states = [
     ['pending', { status: 'pending' }, 'Writing the AI summary…'],
     ['failed', { status: 'failed', errorCode: 'model_timeout' }, 'No AI summary'],
@@ -120,13 +127,11 @@ test('summary states with long names', async ({ createOwner, openApp }) => {
   ];
 
   for (const [name, values, text] of states) {
-    await overrideAnalyses(page, values);
-    await page.reload();
+    await overrideAnalyses(page, owner, values);
     await scrollTo(page, text, 'center');
     await captureScreen(page, `analysis/summary-${name}`);
   }
-  await overrideAnalyses(page, { status: 'pending' });
-  await page.reload();
+  await overrideAnalyses(page, owner, { status: 'pending' });
   await scrollTo(page, 'Writing the AI summary…', 'center');
   await setOffline(page, true);
   await scrollTo(page, 'Will run when online', 'center');

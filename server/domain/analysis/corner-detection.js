@@ -19,6 +19,7 @@ const PEAK_THRESHOLD_G = 0.5;
 // Both thresholds shrink in proportion for a session that corners below this, such as a wet one.
 const FULL_GRIP_G = 0.8;
 const SECTOR_PROMINENCE_RATIO = 0.05;
+const SPLIT_PROMINENCE_RATIO = 0.1;
 
 /** Returns a lap's speed and signed lateral acceleration (positive is left) at each grid step. */
 function measureLap(layout, { trace, profile }, stepCount) {
@@ -68,6 +69,17 @@ function findCornerRanges(lateralG, maxGapCount) {
   return ranges.filter((range) => range.peakG > PEAK_THRESHOLD_G * gripRatio);
 }
 
+/** A long bend with a clear speed peak between two slow points is two corners. */
+function splitAtSpeedPeaks({ start, end, sign }, speedsKph, prominenceKph) {
+  const { peaks } = findExtrema(speedsKph.subarray(start, end + 1), prominenceKph);
+  const getMinKph = (from, to) => getExtent(speedsKph.subarray(from, to + 1)).min;
+  const splitIndexes = peaks
+    .map((offset) => start + offset)
+    .filter((index) => speedsKph[index] - getMinKph(start, index) >= prominenceKph);
+  const ends = [...splitIndexes, end];
+  return [start, ...splitIndexes].map((from, index) => ({ start: from, end: ends[index], sign }));
+}
+
 /** The apex is the slowest point, or the tightest one where the speed has no minimum inside. */
 function findApexIndex({ start, end }, { speedsKph, lateralG }) {
   const indexes = Array.from({ length: end - start + 1 }, (_, index) => start + index);
@@ -105,7 +117,11 @@ export function* detectCorners(layout, laps) {
   // Sparse samples blur each corner into the gap beside it.
   const blurM = lengthM / laps[0].trace.distanceM.length / 2;
   const maxGapCount = Math.max(1, (scale.cornerGapM - blurM) / spacingM);
+  const topSpeedKph = getExtent(medians.speedsKph).max;
   const corners = findCornerRanges(medians.lateralG, maxGapCount)
+    .flatMap((range) =>
+      splitAtSpeedPeaks(range, medians.speedsKph, topSpeedKph * SPLIT_PROMINENCE_RATIO),
+    )
     .filter(({ start, end }) => (end - start) * spacingM >= scale.smoothingM)
     .map((range) => {
       const apexIndex = findApexIndex(range, medians);
@@ -121,7 +137,7 @@ export function* detectCorners(layout, laps) {
     .sort((a, b) => a.apexM - b.apexM)
     .map((corner, index) => ({ id: String(index + 1), ...corner }));
 
-  const prominenceKph = getExtent(medians.speedsKph).max * SECTOR_PROMINENCE_RATIO;
+  const prominenceKph = topSpeedKph * SECTOR_PROMINENCE_RATIO;
   const sectorStartsM = findExtrema(medians.speedsKph, prominenceKph).peaks.map(toLineM);
   return { corners, sectorStartsM: sectorStartsM.sort((a, b) => a - b) };
 }

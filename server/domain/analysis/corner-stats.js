@@ -1,4 +1,4 @@
-import { listCorners, listCornerZones } from './corners.js';
+import { listCorners, listCornerZones, listPassZones } from './corners.js';
 import { findBestLap, getRangeTimeMs, isLapOnLayout, listRepresentativeLaps } from './lap-stats.js';
 import { findMinBy, getExtent, getMedian, getQuantile, roundToTenth } from './numeric.js';
 import { findBrakePointM, getSpeedKph, listSpeedPoints } from './profile.js';
@@ -19,16 +19,8 @@ function findBrakeM(layout, lap, { corner, previousApexM, slowestM }) {
   return brakePointM === null ? null : Math.round(corner.apexM - brakePointM);
 }
 
-/**
- * Returns each corner with the lap's `minSpeedKph`, `exitSpeedKph`, `timeMs` and `brakeM`, which is
- * the distance before the apex, or null without braking. Is empty for a lap without a profile.
- */
-export function getCornerStats(layout, lap) {
-  if (!isLapOnLayout(layout, lap)) {
-    return [];
-  }
+function measureCorners(layout, lap, zones) {
   const corners = listCorners(layout);
-  const zones = listCornerZones(layout);
   return corners.map((corner, index) => {
     const points = listSpeedPoints(layout, lap, corner.startM, corner.endM);
     const slowest = findMinBy(points, (point) => point.speedKph);
@@ -40,9 +32,18 @@ export function getCornerStats(layout, lap) {
       exitSpeedKph: roundToTenth(getSpeedKph(layout, lap, corner.endM)),
       brakeM: findBrakeM(layout, lap, { corner, previousApexM, slowestM: slowest.distanceM }),
       isBrakeEstimated: lap.profile.isBrakeEstimated,
+      zone: zones[index],
       timeMs: getRangeTimeMs(layout, lap, zones[index]),
     };
   });
+}
+
+/**
+ * Returns each corner with the lap's `minSpeedKph`, `exitSpeedKph`, `timeMs` through its `zone`, and
+ * `brakeM` before the apex, which is null without braking. Is empty for a lap without a profile.
+ */
+export function getCornerStats(layout, lap) {
+  return isLapOnLayout(layout, lap) ? measureCorners(layout, lap, listCornerZones(layout)) : [];
 }
 
 const subtract = (a, b) => (a === null || b === null ? null : roundToTenth(a - b));
@@ -108,9 +109,9 @@ export function summarizeCorners(layout, laps) {
   if (!bestLap) {
     return [];
   }
-  const rows = alignedLaps.map((lap) => getCornerStats(layout, lap));
-  const zones = listCornerZones(layout);
-const topSpeedKph = getExtent(bestLap.profile.speedsKph).max;
+  const zones = listPassZones(layout);
+  const rows = alignedLaps.map((lap) => measureCorners(layout, lap, zones));
+  const topSpeedKph = getExtent(bestLap.profile.speedsKph).max;
 
   return rows[alignedLaps.indexOf(bestLap)].map((corner, index) => {
     const passes = rows.map((row, lapIndex) => {
@@ -118,7 +119,7 @@ const topSpeedKph = getExtent(bestLap.profile.speedsKph).max;
       return { lapNumber: alignedLaps[lapIndex].number, timeMs, minSpeedKph, exitSpeedKph, brakeM };
     });
     const meanSpeedsKph = alignedLaps.map((lap) => getMeanSpeedKph(layout, lap, zones[index]));
-const bestPass = findBestPass(passes, meanSpeedsKph);
+    const bestPass = findBestPass(passes, meanSpeedsKph);
     const otherPasses = passes.filter((pass) => pass !== bestPass);
     const typicalPass = getTypicalPass(otherPasses.length > 0 ? otherPasses : passes);
     const getLap = (pass) => alignedLaps[passes.indexOf(pass)];
@@ -127,7 +128,9 @@ const bestPass = findBestPass(passes, meanSpeedsKph);
       bestPass,
       typicalPass,
       bestPassLap: getLap(bestPass),
-      typicalPassLap: getLap(findMinBy(otherPasses, (p) => Math.abs(p.timeMs - typicalPass.timeMs))),
+      typicalPassLap: getLap(
+        findMinBy(otherPasses, (p) => Math.abs(p.timeMs - typicalPass.timeMs)),
+      ),
       timeLostMs: Math.round(typicalPass.timeMs - bestPass.timeMs),
       speedClass: getSpeedClass(corner.minSpeedKph / topSpeedKph),
     };

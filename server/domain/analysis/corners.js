@@ -69,3 +69,10 @@ export function listCornerZones(layout) {
   });
   return corners.length > 0 ? createRanges([0, ...boundariesM, layout.lengthM]) : [];
 }
+
+/** The same without the run to the first braking zone, whose speed comes from the lap before. */
+export function listPassZones(layout) {
+  const firstApexM = listCorners(layout)[0]?.apexM;
+  const startM = Math.max(0, ...listSpeedPeaksM(layout).filter((peakM) => peakM < firstApexM));
+  return listCornerZones(layout).map((zone, index) => (index === 0 ? { ...zone, startM } : zone));
+}

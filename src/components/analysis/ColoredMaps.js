@@ -3,15 +3,15 @@ import { formatQuantity } from '@outlap/domain/units';
 import { useMemo } from 'react';
 import { useUnits } from '../../hooks/useUnits';
 import { useTheme } from '../../theme';
-import { SPEED_RAMPS } from '../../theme/chartColors';
-import { getDeltaTone } from '../../utils/analysisFormat';
+import { DELTA_COLORS, SPEED_RAMPS } from '../../theme/chartColors';
+import { listDeltaTones } from '../../utils/analysisFormat';
 import { MapLegend } from '../charts/MapLegend';
 import { TrackMap } from '../charts/TrackMap';
 import { Column } from '../common';
 
 const SPEED_SEGMENT_COUNT = 240;
 
-export function SpeedMap({ layout, lap, ...mapProps }) {
+export function SpeedMap({ layout, lap, accessory, ...mapProps }) {
   const units = useUnits();
   const ramp = SPEED_RAMPS[useTheme().scheme];
   const { min, max } = useMemo(() => getExtent(lap.profile.speedsKph), [lap]);
@@ -33,6 +33,7 @@ export function SpeedMap({ layout, lap, ...mapProps }) {
         {...mapProps}
       />
       <MapLegend
+        accessory={accessory}
         colors={ramp}
         startLabel={formatQuantity(min, 'speed', units)}
         endLabel={formatQuantity(max, 'speed', units)}
@@ -41,19 +42,17 @@ export function SpeedMap({ layout, lap, ...mapProps }) {
   );
 }
 
-/** `deltasMs` hold the time lost in each corner, in driving order. */
-export function TimeLostMap({ layout, deltasMs, ...mapProps }) {
-  const { colors } = useTheme();
-  const segments = useMemo(
-    () =>
-      listCornerZones(layout)
-        .map((zone, index) => ({ ...zone, tone: getDeltaTone(deltasMs[index] ?? 0) }))
-        .filter(({ tone }) => tone !== 'neutral')
-        .map(({ tone, ...zone }) => ({ ...zone, color: colors[tone] })),
-    [layout, deltasMs, colors],
-  );
+/** `deltasMs` hold the time lost in each corner, in driving order. `accessory` joins the legend. */
+export function TimeLostMap({ layout, deltasMs, zones, accessory, ...mapProps }) {
+  const colors = DELTA_COLORS[useTheme().scheme];
+  const segments = useMemo(() => {
+    const tones = listDeltaTones(deltasMs);
+    return (zones ?? listCornerZones(layout))
+      .map((zone, index) => ({ ...zone, color: colors[tones[index]] }))
+      .filter(({ color }) => color !== colors.neutral);
+  }, [layout, zones, deltasMs, colors]);
   const hasGain = segments.some((segment) => segment.color === colors.success);
-  const legendColors = [colors.success, colors.borderStrong, colors.warning, colors.danger];
+  const legendColors = [colors.success, colors.neutral, colors.warning, colors.danger];
 
   return (
     <Column>
@@ -64,9 +63,10 @@ export function TimeLostMap({ layout, deltasMs, ...mapProps }) {
         {...mapProps}
       />
       <MapLegend
+        accessory={accessory}
         colors={hasGain ? legendColors : legendColors.slice(1)}
-        startLabel={hasGain ? 'Time gained' : 'Even'}
-        endLabel="Time lost"
+        startLabel={hasGain ? 'Gained' : 'Even'}
+        endLabel="Lost"
       />
     </Column>
   );

@@ -1,10 +1,9 @@
-import { listCornerZones } from '@outlap/domain/analysis';
 import { formatQuantity } from '@outlap/domain/units';
 import { useMemo } from 'react';
 import { useLapTraces } from '../../hooks/useLapTraces';
 import { useUnits } from '../../hooks/useUnits';
 import { useTheme } from '../../theme';
-import { formatDeltaSec, getDeltaTone } from '../../utils/analysisFormat';
+import { formatDeltaSec } from '../../utils/analysisFormat';
 import { joinParts } from '../../utils/format';
 import { DistanceCharts } from '../charts/DistanceCharts';
 import { Badge, Card, Column, Divider, Row, Text } from '../common';
@@ -59,24 +58,32 @@ function PassTable({ corner, hasBrakePoints }) {
 function PassCharts({ layout, corner, cursor }) {
   const { colors } = useTheme();
   const units = useUnits();
-  const { bestPassLap: bestLap, typicalPassLap: typicalLap } = corner;
+  const { zone, bestPassLap: bestLap, typicalPassLap: typicalLap } = corner;
   const [bestTrace, typicalTrace] = useLapTraces([bestLap, typicalLap]).traces;
-  const zone = listCornerZones(layout)[corner.number - 1];
+
   const corners = useMemo(() => [corner], [corner]);
   const panels = useMemo(() => {
     const laps = [
       { lap: bestLap, trace: bestTrace, label: 'best pass', color: colors.best },
       { lap: typicalLap, trace: typicalTrace, label: 'typical pass', color: colors.primary },
     ].filter(({ lap }) => lap);
-    const pedalPanels = ['brake', 'throttle'].map((name) => createPedalPanel({ layout }, laps, name));
+    const pedalPanels = ['brake', 'throttle'].map((name) =>
+      createPedalPanel({ layout }, laps, name),
+    );
     return [createSpeedPanel({ layout }, laps, units), ...pedalPanels].filter(hasSeries);
   }, [layout, bestLap, bestTrace, typicalLap, typicalTrace, colors, units]);
 
-  return <DistanceCharts {...{ panels, corners, cursor }} startM={zone.startM} endM={zone.endM} />;
+  return (
+    <DistanceCharts
+      {...{ panels, corners, cursor }}
+      startM={Math.min(zone.startM, corner.startM)}
+      endM={Math.max(zone.endM, corner.endM)}
+    />
+  );
 }
 
 /** One corner of summarizeCorners. `hasBrakePoints` is false for a logger below 5 Hz. */
-export function CornerCard({ layout, corner, cursor, hasBrakePoints }) {
+export function CornerCard({ layout, corner, tone, cursor, hasBrakePoints }) {
   const { number, name, direction, speedClass, timeLostMs } = corner;
   return (
     <Card>
@@ -89,9 +96,7 @@ export function CornerCard({ layout, corner, cursor, hasBrakePoints }) {
             {joinParts(name, `${SPEED_CLASS_LABELS[speedClass]} ${direction}`)}
           </Text>
         </Column>
-        {timeLostMs > 0 && (
-          <Badge label={`${formatDeltaSec(timeLostMs)} a lap`} tone={getDeltaTone(timeLostMs)} />
-        )}
+        {timeLostMs > 0 && <Badge label={`${formatDeltaSec(timeLostMs)} a lap`} tone={tone} />}
       </Row>
       <PassTable corner={corner} hasBrakePoints={hasBrakePoints} />
       <Text variant="secondary" color="textMuted">

@@ -2,7 +2,8 @@ import { formatQuantity } from '@outlap/domain/units';
 import { View } from 'react-native';
 import { useUnits } from '../../hooks/useUnits';
 import { createUseStyles, useTheme } from '../../theme';
-import { formatCornerTitle, formatDeltaSec, getDeltaTone } from '../../utils/analysisFormat';
+import { DELTA_COLORS } from '../../theme/chartColors';
+import { formatCornerTitle, formatDeltaSec, listDeltaTones } from '../../utils/analysisFormat';
 import { Column, Row, Text } from '../common';
 
 const MIN_SCALE_MS = 100;
@@ -10,19 +11,21 @@ const MIN_SCALE_MS = 100;
 /** Draws the `deltaMs` of each corner as a bar from a center line: gains left, losses right. */
 export function CornerDeltaBars({ corners }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const barColors = DELTA_COLORS[useTheme().scheme];
   const units = useUnits();
   const scaleMs = Math.max(MIN_SCALE_MS, ...corners.map(({ deltaMs }) => Math.abs(deltaMs)));
 
-  function renderCorner(corner) {
+  const tones = listDeltaTones(corners.map((corner) => corner.deltaMs));
+
+  function renderCorner(corner, index) {
     const { id, number, deltaMs, minSpeedDeltaKph } = corner;
-    const tone = getDeltaTone(deltaMs);
+    const tone = tones[index];
     const speed = formatQuantity(minSpeedDeltaKph, 'speed', units, 1);
     const speedDelta = minSpeedDeltaKph > 0 ? `+${speed}` : speed;
     const bar = {
       [deltaMs < 0 ? 'right' : 'left']: '50%',
       width: `${(50 * Math.abs(deltaMs)) / scaleMs}%`,
-      backgroundColor: tone === 'neutral' ? colors.borderStrong : colors[tone],
+      backgroundColor: barColors[tone],
     };
     return (
       <Row

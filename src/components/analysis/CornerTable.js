@@ -1,7 +1,7 @@
 import { getUnit, toDisplayValue } from '@outlap/domain/units';
 import { useUnits } from '../../hooks/useUnits';
 import { createUseStyles, MIN_TOUCH_SIZE, SPACING } from '../../theme';
-import { formatCornerTitle, getDeltaTone } from '../../utils/analysisFormat';
+import { formatCornerTitle, listDeltaTones } from '../../utils/analysisFormat';
 import { formatSigned } from '../../utils/format';
 import { Card, Column, Row, Text, Touchable } from '../common';
 
@@ -18,9 +18,13 @@ export function CornerTable({ corners, selectedId, onSelect }) {
   const getSymbol = (quantity) => getUnit(quantity, units).symbol;
   const headings = [...COLUMNS.map((c) => [c.title, getSymbol(c.quantity)]), ['Lost', 's']];
 
+  const tones = listDeltaTones(corners.map((corner) => corner.timeLostMs));
+
   function renderRow(corner) {
     const values = COLUMNS.map(({ field, quantity }) =>
-      corner[field] === null ? '–' : String(Math.round(toDisplayValue(corner[field], quantity, units))),
+      corner[field] === null
+        ? '–'
+        : String(Math.round(toDisplayValue(corner[field], quantity, units))),
     );
     const timeLost = formatSigned(corner.timeLostMs / 1000, 2);
     const cells = [...values, timeLost].map((value, index) =>
@@ -49,7 +53,7 @@ export function CornerTable({ corners, selectedId, onSelect }) {
         ))}
         <Text
           variant="bodyStrong"
-          color={getDeltaTone(corner.timeLostMs)}
+          color={tones[corner.number - 1]}
           align="right"
           style={[styles.cell, styles.wideCell]}
         >

@@ -2,15 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { findMinBy } from '@outlap/domain/analysis';
 import { useEffect, useMemo, useRef } from 'react';
 import { SPACING } from '../../theme';
+import { listDeltaTones } from '../../utils/analysisFormat';
 import { useCursor } from '../charts/cursor';
-import { Card, IconButton, Notice, Row, ScrollBody, SectionLabel } from '../common';
+import { Card, IconButton, Notice, ScrollBody, SectionLabel } from '../common';
 import { CornerNotes } from '../debrief/CornerNotes';
 import { TimeLostMap } from './ColoredMaps';
 import { CornerCard } from './CornerCard';
 import { CornerTable } from './CornerTable';
 import { NoLayoutNotice } from './NoLayoutNotice';
 
-const STEP_BUTTONS_STYLE = { position: 'absolute', left: 0, right: 0, bottom: 0 };
+const PREVIOUS_STYLE = { position: 'absolute', left: 0, bottom: 0 };
+const NEXT_STYLE = { position: 'absolute', right: 0, bottom: 0 };
 
 function CornerBrowser({ sessionId, layout, corners, header, cornerNumber, onSelectNumber }) {
   const navigation = useNavigation();
@@ -18,9 +20,11 @@ function CornerBrowser({ sessionId, layout, corners, header, cornerNumber, onSel
   const corner = corners[cornerNumber - 1] ?? findMinBy(corners, (c) => -c.timeLostMs);
   const cursor = useCursor(corner.apexM);
   const deltasMs = useMemo(() => corners.map(({ timeLostMs }) => timeLostMs), [corners]);
+  const zones = useMemo(() => corners.map(({ zone }) => zone), [corners]);
   useEffect(() => cursor.moveTo(corner.apexM), [cursor, corner.apexM]);
 
-  const stepBy = (step) => onSelectNumber(corners.at((corner.number - 1 + step) % corners.length).number);
+  const stepBy = (step) =>
+    onSelectNumber(corners.at((corner.number - 1 + step) % corners.length).number);
 
   function selectFromTable({ number }) {
     onSelectNumber(number);
@@ -32,18 +36,28 @@ function CornerBrowser({ sessionId, layout, corners, header, cornerNumber, onSel
       {header}
       <Card style={{ paddingTop: SPACING.sm }}>
         <TimeLostMap
-          {...{ layout, deltasMs, cursor }}
+          {...{ layout, deltasMs, zones, cursor }}
           height={170}
           selectedCornerId={corner.id}
           onSelectCorner={({ number }) => onSelectNumber(number)}
         />
-        <Row justify="space-between" pointerEvents="box-none" style={STEP_BUTTONS_STYLE}>
-          <IconButton label="Previous corner" icon="chevron-back" onPress={() => stepBy(-1)} />
-          <IconButton label="Next corner" icon="chevron-forward" onPress={() => stepBy(1)} />
-        </Row>
+
+        <IconButton
+          label="Previous corner"
+          icon="chevron-back"
+          onPress={() => stepBy(-1)}
+          style={PREVIOUS_STYLE}
+        />
+        <IconButton
+          label="Next corner"
+          icon="chevron-forward"
+          onPress={() => stepBy(1)}
+          style={NEXT_STYLE}
+        />
       </Card>
       <CornerCard
         {...{ layout, corner, cursor }}
+        tone={listDeltaTones(deltasMs)[corner.number - 1]}
         hasBrakePoints={corner.bestPassLap.profile.brakePointsM !== null}
       />
       <CornerNotes sessionId={sessionId} corner={corner.number} />

@@ -5,7 +5,7 @@ import { useUnits } from '../../hooks/useUnits';
 import { SPACING, useTheme } from '../../theme';
 import { useCursor } from '../charts/cursor';
 import { DistanceCharts } from '../charts/DistanceCharts';
-import { Button, Card, Chip, Notice, Row, Skeleton } from '../common';
+import { Button, Card, Icon, Notice, Row, Skeleton, Text, Touchable } from '../common';
 import { SpeedMap, TimeLostMap } from './ColoredMaps';
 import { LapPicker } from './LapPicker';
 import {
@@ -17,33 +17,35 @@ import {
 } from './lapPanels';
 
 const MAP_HEIGHT = 170;
+const LINK_HIT_SLOP = 13;
 const NO_CORNERS = [];
 
-function ComparisonMap({ layout, reference, compared, ...mapProps }) {
-  const [mode, setMode] = useState('timeLost');
+function ComparisonMap({ layout, reference, compared, ...props }) {
+  const [showsSpeed, setShowsSpeed] = useState(false);
   const deltasMs = useMemo(
     () => compareCorners(layout, compared?.lap, reference.lap).map((corner) => corner.deltaMs),
     [layout, compared, reference],
   );
-  const canShowTimeLost = deltasMs.length > 0;
-  const modeChip = (value, label) => (
-    <Chip label={label} isPlain isSelected={mode === value} onPress={() => setMode(value)} />
+  const accessory = deltasMs.length > 0 && (
+    <Touchable
+      label={showsSpeed ? 'Color the map by time lost' : 'Color the map by speed'}
+      hitSlop={LINK_HIT_SLOP}
+      onPress={() => setShowsSpeed(!showsSpeed)}
+    >
+      <Row gap="xs">
+        <Icon name="swap-horizontal" size={15} color="primary" />
+        <Text variant="secondaryStrong" color="primary">
+          {showsSpeed ? 'Time lost' : 'Speed'}
+        </Text>
+      </Row>
+    </Touchable>
   );
+  const mapProps = { ...props, layout, accessory, height: MAP_HEIGHT };
 
-  return (
-    <>
-      {canShowTimeLost && (
-        <Row role="radiogroup" aria-label="Map colors" gap="xs" style={{ marginTop: -SPACING.sm }}>
-          {modeChip('timeLost', 'Time lost')}
-          {modeChip('speed', 'Speed')}
-        </Row>
-      )}
-      {canShowTimeLost && mode === 'timeLost' ? (
-        <TimeLostMap layout={layout} deltasMs={deltasMs} height={MAP_HEIGHT} {...mapProps} />
-      ) : (
-        <SpeedMap layout={layout} lap={reference.lap} height={MAP_HEIGHT} {...mapProps} />
-      )}
-    </>
+  return accessory && !showsSpeed ? (
+    <TimeLostMap deltasMs={deltasMs} {...mapProps} />
+  ) : (
+    <SpeedMap lap={reference.lap} {...mapProps} />
   );
 }
 
@@ -84,7 +86,7 @@ export function LapComparisonCard({ layout: sessionLayout, selection, initialCur
   );
 
   return (
-    <Card style={{ gap: SPACING.xs }}>
+    <Card style={{ gap: SPACING.xs, paddingTop: SPACING.sm }}>
       {layout && (
         <ComparisonMap
           {...{ layout, reference, compared, cursor }}

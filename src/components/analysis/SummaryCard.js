@@ -10,10 +10,10 @@ import { selectSessionFindings } from '../../store/selectors/analysis';
 import { selectIsOnline } from '../../store/selectors/sync';
 import { callApi } from '../../store/thunks/sessionThunk';
 import { syncNow } from '../../store/thunks/sync';
-import { formatCornerTitle, formatDeltaSec, getDeltaTone } from '../../utils/analysisFormat';
+import { formatCornerTitle, formatDeltaSec, listDeltaTones } from '../../utils/analysisFormat';
 import { Badge, Button, Card, Column, Icon, Notice, Row, Text, Touchable } from '../common';
 
-function FindingRow({ finding, onPress }) {
+function FindingRow({ finding, tone, onPress }) {
   const units = useUnits();
   const timeLostMs = finding.timeLostSec * 1000;
   return (
@@ -22,7 +22,7 @@ function FindingRow({ finding, onPress }) {
         <Text variant="cardTitle" style={{ flex: 1 }}>
           {formatCornerTitle({ number: finding.cornerNumber, name: finding.cornerName })}
         </Text>
-        <Badge label={`${formatDeltaSec(timeLostMs)} a lap`} tone={getDeltaTone(timeLostMs)} />
+        <Badge label={`${formatDeltaSec(timeLostMs)} a lap`} tone={tone} />
         <Icon name="chevron-forward" size={16} color="textMuted" />
       </Row>
       <Text>{writeAdvice(finding, units)}</Text>
@@ -62,7 +62,13 @@ function SummaryStatus({ sessionId, analysis }) {
         title="No AI summary"
         message={getErrorMessage({ code: analysis.errorCode })}
       />
-      <Button label="Try again" variant="secondary" isCompact isLoading={isRetrying} onPress={retry} />
+      <Button
+        label="Try again"
+        variant="secondary"
+        isCompact
+        isLoading={isRetrying}
+        onPress={retry}
+      />
     </Column>
   );
 }
@@ -72,6 +78,7 @@ export function SummaryCard({ sessionId, laps, onOpenCorner }) {
   const findings = useSelector((state) => selectSessionFindings(state, sessionId));
   const record = useRecord('analysis', sessionId);
   const analysis = record?.findingsKey === getFindingsKey(findings) ? record : undefined;
+  const tones = listDeltaTones(findings.map((finding) => finding.timeLostSec * 1000));
   const isByModel = analysis?.source === 'model';
   const emptyMessage =
     listRepresentativeLaps(laps).length < 2
@@ -91,8 +98,9 @@ export function SummaryCard({ sessionId, laps, onOpenCorner }) {
           <Text>{analysis.summary}</Text>
         </Column>
       )}
-      {findings.map((finding) => (
+      {findings.map((finding, index) => (
         <FindingRow
+          tone={tones[index]}
           key={finding.cornerNumber}
           finding={finding}
           onPress={() => onOpenCorner(finding.cornerNumber)}

@@ -35,14 +35,20 @@ function createChannelReader({ layout, lengthM }, { lap, trace }, channel) {
 
 /** `createConverter(entry)` returns the function from a logged value to the displayed one. */
 function listSeries(track, laps, channel, createConverter) {
-  return laps.flatMap((entry) => {
+  return laps.flatMap((entry, index) => {
     const readValue = createChannelReader(track, entry, channel);
     if (!readValue) {
       return [];
     }
     const convert = createConverter(entry);
     const { lap, label, color } = entry;
-    return { key: lap.id, label, color, getValue: (distanceM) => convert(readValue(distanceM)) };
+    return {
+      key: lap.id,
+      label,
+      color,
+      isReference: index === 0 && laps.length > 1,
+      getValue: (distanceM) => convert(readValue(distanceM)),
+    };
   });
 }
 
@@ -83,7 +89,9 @@ export function createLapDeltaPanel(track, laps) {
 export function createPedalPanel(track, laps, channel) {
   const createConverter = ({ lap }) => {
     const extents = laps
-      .filter((other) => other.trace?.[channel] && other.lap.telemetryFileId === lap.telemetryFileId)
+      .filter(
+        (other) => other.trace?.[channel] && other.lap.telemetryFileId === lap.telemetryFileId,
+      )
       .map((other) => getExtent(other.trace[channel]));
     const { min, max } = getExtent(extents.flatMap((extent) => [extent.min, extent.max]));
     return (value) => (100 * (value - min)) / (max - min || 1);

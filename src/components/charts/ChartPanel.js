@@ -24,7 +24,7 @@ function Plot({ panel, range, corners, width }) {
   const scale = createValueScale(fixedValues.concat(...valuesBySeries), {
     height,
     minSpan,
-    tickCount: height >= MIN_TALL_HEIGHT ? 4 : 2.5,
+    tickCount: height >= MIN_TALL_HEIGHT ? 5 : 2.5,
   });
   const toX = (distanceM) => AXIS_WIDTH + Math.max(0, getRangeRatio(range, distanceM)) * plotWidth;
   const toPoint = (value, index) => ({
@@ -44,13 +44,13 @@ function Plot({ panel, range, corners, width }) {
         />
       ))}
       <ChartGrid scale={scale} width={width} formatTick={formatTick} />
-      {series.map(({ key, color }, index) => (
+      {series.map(({ key, color, isReference }, index) => (
         <Path
           key={key}
           d={formatPathData(valuesBySeries[index].map(toPoint))}
           fill="none"
           stroke={color}
-          strokeWidth={1.6}
+          strokeWidth={isReference ? 2.6 : 1.4}
           strokeLinejoin="round"
         />
       ))}
@@ -84,7 +84,8 @@ function CursorLine({ cursor, range, width }) {
 
 /**
  * One channel over distance. A `panel` is `{ key, label, height, minSpan, fixedValues?, formatTick,
- * formatValue, series }`, and each series is `{ key, label, color, getValue(distanceM) }`.
+ * formatValue, series }`, and each series is `{ key, label, color, isReference?, getValue(distanceM) }`.
+ * The reference is drawn wider, so that it shows where another series covers it.
  */
 export const ChartPanel = memo(function ChartPanel({ panel, cursor, range, corners, width }) {
   const styles = useStyles();

@@ -24,26 +24,25 @@ export function createScrubGesture(onScrub, testId) {
  * current range, and `toRatio(x)` gives a position in the plot from 0 to 1.
  */
 export function createZoomGesture({ bounds, toRatio, updateRange }) {
-  let previous = null;
+  let previousRatio = null;
   return Gesture.Pinch()
     .withTestId('chart-zoom')
     .runOnJS(true)
-    .onStart((event) => {
-      previous = { scale: event.scale, ratio: toRatio(event.focalX) };
-    })
-    .onUpdate((event) => {
-      const [from, to] = [previous, { scale: event.scale, ratio: toRatio(event.focalX) }];
-      previous = to;
+    .onChange(({ focalX, scaleChange, numberOfPointers }) => {
       // The focal point jumps to the remaining finger when the other one lifts.
-      if (event.numberOfPointers > 1) {
-        updateRange((range) =>
-          zoomRange(range, {
-            bounds,
-            scale: to.scale / from.scale,
-            anchorM: getRangeDistanceM(range, from.ratio),
-            anchorRatio: to.ratio,
-          }),
-        );
+      if (numberOfPointers < 2) {
+        previousRatio = null;
+        return;
       }
+      const anchorRatio = toRatio(focalX);
+      const startRatio = previousRatio ?? anchorRatio;
+      previousRatio = anchorRatio;
+      updateRange((range) => {
+        const anchorM = getRangeDistanceM(range, startRatio);
+        return zoomRange(range, { bounds, scale: scaleChange, anchorM, anchorRatio });
+      });
+    })
+    .onFinalize(() => {
+      previousRatio = null;
     });
 }

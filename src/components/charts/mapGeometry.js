@@ -2,7 +2,7 @@ import { clamp, findMinBy, getExtent, getLinePoint } from '@outlap/domain/analys
 
 const ROTATION_COUNT = 36;
 const ROTATION_SAMPLE_COUNT = 100;
-const PREFERRED_ASPECT_RATIO = 1.7;
+const PREFERRED_ASPECT_RATIO = 2.1;
 // North stays up unless turning the map makes it this much larger.
 const NORTH_UP_BONUS = 1.12;
 const MARKER_DIRECTION_COUNT = 12;

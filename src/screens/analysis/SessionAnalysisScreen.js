@@ -12,6 +12,7 @@ import {
 } from '../../components/common';
 import { SessionDebriefPanel } from '../../components/debrief/SessionDebriefPanel';
 import { SessionVideoPanel } from '../../components/media/SessionVideoPanel';
+import { TelemetryStatus } from '../../components/telemetry/TelemetryStatus';
 import { getSessionName } from '../../config/labels';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLapSelection } from '../../hooks/useLapSelection';
@@ -67,7 +68,7 @@ function SessionAnalysis({ session, tab, navigation }) {
   }
 
   function renderTab() {
-    const header = null;
+    const header = <TelemetryStatus sessionId={sessionId} />;
     const props = { sessionId, layout, laps, corners, selection, header };
     if (tab === 'video') {
       return <SessionVideoPanel sessionId={sessionId} />;
