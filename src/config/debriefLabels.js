@@ -42,7 +42,7 @@ export const VERDICT_TONES = {
 // A question has either `choices`, or the two `ends` of a score from 1 to 5.
 
 export const CONDITION_QUESTIONS = [
-  { field: 'trackCondition', label: 'Track', choices: { dry: 'Dry', damp: 'Damp', wet: 'Wet' } },
+  { field: 'trackCondition', label: 'Surface', choices: { dry: 'Dry', damp: 'Damp', wet: 'Wet' } },
   { field: 'grip', label: 'Grip', ends: ['low', 'high'] },
   { field: 'wind', label: 'Wind', choices: { calm: 'Calm', breezy: 'Breezy', strong: 'Strong' } },
   { field: 'traffic', label: 'Traffic', choices: { clear: 'Clear', some: 'Some', heavy: 'Heavy' } },
@@ -99,7 +99,7 @@ export const DECISION_QUESTION = {
 
 /** `quantity` is a quantity of `@outlap/domain/units`. */
 export const RUN_CONDITION_FIELDS = {
-  trackCondition: { label: 'Weather', choices: CONDITION_QUESTIONS[0].choices },
+  trackCondition: { label: 'Surface', choices: CONDITION_QUESTIONS[0].choices },
   compound: { label: 'Compound' },
   tireSet: { label: 'Tire set', shortLabel: 'Tire set' },
   heatCycles: { label: 'Runs on the set' },

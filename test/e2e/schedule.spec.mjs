@@ -64,6 +64,7 @@ test('a job from an offline debrief reaches the crew’s list for the next sessi
 }) => {
   const owner = await createOwner();
   const { event, car, session } = await createWeekend(owner);
+  await owner.updateRecord('session', session.id, { gridTime: '2020-05-15T07:00:00Z' });
   const nextSession = { ...SESSION, type: 'qualifying', gridTime: '2099-05-15T12:00:00Z' };
   await owner.createRecord('session', { ...nextSession, eventId: event.id, carId: car.id });
   const driverPage = await openApp(

@@ -40,10 +40,10 @@ test('a corner is rated without telemetry', async () => {
 
 test('a second tap clears an answer', async () => {
   const { tap, device, practice } = await renderDebrief();
-  await tap('Track: Damp', 'radio');
-  await screen.findByRole('radio', { name: 'Track: Damp', checked: true });
+  await tap('Surface: Damp', 'radio');
+  await screen.findByRole('radio', { name: 'Surface: Damp', checked: true });
 
-  await tap('Track: Damp', 'radio');
+  await tap('Surface: Damp', 'radio');
 
   await waitFor(() => expect(device.getRecord('debrief', practice.id).trackCondition).toBeNull());
 });
@@ -66,7 +66,7 @@ test('a reading accepts a decimal comma and a minus sign', async () => {
 test('a corner note shows its author', async () => {
   const { tap, user } = await renderDebrief({ query: 'cornerNumber=3' });
 
-  await tap('Add a note');
+  await tap('Add note');
   await user.paste(await screen.findByLabelText('Note'), 'Front washes out');
   await tap('Save note');
 
@@ -75,7 +75,7 @@ test('a corner note shows its author', async () => {
 
 test('a closed note keeps its text when the user keeps editing', async () => {
   const { tap, user } = await renderDebrief({ query: 'cornerNumber=3' });
-  await tap('Add a note');
+  await tap('Add note');
   await user.paste(await screen.findByLabelText('Note'), 'Front washes out');
 
   await tap('Close');

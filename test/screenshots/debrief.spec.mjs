@@ -21,11 +21,11 @@ test('a finished debrief', async ({ demo, openApp }) => {
   await captureText(page, 'Understeer mid-corner', 'summary-balance');
   await captureText(page, 'Stay flat through Turn 4', 'summary-jobs');
   await page.getByRole('button', { name: /^Turn 3/ }).click();
-  await captureText(page, 'More detail', 'corner');
-  await getVisibleText(page, 'More detail').click();
+  await captureText(page, 'Entry', 'corner');
+  await tap(page, 'button', 'Details');
   await captureText(page, 'More on Turn 3', 'corner-detail');
   await tap(page, 'button', 'Done');
-  await captureText(page, 'Add a note', 'corner-notes');
+  await captureText(page, 'misses the apex', 'corner-notes');
   await tap(page, 'tab', 'Track');
   await captureText(page, 'Grip', 'conditions');
   await tap(page, 'tab', 'Car');
@@ -46,7 +46,7 @@ test('a debrief without telemetry', async ({ createOwner, openApp }) => {
   await tap(page, 'tab', 'Corners');
   await tap(page, 'radio', 'Mid: Oversteer 2');
   await captureText(page, '1 of 10 corners', 'corner-numbered');
-  await tap(page, 'button', 'Add a note');
+  await tap(page, 'button', 'Add note');
   await captureText(page, 'Save note', 'note');
 });
 

@@ -1,3 +1,4 @@
+import { addDays } from '../../server/domain/schedule/index.js';
 import { CAR, EVENT, SESSION } from '../../server/test/support/records.js';
 import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
 import { captureScreen } from '../browser/screenshots.mjs';
@@ -25,7 +26,7 @@ test('event detail', async ({ demo, openApp }) => {
   await captureWhenVisible(page, 'Practice 1', 'event-past');
   await page.goto(`${process.env.APP_URL}/events/${live.id}`);
   await captureWhenVisible(page, 'Round 3', 'event-live');
-  await page.getByRole('button', { name: 'Add a job' }).first().scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Add a job' }).last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'schedule/event-jobs');
   await tap(page, 'button', /^Options for Qualifying · No. 27/);
   await captureWhenVisible(page, 'Add run', 'run-menu');
@@ -44,7 +45,7 @@ test('event detail', async ({ demo, openApp }) => {
 test('cars', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.admin, '/cars');
   await captureWhenVisible(page, 'Cayman GT4', 'cars');
-  await getVisibleText(page, 'Cayman GT4').click();
+  await getVisibleText(page, 'Cayman GT4').first().click();
   await captureWhenVisible(page, 'Setup history', 'car-detail');
   await tap(page, 'button', 'More actions');
   await tap(page, 'button', 'Edit car');
@@ -69,16 +70,17 @@ test('a new team', async ({ createOwner, openApp }) => {
 test('long names, a double booking and no coverage', async ({ createOwner, openApp }) => {
   const owner = await createOwner({ displayName: 'Maximiliane von Hohenberg-Castellanos' });
   const name = 'International Endurance Championship of the Southern Hemisphere, Round 11';
-  const dates = { startDate: '2099-05-14', endDate: '2099-05-16', timezone: 'Asia/Dubai' };
+  const date = addDays(new Date(), 1);
+  const dates = { startDate: date, endDate: addDays(date, 2), timezone: 'Asia/Dubai' };
   const event = await owner.createRecord('event', { ...EVENT, ...dates, name, track: name });
   const car = await owner.createRecord('car', { ...CAR, number: '911X', name });
   const session = { ...SESSION, eventId: event.id, carId: car.id, driverMemberId: owner.member.id };
   await owner.createRecord('session', {
     ...session,
     name: 'Night qualifying for bronze-rated drivers',
-    gridTime: '2099-05-14T07:00:00Z',
+    gridTime: `${date}T07:00:00Z`,
   });
-  await owner.createRecord('session', { ...session, gridTime: '2099-05-14T07:20:00Z' });
+  await owner.createRecord('session', { ...session, gridTime: `${date}T07:20:00Z` });
 
   const page = await openApp(owner);
   await captureWhenVisible(page, 'Next on track', 'long-events');

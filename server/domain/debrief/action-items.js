@@ -12,9 +12,9 @@ function isSameSubject(kind, source, session) {
 
 /** Returns the sessions after `source` that an item of `kind` can be due before. */
 export function listDueCandidates(kind, source, sortedSessions) {
-  return sortedSessions.filter(
-    (session) => isSameSubject(kind, source, session) && compareSessions(session, source) > 0,
-  );
+  return sortedSessions
+    .slice(sortedSessions.findIndex(({ id }) => id === source.id) + 1)
+    .filter((session) => isSameSubject(kind, source, session));
 }
 
 /** Returns `{ item, source, dueSession }` per item. `dueSession` is undefined until one exists. */

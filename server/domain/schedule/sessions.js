@@ -43,6 +43,12 @@ export function groupIntoSlots(sessions) {
   return [...slotsById.values()];
 }
 
+export function listFirstSessionPerCar(sessions) {
+  return sessions.filter(
+    (session) => session.carId && session === sessions.find(({ carId }) => carId === session.carId),
+  );
+}
+
 const isSameValue = (a, b, field) => Boolean(a[field]) && a[field] === b[field];
 
 /**

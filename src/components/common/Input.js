@@ -1,9 +1,11 @@
 import { createContext, useContext } from 'react';
-import { TextInput } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useTheme } from '../../theme';
 
 export const IsInSheetContext = createContext(false);
+
+const styles = StyleSheet.create({ input: { padding: 0, outlineWidth: 0, outlineStyle: 'solid' } });
 
 /** A bare, themed text input. Inside a Sheet it lifts the sheet above the keyboard. */
 export function Input({ label, style, ...props }) {
@@ -16,7 +18,7 @@ export function Input({ label, style, ...props }) {
       keyboardAppearance={scheme}
       placeholderTextColor={colors.textMuted}
       maxFontSizeMultiplier={1.6}
-      style={[{ color: colors.text, padding: 0, outlineWidth: 0, outlineStyle: 'solid' }, style]}
+      style={[styles.input, { color: colors.text }, style]}
       {...props}
     />
   );

@@ -12,11 +12,12 @@ import { useInstantSave } from '../../hooks/useInstantSave';
 import { useUnits } from '../../hooks/useUnits';
 import { saveCornerAnswers } from '../../store/thunks/debriefs';
 import { SPACING } from '../../theme';
-import { formatDeltaSec } from '../../utils/analysisFormat';
+import { formatDeltaSec, getDeltaTone } from '../../utils/analysisFormat';
 import { formatBalance, formatRatingDetails, getTendency } from '../../utils/debriefFormat';
-import { joinParts } from '../../utils/format';
-import { Badge, Button, Card, Chip, Column, Divider, ListRow, Row, Sheet, Text } from '../common';
+import { formatCount, joinParts } from '../../utils/format';
+import { Badge, Button, Card, Chip, Column, Divider, Row, Sheet, Text } from '../common';
 import { AnswerScale, Question } from './AnswerScale';
+import { NoteSheet } from './NoteSheet';
 
 // Smaller losses are within the scatter of GPS timing.
 const MIN_SHOWN_LOSS_MS = 50;
@@ -32,7 +33,7 @@ const INPUT_QUESTIONS = PHASES.map((phase) => ({
   choices: DRIVER_INPUT_LABELS,
 }));
 
-function CornerHeading({ corner: { number, name, stats } }) {
+function CornerHeading({ corner: { number, name, stats, notes } }) {
   const units = useUnits();
   const hasBrakePoint = stats && stats.brakeM !== null;
   return (
@@ -44,8 +45,11 @@ function CornerHeading({ corner: { number, name, stats } }) {
         <Text color="textMuted" numberOfLines={1} style={{ flex: 1 }}>
           {name}
         </Text>
+        {notes.length > 0 && (
+          <Badge icon="chatbubble" tone="primary" label={formatCount(notes.length, 'note')} />
+        )}
         {stats?.timeLostMs >= MIN_SHOWN_LOSS_MS && (
-          <Badge tone="danger" label={`${formatDeltaSec(stats.timeLostMs)} a lap`} />
+          <Badge tone={getDeltaTone(stats.timeLostMs)} label={formatDeltaSec(stats.timeLostMs)} />
         )}
       </Row>
       {stats && (
@@ -113,12 +117,14 @@ function CornerDetailsSheet({ corner: { number, rating }, onAnswer, onClose }) {
 /** Rates one corner of selectDebriefCorners. Every tap saves. */
 export function CornerCard({ sessionId, corner }) {
   const save = useInstantSave();
-  const [isShowingDetails, setIsShowingDetails] = useState(false);
+  const [openSheet, setOpenSheet] = useState();
+  const closeSheet = () => setOpenSheet();
+  const buttonProps = { variant: 'tinted', isCompact: true, isFlexible: true };
   const saveAnswers = (answers) => save(saveCornerAnswers(sessionId, corner, answers));
   const details = formatRatingDetails(corner.rating);
 
   return (
-    <Card style={{ gap: SPACING.sm, paddingBottom: 0 }}>
+    <Card style={{ gap: SPACING.sm }}>
       <CornerHeading corner={corner} />
       <Divider />
       <Row justify="space-between">
@@ -137,20 +143,30 @@ export function CornerCard({ sessionId, corner }) {
           onChange={(balance) => saveAnswers({ [`${phase}Balance`]: balance })}
         />
       ))}
-      <Column style={{ marginTop: SPACING.xs }}>
-        <Divider />
-        <ListRow
-          title="More detail"
-          subtitle={details || 'Lock-ups, pedals, confidence'}
-          onPress={() => setIsShowingDetails(true)}
+      <Row style={{ marginTop: SPACING.xs }}>
+        <Button
+          {...buttonProps}
+          icon="options-outline"
+          label="Details"
+          onPress={() => setOpenSheet('details')}
         />
-      </Column>
-      {isShowingDetails && (
-        <CornerDetailsSheet
-          corner={corner}
-          onAnswer={saveAnswers}
-          onClose={() => setIsShowingDetails(false)}
+        <Button
+          {...buttonProps}
+          icon="chatbubble-ellipses-outline"
+          label="Add note"
+          onPress={() => setOpenSheet('note')}
         />
+      </Row>
+      {details ? (
+        <Text variant="secondary" color="textMuted">
+          {details}
+        </Text>
+      ) : null}
+      {openSheet === 'note' && (
+        <NoteSheet sessionId={sessionId} corner={corner} onClose={closeSheet} />
+      )}
+      {openSheet === 'details' && (
+        <CornerDetailsSheet corner={corner} onAnswer={saveAnswers} onClose={closeSheet} />
       )}
     </Card>
   );

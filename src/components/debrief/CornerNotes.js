@@ -18,13 +18,15 @@ function NoteList({ sessionId, entries, corner, addLabel }) {
           onEdit={() => setEditedEntry(entry)}
         />
       ))}
-      <Button
-        isCompact
-        variant="tinted"
-        icon="chatbubble-ellipses-outline"
-        label={addLabel}
-        onPress={() => setEditedEntry({ corner })}
-      />
+      {addLabel && (
+        <Button
+          isCompact
+          variant="tinted"
+          icon="chatbubble-ellipses-outline"
+          label={addLabel}
+          onPress={() => setEditedEntry({ corner })}
+        />
+      )}
       {editedEntry && (
         <NoteSheet sessionId={sessionId} {...editedEntry} onClose={() => setEditedEntry()} />
       )}
@@ -35,7 +37,7 @@ function NoteList({ sessionId, entries, corner, addLabel }) {
 const listCornerEntries = (corner) => corner.notes.map((note) => ({ note, corner }));
 
 /** The crew's notes on the corner with the number `corner`. */
-export function CornerNotes({ sessionId, corner: cornerNumber }) {
+export function CornerNotes({ sessionId, corner: cornerNumber, hasAddButton = true }) {
   const corners = useSelector((state) => selectDebriefCorners(state, sessionId));
   const corner = corners.find(({ number }) => number === cornerNumber);
   return (
@@ -44,7 +46,7 @@ export function CornerNotes({ sessionId, corner: cornerNumber }) {
         sessionId={sessionId}
         corner={corner}
         entries={listCornerEntries(corner)}
-        addLabel="Add a note"
+        addLabel={hasAddButton && 'Add a note'}
       />
     )
   );

@@ -9,7 +9,7 @@ import { Card, ChipTabs, Column, Row, Stepper, Text } from '../common';
 import { CornerCard } from './CornerCard';
 import { CornerNotes } from './CornerNotes';
 
-const MAP_HEIGHT = 150;
+const MAP_HEIGHT = 140;
 // On a shorter screen, the map goes below the scales so that they need no scrolling.
 const MIN_HEIGHT_FOR_TOP_MAP = 740;
 
@@ -69,7 +69,9 @@ export function CornerStep({ sessionId, corners, corner, onSelectCorner }) {
       )}
       <CornerCard sessionId={sessionId} corner={corner} />
       {!isMapOnTop && map}
-      <CornerNotes sessionId={sessionId} corner={corner.number} />
+      {corner.notes.length > 0 && (
+        <CornerNotes sessionId={sessionId} corner={corner.number} hasAddButton={false} />
+      )}
       {!hasMap && <CornerCountCard sessionId={sessionId} />}
     </>
   );

@@ -77,7 +77,7 @@ export function ConditionsStep({ sessionId }) {
 
 export function HandlingStep({ sessionId }) {
   return (
-    <QuestionCard sessionId={sessionId} questions={[...HANDLING_QUESTIONS, LIMITATION_QUESTION]} />
+    <QuestionCard sessionId={sessionId} questions={[LIMITATION_QUESTION, ...HANDLING_QUESTIONS]} />
   );
 }
 

@@ -1,26 +1,16 @@
-import { getSessionStatus, getTrackDate } from '@outlap/domain/schedule';
+import { getSessionStatus, getTrackDate, listFirstSessionPerCar } from '@outlap/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
 import { getSessionName } from '../../config/labels';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePermission } from '../../hooks/useMember';
 import { selectSortedCars } from '../../store/selectors/timetable';
+import { formatTime } from '../../utils/format';
 import { formatCarLabel } from '../../utils/scheduleFormat';
-import { EmptyState } from '../common';
+import { Column, EmptyState, ListBody, Notice } from '../common';
 import { ActionItemList } from '../debrief/ActionItemList';
 import { SlotCard } from './SlotCard';
 import { useRemoveSessions, useSessionMenu } from './useSessionMenu';
-
-/** Returns each car's first session that has not started. */
-function listNextCarSessions(slots, now) {
-  const sessions = slots
-    .flatMap((slot) => slot.sessions)
-    .filter((session) => session.carId && getSessionStatus(session, now) === 'upcoming');
-  return sessions.filter(
-    (session) => session === sessions.find(({ carId }) => carId === session.carId),
-  );
-}
 
 /** The slots of one `date`, with each car's jobs below its next session. `slots` are the event's. */
 export function DayTimetable({ event, slots, date, now, onAddSession, onDelay }) {
@@ -32,8 +22,8 @@ export function DayTimetable({ event, slots, date, now, onAddSession, onDelay })
   const [openSessionMenu, sessionSheet] = useSessionMenu();
 
   const daySlots = slots.filter((slot) => getTrackDate(slot.gridTime, event.timezone) === date);
-  const nextSlot = slots.find((slot) => getSessionStatus(slot, now) === 'upcoming');
-  const nextCarSessions = listNextCarSessions(slots, now);
+  const upcomingSlots = slots.filter((slot) => getSessionStatus(slot, now) === 'upcoming');
+  const nextCarSessions = listFirstSessionPerCar(upcomingSlots.flatMap((slot) => slot.sessions));
   const getCarLabel = (session) =>
     nextCarSessions.length > 1 && formatCarLabel(cars.find(({ id }) => id === session.carId));
 
@@ -60,50 +50,68 @@ export function DayTimetable({ event, slots, date, now, onAddSession, onDelay })
       },
     ]);
 
-  if (daySlots.length === 0) {
+  function renderJobs(session) {
+    const isNext = nextCarSessions.includes(session);
+    // A run added to a slot that has started is still being prepared.
+    const isBeingPrepared = session.runNumber > 1 && getSessionStatus(session, now) === 'running';
     return (
-      <EmptyState
-        icon="stopwatch-outline"
-        title="No sessions on this day"
-        message={
-          canSchedule
-            ? 'Add each practice, qualifying and race with its grid time.'
-            : 'They appear here once an admin adds them.'
-        }
-        action={canSchedule && { label: 'Add session', onPress: onAddSession }}
-      />
+      (isNext || isBeingPrepared) && (
+        <ActionItemList
+          key={session.id}
+          sessionId={session.id}
+          labelSuffix={getCarLabel(session)}
+          isHiddenWhenEmpty={!isNext}
+        />
+      )
     );
   }
 
+  const renderSlot = ({ item: slot }) => (
+    <Column gap="md">
+      <SlotCard
+        slot={slot}
+        timezone={event.timezone}
+        now={now}
+        isNext={slot === upcomingSlots[0]}
+        onOpenSlotMenu={canSchedule && (() => openSlotMenu(slot))}
+        onOpenSessionMenu={openSessionMenu}
+      />
+      {slot.sessions.map(renderJobs)}
+    </Column>
+  );
+
+  const trackTime = formatTime(now, event.timezone);
+  const isPhoneElsewhere = trackTime !== formatTime(now);
+
   return (
     <>
-      {daySlots.map((slot) => (
-        <Fragment key={slot.sessions[0].id}>
-          <SlotCard
-            slot={slot}
-            timezone={event.timezone}
-            now={now}
-            isNext={slot === nextSlot}
-            onOpenSlotMenu={canSchedule && (() => openSlotMenu(slot))}
-            onOpenSessionMenu={openSessionMenu}
+      <ListBody
+        key={date}
+        data={daySlots}
+        keyExtractor={(slot) => slot.sessions[0].id}
+        renderItem={renderSlot}
+        header={
+          isPhoneElsewhere && (
+            <Notice
+              tone="neutral"
+              icon="globe-outline"
+              message={`Times are track time. It is ${trackTime} there now.`}
+            />
+          )
+        }
+        emptyState={
+          <EmptyState
+            icon="stopwatch-outline"
+            title="No sessions on this day"
+            message={
+              canSchedule
+                ? 'Add each practice, qualifying and race with its grid time.'
+                : 'They appear here once an admin adds them.'
+            }
+            action={canSchedule && { label: 'Add session', onPress: onAddSession }}
           />
-          {slot.sessions.map((session) => {
-            const isNext = nextCarSessions.includes(session);
-            // A run added to a slot that has started is still being prepared.
-            const isPrepared = session.runNumber > 1 && getSessionStatus(slot, now) === 'running';
-            return (
-              (isNext || isPrepared) && (
-                <ActionItemList
-                  key={session.id}
-                  sessionId={session.id}
-                  labelSuffix={getCarLabel(session)}
-                  isHiddenWhenEmpty={!isNext}
-                />
-              )
-            );
-          })}
-        </Fragment>
-      ))}
+        }
+      />
       {sessionSheet}
     </>
   );

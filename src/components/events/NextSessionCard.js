@@ -1,4 +1,4 @@
-import { getStartMs } from '@outlap/domain/schedule';
+import { getStartMs, listFirstSessionPerCar } from '@outlap/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -72,7 +72,7 @@ export function NextSessionCard({ slot, now }) {
   if (!event) {
     return null;
   }
-  const carSessions = slot.sessions.filter((session) => session.carId && !(session.runNumber > 1));
+  const carSessions = listFirstSessionPerCar(slot.sessions);
   const mainSession =
     carSessions.find(({ driverMemberId }) => driverMemberId === member?.id) ?? carSessions[0];
   const openSheet = (session) => navigation.navigate('SetupSheet', { sheetId: session.id });

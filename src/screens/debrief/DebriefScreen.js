@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, ChipTabs, MissingRecordScreen, Screen, ScrollBody } from '../../components/common';
 import { ActionItemSheet } from '../../components/debrief/ActionItemSheet';
@@ -43,6 +43,11 @@ function Debrief({ session, params, navigation }) {
   const nextCorner = step.value === 'corners' && corners[corners.indexOf(corner) + 1];
   const showStep = (value) => navigation.setParams({ step: value });
   const showCorner = (cornerNumber) => navigation.setParams({ step: 'corners', cornerNumber });
+
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [step, corner.number]);
 
   const [finishDebrief, isFinishing] = useAction(async () => {
     if (!isFinished) {
@@ -109,7 +114,7 @@ function Debrief({ session, params, navigation }) {
         </>
       }
     >
-      <ScrollBody key={step.value}>
+      <ScrollBody ref={scrollRef}>
         <step.component
           sessionId={sessionId}
           corners={corners}

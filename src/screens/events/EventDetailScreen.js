@@ -5,7 +5,6 @@ import {
   ChipTabs,
   FloatingButton,
   MissingRecordScreen,
-  Notice,
   Screen,
   ScrollBody,
 } from '../../components/common';
@@ -21,24 +20,10 @@ import { useRecord } from '../../hooks/useRecords';
 import { useReminderMenu } from '../../hooks/useReminderMenu';
 import { selectEventSlots } from '../../store/selectors/timetable';
 import { deleteRecord } from '../../store/thunks/edits';
-import { formatTime, joinParts } from '../../utils/format';
+import { joinParts } from '../../utils/format';
 import { formatShortDay, formatTimezone } from '../../utils/scheduleFormat';
 
 const LOGISTICS_TAB = { value: 'logistics', label: 'Logistics' };
-
-/** Tells a member whose phone is in another timezone what time it is at the track. */
-function TrackClockNotice({ timezone, now }) {
-  const trackTime = formatTime(now, timezone);
-  return (
-    trackTime !== formatTime(now) && (
-      <Notice
-        tone="neutral"
-        icon="globe-outline"
-        message={`Times are track time. It is ${trackTime} there now.`}
-      />
-    )
-  );
-}
 
 function EventDetail({ event, requestedTab, navigation }) {
   const dispatch = useDispatch();
@@ -116,23 +101,20 @@ function EventDetail({ event, requestedTab, navigation }) {
       }
       floatingButton={hasAddButton && <FloatingButton label="Add session" onPress={addSession} />}
     >
-      <ScrollBody key={isLogistics || date} isRefreshable>
-        {isLogistics ? (
+      {isLogistics ? (
+        <ScrollBody isRefreshable>
           <LogisticsPanel event={event} onEdit={canSchedule && editEvent} />
-        ) : (
-          <>
-            <TrackClockNotice timezone={timezone} now={now} />
-            <DayTimetable
-              event={event}
-              slots={slots}
-              date={date}
-              now={now}
-              onAddSession={addSession}
-              onDelay={setDelayedSlot}
-            />
-          </>
-        )}
-      </ScrollBody>
+        </ScrollBody>
+      ) : (
+        <DayTimetable
+          event={event}
+          slots={slots}
+          date={date}
+          now={now}
+          onAddSession={addSession}
+          onDelay={setDelayedSlot}
+        />
+      )}
       {delayedSlot && (
         <DelaySheet
           event={event}

@@ -80,8 +80,9 @@ function describeDoubleBooking(state, session, { field, session: other }) {
 export function selectDoubleBookingMessages(state, sessions) {
   const ids = new Set(sessions.map((session) => session.id));
   const otherSessions = selectRecords(state, 'session').filter(({ id }) => !ids.has(id));
+  const allSessions = [...sessions, ...otherSessions];
   const messages = sessions.flatMap((session) =>
-    listDoubleBookings(session, [...sessions, ...otherSessions]).map((booking) =>
+    listDoubleBookings(session, allSessions).map((booking) =>
       describeDoubleBooking(state, session, booking),
     ),
   );

@@ -1,4 +1,5 @@
 import { findMainComplaint, PHASES, summarizeBalance } from '@outlap/domain/debrief';
+import { getTrackDate } from '@outlap/domain/schedule';
 import { formatQuantity } from '@outlap/domain/units';
 import {
   ACTION_KIND_LABELS,
@@ -25,7 +26,7 @@ import {
   getTendency,
   listAnswers,
 } from '../../../utils/debriefFormat';
-import { formatDateTime, formatLapTime, joinParts } from '../../../utils/format';
+import { formatDate, formatLapTime, formatTime, joinParts } from '../../../utils/format';
 import { html } from '../../../utils/html';
 import { DEBRIEF_STYLES } from './debriefStyles';
 import { renderTrackMap } from './trackMapMarkup';
@@ -57,13 +58,14 @@ const renderBalanceCell = (tendency, text) =>
   html`<td class="balance tint ${TENDENCY_TONES[tendency]}">${text}</td>`;
 
 function renderHeader({ session, event, car, driverName, teamName, logoUri }) {
+  const { gridTime } = session;
   return html`<header>
     ${car && html`<span class="plate nowrap">${car.number}</span>`}
     <div>
       <h1>Debrief · ${getSessionName(session)}</h1>
       <p>${joinParts(driverName, car?.name, teamName)}</p>
       <p class="muted">
-        ${joinParts(event.name, event.track, formatDateTime(session.gridTime, event.timezone))}
+        ${joinParts(event.name, event.track, formatDate(getTrackDate(gridTime, event.timezone)), formatTime(gridTime, event.timezone))}
       </p>
     </div>
     ${logoUri && html`<img src="${logoUri}" alt="" />`}
@@ -208,7 +210,7 @@ function renderNotes({ notes }) {
     ({ note, corner, authorName }) =>
       html`<tr>
         <td style="width: 44pt"><b>${corner ? `Turn ${corner.number}` : 'Run'}</b></td>
-        <td><p style="margin: 0">${note.text}</p></td>
+        <td class="note">${note.text}</td>
         <td style="width: 20%" class="muted">${authorName}</td>
       </tr>`,
   );

@@ -8,7 +8,7 @@ import {
   getScreenPose,
 } from '../../charts/mapGeometry';
 
-const BOX = { width: 340, height: 190 };
+const BOX = { width: 300, height: 150 };
 const MARKER_SIZE = 17;
 
 /** The layout with its start line and corner numbers, as inline SVG. */
