@@ -19,7 +19,7 @@ test('a finished debrief', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.driver, getSecondPracticePath(demo));
   await captureText(page, 'Did the change work?', 'summary');
   await captureText(page, 'Understeer mid-corner', 'summary-balance');
-  await captureText(page, 'Stay flat through Turn 4', 'summary-jobs');
+  await captureText(page, 'Brake 15 m later', 'summary-jobs');
   await page.getByRole('button', { name: /^Turn 3/ }).click();
   await captureText(page, 'Entry', 'corner');
   await tap(page, 'button', 'Details');

@@ -1,8 +1,11 @@
-import { render, userEvent } from '@testing-library/react-native';
+import { configure, render, userEvent } from '@testing-library/react-native';
 import { Linking, TextInput } from 'react-native';
 import { createApp } from '../../src/App';
 import { createFakeApi } from '../fakeApi';
 import { startDevice } from './testDevice';
+
+// The first render of a file loads React Native lazily, which outlasts the default of one second.
+configure({ asyncUtilTimeout: 20_000 });
 
 /** A fake API with one team. `seed(entity, values)` stores a record in it and returns it. */
 export function createFakeWorld(teamOptions) {

@@ -115,7 +115,7 @@ export const DEMO_DEBRIEFS = [
     notes: [
       ['driver', 3, 'Front washes out once I come off the brake.'],
       ['spotter', 3, 'He misses the apex by half a car on most laps.'],
-      ['engineer', 4, 'The data shows a lift that the best lap doesn’t have.'],
+      ['engineer', 5, 'Most laps brake well before the best one does.'],
       [
         'driver',
         null,
@@ -130,7 +130,7 @@ export const DEMO_DEBRIEFS = [
         path: 'suspension.antiRollBarPosition.front',
       },
       { kind: 'repair', text: 'Bleed the rear brakes', owner: 'admin' },
-      { kind: 'driving', text: 'Stay flat through Turn 4', owner: 'driver' },
+      { kind: 'driving', text: 'Brake 15 m later for the Turn 5 hairpin', owner: 'driver' },
     ],
   },
   {

@@ -16,6 +16,7 @@ import {
 import { EventCard } from '../../components/events/EventCard';
 import { MySessionCard } from '../../components/events/MySessionCard';
 import { NextSessionCard } from '../../components/events/NextSessionCard';
+import { FirstSteps } from '../../components/team/FirstSteps';
 import { usePermission, useSignedInMember } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { useOpenCreateForm } from '../../hooks/useOpenCreateForm';
@@ -138,12 +139,23 @@ export function EventsScreen() {
         data={listRows()}
         getItemType={(row) => row.type}
         renderItem={({ item }) => renderRow(item, now)}
-        header={view === 'upcoming' && nextSlot && <NextSessionCard slot={nextSlot} now={now} />}
+        header={
+          view === 'upcoming' &&
+          hasEvents && (
+            <>
+              {nextSlot && <NextSessionCard slot={nextSlot} now={now} />}
+              <FirstSteps />
+            </>
+          )
+        }
         emptyState={
           hasEvents ? (
             <EmptyState {...EMPTY_STATES[view]} />
           ) : (
-            <EmptyState {...firstRunState} action={createAction} />
+            <Column gap="md">
+              <EmptyState {...firstRunState} action={createAction} />
+              <FirstSteps />
+            </Column>
           )
         }
       />
