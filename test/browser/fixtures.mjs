@@ -39,6 +39,11 @@ export async function pickFiles(page, openPicker, files) {
   await chooser.setFiles(files);
 }
 
+/** Restarts the app on `path`. */
+export function openPath(page, path) {
+  return page.goto(process.env.APP_URL + path);
+}
+
 /** Earlier screens of a stack stay in the page, so match only what the user sees. */
 export function getVisibleText(page, text, options) {
   return page.getByText(text, options).filter({ visible: true });

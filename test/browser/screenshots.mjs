@@ -1,3 +1,5 @@
+import { expect, getVisibleText } from './fixtures.mjs';
+
 const VIEWPORTS = { 390: { width: 390, height: 844 }, 320: { width: 320, height: 568 } };
 const COLOR_SCHEMES = ['light', 'dark'];
 // Two equal frames this far apart mean that layout, images and animations have settled.
@@ -28,4 +30,9 @@ export async function captureScreen(page, name) {
   }
   await page.setViewportSize(initialViewport);
   await page.emulateMedia({ colorScheme: 'light' });
+}
+
+export async function captureWhenVisible(page, text, name) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
 }

@@ -8,7 +8,7 @@ import {
   signInThroughScreens,
   signUpThroughScreens,
 } from '../browser/accounts.mjs';
-import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
+import { expect, getVisibleText, openPath, setOffline, test } from '../browser/fixtures.mjs';
 
 const ROLES = ['owner', 'admin', 'member', 'sponsor'];
 
@@ -19,7 +19,7 @@ async function createUser(createOwner, role, account) {
 const expectSignedIn = (page) => expect(getButton(page, 'Profile')).toBeVisible();
 
 async function signOut(page) {
-  await page.goto(`${process.env.APP_URL}/profile`);
+  await openPath(page, '/profile');
   await getButton(page, 'Sign out').click();
   await confirmDialog(page, 'Sign out');
 }

@@ -6,56 +6,49 @@ import {
   restartWithFakeBilling,
   signInThroughScreens,
 } from '../browser/accounts.mjs';
-import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
-import { captureScreen } from '../browser/screenshots.mjs';
+import { openPath, setOffline, test } from '../browser/fixtures.mjs';
+import { captureScreen, captureWhenVisible } from '../browser/screenshots.mjs';
 
 const LONG_TEAM_NAME = 'Scuderia Internazionale Autosport Endurance Racing and Driver Academy';
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
 
-async function captureWhenVisible(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, `accounts/${name}`);
-}
-
-const openPath = (page, path) => page.goto(process.env.APP_URL + path);
-
 test('signed-out screens', async ({ openApp }) => {
   const page = await openApp(null);
-  await captureWhenVisible(page, 'Everything between two sessions', 'sign-in');
+  await captureWhenVisible(page, 'Everything between two sessions', 'accounts/sign-in');
   await signInThroughScreens(page, { email: 'mara@example.com', password: 'wrong password' });
-  await captureWhenVisible(page, 'don’t match', 'sign-in-refused');
+  await captureWhenVisible(page, 'don’t match', 'accounts/sign-in-refused');
 
   await getButton(page, 'Create an account').click();
-  await captureWhenVisible(page, 'Create your account', 'sign-up');
+  await captureWhenVisible(page, 'Create your account', 'accounts/sign-up');
   await getButton(page, 'Create account').click();
-  await captureWhenVisible(page, 'Enter your name', 'sign-up-invalid');
+  await captureWhenVisible(page, 'Enter your name', 'accounts/sign-up-invalid');
 
   await openPath(page, '/reset-password');
   await getInput(page, 'Email').fill('mara@example.com');
   await getButton(page, 'Email me a code').click();
-  await captureWhenVisible(page, 'a code is on its way', 'reset-password');
+  await captureWhenVisible(page, 'a code is on its way', 'accounts/reset-password');
 });
 
 test('team screens', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.owner, '/team');
-  await captureWhenVisible(page, 'Apex 27 Racing', 'team-owner');
+  await captureWhenVisible(page, 'Apex 27 Racing', 'accounts/team-owner');
   await openPath(page, '/team/members');
-  await captureWhenVisible(page, 'Rina Endo', 'members');
+  await captureWhenVisible(page, 'Rina Endo', 'accounts/members');
   await page.getByRole('button', { name: 'Rina Endo' }).click();
-  await captureWhenVisible(page, 'Remove from team', 'member');
+  await captureWhenVisible(page, 'Remove from team', 'accounts/member');
   await openPath(page, '/team/invites');
-  await captureWhenVisible(page, 'Share', 'invites');
+  await captureWhenVisible(page, 'Share', 'accounts/invites');
   await getButton(page, 'New invite code').click();
-  await captureWhenVisible(page, 'Create code', 'new-invite');
+  await captureWhenVisible(page, 'Create code', 'accounts/new-invite');
   await openPath(page, '/team/subscription');
-  await captureWhenVisible(page, 'Current plan', 'subscription');
+  await captureWhenVisible(page, 'Current plan', 'accounts/subscription');
   await openPath(page, '/team/delete');
-  await captureWhenVisible(page, 'This can’t be undone', 'delete-team');
+  await captureWhenVisible(page, 'This can’t be undone', 'accounts/delete-team');
 
   await captureWhenVisible(
     await openApp(demo.users.driver, '/team'),
     'Apex 27 Racing',
-    'team-member',
+    'accounts/team-member',
   );
 });
 
@@ -66,24 +59,24 @@ test('a new team with long names', async ({ createOwner, openApp }) => {
     displayName: LONG_NAME,
   });
   const page = await openApp(owner);
-  await captureWhenVisible(page, 'First steps', 'first-steps');
+  await captureWhenVisible(page, 'First steps', 'accounts/first-steps');
   await openPath(page, '/team');
-  await captureWhenVisible(page, LONG_TEAM_NAME, 'team-long-names');
+  await captureWhenVisible(page, LONG_TEAM_NAME, 'accounts/team-long-names');
   await openPath(page, '/profile');
-  await captureWhenVisible(page, owner.email, 'profile-long-names');
+  await captureWhenVisible(page, owner.email, 'accounts/profile-long-names');
   await openPath(page, '/team/invites');
-  await captureWhenVisible(page, 'No open invites', 'invites-empty');
+  await captureWhenVisible(page, 'No open invites', 'accounts/invites-empty');
   await setOffline(page, true);
   await page.reload();
-  await captureWhenVisible(page, 'This needs a connection', 'invites-offline');
+  await captureWhenVisible(page, 'This needs a connection', 'accounts/invites-offline');
   await setOffline(page, false);
 
   await openPath(page, '/team/subscription');
   await restartWithFakeBilling(page, 'refuse');
   await getButton(page, 'Upgrade to Plus').click();
-  await captureWhenVisible(page, 'Place order', 'subscription-order');
+  await captureWhenVisible(page, 'Place order', 'accounts/subscription-order');
   await confirmDialog(page, 'Place order');
-  await captureWhenVisible(page, 'The order was refused', 'subscription-refused');
+  await captureWhenVisible(page, 'The order was refused', 'accounts/subscription-refused');
 });
 
 test('profile screens', async ({ createOwner, openApp }) => {
@@ -94,21 +87,21 @@ test('profile screens', async ({ createOwner, openApp }) => {
     email: 'rina@example.com',
   });
   const page = await openApp(engineer, '/profile');
-  await captureWhenVisible(page, engineer.email, 'profile');
+  await captureWhenVisible(page, engineer.email, 'accounts/profile');
   await getButton(page, 'Delete my data').scrollIntoViewIfNeeded();
   await captureScreen(page, 'accounts/profile-end');
   await openPath(page, '/profile/password');
-  await captureWhenVisible(page, 'Current password', 'password');
+  await captureWhenVisible(page, 'Current password', 'accounts/password');
   await openPath(page, '/profile/add-team');
-  await captureWhenVisible(page, 'Invite code', 'add-team');
+  await captureWhenVisible(page, 'Invite code', 'accounts/add-team');
   await openPath(page, '/profile/passkeys');
-  await captureWhenVisible(page, 'No passkeys yet', 'passkeys-empty');
+  await captureWhenVisible(page, 'No passkeys yet', 'accounts/passkeys-empty');
   await addVirtualAuthenticator(page);
   await getButton(page, 'Add a passkey').click();
-  await captureWhenVisible(page, 'Not used yet', 'passkeys');
+  await captureWhenVisible(page, 'Not used yet', 'accounts/passkeys');
 
   await openPath(page, '/profile');
   await getButton(page, 'Leave this team').click();
   await confirmDialog(page, 'Leave team');
-  await captureWhenVisible(page, 'Choose your team', 'no-team');
+  await captureWhenVisible(page, 'Choose your team', 'accounts/no-team');
 });

@@ -1,0 +1,78 @@
+import { ENTITIES } from '@outlap/domain/entities';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { EVENT } from '../../server/test/support/records';
+import { ENTITY_NOUNS } from '../../src/config/editLabels';
+import { syncFailed } from '../../src/store/slices/syncSlice';
+import { updateRecord } from '../../src/store/thunks/edits';
+import { createFakeWorld, renderApp } from '../support/renderApp';
+
+const pressButton = async (user, name) => user.press(await screen.findByRole('button', { name }));
+
+/** Opens Sync offline, with one queued edit of an event. */
+async function renderWithQueuedEdit(payload) {
+  const world = createFakeWorld();
+  const event = world.seed('event', EVENT);
+  const app = await renderApp({ world, path: 'sync' });
+  await screen.findByText('Everything is synced');
+  await act(async () => {
+    app.device.adapters.setIsOnline(false);
+    await app.device.dispatch(updateRecord('event', event.id, payload));
+  });
+  return { ...app, event, reconnect: () => act(async () => app.device.adapters.setIsOnline(true)) };
+}
+
+test('every entity that users can edit has a noun', () => {
+  const editableEntities = ENTITIES.filter(({ permissions }) => Object.keys(permissions).length > 0);
+
+  expect(Object.keys(ENTITY_NOUNS).sort()).toEqual(editableEntities.map(({ name }) => name).sort());
+});
+
+test('a waiting edit shows its attempts', async () => {
+  await renderWithQueuedEdit({ hotel: 'Seeblick' });
+
+  expect(await screen.findByText(/\d attempts?$/)).toBeOnTheScreen();
+});
+
+test('an edit of a deleted record stays, with the reason and its content', async () => {
+  const { team, event, reconnect } = await renderWithQueuedEdit({ hotel: 'Seeblick' });
+  team.writeRecord('event', event.id, null);
+
+  await reconnect();
+
+  expect(await screen.findByText('A teammate deleted this.')).toBeOnTheScreen();
+  expect(screen.getByText('Seeblick')).toBeOnTheScreen();
+});
+
+test('a refused edit is discarded only after a question', async () => {
+  const { team, event, reconnect, user } = await renderWithQueuedEdit({ hotel: 'Seeblick' });
+  team.writeRecord('event', event.id, null);
+  await reconnect();
+
+  await pressButton(user, 'Discard');
+  await pressButton(user, 'Discard edit');
+
+  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+});
+
+test('a refused edit can be fixed and sent again', async () => {
+  const { team, seed, event, reconnect, user } = await renderWithQueuedEdit({ endDate: '2027-05-14' });
+  seed('event', { id: event.id, startDate: '2027-05-15' });
+  await reconnect();
+
+  await pressButton(user, 'Fix');
+  await pressButton(user, /^End date/);
+  act(() => screen.UNSAFE_getByType('DateTimePicker').props.onChange('2027-05-17'));
+  await pressButton(user, 'Save and retry');
+
+  await waitFor(() => expect(team.getRecord('event', event.id).endDate).toBe('2027-05-17'));
+});
+
+test('a pin mismatch is shown in its own words', async () => {
+  const { device, api } = await renderApp({ path: 'sync' });
+  await screen.findByText('Everything is synced');
+  api.addRoute('GET', '/sync', () => new Promise(() => {}));
+
+  act(() => void device.dispatch(syncFailed('insecure_connection')));
+
+  expect(screen.getByText('Secure connection could not be verified')).toBeOnTheScreen();
+});
