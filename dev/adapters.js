@@ -34,5 +34,11 @@ function createBillingOverride() {
 
 /** The dev API speaks plain HTTP, so nothing is pinned. */
 export function createDevAdapters() {
-  return { ...loadPlatformAdapters(), ...createBillingOverride(), apiUrl: getApiUrl(), showToast, SignInExtras: DemoSignIn };
+  return {
+    ...loadPlatformAdapters(),
+    ...createBillingOverride(),
+    apiUrl: getApiUrl(),
+    showToast,
+    SignInExtras: DemoSignIn,
+  };
 }

@@ -37,7 +37,10 @@ export default async function setUpBrowserTests() {
   }
   const previewServer = await servePreview();
   process.env.APP_URL = `http://localhost:${previewServer.address().port}`;
-  const apiServer = await startTemporaryServer({ environment: { PASSKEY_ORIGINS: process.env.APP_URL }, middleware: [createDemoRouter()] });
+  const apiServer = await startTemporaryServer({
+    environment: { PASSKEY_ORIGINS: process.env.APP_URL },
+    middleware: [createDemoRouter()],
+  });
   process.env.API_URL = apiServer.url;
 
   return async function tearDownBrowserTests() {

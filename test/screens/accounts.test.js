@@ -76,7 +76,9 @@ test('an admin is told whom to ask about the plan', async () => {
 
   await renderApp({ world, role: 'admin', path: 'team/subscription' });
 
-  expect(await screen.findByText('Only the owner can change the plan. Ask Mara.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Only the owner can change the plan. Ask Mara.'),
+  ).toBeOnTheScreen();
 });
 
 test('the first steps tick themselves off', async () => {
@@ -96,5 +98,7 @@ test('sign-out says how much work is unsent', async () => {
 
   await pressButton(user, 'Sign out');
 
-  expect(await screen.findByText('1 change hasn’t reached the server and will be lost.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('1 change hasn’t reached the server and will be lost.'),
+  ).toBeOnTheScreen();
 });

@@ -8,7 +8,10 @@ test('a screen that throws offers recovery and keeps the queue', async () => {
   const isSupported = jest.fn(() => {
     throw new Error('render failure');
   });
-  const { device, user } = await renderApp({ path: 'profile/passkeys', adapters: { passkeys: { isSupported } } });
+  const { device, user } = await renderApp({
+    path: 'profile/passkeys',
+    adapters: { passkeys: { isSupported } },
+  });
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
   device.adapters.setIsOnline(false);
   await device.dispatch(createRecord('car', CAR));

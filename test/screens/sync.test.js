@@ -22,7 +22,9 @@ async function renderWithQueuedEdit(payload) {
 }
 
 test('every entity that users can edit has a noun', () => {
-  const editableEntities = ENTITIES.filter(({ permissions }) => Object.keys(permissions).length > 0);
+  const editableEntities = ENTITIES.filter(
+    ({ permissions }) => Object.keys(permissions).length > 0,
+  );
 
   expect(Object.keys(ENTITY_NOUNS).sort()).toEqual(editableEntities.map(({ name }) => name).sort());
 });
@@ -55,7 +57,9 @@ test('a refused edit is discarded only after a question', async () => {
 });
 
 test('a refused edit can be fixed and sent again', async () => {
-  const { team, seed, event, reconnect, user } = await renderWithQueuedEdit({ endDate: '2027-05-14' });
+  const { team, seed, event, reconnect, user } = await renderWithQueuedEdit({
+    endDate: '2027-05-14',
+  });
   seed('event', { id: event.id, startDate: '2027-05-15' });
   await reconnect();
 

@@ -30,7 +30,9 @@ test('the queue, from synced through offline to refused', async ({ createOwner, 
 
 test('a first launch without a connection', async ({ createOwner, openApp }) => {
   const page = await openApp(await createOwner(), '/sync');
-  await page.route('**/sync', (route) => (route.request().isNavigationRequest() ? route.continue() : undefined));
+  await page.route('**/sync', (route) =>
+    route.request().isNavigationRequest() ? route.continue() : undefined,
+  );
   await page.evaluate(() => indexedDB.deleteDatabase('outlap') && undefined);
   await openPath(page, '/events');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();

@@ -16,7 +16,9 @@ async function createTeam(apiUrl) {
   await owner.applyOps([
     createOp('create', 'car', carId, CAR),
     ...eventIds.map((id) => createOp('create', 'event', id, EVENT)),
-    ...sessionIds.map((id, index) => createOp('create', 'session', id, { ...SESSION, carId, eventId: eventIds[index] })),
+    ...sessionIds.map((id, index) =>
+      createOp('create', 'session', id, { ...SESSION, carId, eventId: eventIds[index] }),
+    ),
   ]);
   const users = [owner, await owner.addMember('admin'), await owner.addMember('admin')];
   return { owner, users, carId, eventIds, sessionIds };
@@ -45,7 +47,9 @@ export async function createSimulation(server) {
     return response;
   }
 
-  const devices = await Promise.all(users.map((credentials) => startFaultyDevice({ credentials, apiUrl: server.url, deliver })));
+  const devices = await Promise.all(
+    users.map((credentials) => startFaultyDevice({ credentials, apiUrl: server.url, deliver })),
+  );
 
   async function saveEdit({ store }, edit) {
     await store.dispatch(saveEdits([edit]));
@@ -66,7 +70,9 @@ export async function createSimulation(server) {
 
   async function resolveMerges({ store }, { choice }) {
     for (const sheetId of sessionIds) {
-      const conflicts = (selectHeldMergeFields(store.getState(), sheetId) ?? []).filter((field) => field.isConflict);
+      const conflicts = (selectHeldMergeFields(store.getState(), sheetId) ?? []).filter(
+        (field) => field.isConflict,
+      );
       const paths = conflicts.map(({ path }) => path);
       store
         .getState()
@@ -74,32 +80,48 @@ export async function createSimulation(server) {
         .flatMap((op) => op.payload.changes ?? [])
         .filter(({ path }) => paths.includes(path))
         .forEach(({ id }) => abandonedChangeIds.add(id));
-      await store.dispatch(resolveSheetMerge(sheetId, Object.fromEntries(paths.map((path) => [path, choice]))));
+      await store.dispatch(
+        resolveSheetMerge(sheetId, Object.fromEntries(paths.map((path) => [path, choice]))),
+      );
     }
   }
 
-  const describeEvent = ({ targetIndex }) => ({ entity: 'event', entityId: eventIds[targetIndex % eventIds.length] });
+  const describeEvent = ({ targetIndex }) => ({
+    entity: 'event',
+    entityId: eventIds[targetIndex % eventIds.length],
+  });
 
   const actions = {
     changePressure,
     resolveMerges,
     createEvent(device) {
       eventIds.push(randomUUID());
-      return saveEdit(device, { entity: 'event', op: 'create', entityId: eventIds.at(-1), payload: EVENT });
+      return saveEdit(device, {
+        entity: 'event',
+        op: 'create',
+        entityId: eventIds.at(-1),
+        payload: EVENT,
+      });
     },
     editEvent: (device, step) =>
-      saveEdit(device, { ...describeEvent(step), op: 'update', payload: { [step.field]: `Edit ${(editCount += 1)}` } }),
+      saveEdit(device, {
+        ...describeEvent(step),
+        op: 'update',
+        payload: { [step.field]: `Edit ${(editCount += 1)}` },
+      }),
     deleteEvent: (device, step) => saveEdit(device, { ...describeEvent(step), op: 'delete' }),
     sync(device, { networkFaults }) {
       device.faults.network = [...networkFaults];
       return device.store.sync();
     },
-    editDuringSync: (device, step) => Promise.allSettled([actions.sync(device, step), changePressure(device, step)]),
+    editDuringSync: (device, step) =>
+      Promise.allSettled([actions.sync(device, step), changePressure(device, step)]),
     deliverDelayedRequests: (device) => device.deliverDelayedRequests(),
     restart: (device) => device.restart(),
     scheduleCrash: (device, { writeCount }) => (device.faults.writesUntilCrash = writeCount),
     setClock: (device, { clockOffsetMs }) => (device.faults.clockOffsetMs = clockOffsetMs),
-    changeRole: (device, { role }) => owner.request('PUT', `/members/${device.memberId}/role`, { role }),
+    changeRole: (device, { role }) =>
+      owner.request('PUT', `/members/${device.memberId}/role`, { role }),
   };
 
   async function runStep(step) {

@@ -17,11 +17,15 @@ function introspectConfig(environment) {
 }
 
 test('a release without HTTPS fails at config time', () => {
-  expect(introspectConfig({ OUTLAP_API_URL: 'http://api.outlap.example' }).stderr).toContain('must be an https:// address');
+  expect(introspectConfig({ OUTLAP_API_URL: 'http://api.outlap.example' }).stderr).toContain(
+    'must be an https:// address',
+  );
 });
 
 test('a release without a backup pin fails at config time', () => {
-  expect(introspectConfig({ OUTLAP_API_PINS: `${PINS[0]},${PINS[0]}` }).stderr).toContain('two or more different');
+  expect(introspectConfig({ OUTLAP_API_PINS: `${PINS[0]},${PINS[0]}` }).stderr).toContain(
+    'two or more different',
+  );
 });
 
 describe('the native projects', () => {
@@ -39,11 +43,17 @@ describe('the native projects', () => {
   });
 
   test('raise Android’s cache size', () => {
-    expect(android.gradleProperties).toContainEqual({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '1024' });
+    expect(android.gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '1024',
+    });
   });
 
   test('open outlap:// links on both platforms', () => {
-    expect(JSON.stringify(getApplication().activity[0]['intent-filter'])).toContain('"android:scheme":"outlap"');
+    expect(JSON.stringify(getApplication().activity[0]['intent-filter'])).toContain(
+      '"android:scheme":"outlap"',
+    );
     expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('outlap');
   });
 
@@ -52,12 +62,18 @@ describe('the native projects', () => {
   });
 
   test('ask for neither the microphone nor the camera', () => {
-    const permissions = android.manifest.manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
+    const permissions = android.manifest.manifest['uses-permission'].filter(
+      ({ $ }) => $['tools:node'] !== 'remove',
+    );
 
-    expect(JSON.stringify([permissions, Object.keys(ios.infoPlist)])).not.toMatch(/RECORD_AUDIO|CAMERA|NSMicrophone|NSCamera/);
+    expect(JSON.stringify([permissions, Object.keys(ios.infoPlist)])).not.toMatch(
+      /RECORD_AUDIO|CAMERA|NSMicrophone|NSCamera/,
+    );
   });
 
   test('associate iOS passkeys with the API’s domain', () => {
-    expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual(['webcredentials:api.outlap.example']);
+    expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual([
+      'webcredentials:api.outlap.example',
+    ]);
   });
 });

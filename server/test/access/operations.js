@@ -9,7 +9,8 @@ export const OPERATIONS = Object.entries(document.paths).flatMap(([path, pathIte
   Object.entries(pathItem).map(([method, operation]) => ({
     id: operation.operationId,
     isPublic: operation.security?.length === 0,
-    takesId: path.includes('{') || JSON.stringify(operation.requestBody ?? {}).includes('schemas/Id'),
+    takesId:
+      path.includes('{') || JSON.stringify(operation.requestBody ?? {}).includes('schemas/Id'),
     /** Returns the arguments of an API client's `request`. A missing parameter is a random ID. */
     createRequest: ({ params = {}, query = '', body } = {}) => [
       method.toUpperCase(),

@@ -14,14 +14,23 @@ const server = setUpTestServer();
 async function createUnsyncedTargets({ owner, driver }) {
   const upload = randomUUID();
   await owner.call('POST', '/media/logo/upload-url', { id: upload, sizeBytes: 1 });
-  const link = await owner.call('POST', '/social-links', { network: 'youtube', returnUrl: 'outlap://social-accounts' });
+  const link = await owner.call('POST', '/social-links', {
+    network: 'youtube',
+    returnUrl: 'outlap://social-accounts',
+  });
   const passkey = await server.context.database.queryOne(
     `INSERT INTO passkeys (user_id, credential_id, public_key, counter)
      SELECT user_id, 'credential', '', 0 FROM members WHERE id = $1 RETURNING id`,
     [driver.member.id],
   );
   const { code } = await owner.call('POST', '/invites', { role: 'member' });
-  return { upload, socialLink: link.id, passkey: passkey.id, invite: code, member: driver.member.id };
+  return {
+    upload,
+    socialLink: link.id,
+    passkey: passkey.id,
+    invite: code,
+    member: driver.member.id,
+  };
 }
 
 describe('the demo team', () => {
@@ -29,8 +38,16 @@ describe('the demo team', () => {
 
   before(async () => {
     ({ users } = await seedDemoTeam(server.url));
-    await users.owner.createRecord('setupField', { section: 'build', label: 'Rain light', type: 'text', scope: 'car' });
-    await users.owner.createRecord('setupFieldVisibility', { path: 'build.mainJet', isHidden: true });
+    await users.owner.createRecord('setupField', {
+      section: 'build',
+      label: 'Rain light',
+      type: 'text',
+      scope: 'car',
+    });
+    await users.owner.createRecord('setupFieldVisibility', {
+      path: 'build.mainJet',
+      isHidden: true,
+    });
     const changes = (await users.owner.pullChanges()).changes.filter(({ deleted }) => !deleted);
     recordsByEntity = Object.fromEntries(changes.map(({ entity, record }) => [entity, record]));
     const laps = changes.filter(({ entity }) => entity === 'lap').map(({ record }) => record);
@@ -63,7 +80,9 @@ describe('the demo team', () => {
       const ops = [
         ['update', name, record.id, {}, 0],
         ['delete', name, record.id],
-        ...(listLinkedRecords(name, record).length > 0 ? [['create', name, randomUUID(), record]] : []),
+        ...(listLinkedRecords(name, record).length > 0
+          ? [['create', name, randomUUID(), record]]
+          : []),
       ];
 
       for (const client of [outsider, outsideSponsor]) {

@@ -17,11 +17,15 @@ async function createClientsByRole() {
 /** Returns the roles whose request is not refused for their role. */
 async function listAdmittedRoles(clients, getErrorCode) {
   const errorCodes = await Promise.all(ALL.map((role) => getErrorCode(clients[role])));
-  return ALL.filter((_role, index) => !['forbidden', 'unauthenticated'].includes(errorCodes[index]));
+  return ALL.filter(
+    (_role, index) => !['forbidden', 'unauthenticated'].includes(errorCodes[index]),
+  );
 }
 
 const listOperationIds = (isPublic) =>
-  OPERATIONS.filter((operation) => operation.isPublic === isPublic).map(({ id }) => id).sort();
+  OPERATIONS.filter((operation) => operation.isPublic === isPublic)
+    .map(({ id }) => id)
+    .sort();
 
 test('only the listed operations need no token', () => {
   assert.deepEqual(listOperationIds(true), PUBLIC_OPERATIONS);
@@ -41,9 +45,13 @@ for (const { id, createRequest } of OPERATIONS.filter(({ isPublic }) => !isPubli
   });
 
   test(`${id} admits exactly its roles`, async () => {
-    const getErrorCode = async (client) => (await client.request(...createRequest())).body.error?.code;
+    const getErrorCode = async (client) =>
+      (await client.request(...createRequest())).body.error?.code;
 
-    assert.deepEqual(await listAdmittedRoles(await createClientsByRole(), getErrorCode), OPERATION_RULES[id].roles);
+    assert.deepEqual(
+      await listAdmittedRoles(await createClientsByRole(), getErrorCode),
+      OPERATION_RULES[id].roles,
+    );
   });
 }
 
@@ -51,7 +59,8 @@ for (const [entity, rolesByOp] of Object.entries(ENTITY_RULES)) {
   test(`each op on ${entity} admits exactly its roles`, async () => {
     const clients = await createClientsByRole();
     for (const op of ['create', 'update', 'delete']) {
-      const getErrorCode = async (client) => (await client.pushOp(op, entity, randomUUID())).error?.code;
+      const getErrorCode = async (client) =>
+        (await client.pushOp(op, entity, randomUUID())).error?.code;
 
       assert.deepEqual(await listAdmittedRoles(clients, getErrorCode), rolesByOp[op] ?? [], op);
     }

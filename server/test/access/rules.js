@@ -102,7 +102,10 @@ export const OPERATION_RULES = {
 
   getNetworkAvailability: { roles: CREW },
   beginSocialLink: { roles: MANAGERS },
-  listSocialLinkChoices: { roles: MANAGERS, getTarget: createTarget('socialLink', { ticket: randomUUID() }) },
+  listSocialLinkChoices: {
+    roles: MANAGERS,
+    getTarget: createTarget('socialLink', { ticket: randomUUID() }),
+  },
   completeSocialLink: { roles: MANAGERS, getTarget: createTarget('socialLink', { remoteId: '1' }) },
   refreshSocialAccount: { roles: CREW, getTarget: createTarget('socialAccount') },
   unlinkSocialAccount: { roles: MANAGERS, getTarget: createTarget('socialAccount') },
@@ -144,4 +147,11 @@ export const ENTITY_RULES = {
   postEvent: {},
 };
 
-export const SPONSOR_ENTITIES = ['delivery', 'member', 'post', 'postReview', 'socialAccount', 'team'];
+export const SPONSOR_ENTITIES = [
+  'delivery',
+  'member',
+  'post',
+  'postReview',
+  'socialAccount',
+  'team',
+];

@@ -11,9 +11,14 @@ test('of two phones that each add the last allowed car, one is refused', async (
   const owner = await server.createOwner({ tier: 'free' });
   const admin = await owner.addMember('admin');
 
-  const results = await Promise.all([owner, admin].map((client) => client.pushOp('create', 'car', randomUUID(), CAR)));
+  const results = await Promise.all(
+    [owner, admin].map((client) => client.pushOp('create', 'car', randomUUID(), CAR)),
+  );
 
-  assert.deepEqual(results.map((result) => result.error?.code ?? result.status).sort(), ['applied', 'tier_limit']);
+  assert.deepEqual(results.map((result) => result.error?.code ?? result.status).sort(), [
+    'applied',
+    'tier_limit',
+  ]);
 });
 
 test('a downgrade keeps the cars over the limit editable', async () => {
@@ -37,7 +42,9 @@ test('a retired car cannot return while the limit is reached', async () => {
 
 test('restore applies the latest order', async () => {
   const owner = await server.createOwner({ tier: 'plus' });
-  await server.context.database.runInTeamTransaction(owner.member.teamId, (transaction) => transaction.query("UPDATE teams SET tier = 'free'"));
+  await server.context.database.runInTeamTransaction(owner.member.teamId, (transaction) =>
+    transaction.query("UPDATE teams SET tier = 'free'"),
+  );
 
   assert.deepEqual(await owner.call('POST', '/billing/restore'), { tier: 'plus' });
 });
@@ -49,5 +56,8 @@ test('the operator script lists an order with its team and owner', async () => {
     env: { DATABASE_URL: server.context.config.databaseUrl },
   });
 
-  assert.match(String(csv), new RegExp(`plus,${owner.member.teamId},Invoiced Racing,${owner.email}`));
+  assert.match(
+    String(csv),
+    new RegExp(`plus,${owner.member.teamId},Invoiced Racing,${owner.email}`),
+  );
 });

@@ -11,7 +11,9 @@ const NEW_PASSWORD = 'late-apex-2028';
 
 async function requestResetCode(email) {
   await server.request('POST', '/auth/password-reset/code', { email });
-  const message = await waitUntil(() => server.context.mailer.messages.find(({ to }) => to === email));
+  const message = await waitUntil(() =>
+    server.context.mailer.messages.find(({ to }) => to === email),
+  );
   return message.text.match(/[A-Z0-9]{4}-[A-Z0-9]{4}/)[0];
 }
 
@@ -65,17 +67,25 @@ test('five wrong guesses void a reset code', async () => {
 });
 
 test('a reset request for an unknown email succeeds like any other', async () => {
-  const { status } = await server.request('POST', '/auth/password-reset/code', { email: 'nobody@example.com' });
+  const { status } = await server.request('POST', '/auth/password-reset/code', {
+    email: 'nobody@example.com',
+  });
 
   assert.equal(status, 204);
 });
 
 test('a password change keeps this device signed in and ends the others', async () => {
   const owner = await server.createOwner();
-  const { body } = await server.request('POST', '/auth/login', { email: owner.email, password: owner.password });
+  const { body } = await server.request('POST', '/auth/login', {
+    email: owner.email,
+    password: owner.password,
+  });
   const otherDevice = createApiClient(server.url, body);
 
-  await owner.call('PUT', '/auth/password', { currentPassword: owner.password, newPassword: NEW_PASSWORD });
+  await owner.call('PUT', '/auth/password', {
+    currentPassword: owner.password,
+    newPassword: NEW_PASSWORD,
+  });
 
   assert.equal((await owner.request('GET', '/sync')).status, 200);
   assert.equal((await otherDevice.request('GET', '/sync')).status, 401);

@@ -17,14 +17,21 @@ const server = setUpTestServer();
 
 function dumpDatabase() {
   const options = { encoding: 'utf8', maxBuffer: Infinity };
-  return execFileSync('pg_dump', ['--data-only', server.context.config.databaseUrl], { ...options, stdio: ['ignore', 'pipe', 'ignore'] });
+  return execFileSync('pg_dump', ['--data-only', server.context.config.databaseUrl], {
+    ...options,
+    stdio: ['ignore', 'pipe', 'ignore'],
+  });
 }
 
 async function downloadExport(client) {
   const { path } = await client.call('POST', '/team/export');
   const files = unzipSync((await server.request('GET', path)).body);
   const readCsv = (name) => Papa.parse(strFromU8(files[name]), { header: true }).data;
-  return { records: JSON.parse(strFromU8(files['team.json'])).records, setups: readCsv('setups.csv'), laps: readCsv('laps.csv') };
+  return {
+    records: JSON.parse(strFromU8(files['team.json'])).records,
+    setups: readCsv('setups.csv'),
+    laps: readCsv('laps.csv'),
+  };
 }
 
 test('the owner cannot delete their account while they own a team', async () => {
@@ -57,11 +64,18 @@ test('exported text cannot run as a spreadsheet formula', async () => {
   const owner = await server.createOwner();
   const { event, car } = await createWeekendWithSheet(owner);
   await owner.updateRecord('event', event.id, { name: '=1+1' });
-  await owner.createRecord('setupSheet', { carId: car.id, isBaseline: true, sections: { suspension: { camber: { fl: -3.2 } } } });
+  await owner.createRecord('setupSheet', {
+    carId: car.id,
+    isBaseline: true,
+    sections: { suspension: { camber: { fl: -3.2 } } },
+  });
 
   const { setups } = await downloadExport(owner);
 
-  assert.deepEqual(setups.map((row) => row.event || row['suspension.camber.fl']).sort(), ["'=1+1", '-3.2']);
+  assert.deepEqual(setups.map((row) => row.event || row['suspension.camber.fl']).sort(), [
+    "'=1+1",
+    '-3.2',
+  ]);
 });
 
 // The tests of this suite run in order on one demo team, which the last of them deletes.
@@ -75,7 +89,12 @@ describe('in the demo team', () => {
     assert.doesNotMatch(exportText, /accessToken|refreshToken|storageKey|passwordHash/);
   });
 
-  for (const [userKey, lastName] of [['engineer', 'Endo'], ['driver', 'Dorn'], ['media', 'Haddad'], ['sponsor', 'Petrov']]) {
+  for (const [userKey, lastName] of [
+    ['engineer', 'Endo'],
+    ['driver', 'Dorn'],
+    ['media', 'Haddad'],
+    ['sponsor', 'Petrov'],
+  ]) {
     test(`the ${userKey}’s deletion leaves their name and email nowhere in the database`, async () => {
       const user = users[userKey];
       const personalData = new RegExp(`\\b${lastName}\\b|${user.email}`);
@@ -83,7 +102,11 @@ describe('in the demo team', () => {
       assert.equal(personalData.test(dumpDatabase()), true);
 
       await user.call('POST', '/account/deletion');
-      await users.owner.waitForRecord('member', user.member.id, (member) => member.displayName === 'former member');
+      await users.owner.waitForRecord(
+        'member',
+        user.member.id,
+        (member) => member.displayName === 'former member',
+      );
 
       assert.equal(personalData.test(dumpDatabase()), false);
     });
@@ -98,13 +121,21 @@ describe('in the demo team', () => {
   test('deleting the team removes its rows, jobs and files, and nothing of another team', async () => {
     const { teamId } = users.owner.member;
     const neighbor = await server.createOwner();
-    const asset = await createReadyAsset(neighbor, await createPhoto(), { name: 'Podium', kind: 'image' });
+    const asset = await createReadyAsset(neighbor, await createPhoto(), {
+      name: 'Podium',
+      kind: 'image',
+    });
 
     await users.owner.call('POST', '/team/deletion', { teamName: 'Apex 27 Racing' });
     await waitUntil(() => !existsSync(server.context.storage.resolvePath(teamId)));
 
-    const remainingLines = dumpDatabase().split('\n').filter((line) => line.includes(teamId));
-    assert.deepEqual(remainingLines.filter((line) => !line.includes('erase-team-remains')), []);
+    const remainingLines = dumpDatabase()
+      .split('\n')
+      .filter((line) => line.includes(teamId));
+    assert.deepEqual(
+      remainingLines.filter((line) => !line.includes('erase-team-remains')),
+      [],
+    );
     const { assets } = await neighbor.call('POST', '/media/urls', { assetIds: [asset.id] });
     assert.equal((await server.request('GET', assets[0].outputUrl)).status, 200);
   });

@@ -36,7 +36,10 @@ test('a wrong password and an unknown email get the same response', async () => 
 test('a password that bcrypt would truncate is refused', async () => {
   const account = { email: 'long@example.com', displayName: 'Long', teamName: 'Long' };
 
-  const { status } = await server.request('POST', '/auth/signup', { ...account, password: 'ü'.repeat(37) });
+  const { status } = await server.request('POST', '/auth/signup', {
+    ...account,
+    password: 'ü'.repeat(37),
+  });
 
   assert.equal(status, 400);
 });
@@ -44,7 +47,12 @@ test('a password that bcrypt would truncate is refused', async () => {
 test('an email cannot sign up twice', async () => {
   const { email, password } = await server.createOwner();
 
-  const { body } = await server.request('POST', '/auth/signup', { email, password, displayName: 'Again', teamName: 'Again' });
+  const { body } = await server.request('POST', '/auth/signup', {
+    email,
+    password,
+    displayName: 'Again',
+    teamName: 'Again',
+  });
 
   assert.equal(body.error.code, 'email_taken');
 });

@@ -80,8 +80,13 @@ test('a removed member is told so, by a request and by a refresh', async () => {
   await owner.call('DELETE', `/members/${member.member.id}`);
 
   const pull = await member.request('GET', '/sync');
-  const refresh = await server.request('POST', '/auth/refresh', { refreshToken: member.refreshToken });
-  assert.deepEqual([pull.body.error.code, refresh.body.error.code], ['membership_ended', 'membership_ended']);
+  const refresh = await server.request('POST', '/auth/refresh', {
+    refreshToken: member.refreshToken,
+  });
+  assert.deepEqual(
+    [pull.body.error.code, refresh.body.error.code],
+    ['membership_ended', 'membership_ended'],
+  );
 });
 
 test('an admin cannot remove the owner', async () => {
@@ -101,7 +106,9 @@ test('concurrent transfers leave exactly one owner', async () => {
   const owner = await server.createOwner();
   const admins = await Promise.all([1, 2, 3].map(() => owner.addMember('admin')));
 
-  const responses = await Promise.all(admins.map(({ member }) => owner.request('POST', `/members/${member.id}/ownership`)));
+  const responses = await Promise.all(
+    admins.map(({ member }) => owner.request('POST', `/members/${member.id}/ownership`)),
+  );
 
   assert.deepEqual(responses.map(({ status }) => status).sort(), [204, 403, 403]);
   assert.equal((await listOwnerIds(owner)).length, 1);
@@ -115,7 +122,9 @@ for (const [description, sql] of [
     const owner = await server.createOwner();
     await owner.addMember('admin');
 
-    const write = server.context.database.runInTeamTransaction(owner.member.teamId, (transaction) => transaction.query(sql));
+    const write = server.context.database.runInTeamTransaction(owner.member.teamId, (transaction) =>
+      transaction.query(sql),
+    );
 
     await assert.rejects(write, { code: /^23/ });
   });
@@ -124,7 +133,10 @@ for (const [description, sql] of [
 test('a user switches between two teams', async () => {
   const user = await server.createOwner({ teamName: 'First' });
   const { code } = await (await server.createOwner()).call('POST', '/invites', { role: 'sponsor' });
-  const sponsor = createApiClient(server.url, await user.call('POST', '/memberships', { displayName: 'Sofia', inviteCode: code }));
+  const sponsor = createApiClient(
+    server.url,
+    await user.call('POST', '/memberships', { displayName: 'Sofia', inviteCode: code }),
+  );
 
   const { member } = await sponsor.call('POST', `/memberships/${user.member.id}/sign-in`);
 
@@ -136,9 +148,16 @@ test('a user without a team signs in by joining one', async () => {
   const member = await owner.addMember('member');
   await member.call('POST', '/team/departure');
   const { code } = await owner.call('POST', '/invites', { role: 'admin' });
-  const refusal = await server.request('POST', '/auth/login', { email: member.email, password: member.password });
+  const refusal = await server.request('POST', '/auth/login', {
+    email: member.email,
+    password: member.password,
+  });
 
-  const { body } = await server.request('POST', '/auth/membership', { ...refusal.body.error.details, displayName: 'Back', inviteCode: code });
+  const { body } = await server.request('POST', '/auth/membership', {
+    ...refusal.body.error.details,
+    displayName: 'Back',
+    inviteCode: code,
+  });
 
   assert.deepEqual(body.member, { ...member.member, role: 'admin' });
 });

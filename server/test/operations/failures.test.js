@@ -17,7 +17,10 @@ import { setUpTestServer } from '../support/test-server.js';
 const server = setUpTestServer({ environment: { LOG_LEVEL: 'silent' } });
 
 function postText(owner, path, body) {
-  const headers = { Authorization: `Bearer ${owner.accessToken}`, 'Content-Type': 'application/json' };
+  const headers = {
+    Authorization: `Bearer ${owner.accessToken}`,
+    'Content-Type': 'application/json',
+  };
   return fetch(server.url + path, { method: 'POST', headers, body });
 }
 
@@ -62,30 +65,44 @@ test('malformed JSON is refused with 400', async () => {
 });
 
 test('a deeply nested payload is refused as invalid', async () => {
-  const op = createOp('create', 'setupSheet', randomUUID(), { carId: randomUUID(), sections: { tires: 'NESTED' } });
+  const op = createOp('create', 'setupSheet', randomUUID(), {
+    carId: randomUUID(),
+    sections: { tires: 'NESTED' },
+  });
   const nestedText = '{"a":'.repeat(100_000) + '1' + '}'.repeat(100_000);
 
-  const response = await postText(await server.createOwner(), '/sync/ops', JSON.stringify({ ops: [op] }).replace('"NESTED"', nestedText));
+  const response = await postText(
+    await server.createOwner(),
+    '/sync/ops',
+    JSON.stringify({ ops: [op] }).replace('"NESTED"', nestedText),
+  );
 
   const body = await response.json();
   assert.equal((body.results?.[0] ?? body).error.code, 'invalid');
 });
 
-test('a full disk gives 507, and the chunk is accepted once there is space', { skip: !existsSync('/dev/full') }, async () => {
-  const owner = await server.createOwner();
-  const upload = { id: randomUUID(), storageKey: `${owner.member.teamId}/file`, sizeBytes: 3 };
-  await server.context.database.runInTeamScope(owner.member.teamId, (transaction) => beginUpload(server.context, transaction, upload));
-  const filePath = await server.context.storage.preparePath(upload.storageKey);
-  const sha256 = createHash('sha256').update('lap').digest('hex');
-  const sendChunk = () => owner.request('PUT', `/uploads/${upload.id}?offset=0&sha256=${sha256}`, Buffer.from('lap'));
+test(
+  'a full disk gives 507, and the chunk is accepted once there is space',
+  { skip: !existsSync('/dev/full') },
+  async () => {
+    const owner = await server.createOwner();
+    const upload = { id: randomUUID(), storageKey: `${owner.member.teamId}/file`, sizeBytes: 3 };
+    await server.context.database.runInTeamScope(owner.member.teamId, (transaction) =>
+      beginUpload(server.context, transaction, upload),
+    );
+    const filePath = await server.context.storage.preparePath(upload.storageKey);
+    const sha256 = createHash('sha256').update('lap').digest('hex');
+    const sendChunk = () =>
+      owner.request('PUT', `/uploads/${upload.id}?offset=0&sha256=${sha256}`, Buffer.from('lap'));
 
-  await symlink('/dev/full', filePath);
-  const refusal = await sendChunk();
-  await rm(filePath);
+    await symlink('/dev/full', filePath);
+    const refusal = await sendChunk();
+    await rm(filePath);
 
-  assert.deepEqual([refusal.status, refusal.body.error.code], [507, 'storage_full']);
-  assert.equal((await sendChunk()).body.receivedBytes, 3);
-});
+    assert.deepEqual([refusal.status, refusal.body.error.code], [507, 'storage_full']);
+    assert.equal((await sendChunk()).body.receivedBytes, 3);
+  },
+);
 
 test('a database outage gives 503, and the API and workers recover by themselves', async (t) => {
   const deployment = await createDeployment();
@@ -95,11 +112,16 @@ test('a database outage gives 503, and the API and workers recover by themselves
   const owner = await createTeamOwner(deployment.url);
 
   proxy.stop();
-  const refusal = await owner.request('POST', '/sync/ops', { ops: [createOp('create', 'car', randomUUID(), CAR)] });
+  const refusal = await owner.request('POST', '/sync/ops', {
+    ops: [createOp('create', 'car', randomUUID(), CAR)],
+  });
   await proxy.start();
   await waitUntil(async () => (await owner.request('GET', '/health')).status === 200);
 
   assert.deepEqual([refusal.status, refusal.body.error.code], [503, 'unavailable']);
-  const asset = await createReadyAsset(owner, await createPhoto(), { name: 'Podium', kind: 'image' });
+  const asset = await createReadyAsset(owner, await createPhoto(), {
+    name: 'Podium',
+    kind: 'image',
+  });
   assert.equal(asset.status, 'ready');
 });

@@ -42,7 +42,13 @@ test('killing the server in the middle of a batch loses and repeats nothing', as
   await startProcess();
   const records = await owner.applyOps(ops);
 
-  assert.deepEqual(records.map(({ name, version }) => [name, version]), [['Renamed', 2], ['Round 3', 1]]);
+  assert.deepEqual(
+    records.map(({ name, version }) => [name, version]),
+    [
+      ['Renamed', 2],
+      ['Round 3', 1],
+    ],
+  );
 });
 
 test('SIGTERM stops the server cleanly', async (t) => {
@@ -58,7 +64,10 @@ test('the log names routes, but no token, password or email', async (t) => {
 
   const secrets = [owner.accessToken, owner.password, owner.email];
 
-  assert.deepEqual(secrets.filter((secret) => serverProcess.getLog().includes(secret)), []);
+  assert.deepEqual(
+    secrets.filter((secret) => serverProcess.getLog().includes(secret)),
+    [],
+  );
 });
 
 test('a restored backup resets devices to its records', async (t) => {
@@ -71,14 +80,21 @@ test('a restored backup resets devices to its records', async (t) => {
   await serverProcess.stop();
 
   const DATABASE_URL = generateTemporaryDatabaseUrl();
-  await runWithConnection(environment.DATABASE_URL, (client) => client.query(`CREATE DATABASE ${new URL(DATABASE_URL).pathname.slice(1)}`));
+  await runWithConnection(environment.DATABASE_URL, (client) =>
+    client.query(`CREATE DATABASE ${new URL(DATABASE_URL).pathname.slice(1)}`),
+  );
   t.after(() => dropDatabase(DATABASE_URL));
-  execFileSync(process.execPath, ['scripts/restore.js', dumpPath], { env: { ...process.env, DATABASE_URL } });
+  execFileSync(process.execPath, ['scripts/restore.js', dumpPath], {
+    env: { ...process.env, DATABASE_URL },
+  });
   await startProcess({ DATABASE_URL });
   const { reset, changes } = await owner.pullChanges(cursor);
 
   assert.equal(reset, true);
-  assert.deepEqual(changes.filter(({ entity }) => entity === 'car').map(({ record }) => record.name), ['Before the backup']);
+  assert.deepEqual(
+    changes.filter(({ entity }) => entity === 'car').map(({ record }) => record.name),
+    ['Before the backup'],
+  );
 });
 
 test('the production entry refuses a short SECRET_KEY', () => {

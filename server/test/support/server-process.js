@@ -4,7 +4,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { dropDatabase, generateTemporaryDatabaseUrl, prepareDatabase } from '../../dev/databases.js';
+import {
+  dropDatabase,
+  generateTemporaryDatabaseUrl,
+  prepareDatabase,
+} from '../../dev/databases.js';
 import { DEV_SECRET_KEY, findFreePort } from '../../dev/dev-server.js';
 import { waitUntil } from '../../dev/wait-until.js';
 
@@ -28,7 +32,10 @@ export async function createDeployment() {
   /** Resolves once the process has started, to `{ getLog, stop(signal) }`. */
   async function startProcess(overrides) {
     const env = { PATH: process.env.PATH, ...environment, ...overrides };
-    const child = spawn(process.execPath, [MAIN_PATH], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+    const child = spawn(process.execPath, [MAIN_PATH], {
+      env,
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
     const exitPromise = once(child, 'exit');
     let log = '';
     child.stdout.on('data', (chunk) => (log = (log + chunk).slice(-100_000)));

@@ -7,7 +7,8 @@ import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
 
-const listIds = (changes, entity) => changes.filter((change) => change.entity === entity).map(({ id }) => id);
+const listIds = (changes, entity) =>
+  changes.filter((change) => change.entity === entity).map(({ id }) => id);
 
 test('concurrent writers never make a pull skip a row', async () => {
   const owner = await server.createOwner();
@@ -17,11 +18,13 @@ test('concurrent writers never make a pull skip a row', async () => {
     }
   };
   let isWriting = true;
-  const writers = Promise.all(Array.from({ length: 8 }, createCars)).finally(() => (isWriting = false));
+  const writers = Promise.all(Array.from({ length: 8 }, createCars)).finally(
+    () => (isWriting = false),
+  );
 
   const pulledIds = [];
   let cursor;
-  for (let isLastPull = false; !isLastPull; ) {
+  for (let isLastPull = false; !isLastPull;) {
     isLastPull = !isWriting;
     const page = await owner.pullChanges(cursor);
     pulledIds.push(...listIds(page.changes, 'car'));
@@ -36,8 +39,14 @@ test('concurrent writers never make a pull skip a row', async () => {
 test('a page may end inside one revision', async () => {
   const owner = await server.createOwner();
   const { sheet } = await createWeekendWithSheet(owner);
-  const changes = Array.from({ length: 2100 }, (_, index) => createPressureChange(index === 0 ? 1.6 : index, index + 1));
-  await owner.applyOps([0, 700, 1400].map((start) => createOp('update', 'setupSheet', sheet.id, { changes: changes.slice(start, start + 700) })));
+  const changes = Array.from({ length: 2100 }, (_, index) =>
+    createPressureChange(index === 0 ? 1.6 : index, index + 1),
+  );
+  await owner.applyOps(
+    [0, 700, 1400].map((start) =>
+      createOp('update', 'setupSheet', sheet.id, { changes: changes.slice(start, start + 700) }),
+    ),
+  );
 
   const firstPage = await owner.call('GET', '/sync');
   const rest = await owner.pullChanges(firstPage.cursor);
@@ -56,7 +65,10 @@ test('a demotion to sponsor resets the device to a view without track data', asy
   const { reset, changes } = await member.pullChanges(cursor);
 
   assert.equal(reset, true);
-  assert.deepEqual(changes.map(({ entity }) => entity), ['team', 'member']);
+  assert.deepEqual(
+    changes.map(({ entity }) => entity),
+    ['team', 'member'],
+  );
 });
 
 test('another member’s cursor starts a snapshot', async () => {

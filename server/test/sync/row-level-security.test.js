@@ -31,7 +31,9 @@ async function createTwoTeams() {
   const [ownerA, ownerB] = [await server.createOwner(), await server.createOwner()];
   const [carA] = [await ownerA.createRecord('car', CAR), await ownerB.createRecord('car', CAR)];
   const runAsTeamA = (sql, values) =>
-    server.context.database.runInTeamTransaction(ownerA.member.teamId, (transaction) => transaction.query(sql, values));
+    server.context.database.runInTeamTransaction(ownerA.member.teamId, (transaction) =>
+      transaction.query(sql, values),
+    );
   return { ownerB, carA, runAsTeamA };
 }
 
@@ -40,7 +42,10 @@ test('every table has row-level security or is a listed system table', async () 
 });
 
 test('the team role can read no table that lacks row-level security', async () => {
-  assert.deepEqual(await listTables("NOT relrowsecurity AND has_table_privilege('outlap_team', oid, 'SELECT')"), []);
+  assert.deepEqual(
+    await listTables("NOT relrowsecurity AND has_table_privilege('outlap_team', oid, 'SELECT')"),
+    [],
+  );
 });
 
 test('a query without its team filter returns only the team’s rows', async () => {
@@ -60,13 +65,18 @@ test('an update without its team filter changes no other team’s rows', async (
 test('a row cannot be moved to another team', async () => {
   const { ownerB, runAsTeamA } = await createTwoTeams();
 
-  await assert.rejects(runAsTeamA('UPDATE cars SET team_id = $1', [ownerB.member.teamId]), /row-level security/);
+  await assert.rejects(
+    runAsTeamA('UPDATE cars SET team_id = $1', [ownerB.member.teamId]),
+    /row-level security/,
+  );
 });
 
 test('a synced table cannot be written without the team lock', async () => {
   const { ownerB } = await createTwoTeams();
 
-  const write = server.context.database.runInTeamScope(ownerB.member.teamId, (transaction) => transaction.query("UPDATE cars SET name = 'Unsynced'"));
+  const write = server.context.database.runInTeamScope(ownerB.member.teamId, (transaction) =>
+    transaction.query("UPDATE cars SET name = 'Unsynced'"),
+  );
 
   await assert.rejects(write, /without the lock/);
 });

@@ -12,10 +12,16 @@ async function startUpload(sizeBytes) {
   const owner = await server.createOwner();
   const { teamId } = owner.member;
   const upload = { id: randomUUID(), storageKey: `${teamId}/file.txt`, sizeBytes };
-  const { uploadUrl } = await server.context.database.runInTeamScope(teamId, (transaction) => beginUpload(server.context, transaction, upload));
+  const { uploadUrl } = await server.context.database.runInTeamScope(teamId, (transaction) =>
+    beginUpload(server.context, transaction, upload),
+  );
   const sendChunk = (offset, text, hashedText = text) => {
     const sha256 = createHash('sha256').update(hashedText).digest('hex');
-    return owner.request('PUT', `${uploadUrl}?offset=${offset}&sha256=${sha256}`, Buffer.from(text));
+    return owner.request(
+      'PUT',
+      `${uploadUrl}?offset=${offset}&sha256=${sha256}`,
+      Buffer.from(text),
+    );
   };
   return { ...upload, sendChunk, filePath: server.context.storage.resolvePath(upload.storageKey) };
 }
@@ -64,7 +70,10 @@ test('a signed path serves a range of its file', async () => {
   const { sendChunk, storageKey } = await startUpload(6);
   await sendChunk(0, 'outlap');
 
-  const response = await fetch(server.url + server.context.fileSigner.createSignedPath(storageKey), { headers: { Range: 'bytes=3-' } });
+  const response = await fetch(
+    server.url + server.context.fileSigner.createSignedPath(storageKey),
+    { headers: { Range: 'bytes=3-' } },
+  );
 
   assert.deepEqual([response.status, await response.text()], [206, 'lap']);
 });
@@ -78,7 +87,9 @@ test('a signed path expires', async () => {
 });
 
 test('a signature is valid for one file only', async () => {
-  const [ownKey, otherKey] = ['own/a', 'other/a'].map((key) => Buffer.from(key).toString('base64url'));
+  const [ownKey, otherKey] = ['own/a', 'other/a'].map((key) =>
+    Buffer.from(key).toString('base64url'),
+  );
   const signedPath = server.context.fileSigner.createSignedPath('own/a').replace(ownKey, otherKey);
 
   assert.equal((await server.request('GET', signedPath)).status, 403);

@@ -36,12 +36,20 @@ export function PasswordField({ isNew = false, ...props }) {
 
 export function NameField(props) {
   return (
-    <FormField name="displayName" label="Your name" icon="person-outline" autoComplete="name" {...props} />
+    <FormField
+      name="displayName"
+      label="Your name"
+      icon="person-outline"
+      autoComplete="name"
+      {...props}
+    />
   );
 }
 
 export function CodeField(props) {
-  return <FormField icon="key-outline" autoCapitalize="characters" autoCorrect={false} {...props} />;
+  return (
+    <FormField icon="key-outline" autoCapitalize="characters" autoCorrect={false} {...props} />
+  );
 }
 
 /** The choice between a new team and an invite code. `mode` is `create` or `join`. */
@@ -50,7 +58,13 @@ export function TeamChoiceFields({ control, mode, onChangeMode }) {
     <>
       <ChipGroup label="Team" options={TEAM_MODES} value={mode} onChange={onChangeMode} />
       {mode === 'create' ? (
-        <FormField key="teamName" control={control} name="teamName" label="Team name" icon="flag-outline" />
+        <FormField
+          key="teamName"
+          control={control}
+          name="teamName"
+          label="Team name"
+          icon="flag-outline"
+        />
       ) : (
         <CodeField key="inviteCode" control={control} name="inviteCode" label="Invite code" />
       )}
@@ -64,6 +78,8 @@ export function FormError({ error }) {
     return null;
   }
   const appearance =
-    error.code === 'offline' ? { tone: 'warning', icon: 'cloud-offline-outline' } : { tone: 'danger' };
+    error.code === 'offline'
+      ? { tone: 'warning', icon: 'cloud-offline-outline' }
+      : { tone: 'danger' };
   return <Notice {...appearance} message={getErrorMessage(error)} />;
 }

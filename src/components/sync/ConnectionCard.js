@@ -6,11 +6,13 @@ import { Card, Column, Divider, IconCircle, Row, Text } from '../common';
 
 function describeConnection(errorCode, { waitingCount, attentionCount }) {
   if (errorCode === 'insecure_connection') {
-    const message = 'Nothing is sent over this network. Switch to mobile data or another Wi-Fi. If that doesn’t help, update the app.';
+    const message =
+      'Nothing is sent over this network. Switch to mobile data or another Wi-Fi. If that doesn’t help, update the app.';
     return { icon: 'shield-outline', tone: 'danger', title: 'Sync is blocked', message };
   }
   if (errorCode === 'offline') {
-    const message = 'Keep working. Edits are saved on this phone and sent when the connection returns.';
+    const message =
+      'Keep working. Edits are saved on this phone and sent when the connection returns.';
     return { icon: 'cloud-offline-outline', tone: 'neutral', title: 'Offline', message };
   }
   if (errorCode) {
@@ -22,14 +24,27 @@ function describeConnection(errorCode, { waitingCount, attentionCount }) {
     return { icon: 'sync-outline', tone: 'warning', title: 'Sending', message };
   }
   return attentionCount > 0
-    ? { icon: 'cloud-done-outline', tone: 'primary', title: 'Connected', message: 'Everything else is synced.' }
-    : { icon: 'cloud-done-outline', tone: 'success', title: 'Everything is synced', message: 'Your team has all of your edits, and you have theirs.' };
+    ? {
+        icon: 'cloud-done-outline',
+        tone: 'primary',
+        title: 'Connected',
+        message: 'Everything else is synced.',
+      }
+    : {
+        icon: 'cloud-done-outline',
+        tone: 'success',
+        title: 'Everything is synced',
+        message: 'Your team has all of your edits, and you have theirs.',
+      };
 }
 
 export function ConnectionCard() {
   const errorCode = useSelector((state) => state.sync.errorCode);
   const lastSuccessAt = useSelector(selectLastSyncTime);
-  const { icon, tone, title, message } = describeConnection(errorCode, useSelector(selectSyncCounts));
+  const { icon, tone, title, message } = describeConnection(
+    errorCode,
+    useSelector(selectSyncCounts),
+  );
   return (
     <Card>
       <Row gap="md">
@@ -46,7 +61,9 @@ export function ConnectionCard() {
         <Text variant="secondary" color="textMuted">
           Last synced
         </Text>
-        <Text variant="secondaryStrong">{lastSuccessAt ? formatDateTime(lastSuccessAt) : 'Not yet'}</Text>
+        <Text variant="secondaryStrong">
+          {lastSuccessAt ? formatDateTime(lastSuccessAt) : 'Not yet'}
+        </Text>
       </Row>
     </Card>
   );

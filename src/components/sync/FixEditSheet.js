@@ -18,7 +18,9 @@ export function FixEditSheet({ op, onClose }) {
       isOpen
       title={getOpTitle(op)}
       onClose={onClose}
-      footer={<Button isFlexible label="Save and retry" isLoading={isSending} onPress={sendAgain} />}
+      footer={
+        <Button isFlexible label="Save and retry" isLoading={isSending} onPress={sendAgain} />
+      }
     >
       <Notice tone="danger" message={getErrorMessage(op.error)} />
       {listTypedFields(op).map((field) => {

@@ -14,7 +14,14 @@ import { getOpSubject, getOpTitle, listOpContent, listTypedFields } from './desc
 import { FixEditSheet } from './FixEditSheet';
 
 // Other values cannot change these refusals.
-const UNFIXABLE_CODES = ['deleted', 'parent_deleted', 'parent_not_found', 'not_found', 'forbidden', 'tier_limit'];
+const UNFIXABLE_CODES = [
+  'deleted',
+  'parent_deleted',
+  'parent_not_found',
+  'not_found',
+  'forbidden',
+  'tier_limit',
+];
 // A deleted record never returns.
 const FINAL_CODES = ['deleted', 'parent_deleted'];
 
@@ -42,8 +49,10 @@ export function RefusedEditCard({ op }) {
   const subject = getOpSubject(op, useRecord(op.entity, op.entityId));
   const lines = listOpContent(op, useSetupFormat());
   const [isFixing, setIsFixing] = useState(false);
-  const canRetry = !ATTESTATION_ENTITIES.includes(op.entity) && !FINAL_CODES.includes(op.error.code);
-  const canFix = canRetry && !UNFIXABLE_CODES.includes(op.error.code) && listTypedFields(op).length > 0;
+  const canRetry =
+    !ATTESTATION_ENTITIES.includes(op.entity) && !FINAL_CODES.includes(op.error.code);
+  const canFix =
+    canRetry && !UNFIXABLE_CODES.includes(op.error.code) && listTypedFields(op).length > 0;
 
   const [sendAgain] = useAction(() => dispatch(retryOp(op.key)));
   const [copyContent] = useAction(async () => {
@@ -69,13 +78,22 @@ export function RefusedEditCard({ op }) {
             {joinParts(subject, formatDateTime(op.queuedAt))}
           </Text>
         </Column>
-        {lines.length > 0 && <IconButton icon="copy-outline" color="textMuted" label="Copy what I entered" onPress={copyContent} />}
+        {lines.length > 0 && (
+          <IconButton
+            icon="copy-outline"
+            color="textMuted"
+            label="Copy what I entered"
+            onPress={copyContent}
+          />
+        )}
       </Row>
       <Notice tone="danger" message={getErrorMessage(op.error)} />
       {lines.length > 0 && <ContentLines lines={lines} />}
       <Row>
         <Button isCompact isFlexible variant="secondary" label="Discard" onPress={requestDiscard} />
-        {canRetry && <Button isCompact isFlexible variant="tinted" label="Retry" onPress={sendAgain} />}
+        {canRetry && (
+          <Button isCompact isFlexible variant="tinted" label="Retry" onPress={sendAgain} />
+        )}
         {canFix && <Button isCompact isFlexible label="Fix" onPress={() => setIsFixing(true)} />}
       </Row>
       {isFixing && <FixEditSheet op={op} onClose={() => setIsFixing(false)} />}

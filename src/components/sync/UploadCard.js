@@ -9,7 +9,12 @@ import { cancelUpload, pauseUpload, resumeUpload } from '../../store/thunks/uplo
 import { formatBytes, joinParts } from '../../utils/format';
 import { Card, Column, IconButton, Notice, ProgressBar, Row, Text } from '../common';
 
-const STATUS_LABELS = { queued: 'Queued', uploading: 'Uploading', paused: 'Paused', failed: 'Failed' };
+const STATUS_LABELS = {
+  queued: 'Queued',
+  uploading: 'Uploading',
+  paused: 'Paused',
+  failed: 'Failed',
+};
 
 export function UploadCard({ upload }) {
   const dispatch = useDispatch();
@@ -51,7 +56,12 @@ export function UploadCard({ upload }) {
           </Text>
         </Column>
         <IconButton {...toggleProps} color="primary" onPress={toggleUpload} />
-        <IconButton icon="close" color="textMuted" label="Cancel upload" onPress={requestCancellation} />
+        <IconButton
+          icon="close"
+          color="textMuted"
+          label="Cancel upload"
+          onPress={requestCancellation}
+        />
       </Row>
       {status === 'failed' ? (
         <Notice tone="danger" message={getErrorMessage(upload.error)} />

@@ -21,7 +21,10 @@ export function WaitingEditCard({ op }) {
             </Text>
           ) : null}
           <Text variant="secondary" color="textMuted">
-            {joinParts(formatDateTime(op.queuedAt), op.attempts > 0 && formatCount(op.attempts, 'attempt'))}
+            {joinParts(
+              formatDateTime(op.queuedAt),
+              op.attempts > 0 && formatCount(op.attempts, 'attempt'),
+            )}
           </Text>
         </Column>
       </Row>

@@ -31,7 +31,10 @@ function formatFieldValue(field, value) {
 export function listOpContent({ entity, payload }, { getLabel, formatValue }) {
   const fieldLines = Object.keys(FIELD_LABELS)
     .filter((field) => ![undefined, null, ''].includes(payload[field]))
-    .map((field) => ({ label: FIELD_LABELS[field], text: formatFieldValue(field, payload[field]) }));
+    .map((field) => ({
+      label: FIELD_LABELS[field],
+      text: formatFieldValue(field, payload[field]),
+    }));
   const changes = (entity === 'setupSheet' && payload.changes) || [];
   const changeLines = changes.map(({ path, oldValue, newValue }) => ({
     label: getLabel(path),

@@ -24,12 +24,17 @@ export function DeleteAccountRow() {
   const explainOwnership = () =>
     showDialog({
       title: 'The team needs an owner',
-      message: 'Make a teammate the owner under Team, Members, or delete the team. Then you can delete your data.',
+      message:
+        'Make a teammate the owner under Team, Members, or delete the team. Then you can delete your data.',
       icon: 'key-outline',
       cancelLabel: 'OK',
     });
   return (
-    <DangerRow icon="person-remove-outline" title="Delete my data" onPress={isOwner ? explainOwnership : deleteAccount} />
+    <DangerRow
+      icon="person-remove-outline"
+      title="Delete my data"
+      onPress={isOwner ? explainOwnership : deleteAccount}
+    />
   );
 }
 
@@ -44,7 +49,10 @@ export function AccountExits() {
     const unsentCount = await dispatch(countUnsentWork());
     const isConfirmed = await askConfirmation({
       title: 'Sign out?',
-      message: unsentCount > 0 ? describeLoss(unsentCount) : 'Your team’s data is removed from this phone. Signing in again needs a connection.',
+      message:
+        unsentCount > 0
+          ? describeLoss(unsentCount)
+          : 'Your team’s data is removed from this phone. Signing in again needs a connection.',
       confirmLabel: unsentCount > 0 ? 'Discard and sign out' : 'Sign out',
       isDestructive: true,
     });
@@ -54,7 +62,10 @@ export function AccountExits() {
   const [requestDeparture] = useAction(async () => {
     const isConfirmed = await askConfirmation({
       title: `Leave ${teamName}?`,
-      message: teamUnsentCount > 0 ? describeLoss(teamUnsentCount) : 'Your work stays with the team. You need an invite code to return.',
+      message:
+        teamUnsentCount > 0
+          ? describeLoss(teamUnsentCount)
+          : 'Your work stays with the team. You need an invite code to return.',
       confirmLabel: 'Leave team',
       isDestructive: true,
     });
@@ -63,8 +74,16 @@ export function AccountExits() {
 
   return (
     <ListGroup>
-      <ListRow icon="log-out-outline" tone="neutral" title="Sign out" trailing={null} onPress={requestSignOut} />
-      {!isOwner && <DangerRow icon="exit-outline" title="Leave this team" onPress={requestDeparture} />}
+      <ListRow
+        icon="log-out-outline"
+        tone="neutral"
+        title="Sign out"
+        trailing={null}
+        onPress={requestSignOut}
+      />
+      {!isOwner && (
+        <DangerRow icon="exit-outline" title="Leave this team" onPress={requestDeparture} />
+      )}
       <DeleteAccountRow />
     </ListGroup>
   );

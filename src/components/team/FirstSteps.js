@@ -16,7 +16,8 @@ function selectProgress(state) {
     hasEvent: selectRecords(state, 'event').length > 0,
     hasLogo: Boolean(selectRecord(state, 'watermarkSettings', state.auth.member?.teamId)?.logoId),
     hasInvited:
-      selectRecords(state, 'member').length > 1 || Boolean(selectLocalValue(state, HAS_INVITED_NAME)),
+      selectRecords(state, 'member').length > 1 ||
+      Boolean(selectLocalValue(state, HAS_INVITED_NAME)),
   };
 }
 

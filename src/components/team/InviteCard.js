@@ -21,7 +21,10 @@ export function InviteCard({ invite, teamName, onRevoke }) {
   return (
     <Card>
       <Row justify="space-between">
-        <Badge tone={invite.role === 'sponsor' ? 'best' : 'primary'} label={describePosition(invite)} />
+        <Badge
+          tone={invite.role === 'sponsor' ? 'best' : 'primary'}
+          label={describePosition(invite)}
+        />
         <Text variant="secondary" color="textMuted">
           Until {formatDay(invite.expiresAt)}
         </Text>
@@ -30,9 +33,28 @@ export function InviteCard({ invite, teamName, onRevoke }) {
         {code}
       </Text>
       <Row>
-        <Button isCompact isFlexible variant="tinted" icon="share-outline" label="Share" onPress={shareCode} />
-        <Button isCompact isFlexible variant="secondary" icon="copy-outline" label="Copy" onPress={copyCode} />
-        <IconButton icon="trash-outline" color="danger" label={`Revoke ${code}`} onPress={onRevoke} />
+        <Button
+          isCompact
+          isFlexible
+          variant="tinted"
+          icon="share-outline"
+          label="Share"
+          onPress={shareCode}
+        />
+        <Button
+          isCompact
+          isFlexible
+          variant="secondary"
+          icon="copy-outline"
+          label="Copy"
+          onPress={copyCode}
+        />
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          label={`Revoke ${code}`}
+          onPress={onRevoke}
+        />
       </Row>
     </Card>
   );

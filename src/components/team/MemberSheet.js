@@ -23,7 +23,9 @@ export function MemberSheet({ member, onClose }) {
       await dispatch(callApiAndSync(request, member.id, ...requestArguments));
     }
   });
-  const [saveJobTitle] = useAction((jobTitle) => dispatch(updateRecord('member', member.id, { jobTitle })));
+  const [saveJobTitle] = useAction((jobTitle) =>
+    dispatch(updateRecord('member', member.id, { jobTitle })),
+  );
 
   function requestRoleChange(role) {
     const dialog = {
@@ -42,7 +44,8 @@ export function MemberSheet({ member, onClose }) {
   };
   const removalDialog = {
     title: `Remove ${name}?`,
-    message: 'They lose access at once, and invite codes that they know stop working. Their work stays with the team.',
+    message:
+      'They lose access at once, and invite codes that they know stop working. Their work stays with the team.',
     confirmLabel: 'Remove',
     isDestructive: true,
   };
@@ -51,12 +54,22 @@ export function MemberSheet({ member, onClose }) {
     <Sheet isOpen title={name} onClose={onClose}>
       {canChangeAccess && (
         <Field label="Role" hint={ROLE_DESCRIPTIONS[member.role]}>
-          <ChipGroup label="Role" options={ROLE_OPTIONS} value={member.role} onChange={requestRoleChange} />
+          <ChipGroup
+            label="Role"
+            options={ROLE_OPTIONS}
+            value={member.role}
+            onChange={requestRoleChange}
+          />
         </Field>
       )}
       {member.role !== 'sponsor' && (
         <Field label="Job title">
-          <ChipGroup label="Job title" options={JOB_TITLE_OPTIONS} value={member.jobTitle} onChange={saveJobTitle} />
+          <ChipGroup
+            label="Job title"
+            options={JOB_TITLE_OPTIONS}
+            value={member.jobTitle}
+            onChange={saveJobTitle}
+          />
         </Field>
       )}
       {isOwner && canChangeAccess && member.role !== 'sponsor' && (

@@ -35,7 +35,11 @@ export function MembershipList({ memberships = [] }) {
             onPress={() => openTeam(membership.id)}
           />
         ))}
-      <ListRow icon="add" title="Join or create a team" onPress={() => navigation.navigate('AddTeam')} />
+      <ListRow
+        icon="add"
+        title="Join or create a team"
+        onPress={() => navigation.navigate('AddTeam')}
+      />
     </ListGroup>
   );
 }

@@ -17,7 +17,9 @@ export function RenameSheet({ label, initialValue, schema, onSave, onClose }) {
       isOpen
       title="Rename"
       onClose={onClose}
-      footer={<Button isFlexible label="Save" disabled={!name} isLoading={isSaving} onPress={saveName} />}
+      footer={
+        <Button isFlexible label="Save" disabled={!name} isLoading={isSaving} onPress={saveName} />
+      }
     >
       <TextField label={label} value={text} onChange={setText} error={error?.issues[0].message} />
     </Sheet>

@@ -12,7 +12,12 @@ export function TeamLogo({ name }) {
   const logoUri = useTeamLogo();
   return logoUri ? (
     <View style={styles.ground}>
-      <Image accessibilityLabel="Team logo" source={logoUri} contentFit="contain" style={styles.image} />
+      <Image
+        accessibilityLabel="Team logo"
+        source={logoUri}
+        contentFit="contain"
+        style={styles.image}
+      />
     </View>
   ) : (
     <Avatar name={name} size={SIZE} />
@@ -20,6 +25,12 @@ export function TeamLogo({ name }) {
 }
 
 const useStyles = createUseStyles((colors) => ({
-  ground: { width: SIZE, height: SIZE, padding: 5, borderRadius: RADII.card, backgroundColor: colors.mediaScrim },
+  ground: {
+    width: SIZE,
+    height: SIZE,
+    padding: 5,
+    borderRadius: RADII.card,
+    backgroundColor: colors.mediaScrim,
+  },
   image: { flex: 1 },
 }));

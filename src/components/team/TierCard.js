@@ -5,13 +5,19 @@ import { Badge, Card, Column, Icon, Row, Text } from '../common';
 
 function listFeatures(tier) {
   const { cars, events, mediaBytes } = TIER_LIMITS[tier];
-  const describeCount = (limit, noun) => (limit === Infinity ? `Unlimited ${noun}s` : formatCount(limit, noun));
+  const describeCount = (limit, noun) =>
+    limit === Infinity ? `Unlimited ${noun}s` : formatCount(limit, noun);
   const describeFeature = (feature, label) =>
-    hasTierFeature(tier, feature) ? { label } : { label: `No ${label.toLowerCase()}`, isMissing: true };
+    hasTierFeature(tier, feature)
+      ? { label }
+      : { label: `No ${label.toLowerCase()}`, isMissing: true };
   return [
     { label: describeCount(cars, 'car') },
     { label: describeCount(events, 'event') },
-    { label: mediaBytes === Infinity ? 'Unlimited media' : `${mediaBytes / BYTES_PER_GB} GB of media` },
+    {
+      label:
+        mediaBytes === Infinity ? 'Unlimited media' : `${mediaBytes / BYTES_PER_GB} GB of media`,
+    },
     describeFeature('scheduledPublishing', 'Scheduled publishing'),
     describeFeature('seasonComparison', 'Season comparison'),
   ];
@@ -29,7 +35,11 @@ export function TierCard({ tier, isCurrent, children }) {
       <Column gap="xs">
         {listFeatures(tier).map(({ label, isMissing }) => (
           <Row key={label}>
-            <Icon name={isMissing ? 'remove' : 'checkmark'} size={17} color={isMissing ? 'textMuted' : 'success'} />
+            <Icon
+              name={isMissing ? 'remove' : 'checkmark'}
+              size={17}
+              color={isMissing ? 'textMuted' : 'success'}
+            />
             <Text color={isMissing ? 'textMuted' : 'text'} style={{ flex: 1 }}>
               {label}
             </Text>

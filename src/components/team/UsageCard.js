@@ -13,10 +13,14 @@ function UsageRow({ label, used, limit, formatValue = String }) {
       <Row justify="space-between">
         <Text variant="bodyStrong">{label}</Text>
         <Text variant="secondaryStrong" color={isFull ? 'warning' : 'textMuted'}>
-          {isLimited ? `${formatValue(used)} of ${formatValue(limit)}` : `${formatValue(used)} · no limit`}
+          {isLimited
+            ? `${formatValue(used)} of ${formatValue(limit)}`
+            : `${formatValue(used)} · no limit`}
         </Text>
       </Row>
-      {isLimited && <ProgressBar label={label} fraction={used / limit} color={isFull ? 'warning' : 'action'} />}
+      {isLimited && (
+        <ProgressBar label={label} fraction={used / limit} color={isFull ? 'warning' : 'action'} />
+      )}
     </Column>
   );
 }
@@ -30,7 +34,12 @@ export function UsageCard({ tier }) {
     <Card>
       <UsageRow label="Cars" used={carCount} limit={limits.cars} />
       <UsageRow label="Events" used={eventCount} limit={limits.events} />
-      <UsageRow label="Media" used={mediaBytes} limit={limits.mediaBytes} formatValue={formatBytes} />
+      <UsageRow
+        label="Media"
+        used={mediaBytes}
+        limit={limits.mediaBytes}
+        formatValue={formatBytes}
+      />
     </Card>
   );
 }

@@ -10,7 +10,10 @@ export const ROLE_DESCRIPTIONS = {
 };
 
 export const ROLE_OPTIONS = INVITABLE_ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
-export const JOB_TITLE_OPTIONS = JOB_TITLES.map((value) => ({ value, label: JOB_TITLE_LABELS[value] }));
+export const JOB_TITLE_OPTIONS = JOB_TITLES.map((value) => ({
+  value,
+  label: JOB_TITLE_LABELS[value],
+}));
 
 export function describePosition({ role, jobTitle }) {
   return joinParts(ROLE_LABELS[role], jobTitle !== 'none' && JOB_TITLE_LABELS[jobTitle]);

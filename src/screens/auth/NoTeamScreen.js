@@ -15,7 +15,11 @@ export function NoTeamScreen() {
     </Row>
   );
   return (
-    <AuthLayout title="Choose your team" subtitle="Your account isn’t in a team right now" footer={footer}>
+    <AuthLayout
+      title="Choose your team"
+      subtitle="Your account isn’t in a team right now"
+      footer={footer}
+    >
       <MembershipForm />
     </AuthLayout>
   );

@@ -3,7 +3,12 @@ import { passwordResetSchema } from '@outlap/domain/accounts';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { CodeField, EmailField, FormError, PasswordField } from '../../components/auth/AccountFields';
+import {
+  CodeField,
+  EmailField,
+  FormError,
+  PasswordField,
+} from '../../components/auth/AccountFields';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { Button, Notice } from '../../components/common';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -32,7 +37,9 @@ export function ResetPasswordScreen({ navigation }) {
     <AuthLayout
       title="Reset your password"
       subtitle="This signs you out on your other phones"
-      footer={<Button variant="link" label="Back to sign-in" onPress={() => navigation.popTo('SignIn')} />}
+      footer={
+        <Button variant="link" label="Back to sign-in" onPress={() => navigation.popTo('SignIn')} />
+      }
     >
       <EmailField control={form.control} />
       {recipient && (

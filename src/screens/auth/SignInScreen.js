@@ -24,8 +24,16 @@ export function SignInScreen({ navigation }) {
   const footer = (
     <>
       <Row justify="space-between" isWrapping>
-        <Button variant="link" label="Create an account" onPress={() => navigation.navigate('SignUp')} />
-        <Button variant="link" label="Forgot password" onPress={() => navigation.navigate('ResetPassword')} />
+        <Button
+          variant="link"
+          label="Create an account"
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <Button
+          variant="link"
+          label="Forgot password"
+          onPress={() => navigation.navigate('ResetPassword')}
+        />
       </Row>
       {SignInExtras && <SignInExtras onSignIn={submitLogin} />}
     </>

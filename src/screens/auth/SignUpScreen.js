@@ -3,7 +3,13 @@ import { newAccountSchema, newPasswordSchema, TEAM_CHOICE_SCHEMAS } from '@outla
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { EmailField, FormError, NameField, PasswordField, TeamChoiceFields } from '../../components/auth/AccountFields';
+import {
+  EmailField,
+  FormError,
+  NameField,
+  PasswordField,
+  TeamChoiceFields,
+} from '../../components/auth/AccountFields';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { Button, SwitchRow } from '../../components/common';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -32,12 +38,20 @@ export function SignUpScreen({ navigation, route }) {
     <AuthLayout
       title="Create your account"
       subtitle="Start a team, or join yours"
-      footer={<Button variant="link" label="I have an account" onPress={() => navigation.popTo('SignIn')} />}
+      footer={
+        <Button
+          variant="link"
+          label="I have an account"
+          onPress={() => navigation.popTo('SignIn')}
+        />
+      }
     >
       <TeamChoiceFields control={form.control} mode={mode} onChangeMode={setMode} />
       <NameField control={form.control} />
       <EmailField control={form.control} />
-      {!usesPasskey && <PasswordField isNew control={form.control} name="password" label="Password" />}
+      {!usesPasskey && (
+        <PasswordField isNew control={form.control} name="password" label="Password" />
+      )}
       {passkeys?.isSupported() && (
         <SwitchRow title="Use a passkey instead" value={usesPasskey} onChange={setUsesPasskey} />
       )}

@@ -1,6 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, Card, ListBody, Notice, Screen, SectionLabel, Text } from '../../components/common';
+import {
+  Button,
+  Card,
+  ListBody,
+  Notice,
+  Screen,
+  SectionLabel,
+  Text,
+} from '../../components/common';
 import { ConnectionCard } from '../../components/sync/ConnectionCard';
 import { RefusedEditCard } from '../../components/sync/RefusedEditCard';
 import { UploadCard } from '../../components/sync/UploadCard';
@@ -67,20 +75,36 @@ function listRows(ops, uploads, cacheDamage) {
       ...listUploadRows(true),
     ]),
     ...createSection('Uploads', 'cloud-upload-outline', listUploadRows(false)),
-    ...createSection('Waiting to sync', 'time-outline', listOps('pending').map((op) => createRow(WaitingEditCard, op.id, { op }))),
+    ...createSection(
+      'Waiting to sync',
+      'time-outline',
+      listOps('pending').map((op) => createRow(WaitingEditCard, op.id, { op })),
+    ),
   ];
 }
 
 export function SyncScreen() {
   const dispatch = useDispatch();
-  const rows = listRows(useSelector(selectQueue), useSelector(selectUploads), useSelector(selectCacheDamage));
+  const rows = listRows(
+    useSelector(selectQueue),
+    useSelector(selectUploads),
+    useSelector(selectCacheDamage),
+  );
   const [requestSync, isSyncing] = useAction(() => dispatch(syncNow()));
 
   return (
     <Screen
       title="Sync"
       hasSyncBadge={false}
-      footer={<Button isFlexible icon="sync" label="Sync now" isLoading={isSyncing} onPress={requestSync} />}
+      footer={
+        <Button
+          isFlexible
+          icon="sync"
+          label="Sync now"
+          isLoading={isSyncing}
+          onPress={requestSync}
+        />
+      }
     >
       <ListBody
         needsRecords={false}

@@ -1,3 +1,5 @@
 import { SyncScreen } from './SyncScreen';
 
-export const syncRoutes = [{ name: 'Sync', component: SyncScreen, permission: 'account:use', path: 'sync' }];
+export const syncRoutes = [
+  { name: 'Sync', component: SyncScreen, permission: 'account:use', path: 'sync' },
+];

@@ -8,7 +8,9 @@ export function AddTeamScreen() {
   return (
     <Screen title="Join or create a team">
       <ScrollBody gap="lg">
-        <Text color="textMuted">You stay in your current team, and switch between teams in your profile.</Text>
+        <Text color="textMuted">
+          You stay in your current team, and switch between teams in your profile.
+        </Text>
         <MembershipForm key={member?.id} displayName={member?.displayName} />
       </ScrollBody>
     </Screen>

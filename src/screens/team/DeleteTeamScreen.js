@@ -17,7 +17,15 @@ export function DeleteTeamScreen() {
       title="Delete team"
       subtitle={teamName}
       footer={
-        <Button isFlexible variant="danger" icon="trash-outline" label="Delete for everyone" disabled={!isConfirmed} isLoading={isDeleting} onPress={submitDeletion} />
+        <Button
+          isFlexible
+          variant="danger"
+          icon="trash-outline"
+          label="Delete for everyone"
+          disabled={!isConfirmed}
+          isLoading={isDeleting}
+          onPress={submitDeletion}
+        />
       }
     >
       <ScrollBody gap="lg">
@@ -27,9 +35,16 @@ export function DeleteTeamScreen() {
           message="Every event, setup, lap, debrief, video and scheduled post is deleted, for all members and sponsors."
         />
         <Text color="textMuted">
-          Posts that are already live stay on their networks. To keep a copy of your records, export the team’s data first.
+          Posts that are already live stay on their networks. To keep a copy of your records, export
+          the team’s data first.
         </Text>
-        <TextField label="Team name" hint={`Type “${teamName}” to confirm.`} value={typedName} onChange={setTypedName} autoCorrect={false} />
+        <TextField
+          label="Team name"
+          hint={`Type “${teamName}” to confirm.`}
+          value={typedName}
+          onChange={setTypedName}
+          autoCorrect={false}
+        />
       </ScrollBody>
     </Screen>
   );

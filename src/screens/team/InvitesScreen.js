@@ -1,6 +1,16 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Button, ChipGroup, EmptyState, ErrorState, Field, Screen, ScrollBody, Sheet, SkeletonCards } from '../../components/common';
+import {
+  Button,
+  ChipGroup,
+  EmptyState,
+  ErrorState,
+  Field,
+  Screen,
+  ScrollBody,
+  Sheet,
+  SkeletonCards,
+} from '../../components/common';
 import { HAS_INVITED_NAME } from '../../components/team/FirstSteps';
 import { InviteCard } from '../../components/team/InviteCard';
 import { JOB_TITLE_OPTIONS, ROLE_DESCRIPTIONS, ROLE_OPTIONS } from '../../components/team/roles';
@@ -17,7 +27,9 @@ function NewInviteSheet({ onCreated, onClose }) {
   const [role, setRole] = useState('member');
   const [jobTitle, setJobTitle] = useState('none');
   const [submitInvite, isCreating] = useAction(async () => {
-    await dispatch(callApi(createInvite, { role, jobTitle: role === 'sponsor' ? 'none' : jobTitle }));
+    await dispatch(
+      callApi(createInvite, { role, jobTitle: role === 'sponsor' ? 'none' : jobTitle }),
+    );
     onCreated();
     onClose();
     await dispatch(saveLocalValue(HAS_INVITED_NAME, true));
@@ -28,14 +40,21 @@ function NewInviteSheet({ onCreated, onClose }) {
       isOpen
       title="New invite code"
       onClose={onClose}
-      footer={<Button isFlexible label="Create code" isLoading={isCreating} onPress={submitInvite} />}
+      footer={
+        <Button isFlexible label="Create code" isLoading={isCreating} onPress={submitInvite} />
+      }
     >
       <Field label="Role" hint={ROLE_DESCRIPTIONS[role]}>
         <ChipGroup label="Role" options={ROLE_OPTIONS} value={role} onChange={setRole} />
       </Field>
       {role !== 'sponsor' && (
         <Field label="Job title">
-          <ChipGroup label="Job title" options={JOB_TITLE_OPTIONS} value={jobTitle} onChange={setJobTitle} />
+          <ChipGroup
+            label="Job title"
+            options={JOB_TITLE_OPTIONS}
+            value={jobTitle}
+            onChange={setJobTitle}
+          />
         </Field>
       )}
     </Sheet>
@@ -65,7 +84,9 @@ export function InvitesScreen() {
     <Screen
       title="Invite codes"
       subtitle={teamName}
-      footer={<Button isFlexible icon="add" label="New invite code" onPress={() => setIsCreating(true)} />}
+      footer={
+        <Button isFlexible icon="add" label="New invite code" onPress={() => setIsCreating(true)} />
+      }
     >
       <ScrollBody>
         {isLoading && <SkeletonCards count={2} />}
@@ -78,7 +99,12 @@ export function InvitesScreen() {
           />
         )}
         {invites?.map((invite) => (
-          <InviteCard key={invite.code} invite={invite} teamName={teamName} onRevoke={() => requestRevocation(invite.code)} />
+          <InviteCard
+            key={invite.code}
+            invite={invite}
+            teamName={teamName}
+            onRevoke={() => requestRevocation(invite.code)}
+          />
         ))}
       </ScrollBody>
       {isCreating && <NewInviteSheet onCreated={reload} onClose={() => setIsCreating(false)} />}

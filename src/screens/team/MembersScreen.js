@@ -1,6 +1,16 @@
 import { ROLES } from '@outlap/domain/access';
 import { Fragment, useState } from 'react';
-import { Avatar, Button, FirstSyncGate, ListGroup, ListRow, RecordSyncBadge, Screen, ScrollBody, SectionLabel } from '../../components/common';
+import {
+  Avatar,
+  Button,
+  FirstSyncGate,
+  ListGroup,
+  ListRow,
+  RecordSyncBadge,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+} from '../../components/common';
 import { MemberSheet } from '../../components/team/MemberSheet';
 import { describePosition } from '../../components/team/roles';
 import { usePermission, useSignedInMember, useTeam } from '../../hooks/useMember';
@@ -12,7 +22,9 @@ const GROUPS = [
 ];
 
 function compareMembers(a, b) {
-  return ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.displayName.localeCompare(b.displayName);
+  return (
+    ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.displayName.localeCompare(b.displayName)
+  );
 }
 
 export function MembersScreen({ navigation }) {
@@ -37,19 +49,32 @@ export function MembersScreen({ navigation }) {
     <Screen
       title="Members"
       subtitle={useTeam()?.name}
-      footer={canManage && <Button isFlexible icon="person-add-outline" label="Invite someone" onPress={() => navigation.navigate('Invites')} />}
+      footer={
+        canManage && (
+          <Button
+            isFlexible
+            icon="person-add-outline"
+            label="Invite someone"
+            onPress={() => navigation.navigate('Invites')}
+          />
+        )
+      }
     >
       <FirstSyncGate>
         <ScrollBody isRefreshable>
-          {GROUPS.filter(({ isIncluded }) => members.some(isIncluded)).map(({ label, icon, isIncluded }) => (
-            <Fragment key={label}>
-              <SectionLabel icon={icon} label={label} />
-              <ListGroup>{members.filter(isIncluded).map(renderMember)}</ListGroup>
-            </Fragment>
-          ))}
+          {GROUPS.filter(({ isIncluded }) => members.some(isIncluded)).map(
+            ({ label, icon, isIncluded }) => (
+              <Fragment key={label}>
+                <SectionLabel icon={icon} label={label} />
+                <ListGroup>{members.filter(isIncluded).map(renderMember)}</ListGroup>
+              </Fragment>
+            ),
+          )}
         </ScrollBody>
       </FirstSyncGate>
-      {selectedMember && <MemberSheet member={selectedMember} onClose={() => setSelectedId(null)} />}
+      {selectedMember && (
+        <MemberSheet member={selectedMember} onClose={() => setSelectedId(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,16 @@
 import { useDispatch } from 'react-redux';
-import { Button, EmptyState, ErrorState, IconButton, ListGroup, ListRow, Notice, Screen, ScrollBody, SkeletonCards } from '../../components/common';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  ScrollBody,
+  SkeletonCards,
+} from '../../components/common';
 import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useApiQuery } from '../../hooks/useApiQuery';
@@ -15,7 +26,9 @@ export function PasskeysScreen() {
   const canAdd = Boolean(authenticator?.isSupported());
   const { data: passkeys, error, isLoading, reload } = useApiQuery(fetchPasskeys);
 
-  const [requestPasskey, isAdding] = useAction(() => dispatch(callApi(addPasskey, authenticator)).then(reload));
+  const [requestPasskey, isAdding] = useAction(() =>
+    dispatch(callApi(addPasskey, authenticator)).then(reload),
+  );
   const [requestRemoval] = useAction(async (id) => {
     const isConfirmed = await askConfirmation({
       title: 'Remove this passkey?',
@@ -29,14 +42,28 @@ export function PasskeysScreen() {
   return (
     <Screen
       title="Passkeys"
-      footer={canAdd && <Button isFlexible icon="finger-print" label="Add a passkey" isLoading={isAdding} onPress={requestPasskey} />}
+      footer={
+        canAdd && (
+          <Button
+            isFlexible
+            icon="finger-print"
+            label="Add a passkey"
+            isLoading={isAdding}
+            onPress={requestPasskey}
+          />
+        )
+      }
     >
       <ScrollBody>
         {!canAdd && <Notice tone="neutral" message="This phone can’t create passkeys." />}
         {isLoading && <SkeletonCards count={1} />}
         {error && !passkeys && <ErrorState error={error} onRetry={reload} />}
         {passkeys?.length === 0 && (
-          <EmptyState icon="finger-print" title="No passkeys yet" message="A passkey signs you in with your face, fingerprint or screen lock." />
+          <EmptyState
+            icon="finger-print"
+            title="No passkeys yet"
+            message="A passkey signs you in with your face, fingerprint or screen lock."
+          />
         )}
         {passkeys?.length > 0 && (
           <ListGroup>
@@ -46,7 +73,14 @@ export function PasskeysScreen() {
                 icon="finger-print"
                 title={`Added ${formatDate(createdAt)}`}
                 subtitle={lastUsedAt ? `Last used ${formatDateTime(lastUsedAt)}` : 'Not used yet'}
-                trailing={<IconButton icon="trash-outline" color="danger" label="Remove passkey" onPress={() => requestRemoval(id)} />}
+                trailing={
+                  <IconButton
+                    icon="trash-outline"
+                    color="danger"
+                    label="Remove passkey"
+                    onPress={() => requestRemoval(id)}
+                  />
+                }
               />
             ))}
           </ListGroup>

@@ -34,12 +34,22 @@ export function PasswordScreen({ navigation }) {
     <Screen
       title={hasPassword ? 'Change password' : 'Set a password'}
       footer={
-        <Button isFlexible label="Save password" isLoading={isSubmitting} onPress={form.handleSubmit((passwords) => submit(() => savePassword(passwords)))} />
+        <Button
+          isFlexible
+          label="Save password"
+          isLoading={isSubmitting}
+          onPress={form.handleSubmit((passwords) => submit(() => savePassword(passwords)))}
+        />
       }
     >
       <ScrollBody gap="lg">
-        <Text color="textMuted">Saving signs you out on your other phones. Their unsent edits wait for your next sign-in there.</Text>
-        {hasPassword && <PasswordField control={form.control} name="currentPassword" label="Current password" />}
+        <Text color="textMuted">
+          Saving signs you out on your other phones. Their unsent edits wait for your next sign-in
+          there.
+        </Text>
+        {hasPassword && (
+          <PasswordField control={form.control} name="currentPassword" label="Current password" />
+        )}
         <PasswordField isNew control={form.control} name="newPassword" label="New password" />
         <FormError error={error} />
       </ScrollBody>

@@ -1,7 +1,18 @@
 import { displayNameSchema } from '@outlap/domain/accounts';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { Avatar, Column, ListGroup, ListRow, RecordSyncBadge, Screen, ScrollBody, SectionLabel, SelectSheet, Text } from '../../components/common';
+import {
+  Avatar,
+  Column,
+  ListGroup,
+  ListRow,
+  RecordSyncBadge,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  SelectSheet,
+  Text,
+} from '../../components/common';
 import { ReminderSetting } from '../../components/events/ReminderSetting';
 import { UnitSettings } from '../../components/setup/UnitSettings';
 import { AccountExits } from '../../components/team/AccountExits';
@@ -28,8 +39,21 @@ function SelectRow({ title, icon, tone, options, value, onChange }) {
   const { label } = options.find((option) => option.value === value);
   return (
     <>
-      <ListRow icon={icon} tone={tone} title={title} value={label} onPress={() => setIsOpen(true)} />
-      <SelectSheet title={title} options={options} value={value} isOpen={isOpen} onChange={saveValue} onClose={() => setIsOpen(false)} />
+      <ListRow
+        icon={icon}
+        tone={tone}
+        title={title}
+        value={label}
+        onPress={() => setIsOpen(true)}
+      />
+      <SelectSheet
+        title={title}
+        options={options}
+        value={value}
+        isOpen={isOpen}
+        onChange={saveValue}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }
@@ -45,17 +69,39 @@ function PersonalDetails({ member, email, isCrew }) {
         <Text variant="heading" align="center">
           {member.displayName}
         </Text>
-        {email ? <Text color="textMuted" align="center">{email}</Text> : null}
+        {email ? (
+          <Text color="textMuted" align="center">
+            {email}
+          </Text>
+        ) : null}
         <RecordSyncBadge entity="member" id={member.id} />
       </Column>
       <ListGroup>
-        <ListRow icon="person-outline" title="Name" value={member.displayName} onPress={() => setIsRenaming(true)} />
+        <ListRow
+          icon="person-outline"
+          title="Name"
+          value={member.displayName}
+          onPress={() => setIsRenaming(true)}
+        />
         {isCrew && (
-          <SelectRow icon="construct-outline" tone="warning" title="Job title" options={JOB_TITLE_OPTIONS} value={member.jobTitle} onChange={(jobTitle) => saveMember({ jobTitle })} />
+          <SelectRow
+            icon="construct-outline"
+            tone="warning"
+            title="Job title"
+            options={JOB_TITLE_OPTIONS}
+            value={member.jobTitle}
+            onChange={(jobTitle) => saveMember({ jobTitle })}
+          />
         )}
       </ListGroup>
       {isRenaming && (
-        <RenameSheet label="Your name" initialValue={member.displayName} schema={displayNameSchema} onSave={(displayName) => saveMember({ displayName })} onClose={() => setIsRenaming(false)} />
+        <RenameSheet
+          label="Your name"
+          initialValue={member.displayName}
+          schema={displayNameSchema}
+          onSave={(displayName) => saveMember({ displayName })}
+          onClose={() => setIsRenaming(false)}
+        />
       )}
     </>
   );
@@ -74,7 +120,14 @@ export function ProfileScreen({ navigation }) {
         {member && <PersonalDetails member={member} email={account?.email} isCrew={isCrew} />}
         <SectionLabel icon="phone-portrait-outline" label="On this phone" />
         <ListGroup>
-          <SelectRow icon="contrast-outline" tone="best" title="Theme" options={THEME_OPTIONS} value={theme} onChange={(value) => dispatch(savePreferences({ theme: value }))} />
+          <SelectRow
+            icon="contrast-outline"
+            tone="best"
+            title="Theme"
+            options={THEME_OPTIONS}
+            value={theme}
+            onChange={(value) => dispatch(savePreferences({ theme: value }))}
+          />
           {isCrew && <ReminderSetting />}
         </ListGroup>
         {isCrew && <SectionLabel icon="speedometer-outline" label="Units" />}
@@ -83,8 +136,17 @@ export function ProfileScreen({ navigation }) {
         <MembershipList memberships={account?.memberships} />
         <SectionLabel icon="lock-closed-outline" label="Account" />
         <ListGroup>
-          <ListRow icon="lock-closed-outline" title="Password" onPress={() => navigation.navigate('Password')} />
-          <ListRow icon="finger-print" tone="success" title="Passkeys" onPress={() => navigation.navigate('Passkeys')} />
+          <ListRow
+            icon="lock-closed-outline"
+            title="Password"
+            onPress={() => navigation.navigate('Password')}
+          />
+          <ListRow
+            icon="finger-print"
+            tone="success"
+            title="Passkeys"
+            onPress={() => navigation.navigate('Passkeys')}
+          />
         </ListGroup>
         <AccountExits />
       </ScrollBody>

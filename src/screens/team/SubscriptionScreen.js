@@ -1,5 +1,13 @@
 import { TIERS } from '@outlap/domain/tiers';
-import { Button, FirstSyncGate, Notice, Screen, ScrollBody, SectionLabel, Text } from '../../components/common';
+import {
+  Button,
+  FirstSyncGate,
+  Notice,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  Text,
+} from '../../components/common';
 import { TierCard } from '../../components/team/TierCard';
 import { UsageCard } from '../../components/team/UsageCard';
 import { TIER_LABELS } from '../../config/labels';
@@ -10,7 +18,8 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { usePermission } from '../../hooks/useMember';
 import { useRecordsWhere } from '../../hooks/useRecords';
 
-const INVOICE_NOTE = 'No payment is taken in the app. Your order goes to whoever runs your Outlap server, and they invoice you.';
+const INVOICE_NOTE =
+  'No payment is taken in the app. Your order goes to whoever runs your Outlap server, and they invoice you.';
 const DOWNGRADE_NOTE = 'Nothing is deleted. You only can’t add more than the plan includes.';
 
 export function SubscriptionScreen() {
@@ -20,7 +29,8 @@ export function SubscriptionScreen() {
   const [owner] = useRecordsWhere('member', 'role', 'owner');
   const { tier, purchaseTier, restoreTier } = useBilling();
   const isUpgrade = (otherTier) => TIERS.indexOf(otherTier) > TIERS.indexOf(tier);
-  const getOrderLabel = (otherTier) => `${isUpgrade(otherTier) ? 'Upgrade' : 'Change'} to ${TIER_LABELS[otherTier]}`;
+  const getOrderLabel = (otherTier) =>
+    `${isUpgrade(otherTier) ? 'Upgrade' : 'Change'} to ${TIER_LABELS[otherTier]}`;
 
   const [placeOrder, isOrdering] = useAction(async (sendOrder) => {
     showToast(`Your team is on ${TIER_LABELS[await sendOrder()]}`);
@@ -39,7 +49,9 @@ export function SubscriptionScreen() {
     <Screen title="Subscription">
       <FirstSyncGate>
         <ScrollBody isRefreshable>
-          {!isOwner && <Notice message={`Only the owner can change the plan. Ask ${owner?.displayName}.`} />}
+          {!isOwner && (
+            <Notice message={`Only the owner can change the plan. Ask ${owner?.displayName}.`} />
+          )}
           <SectionLabel icon="speedometer-outline" label="Usage" />
           {tier && <UsageCard tier={tier} />}
           <SectionLabel icon="ribbon-outline" label="Plans" />
@@ -58,7 +70,13 @@ export function SubscriptionScreen() {
           <Text variant="secondary" color="textMuted" align="center">
             {INVOICE_NOTE}
           </Text>
-          {isOwner && <Button variant="link" label="Restore my last order" onPress={() => placeOrder(restoreTier)} />}
+          {isOwner && (
+            <Button
+              variant="link"
+              label="Restore my last order"
+              onPress={() => placeOrder(restoreTier)}
+            />
+          )}
         </ScrollBody>
       </FirstSyncGate>
     </Screen>

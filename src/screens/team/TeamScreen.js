@@ -1,7 +1,21 @@
 import { teamNameSchema } from '@outlap/domain/accounts';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Badge, Card, Column, FirstSyncGate, IconButton, ListGroup, ListRow, RecordSyncBadge, Row, Screen, ScrollBody, SectionLabel, Text } from '../../components/common';
+import {
+  Badge,
+  Card,
+  Column,
+  FirstSyncGate,
+  IconButton,
+  ListGroup,
+  ListRow,
+  RecordSyncBadge,
+  Row,
+  Screen,
+  ScrollBody,
+  SectionLabel,
+  Text,
+} from '../../components/common';
 import { DangerRow, DeleteAccountRow } from '../../components/team/AccountExits';
 import { RenameSheet } from '../../components/team/RenameSheet';
 import { TeamLogo } from '../../components/team/TeamLogo';
@@ -29,7 +43,12 @@ function TeamCard({ team, canManage }) {
           </Row>
         </Column>
         {canManage && (
-          <IconButton icon="create-outline" color="textMuted" label="Rename team" onPress={() => setIsRenaming(true)} />
+          <IconButton
+            icon="create-outline"
+            color="textMuted"
+            label="Rename team"
+            onPress={() => setIsRenaming(true)}
+          />
         )}
       </Row>
       {isRenaming && (
@@ -57,7 +76,9 @@ function ExportRow() {
       icon="download-outline"
       tone="neutral"
       title="Export team data"
-      subtitle={isExporting ? 'Preparing the export…' : 'Everything as JSON, setups and laps as CSV'}
+      subtitle={
+        isExporting ? 'Preparing the export…' : 'Everything as JSON, setups and laps as CSV'
+      }
       onPress={shareExport}
     />
   );
@@ -77,26 +98,58 @@ export function TeamScreen({ navigation }) {
           {team && <TeamCard team={team} canManage={canManage} />}
           <SectionLabel icon="people-outline" label="People" />
           <ListGroup>
-            <ListRow icon="people-outline" title="Members" value={String(memberCount)} onPress={linkTo('Members')} />
-            {canManage && <ListRow icon="ticket-outline" tone="success" title="Invite codes" onPress={linkTo('Invites')} />}
+            <ListRow
+              icon="people-outline"
+              title="Members"
+              value={String(memberCount)}
+              onPress={linkTo('Members')}
+            />
+            {canManage && (
+              <ListRow
+                icon="ticket-outline"
+                tone="success"
+                title="Invite codes"
+                onPress={linkTo('Invites')}
+              />
+            )}
           </ListGroup>
           {canManage && (
             <>
               <SectionLabel icon="megaphone-outline" label="Publishing" />
               <ListGroup>
-                <ListRow icon="image-outline" tone="best" title="Logo and watermark" onPress={linkTo('WatermarkSettings')} />
-                <ListRow icon="share-social-outline" tone="warning" title="Social accounts" onPress={linkTo('SocialAccounts')} />
+                <ListRow
+                  icon="image-outline"
+                  tone="best"
+                  title="Logo and watermark"
+                  onPress={linkTo('WatermarkSettings')}
+                />
+                <ListRow
+                  icon="share-social-outline"
+                  tone="warning"
+                  title="Social accounts"
+                  onPress={linkTo('SocialAccounts')}
+                />
               </ListGroup>
             </>
           )}
-          <SectionLabel icon="shield-checkmark-outline" label={canManage ? 'Plan and data' : 'Your data'} />
+          <SectionLabel
+            icon="shield-checkmark-outline"
+            label={canManage ? 'Plan and data' : 'Your data'}
+          />
           <ListGroup>
             {canManage && (
-              <ListRow icon="ribbon-outline" title="Subscription" value={TIER_LABELS[team?.tier]} onPress={linkTo('Subscription')} />
+              <ListRow
+                icon="ribbon-outline"
+                title="Subscription"
+                value={TIER_LABELS[team?.tier]}
+                onPress={linkTo('Subscription')}
+              />
             )}
             {canManage && <ExportRow />}
             <DeleteAccountRow />
-            {isOwner && <DangerRow icon="trash-outline" title="Delete team" onPress={linkTo('DeleteTeam')} />}
+            {isOwner && (
+              <DangerRow icon="trash-outline" title="Delete team" onPress={linkTo('DeleteTeam')} />
+            )}
           </ListGroup>
         </ScrollBody>
       </FirstSyncGate>

@@ -12,7 +12,12 @@ const settingsRoutes = [
   { name: 'Team', component: TeamScreen, permission: 'team:read', path: 'team' },
   { name: 'Members', component: MembersScreen, permission: 'team:read', path: 'team/members' },
   { name: 'Invites', component: InvitesScreen, permission: 'team:manage', path: 'team/invites' },
-  { name: 'Subscription', component: SubscriptionScreen, permission: 'team:manage', path: 'team/subscription' },
+  {
+    name: 'Subscription',
+    component: SubscriptionScreen,
+    permission: 'team:manage',
+    path: 'team/subscription',
+  },
   { name: 'DeleteTeam', component: DeleteTeamScreen, permission: 'team:own', path: 'team/delete' },
 ].map((route) => ({ ...route, tab: 'TeamTab' }));
 

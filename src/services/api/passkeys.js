@@ -8,7 +8,8 @@ export async function requestPasskeySignIn(publicApi, passkeys, { account, prefe
   const { challengeId, options } = await publicApi.post('/auth/passkey/options', { account });
   const response = await (account ? passkeys.createCredential : passkeys.getCredential)(options);
   return (
-    response && publicApi.post('/auth/passkey', { challengeId, response, account, preferredMemberId })
+    response &&
+    publicApi.post('/auth/passkey', { challengeId, response, account, preferredMemberId })
   );
 }
 

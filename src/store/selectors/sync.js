@@ -30,20 +30,25 @@ export function selectRecordSyncStatus(state, entity, id) {
 }
 
 export const LAST_SYNC_NAME = 'lastSyncAt';
-export const selectLastSyncTime = (state) => state.sync.lastSuccessAt ?? state.local[LAST_SYNC_NAME];
+export const selectLastSyncTime = (state) =>
+  state.sync.lastSuccessAt ?? state.local[LAST_SYNC_NAME];
 
 export const selectCacheDamage = (state) => state.local[CACHE_DAMAGE_NAME];
 
-export const selectSyncCounts = createSelector([selectQueue, selectUploads, selectCacheDamage], (ops, uploads, cacheDamage) => {
-  const countOps = (status) => ops.filter((op) => op.status === status).length;
-  const heldSheetIds = new Set(ops.filter((op) => op.status === 'held').map((op) => op.entityId));
-  const failedUploadCount = uploads.filter((upload) => upload.status === 'failed').length;
-  return {
-    unsentCount: ops.length + uploads.length,
-    waitingCount: countOps('pending') + uploads.length - failedUploadCount,
-    attentionCount: countOps('rejected') + heldSheetIds.size + failedUploadCount + (cacheDamage ? 1 : 0),
-  };
-});
+export const selectSyncCounts = createSelector(
+  [selectQueue, selectUploads, selectCacheDamage],
+  (ops, uploads, cacheDamage) => {
+    const countOps = (status) => ops.filter((op) => op.status === status).length;
+    const heldSheetIds = new Set(ops.filter((op) => op.status === 'held').map((op) => op.entityId));
+    const failedUploadCount = uploads.filter((upload) => upload.status === 'failed').length;
+    return {
+      unsentCount: ops.length + uploads.length,
+      waitingCount: countOps('pending') + uploads.length - failedUploadCount,
+      attentionCount:
+        countOps('rejected') + heldSheetIds.size + failedUploadCount + (cacheDamage ? 1 : 0),
+    };
+  },
+);
 
 /** Returns the fields of a held sheet (see listMergeFields), or undefined when it is not held. */
 export const selectHeldMergeFields = createSelector(

@@ -72,7 +72,9 @@ export const deleteTeam = (teamName) => endMembership(requestTeamDeletion, teamN
 /** Resolves to the number of edits and uploads, in all of the account's teams, that are unsent. */
 export function countUnsentWork() {
   return async (_dispatch, getState, services) => {
-    const counts = await Promise.all(listLinkedCaches(getState(), services).map(countUnsentEntries));
+    const counts = await Promise.all(
+      listLinkedCaches(getState(), services).map(countUnsentEntries),
+    );
     return counts.reduce((sum, count) => sum + count, selectSyncCounts(getState()).unsentCount);
   };
 }

@@ -26,7 +26,8 @@ export const signIn = ({ email, password }) =>
     requestSignIn(publicApi, { email, password, preferredMemberId }),
   );
 
-export const signUp = (account) => authenticate(({ publicApi }) => requestSignUp(publicApi, account));
+export const signUp = (account) =>
+  authenticate(({ publicApi }) => requestSignUp(publicApi, account));
 
 /** With `account`, it signs up with a new passkey. */
 export const signInWithPasskey = (account) =>

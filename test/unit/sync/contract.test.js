@@ -11,7 +11,9 @@ const fakeApi = createFakeApi();
 async function sendToFake(method, url, options) {
   const [path, queryText] = url.split('?');
   const query = Object.fromEntries(new URLSearchParams(queryText));
-  return JSON.parse(JSON.stringify(await fakeApi.handleRequest({ method, path, query, ...options })));
+  return JSON.parse(
+    JSON.stringify(await fakeApi.handleRequest({ method, path, query, ...options })),
+  );
 }
 
 describe.each([
@@ -19,8 +21,14 @@ describe.each([
   ['in-memory API', sendToFake],
 ])('%s', (_name, send) => {
   async function signUp(teamChoice = { teamName: 'Team' }) {
-    const account = { email: `${randomUUID()}@example.com`, password: DEV_PASSWORD, displayName: 'User' };
-    const { accessToken, member } = (await send('POST', '/auth/signup', { body: { ...account, ...teamChoice } })).body;
+    const account = {
+      email: `${randomUUID()}@example.com`,
+      password: DEV_PASSWORD,
+      displayName: 'User',
+    };
+    const { accessToken, member } = (
+      await send('POST', '/auth/signup', { body: { ...account, ...teamChoice } })
+    ).body;
     const request = (method, path, body) => send(method, path, { body, accessToken });
     const push = (...ops) => request('POST', '/sync/ops', { ops });
     return {
@@ -28,7 +36,8 @@ describe.each([
       push,
       pushOne: async (...opArguments) => (await push(createOp(...opArguments))).body.results[0],
       pull: async (since) => (await request('GET', since ? `/sync?since=${since}` : '/sync')).body,
-      invite: async (role) => signUp({ inviteCode: (await request('POST', '/invites', { role })).body.code }),
+      invite: async (role) =>
+        signUp({ inviteCode: (await request('POST', '/invites', { role })).body.code }),
     };
   }
 
@@ -55,7 +64,12 @@ describe.each([
     await owner.pushOne('update', 'car', carId, { name: 'Spare' }, 1);
 
     expect((await owner.pull(cursor)).changes).toMatchObject([
-      { entity: 'car', id: carId, deleted: false, record: { name: 'Spare', number: '27', version: 2 } },
+      {
+        entity: 'car',
+        id: carId,
+        deleted: false,
+        record: { name: 'Spare', number: '27', version: 2 },
+      },
     ]);
   });
 
@@ -83,7 +97,10 @@ describe.each([
 
     expect(response).toMatchObject({
       status: 409,
-      body: { results: [{ status: 'applied' }], conflict: { id: staleOp.id, record: { name: 'Theirs' } } },
+      body: {
+        results: [{ status: 'applied' }],
+        conflict: { id: staleOp.id, record: { name: 'Theirs' } },
+      },
     });
   });
 
@@ -92,7 +109,10 @@ describe.each([
     const replayedOp = createOp('update', 'car', carId, { name: 'First' }, 1);
     await owner.push(replayedOp);
 
-    const response = await owner.push(replayedOp, createOp('update', 'car', carId, { name: 'Second' }, 1));
+    const response = await owner.push(
+      replayedOp,
+      createOp('update', 'car', carId, { name: 'Second' }, 1),
+    );
 
     expect(response.status).toBe(200);
   });
@@ -101,7 +121,9 @@ describe.each([
     const { owner, sessionId } = await createWeekend();
     const changes = [createPressureChange(1.5, 1.7)];
 
-    expect((await owner.push(createOp('update', 'setupSheet', sessionId, { changes }, 1))).status).toBe(409);
+    expect(
+      (await owner.push(createOp('update', 'setupSheet', sessionId, { changes }, 1))).status,
+    ).toBe(409);
   });
 
   test('a second create of a session’s sheet is a conflict', async () => {
@@ -120,7 +142,12 @@ describe.each([
       createOp('create', 'car', randomUUID(), CAR),
     );
 
-    expect(body.results.map((result) => result.error?.code)).toEqual(['invalid', 'invalid', 'invalid', undefined]);
+    expect(body.results.map((result) => result.error?.code)).toEqual([
+      'invalid',
+      'invalid',
+      'invalid',
+      undefined,
+    ]);
   });
 
   test('a deletion leaves tombstones for the record and its descendants', async () => {
@@ -141,7 +168,9 @@ describe.each([
     const { owner, eventId } = await createWeekend();
     await owner.pushOne('delete', 'event', eventId);
 
-    expect((await owner.pushOne('update', 'event', eventId, { name: 'Late' }, 1)).error.code).toBe('deleted');
+    expect((await owner.pushOne('update', 'event', eventId, { name: 'Late' }, 1)).error.code).toBe(
+      'deleted',
+    );
   });
 
   test('a late child is rejected with parent_deleted', async () => {
@@ -156,7 +185,10 @@ describe.each([
   test('a payload cannot set a server-owned field', async () => {
     const owner = await signUp();
 
-    const { record } = await owner.pushOne('update', 'team', owner.member.teamId, { name: 'Renamed', tier: 'pro' });
+    const { record } = await owner.pushOne('update', 'team', owner.member.teamId, {
+      name: 'Renamed',
+      tier: 'pro',
+    });
 
     expect(record).toMatchObject({ name: 'Renamed', tier: 'free' });
   });

@@ -26,7 +26,12 @@ const ACTION_WEIGHTS = {
 };
 
 const stepArbitrary = fc.record({
-  action: fc.oneof(...Object.entries(ACTION_WEIGHTS).map(([name, weight]) => ({ arbitrary: fc.constant(name), weight }))),
+  action: fc.oneof(
+    ...Object.entries(ACTION_WEIGHTS).map(([name, weight]) => ({
+      arbitrary: fc.constant(name),
+      weight,
+    })),
+  ),
   deviceIndex: fc.nat(2),
   targetIndex: fc.nat(3),
   wheelPosition: fc.constantFrom(...WHEEL_POSITIONS),
@@ -35,27 +40,37 @@ const stepArbitrary = fc.record({
   role: fc.constantFrom('admin', 'member', 'sponsor'),
   writeCount: fc.nat(6),
   clockOffsetMs: fc.constantFrom(-YEAR_MS, YEAR_MS),
-  networkFaults: fc.array(fc.constantFrom('none', 'partition', 'loseResponse', 'duplicateRequest', 'delayRequest'), { maxLength: 3 }),
+  networkFaults: fc.array(
+    fc.constantFrom('none', 'partition', 'loseResponse', 'duplicateRequest', 'delayRequest'),
+    { maxLength: 3 },
+  ),
 });
 
 const server = setUpRealServer();
 
 const sortById = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
 const listLiveRecords = (changes, entity) =>
-  changes.filter((change) => change.entity === entity && !change.deleted).map(({ record }) => record);
+  changes
+    .filter((change) => change.entity === entity && !change.deleted)
+    .map(({ record }) => record);
 
 async function expectDevicesToMatchServer({ users, devices }) {
   for (const [index, { store }] of devices.entries()) {
     const { changes } = await users[index].pullChanges();
     expect(store.getState().queue.filter((op) => op.status !== 'rejected')).toEqual([]);
     for (const entity of ['member', 'event', 'session', 'setupSheet', 'setupChange']) {
-      expect(sortById(store.listRecords(entity))).toEqual(sortById(listLiveRecords(changes, entity)));
+      expect(sortById(store.listRecords(entity))).toEqual(
+        sortById(listLiveRecords(changes, entity)),
+      );
     }
   }
 }
 
 function expectNoSavedEditToBeLost({ devices, savedOps, appliedOps, abandonedChangeIds }) {
-  const accountedOps = [...appliedOps.values(), ...devices.flatMap(({ store }) => store.getState().queue)];
+  const accountedOps = [
+    ...appliedOps.values(),
+    ...devices.flatMap(({ store }) => store.getState().queue),
+  ];
   // A sheet edit is known by its change, because a merge may rewrite its op.
   const getEditId = (op) => op.payload.changes?.[0]?.id ?? op.id;
   const accountedIds = new Set([...accountedOps.map(getEditId), ...abandonedChangeIds]);
@@ -65,7 +80,9 @@ function expectNoSavedEditToBeLost({ devices, savedOps, appliedOps, abandonedCha
 }
 
 function expectLastWriteOnce(event, appliedOps) {
-  const updates = appliedOps.filter((op) => op.entityId === event.id && op.op === 'update').sort((a, b) => a.version - b.version);
+  const updates = appliedOps
+    .filter((op) => op.entityId === event.id && op.op === 'update')
+    .sort((a, b) => a.version - b.version);
 
   expect(event.version).toBe(1 + updates.length);
   expect(event).toMatchObject(Object.assign({}, ...updates.map((op) => op.payload)));
@@ -73,13 +90,18 @@ function expectLastWriteOnce(event, appliedOps) {
 
 /** The log of each field leads from empty to the sheet's value, through every applied change. */
 function expectUnbrokenChangeLog(sheet, changeLog, appliedOps) {
-  const appliedChanges = appliedOps.filter((op) => op.entityId === sheet.id).flatMap((op) => op.payload.changes ?? []);
+  const appliedChanges = appliedOps
+    .filter((op) => op.entityId === sheet.id)
+    .flatMap((op) => op.payload.changes ?? []);
   const sheetLog = changeLog.filter((change) => change.sheetId === sheet.id);
   expect(sheetLog.map(({ id }) => id).sort()).toEqual(appliedChanges.map(({ id }) => id).sort());
 
   for (const path of WHEEL_POSITIONS.map((position) => `tires.coldPressure.${position}`)) {
     const fieldLog = sheetLog.filter((change) => change.path === path);
-    const finalValue = fieldLog.reduce((value) => fieldLog.find((change) => change.oldValue === value)?.newValue, null);
+    const finalValue = fieldLog.reduce(
+      (value) => fieldLog.find((change) => change.oldValue === value)?.newValue,
+      null,
+    );
     expect(finalValue).toBe(getFieldValue(sheet.sections, path));
   }
 }
@@ -107,7 +129,11 @@ test(
   'three devices converge, and each saved edit is applied once, superseded or listed as refused',
   async () => {
     const scheduleArbitrary = fc.array(stepArbitrary, { minLength: 20, maxLength: 50 });
-    await fc.assert(fc.asyncProperty(scheduleArbitrary, checkSchedule), { seed: SEED, numRuns: SCHEDULE_COUNT, endOnFailure: true });
+    await fc.assert(fc.asyncProperty(scheduleArbitrary, checkSchedule), {
+      seed: SEED,
+      numRuns: SCHEDULE_COUNT,
+      endOnFailure: true,
+    });
   },
   SCHEDULE_COUNT * 20_000,
 );

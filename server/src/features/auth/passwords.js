@@ -36,7 +36,10 @@ async function replacePassword(transaction, { userId, passwordHash, keptSignInId
 export async function changePassword({ database, passwordHasher }, { userId, signInId }, body) {
   const { currentPassword, newPassword } = parseInput(passwordChangeSchema, body);
   const user = await selectUser(database, userId);
-  if (user.passwordHash && !(await passwordHasher.verifyPassword(currentPassword, user.passwordHash))) {
+  if (
+    user.passwordHash &&
+    !(await passwordHasher.verifyPassword(currentPassword, user.passwordHash))
+  ) {
     throw new HttpError(403, 'wrong_password', 'currentPassword is wrong');
   }
   const passwordHash = await passwordHasher.hashPassword(newPassword);

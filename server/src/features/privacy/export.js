@@ -43,5 +43,8 @@ export async function exportTeam({ database, storage, jobQueue, fileSigner, cloc
   );
   const fileName = `outlap-export-${exportedAt.slice(0, 10)}.zip`;
   await storage.writeAtomically(`${directoryKey}/${fileName}`, (path) => writeFile(path, archive));
-  return { fileName, path: fileSigner.createSignedPath(`${directoryKey}/${fileName}`, LINK_LIFETIME_SEC) };
+  return {
+    fileName,
+    path: fileSigner.createSignedPath(`${directoryKey}/${fileName}`, LINK_LIFETIME_SEC),
+  };
 }

@@ -74,10 +74,10 @@ export function selectValidInvites(transaction, now) {
 }
 
 export function deleteInvite(transaction, code) {
-  return transaction.queryOne('DELETE FROM invites WHERE team_id = $1 AND code = $2 RETURNING code', [
-    transaction.teamId,
-    code,
-  ]);
+  return transaction.queryOne(
+    'DELETE FROM invites WHERE team_id = $1 AND code = $2 RETURNING code',
+    [transaction.teamId, code],
+  );
 }
 
 export function deleteAllInvites(transaction) {
