@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useAdapters } from '../hooks/useAdapters';
 import { useSignedInMember } from '../hooks/useMember';
@@ -10,6 +10,7 @@ import { authRoutes } from '../screens/auth/routes';
 import { useTheme } from '../theme';
 import { createLinking } from './linking';
 import { MainNavigator } from './MainNavigator';
+import { listVisibleTabs } from './visibleTabs';
 
 const Stack = createNativeStackNavigator();
 const DOCUMENT_TITLE = { enabled: false };
@@ -39,12 +40,17 @@ export function RootNavigator() {
   const { linkPrefixes } = useAdapters();
   const linking = useMemo(() => createLinking(linkPrefixes, member), [linkPrefixes, member]);
 
-  // The key drops every screen of the previous member. The new container reads the launch link
-  // again, so a link that led to Sign-in opens afterwards.
+  // The launch link waits for a sign-in, and opens for that first member only.
+  const [isLaunchLinkUsed, setIsLaunchLinkUsed] = useState(false);
+  const homeRoute = member ? listVisibleTabs(member)[0] : authRoutes[0];
+
+  // The key drops every screen of the previous member.
   return (
     <NavigationContainer
       key={member?.id}
       linking={linking}
+      initialState={isLaunchLinkUsed ? { routes: [{ name: homeRoute.name }] } : undefined}
+      onReady={() => member && setIsLaunchLinkUsed(true)}
       theme={createNavigationTheme(theme)}
       documentTitle={DOCUMENT_TITLE}
     >

@@ -14,7 +14,11 @@ test('a code from an admin lets a driver join', async ({ createOwner, openApp })
   await getButton(adminPage, 'New invite code').click();
   await adminPage.getByRole('radio', { name: 'Driver' }).click();
   await getButton(adminPage, 'Create code').click();
-  const inviteCode = await adminPage.getByText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+  await expect(adminPage.getByText('Member · Driver')).toBeVisible();
+  const inviteCode = await adminPage
+    .getByText(/^\w{4}-\w{4}-\w{4}$/)
+    .first()
+    .textContent();
 
   const page = await openApp(null);
   await signUpThroughScreens(page, { inviteCode });
