@@ -24,7 +24,7 @@ test('setup sheet', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.admin, `/sheets/${findSession(demo, 'Qualifying').id}`);
   await expect(getField(page, 'Cold pressure FL')).toBeVisible();
   await captureScreen(page, 'setups/tires');
-  await page.getByText('To reach the hot target').scrollIntoViewIfNeeded();
+  await page.getByText('For the hot target').scrollIntoViewIfNeeded();
   await captureScreen(page, 'setups/pressure-suggestion');
   for (const name of ['Build', 'Chassis', 'Gearing', 'Suspension', 'Scales', 'Safety']) {
     await openTab(page, name);

@@ -61,6 +61,7 @@ export function createDrySections(carIndex, formatDate) {
     },
     scales: {
       cornerWeight: toWheels(310 + extraKg, 306 + extraKg, 391, 384),
+      weighedAt: `${formatDate(-30)}T09:00:00.000Z`,
       includesDriver: true,
       driverWeight: [78, 64][carIndex],
       fuelVolume: 30,

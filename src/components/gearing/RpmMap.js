@@ -8,12 +8,13 @@ import { formatCount } from '../../utils/format';
 import { TrackMap } from '../charts/TrackMap';
 import { Card, Row, Text } from '../common';
 
-const SCALE_STYLE = { height: 8, borderRadius: RADII.pill, overflow: 'hidden' };
+const MIN_RPM_FRACTION = 0.6;
+const SCALE_STYLE = { gap: 0, borderRadius: RADII.pill, overflow: 'hidden' };
 
-/** The lap's line, colored from about half the rev limit up to it, and red above it. */
+/** The lap's line, colored by rpm up to the rev limit, and red above it. */
 export function RpmMap({ layout, drivenLap, result, revLimit }) {
   const { colors } = useTheme();
-  const minRpm = Math.floor(revLimit / 2000) * 1000;
+  const minRpm = Math.floor((revLimit * MIN_RPM_FRACTION) / 500) * 500;
   const paths = useMemo(() => {
     const scale = { minRpm, revLimit, levelCount: RPM_COLORS.length };
     // Red is drawn last, so that no other color covers it.
@@ -26,7 +27,7 @@ export function RpmMap({ layout, drivenLap, result, revLimit }) {
   return (
     <Card>
       <TrackMap layout={layout} paths={paths} accessibilityLabel={`RPM map with ${zoneText}`} />
-      <Row style={SCALE_STYLE} gap={null}>
+      <Row style={SCALE_STYLE}>
         {RPM_COLORS.map((color) => (
           <View key={color} style={{ flex: 1, height: 8, backgroundColor: color }} />
         ))}

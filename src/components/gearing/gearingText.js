@@ -11,12 +11,21 @@ export const RATING_BADGES = {
 
 /** What to correct for each result of findInvalidGearingInput, and in which panel. */
 export const INVALID_INPUTS = {
-  tireCircumferenceM: { panel: 'shared', message: 'Enter a tire circumference from 1.0 to 3.0 m.' },
+  tireCircumferenceM: {
+    panel: 'shared',
+    message: 'Enter a tire circumference from 1.0 to 3.0\u00a0m.',
+  },
   revLimit: { panel: 'shared', message: 'Enter the rev limit.' },
   shiftRpm: { panel: 'shared', message: 'Enter an upshift rpm above zero, or leave it empty.' },
   finalDrive: { panel: 'candidate', message: 'Enter the final drive, or both sprockets.' },
-  primaryRatio: { panel: 'candidate', message: 'Enter a primary gear above zero, or leave it empty.' },
-  gearRatios: { panel: 'candidate', message: 'Enter every gear’s ratio, each smaller than the last.' },
+  primaryRatio: {
+    panel: 'candidate',
+    message: 'Enter a primary gear above zero, or leave it empty.',
+  },
+  gearRatios: {
+    panel: 'candidate',
+    message: 'Enter every gear’s ratio, each smaller than the last.',
+  },
 };
 
 export const formatRatio = (ratio) => formatDecimal(ratio, 3).replace(/0$/, '');

@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import { useSetupFormat } from '../../hooks/useSetupFormat';
 import { createUseStyles, SPACING } from '../../theme';
-import { Column, Divider, Icon, Row, SectionLabel, Text } from '../common';
+import { Divider, Icon, Row, SectionLabel, Text } from '../common';
 import { SECTION_ICONS } from './sectionIcons';
 
 /** One field with its old and new value. `isComparison` drops the strike-through of the old one. */
@@ -22,27 +22,29 @@ export function SetupDiffRow({ change, detail, action, timezone, isComparison = 
         aria-label={[`${label}: from ${oldText} to ${newText}`, detail].filter(Boolean).join(', ')}
         style={styles.content}
       >
-        <Column style={styles.label}>
-          <Text variant="bodyStrong">{label}</Text>
-          {detail ? (
-            <Text variant="secondary" color="textMuted">
-              {detail}
+        <Row isWrapping justify="flex-end" style={styles.line}>
+          <Text variant="bodyStrong" style={styles.label}>
+            {label}
+          </Text>
+          <Row gap="xs" style={styles.values}>
+            <Text
+              color="textMuted"
+              numberOfLines={3}
+              style={[styles.value, oldValue !== null && !isComparison && styles.replaced]}
+            >
+              {oldText}
             </Text>
-          ) : null}
-        </Column>
-        <Row gap="xs" style={styles.values}>
-          <Text
-            color="textMuted"
-            numberOfLines={3}
-            style={[styles.value, oldValue !== null && !isComparison && styles.replaced]}
-          >
-            {oldText}
-          </Text>
-          <Icon name="arrow-forward" size={14} color="textMuted" />
-          <Text variant="bodyStrong" color="warning" numberOfLines={3} style={styles.value}>
-            {newText}
-          </Text>
+            <Icon name="arrow-forward" size={14} color="textMuted" />
+            <Text variant="bodyStrong" color="warning" numberOfLines={3} style={styles.value}>
+              {newText}
+            </Text>
+          </Row>
         </Row>
+        {detail ? (
+          <Text variant="secondary" color="textMuted">
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {action}
     </Row>
@@ -87,17 +89,8 @@ export function SetupDiffList({
 }
 
 const useStyles = createUseStyles(() => ({
-  content: {
-    flex: 1,
-    minHeight: 48,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
-    paddingVertical: 6,
-  },
+  content: { flex: 1, minHeight: 48, justifyContent: 'center', paddingVertical: SPACING.sm },
+  line: { rowGap: 0 },
   label: { flexGrow: 1, flexBasis: 110 },
   values: { maxWidth: '100%' },
   value: { flexShrink: 1 },

@@ -50,7 +50,9 @@ function InputRows({ study: { lap, topSpeedLap, drivenLap }, candidate, onOpenPa
         title={`Edit candidate ${candidate.name}`}
         subtitle={joinParts(
           drive && `Drive ${drive}`,
-          gearRatios.length > 1 ? gearRatios.filter(Boolean).map(formatRatio).join(', ') : 'one gear',
+          gearRatios.length > 1
+            ? gearRatios.filter(Boolean).map(formatRatio).join(', ')
+            : 'one gear',
         )}
         onPress={() => onOpenPanel('candidate')}
       />
@@ -69,7 +71,7 @@ function InputRows({ study: { lap, topSpeedLap, drivenLap }, candidate, onOpenPa
         subtitle={joinParts(
           `Top speed ${formatQuantity(drivenLap.topSpeedKph, 'speed', units)}`,
           lap === topSpeedLap
-            ? 'the session’s highest'
+            ? 'session best'
             : `lap ${topSpeedLap.number} reached ${formatQuantity(topSpeedLap.maxSpeedKph, 'speed', units)}`,
         )}
         onPress={() => onOpenPanel('lap')}

@@ -20,6 +20,8 @@ const TILES_BY_TYPE = {
 
 const isHalfWidth = (field) => field.scope === 'car' && !['notes', 'date'].includes(field.type);
 
+const canShareRow = (a, b) => isHalfWidth(a) && isHalfWidth(b) && !a.gearNumber === !b.gearNumber;
+
 const isMirrorable = (field) =>
   ['wheel', 'frontWheel'].includes(field.scope) &&
   field.type === 'number' &&
@@ -74,12 +76,12 @@ export function PositionGrid({ field, hint = field.hint, Tile = TILES_BY_TYPE[fi
   );
 }
 
-/** Pairs neighboring half-width fields, and gives every other field a row of its own. */
+/** Pairs neighboring half-width fields, gear ratios only with each other. */
 function listRows(fields) {
   const rows = [];
   for (const field of fields) {
     const lastRow = rows.at(-1);
-    if (isHalfWidth(field) && lastRow?.length === 1 && isHalfWidth(lastRow[0])) {
+    if (lastRow?.length === 1 && canShareRow(lastRow[0], field)) {
       lastRow.push(field);
     } else {
       rows.push([field]);
@@ -96,7 +98,6 @@ export function FieldGrid({ fields }) {
           const Tile = TILES_BY_TYPE[field.type];
           return <Tile key={field.path} field={field} position={null} />;
         })}
-
       </Row>
     ) : (
       <PositionGrid key={row[0].path} field={row[0]} />

@@ -21,6 +21,8 @@ export function NumberTile({ field, position, isMirrored, accessory, children })
     isMirrored,
   });
 
+  const textLength = inputProps.value.length;
+
   const renderStepButton = (verb, icon, direction) =>
     isEditable && (
       <IconButton
@@ -61,7 +63,11 @@ export function NumberTile({ field, position, isMirrored, accessory, children })
         <Input
           {...inputProps}
           maxFontSizeMultiplier={1.2}
-          style={[styles.input, inputProps.value.length > 4 && styles.longInput]}
+          style={[
+            styles.input,
+            textLength > 4 && styles.longInput,
+            textLength === 0 && styles.emptyInput,
+          ]}
         />
         {renderStepButton('Increase', 'add', 1)}
       </View>
@@ -92,4 +98,5 @@ const useStyles = createUseStyles((colors) => ({
     fontVariant: ['tabular-nums'],
   },
   longInput: { fontSize: 17 },
+  emptyInput: { fontSize: 15, fontWeight: '400', letterSpacing: 0 },
 }));

@@ -46,12 +46,12 @@ export function TextTile({ field, position }) {
         <Input
           label={getLeafLabel(field, position)}
           value={String(value ?? '')}
-          placeholder={isNotes && isEditable ? 'Add a note' : '–'}
+          placeholder={isEditable ? (isNotes ? 'Add a note' : 'Set') : '–'}
           multiline={isNotes}
           maxLength={isNotes ? MAX_NOTES_LENGTH : MAX_TEXT_LENGTH}
           readOnly={!isEditable}
           onChangeText={(text) => editValue(text.trim() === '' ? null : text)}
-          style={[styles.input, isNotes && styles.notes]}
+          style={[styles.input, isNotes && styles.notes, value === null && styles.empty]}
           {...lineProps}
         />
       </View>
@@ -84,7 +84,11 @@ function ChoiceTile({ field, listChoices }) {
         style={controlStyle}
         onPress={openMenu}
       >
-        <Text variant="bodyStrong" color={value === null ? 'textMuted' : 'text'} style={styles.text}>
+        <Text
+          variant={value === null ? 'body' : 'bodyStrong'}
+          color={value === null ? 'textMuted' : 'text'}
+          style={styles.text}
+        >
           {value === null ? 'Set' : text}
         </Text>
       </Touchable>
@@ -114,7 +118,9 @@ export function DateTile({ field }) {
   const { isEditable } = useSheetEditor();
   const { value, editValue, tileProps } = useField(field, null);
   return (
-    <View style={[tileStyles.tile, styles.dateTile, tileProps.changeText && tileStyles.changedTile]}>
+    <View
+      style={[tileStyles.tile, styles.dateTile, tileProps.changeText && tileStyles.changedTile]}
+    >
       <Row gap="xs" align="flex-start">
         <DateTimeField
           isFlexible
@@ -153,6 +159,7 @@ const useStyles = createUseStyles(() => ({
     fontWeight: '400',
     textAlignVertical: 'top',
   },
+  empty: { fontSize: 15, fontWeight: '400' },
   dateTile: { padding: SPACING.md },
   clearDate: { marginTop: 25, marginRight: -SPACING.sm },
   text: { flex: 1, paddingHorizontal: SPACING.md },

@@ -113,7 +113,7 @@ export function useNumberField({ field, position, isMirrored = false, nextPath }
       ref: (input) => registerInput(path, input),
       label: getLeafLabel(field, position),
       value: text,
-      placeholder: '–',
+      placeholder: isEditable ? 'Set' : '–',
       inputMode: 'decimal',
       returnKeyType: 'next',
       submitBehavior: 'submit',

@@ -23,7 +23,8 @@ const normalizeName = (name) => name?.trim().toLowerCase();
 
 /** Uses the latest run on the same compound, in the same wet or dry conditions. */
 function selectSuggestion(state, sheetId, getValue) {
-  const isWet = (id) => ['damp', 'wet'].includes(selectRecord(state, 'debrief', id)?.trackCondition);
+  const isWet = (id) =>
+    ['damp', 'wet'].includes(selectRecord(state, 'debrief', id)?.trackCondition);
   const compound = normalizeName(getValue('tires.compound'));
   const isConditionKnown = Boolean(selectRecord(state, 'debrief', sheetId)?.trackCondition);
   const expectsWet = isConditionKnown ? isWet(sheetId) : /wet|rain|inter/.test(compound ?? '');
@@ -48,7 +49,7 @@ function describeReference({ runName, fillDifferenceCelsius: difference }, units
   const amount = formatQuantity(Math.abs(difference), 'temperatureDifference', units);
   return parseFloat(amount) === 0
     ? `From ${runName}, at the same temperature.`
-    : `It is ${amount} ${difference > 0 ? 'warmer' : 'colder'} than in ${runName}.`;
+    : `${amount} ${difference > 0 ? 'warmer' : 'colder'} than in ${runName}.`;
 }
 
 /** Cold pressures that reach the hot targets. It is hidden once the run has its own readings. */
@@ -89,11 +90,11 @@ export function PressureSuggestion() {
       <Icon name="bulb-outline" size={18} color="primary" />
       <Column isFlexible accessible gap="xs">
         <Text variant="secondary" color="primary">
-          {describeReference(suggestion, units)} To reach the hot target, start at (
-          {getUnit('pressure', units).symbol}):
+          {describeReference(suggestion, units)} For the hot target, start at:
         </Text>
         <Text variant="secondaryStrong" color="primary">
-          {pressures.map(({ label, text }) => `${label}\u00a0${text}`).join('   ')}
+          {pressures.map(({ label, text }) => `${label}\u00a0${text}`).join('  ')}
+          {`\u00a0${getUnit('pressure', units).symbol}`}
         </Text>
       </Column>
       <Button

@@ -7,11 +7,12 @@ import {
 } from '@outlap/domain/setup';
 import { getUnit, toDisplayValue } from '@outlap/domain/units';
 import { createContext, useContext } from 'react';
+import { View } from 'react-native';
 import { useUnits } from '../../../hooks/useUnits';
 import { createUseStyles, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../../theme';
 import { TREAD_COLORS } from '../../../theme/setupColors';
-import { formatSigned, joinParts } from '../../../utils/format';
-import { Column, Input, Row, Text } from '../../common';
+import { formatSigned } from '../../../utils/format';
+import { Column, Icon, Input, Row, Text } from '../../common';
 import { PositionGrid } from '../fields/FieldGrid';
 import { FieldProblem } from '../fields/FieldTile';
 import { NumberTile } from '../fields/NumberTile';
@@ -38,7 +39,10 @@ function HotPressureRow({ position }) {
     <>
       <Row style={styles.hotRow}>
         <Text color="textMuted">Hot</Text>
-        <Input {...inputProps} style={[styles.reading, styles.hotInput]} />
+        <Input
+          {...inputProps}
+          style={[styles.reading, styles.hotInput, inputProps.value === '' && styles.emptyHot]}
+        />
       </Row>
       <FieldProblem problem={problem} />
     </>
@@ -52,18 +56,23 @@ function TreadInput({ field, position, nextPath }) {
   const colorIndex = TREAD_COLOR_LIMITS.filter((limit) => value > limit).length;
   const backgroundColor = value === null ? colors.fill : TREAD_COLORS[scheme][colorIndex];
   return (
-    <Input
-      {...inputProps}
-      placeholder={TREAD_PLACEHOLDERS[field.path]}
-      accessibilityHint={problem?.message}
-      maxFontSizeMultiplier={1.2}
-      style={[
-        styles.reading,
-        styles.treadInput,
-        value === null && styles.emptyTread,
-        { backgroundColor, borderColor: problem ? colors[problem.tone] : backgroundColor },
-      ]}
-    />
+    <View style={styles.tread}>
+      <Input
+        {...inputProps}
+        placeholder={TREAD_PLACEHOLDERS[field.path]}
+        accessibilityHint={problem?.message}
+        maxFontSizeMultiplier={1.2}
+        style={[
+          styles.reading,
+          styles.treadInput,
+          value === null && styles.emptyTread,
+          { backgroundColor, borderColor: problem ? colors[problem.tone] : backgroundColor },
+        ]}
+      />
+      {problem && (
+        <Icon name="alert-circle" size={13} color={problem.tone} style={styles.treadProblem} />
+      )}
+    </View>
   );
 }
 
@@ -143,7 +152,7 @@ export function TireCards({ fields }) {
     <VisibleFieldsContext value={fields}>
       <PositionGrid
         field={COLD_PRESSURE}
-        hint={joinParts(targetText && `Hot target ${targetText}`)}
+        hint={targetText && `Hot target ${targetText}`}
         Tile={TireTile}
       />
     </VisibleFieldsContext>
@@ -160,6 +169,9 @@ const useStyles = createUseStyles(() => ({
   },
   hotRow: { marginVertical: -6, paddingHorizontal: SPACING.xs },
   hotInput: { fontSize: 16, textAlign: 'right' },
+  emptyHot: { fontSize: 15, fontWeight: '400' },
+  tread: { flex: 1, flexDirection: 'row' },
+  treadProblem: { position: 'absolute', top: 2, right: 2 },
   treadInput: { fontSize: 15, textAlign: 'center', borderWidth: 2, borderRadius: RADII.small },
   emptyTread: { fontSize: 12, fontWeight: '500' },
   summary: { paddingHorizontal: SPACING.xs },
