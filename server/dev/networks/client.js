@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { sendRequest } from '../api-client.js';
 
-const RETURN_URL = 'outlap://team/social-accounts';
+const RETURN_URL = 'outlap://oauth/complete';
 
 async function callControl(baseUrl, method, controlPath, body) {
   return (await sendRequest(baseUrl, method, `/dev/networks/control${controlPath}`, { body })).body;

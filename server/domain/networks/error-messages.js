@@ -42,5 +42,5 @@ const MESSAGES_BY_CODE = {
 /** Returns the user's words for the `code` of a failure on `network`. */
 export function describeNetworkError({ network, code }) {
   const name = NETWORK_LABELS[network];
-  return MESSAGES_BY_CODE[code]?.(name) ?? `${name} refused the post.`;
+  return MESSAGES_BY_CODE[code]?.(name) ?? `${name} refused the request.`;
 }

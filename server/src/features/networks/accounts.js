@@ -4,7 +4,7 @@ import { deleteRecord, selectRecord, updateRecord } from '../sync/record-queries
 import { runAsMember } from '../teams/membership.js';
 import { createClient } from './clients/index.js';
 import { runWithTokens } from './credentials.js';
-import { NetworkError } from './network-error.js';
+import { NetworkError, translateNetworkErrors } from './network-error.js';
 import { isGrantInUse, selectAccountById } from './queries.js';
 
 const createNotFoundError = (id) => new DomainError('not_found', `account ${id} does not exist`);
@@ -39,8 +39,10 @@ export async function refreshProfile(context, { teamId, id }) {
   if (!storedAccount) {
     throw createNotFoundError(id);
   }
-  return runWithTokens(context, storedAccount, async (client, account) =>
-    storeProfile(context, account, await client.readProfile(account)),
+  return translateNetworkErrors(storedAccount.network, () =>
+    runWithTokens(context, storedAccount, async (client, account) =>
+      storeProfile(context, account, await client.readProfile(account)),
+    ),
   );
 }
 

@@ -6,7 +6,7 @@ import { deleteRecord, insertRecord, updateRecord } from '../sync/record-queries
 import { runAsMember } from '../teams/membership.js';
 import { getRelinkAt, revokeUnusedGrant } from './accounts.js';
 import { createClient } from './clients/index.js';
-import { NetworkError } from './network-error.js';
+import { translateNetworkErrors } from './network-error.js';
 import * as queries from './queries.js';
 
 const LINK_LIFETIME_MS = 30 * 60_000;
@@ -29,7 +29,7 @@ export async function beginLink(context, member, { network, returnUrl }) {
   if (!context.networkSettings.returnUrlPattern.test(returnUrl) || !URL.canParse(returnUrl)) {
     throw new DomainError('invalid', `returnUrl ${returnUrl} is not an address of the app`);
   }
-  const client = createClient(context, network);
+  const client = await translateNetworkErrors(network, () => createClient(context, network));
   const id = randomUUID();
   const expiresAt = new Date(context.clock.now() + LINK_LIFETIME_MS);
   await runAsMember(context, member, 'team:manage', (transaction) =>
@@ -61,7 +61,9 @@ export async function createReturnUrl(context, network, { state, code }) {
 
 async function exchangeCode(context, member, link, code) {
   const redirectUri = getRedirectUri(context, link.network);
-  const choices = await createClient(context, link.network).listAccounts({ redirectUri, code });
+  const choices = await translateNetworkErrors(link.network, () =>
+    createClient(context, link.network).listAccounts({ redirectUri, code }),
+  );
   await context.database.runInTeamScope(member.teamId, (transaction) =>
     queries.updateLinkChoices(transaction, link.id, context.tokenCipher.encrypt(choices, link.id)),
   );
@@ -89,13 +91,14 @@ export async function listLinkChoices(context, member, id, ticket) {
 }
 
 /** Google can omit the refresh token when an account is authorized again. */
-function mergeTokens({ tokenCipher }, sameAccount, newTokens) {
+function mergeTokens({ tokenCipher }, network, sameAccount, newTokens) {
   const isWorking = sameAccount?.status === 'linked';
   const storedTokens =
     isWorking && tokenCipher.decrypt(sameAccount.encryptedTokens, sameAccount.id);
   const tokens = { ...storedTokens, ...newTokens };
   if (tokens.accessExpiresAtMs && !tokens.refreshToken) {
-    throw new NetworkError('relink', 'permission_missing', 'the grant has no refresh token');
+    const details = { network, reason: 'permission_missing' };
+    throw new DomainError('network_failed', 'the grant has no refresh token', details);
   }
   return tokens;
 }
@@ -108,7 +111,7 @@ async function storeAccount(context, transaction, network, choice) {
     await deleteRecord(transaction, 'socialAccount', previous.id);
   }
   const id = sameAccount?.id ?? randomUUID();
-  const tokens = mergeTokens(context, sameAccount, choice.tokens);
+  const tokens = mergeTokens(context, network, sameAccount, choice.tokens);
   const writeRecord = sameAccount ? updateRecord : insertRecord;
   const record = await writeRecord(transaction, 'socialAccount', {
     ...choice.profile,

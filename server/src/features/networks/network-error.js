@@ -1,3 +1,5 @@
+import { DomainError } from '@outlap/domain/errors';
+
 /**
  * A failed call to a network. `describeNetworkError` has the user's words for `code`, and `kind`
  * says what the caller does next:
@@ -25,6 +27,17 @@ export function createOutageError(message) {
 
 export function createUnknownOutcomeError(message) {
   return new NetworkError('unknown', 'outcome_unknown', message, { isAmbiguous: true });
+}
+
+/** Runs `callback` for an API request, whose caller gets a NetworkError as `network_failed`. */
+export async function translateNetworkErrors(network, callback) {
+  try {
+    return await callback();
+  } catch (error) {
+    throw error instanceof NetworkError
+      ? new DomainError('network_failed', error.message, { network, reason: error.code })
+      : error;
+  }
 }
 
 /** Returns true when the delivery with this checkpoint may be live. */

@@ -1,19 +1,9 @@
 import { NETWORKS } from '@outlap/domain/networks';
 import { Router } from 'express';
-import { HttpError } from '../../http/errors.js';
 import { refreshProfile, unlinkAccount } from './accounts.js';
 import { beginLink, completeLink, createReturnUrl, listLinkChoices } from './linking.js';
-import { NetworkError } from './network-error.js';
 
 const UNKNOWN_LINK_TEXT = 'This link has expired. Go back to Outlap and link the account again.';
-
-function translateNetworkError(error, request, _response, next) {
-  if (!(error instanceof NetworkError)) {
-    return next(error);
-  }
-  request.log.warn({ err: error }, 'network request failed');
-  next(new HttpError(422, 'network_failed', error.message, { reason: error.code }));
-}
 
 export function createRouter(context) {
   const router = Router();
@@ -54,5 +44,5 @@ export function createRouter(context) {
     response.status(204).end();
   });
 
-  return router.use(translateNetworkError);
+  return router;
 }

@@ -31,6 +31,14 @@ function getSponsorId({ isPaidPartnership, sponsorPageId }) {
   return isPaidPartnership && sponsorPageId ? sponsorPageId : undefined;
 }
 
+/** The upload just succeeded with the same scope, so a permission error concerns the sponsor tag. */
+function sendPost(checkpoint, form, send) {
+  return checkpoint.sendIrreversibleRequest(send).catch((error) => {
+    const isSponsorRefused = form.sponsor_id && error.code === 'permission_missing';
+    throw isSponsorRefused ? new NetworkError('final', 'sponsor_rejected', error.message) : error;
+  });
+}
+
 function findVideoFailure(status) {
   const failedPhase = PHASE_NAMES.map((name) => status[name]).find(
     (phase) => phase?.status === 'error' || phase?.publish_status === 'error',
@@ -114,7 +122,7 @@ export function createFacebookClient(context, app) {
       description: caption,
       sponsor_id: getSponsorId(options),
     };
-    const body = await checkpoint.sendIrreversibleRequest(() => sendVideoPhase(account, { form }));
+    const body = await sendPost(checkpoint, form, () => sendVideoPhase(account, { form }));
     if (!body.success) {
       throw createOutageError('the finish phase did not report success');
     }
@@ -181,7 +189,7 @@ export function createFacebookClient(context, app) {
       attached_media: JSON.stringify([{ media_fbid: checkpoint.values.photoId }]),
       sponsor_id: getSponsorId(options),
     };
-    const { id } = await checkpoint.sendIrreversibleRequest(() =>
+    const { id } = await sendPost(checkpoint, form, () =>
       meta.callGraph(tokens.pageToken, 'POST', `${remoteId}/feed`, { form }),
     );
     return requireField(id, 'id');

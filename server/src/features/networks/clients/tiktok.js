@@ -1,67 +1,17 @@
 // TikTok Content Posting API. An upload goes live with its last chunk, and a pull with its init.
-import { getTikTokDisclosure } from '@outlap/domain/networks';
 import { encodeParameters, requireField, requireUploadUrl, sendRequest } from '../http.js';
 import { createOutageError, createUnknownOutcomeError, NetworkError } from '../network-error.js';
 import { assertScopes, requestTokens } from '../oauth.js';
 import { assertSuccess, createReasonError } from './tiktok-errors.js';
+import { createPostInfo, createSourceInfo, planChunks } from './tiktok-requests.js';
 
 const PROFILE_SCOPE = 'user.info.basic';
 const DIRECT_SCOPE = 'video.publish';
 const INBOX_SCOPE = 'video.upload';
 const UPLOAD_HOSTNAME_PATTERN = /[\w.-]+\.tiktokapis\.(com|us|eu)/;
-const MAX_SINGLE_CHUNK_BYTES = 64_000_000;
-const CHUNK_BYTES = 10_000_000;
 const POSTING_BLOCK_CODES = ['daily_limit', 'account_restricted'];
 // The ID is an int64 JSON number, which JSON.parse would round. The spelling is TikTok's.
 const POST_ID_PATTERN = /"publicaly_available_post_id"\s*:\s*\[\s*"?(\d+)/;
-
-/** The last chunk also takes the remainder. */
-export function planChunks(sizeBytes) {
-  const chunkBytes = sizeBytes <= MAX_SINGLE_CHUNK_BYTES ? sizeBytes : CHUNK_BYTES;
-  return { chunkBytes, chunkCount: Math.floor(sizeBytes / chunkBytes) };
-}
-
-/** Fails rather than substitutes when the account no longer offers what the author chose. */
-function createPostInfo({ caption, options, media }, capabilities) {
-  if (!capabilities.privacyLevels.includes(options.privacy)) {
-    throw createReasonError('privacy_level_option_mismatch');
-  }
-  if (media.durationSec > capabilities.maxVideoDurationSec) {
-    throw createReasonError('duration_check_failed');
-  }
-  const { isOwnBrand, isBrandedContent } = getTikTokDisclosure(options);
-  const postInfo = {
-    privacy_level: options.privacy,
-    disable_comment: !options.allowsComments || capabilities.isCommentDisabled,
-    brand_content_toggle: isBrandedContent,
-    brand_organic_toggle: isOwnBrand,
-  };
-  if (media.kind === 'image') {
-    return { ...postInfo, description: caption };
-  }
-  return {
-    ...postInfo,
-    title: caption,
-    disable_duet: !options.allowsDuet || capabilities.isDuetDisabled,
-    disable_stitch: !options.allowsStitch || capabilities.isStitchDisabled,
-  };
-}
-
-function createSourceInfo(media, isPull) {
-  if (media.kind === 'image') {
-    return { source: 'PULL_FROM_URL', photo_images: [media.getUrl()], photo_cover_index: 0 };
-  }
-  if (isPull) {
-    return { source: 'PULL_FROM_URL', video_url: media.getUrl() };
-  }
-  const { chunkBytes, chunkCount } = planChunks(media.sizeBytes);
-  return {
-    source: 'FILE_UPLOAD',
-    video_size: media.sizeBytes,
-    chunk_size: chunkBytes,
-    total_chunk_count: chunkCount,
-  };
-}
 
 export function createTikTokClient(context, { clientId, clientSecret }) {
   const { tiktokDirectPost, tiktokVideoTransfer } = context.config;
@@ -71,6 +21,15 @@ export function createTikTokClient(context, { clientId, clientSecret }) {
 
   const requestGrant = (form) =>
     requestTokens(context, `${apiUrl}/oauth/token/`, { ...credentials, ...form });
+
+  const refreshTokens = ({ refreshToken }) =>
+    requestGrant({ grant_type: 'refresh_token', refresh_token: refreshToken });
+
+  /** Revoking takes an access token, and the stored one has usually expired. */
+  async function revokeTokens(tokens) {
+    const form = { ...credentials, token: (await refreshTokens(tokens)).accessToken };
+    await sendRequest(context, 'POST', `${apiUrl}/oauth/revoke/`, { form });
+  }
 
   async function callApi({ tokens }, method, path, options) {
     const headers = { authorization: `Bearer ${tokens.accessToken}` };
@@ -264,12 +223,8 @@ export function createTikTokClient(context, { clientId, clientSecret }) {
     createAuthorizationUrl,
     listAccounts,
     readProfile,
-    refreshTokens: ({ refreshToken }) =>
-      requestGrant({ grant_type: 'refresh_token', refresh_token: refreshToken }),
-    revokeTokens: ({ accessToken }) =>
-      sendRequest(context, 'POST', `${apiUrl}/oauth/revoke/`, {
-        form: { ...credentials, token: accessToken },
-      }),
+    refreshTokens,
+    revokeTokens,
     publish,
   };
 }

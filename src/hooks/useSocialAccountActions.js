@@ -1,0 +1,80 @@
+import { NETWORK_LABELS } from '@outlap/domain/networks';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import {
+  completeSocialLink,
+  refreshSocialAccount,
+  unlinkSocialAccount,
+} from '../services/api/networks';
+import { authorizeNetwork, changeSocialAccount } from '../store/thunks/socialAccounts';
+import { formatCount } from '../utils/format';
+import { useAction } from './useAction';
+import { useAdapters } from './useAdapters';
+import { useDialogs } from './useDialogs';
+import { useRecords } from './useRecords';
+
+const WAITING_POST_STATES = ['awaiting_approval', 'scheduled', 'publishing'];
+
+/** The actions on one network's `account`. `pendingLink` is set while the user chooses an account. */
+export function useSocialAccountActions(network, account) {
+  const dispatch = useDispatch();
+  const { showToast } = useAdapters();
+  const { askConfirmation } = useDialogs();
+  const [pendingLink, setPendingLink] = useState();
+  const label = NETWORK_LABELS[network];
+  const waitingPostCount = useRecords('post').filter(
+    (post) => WAITING_POST_STATES.includes(post.state) && post.networks.includes(network),
+  ).length;
+
+  async function completeLink(link, remoteId) {
+    await dispatch(changeSocialAccount(completeSocialLink, link.id, remoteId));
+    setPendingLink(undefined);
+    showToast(`${label} linked`);
+  }
+
+  const [link, isAuthorizing] = useAction(async () => {
+    const newLink = await dispatch(authorizeNetwork(network));
+    const [onlyChoice] = newLink?.choices.length === 1 ? newLink.choices : [];
+    const isReplacement = account && account.remoteId !== onlyChoice?.remoteId;
+    if (onlyChoice && !onlyChoice.unavailableReason && !isReplacement) {
+      await completeLink(newLink, onlyChoice.remoteId);
+    } else {
+      setPendingLink(newLink);
+    }
+  });
+
+  const [choose, isChoosing] = useAction((remoteId) => completeLink(pendingLink, remoteId));
+
+  const [check, isChecking] = useAction(async () => {
+    await dispatch(changeSocialAccount(refreshSocialAccount, account.id));
+    showToast(`The ${label} link works`);
+  });
+
+  const [unlink, isUnlinking] = useAction(async () => {
+    const consequence =
+      waitingPostCount > 0
+        ? `${formatCount(waitingPostCount, 'waiting post')} can’t go out on ${label} until you link an account again.`
+        : 'Outlap can no longer post there.';
+    const isConfirmed = await askConfirmation({
+      title: `Unlink ${account.displayName}?`,
+      message: `${consequence} Published posts stay on ${label}.`,
+      confirmLabel: 'Unlink',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await dispatch(changeSocialAccount(unlinkSocialAccount, account.id));
+      showToast(`${label} unlinked`);
+    }
+  });
+
+  return {
+    link,
+    choose,
+    check,
+    unlink,
+    cancelLink: () => setPendingLink(undefined),
+    pendingLink,
+    waitingPostCount,
+    isBusy: isAuthorizing || isChoosing || isChecking || isUnlinking,
+  };
+}
