@@ -50,11 +50,16 @@ export function useSocialAccountActions(network, account) {
     showToast(`The ${label} link works`);
   });
 
-  const [unlink, isUnlinking] = useAction(async () => {
+  const [removeAccount, isUnlinking] = useAction(async () => {
+    await dispatch(changeSocialAccount(unlinkSocialAccount, account.id));
+    showToast(`${label} unlinked`);
+  });
+
+  async function unlink() {
     const consequence =
       waitingPostCount > 0
         ? `${formatCount(waitingPostCount, 'waiting post')} can’t go out on ${label} until you link an account again.`
-        : 'Outlap can no longer post there.';
+        : 'Outlap will no longer be able to post there.';
     const isConfirmed = await askConfirmation({
       title: `Unlink ${account.displayName}?`,
       message: `${consequence} Published posts stay on ${label}.`,
@@ -62,10 +67,9 @@ export function useSocialAccountActions(network, account) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await dispatch(changeSocialAccount(unlinkSocialAccount, account.id));
-      showToast(`${label} unlinked`);
+      await removeAccount();
     }
-  });
+  }
 
   return {
     link,

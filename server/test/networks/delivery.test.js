@@ -8,9 +8,9 @@ import { isPublishAttempted } from '../../src/features/networks/service.js';
 import { createNetworkSettings } from '../../src/features/networks/settings.js';
 import { createTokenCipher } from '../../src/features/networks/token-cipher.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createDelivery, DAY_MS, HOUR_MS } from './support.js';
+import { API_ONLY, createDelivery, DAY_MS, HOUR_MS } from './support.js';
 
-const server = setUpTestServer();
+const server = setUpTestServer(API_ONLY);
 afterEach(() => server.clock.reset());
 
 for (const network of NETWORKS) {
@@ -115,6 +115,21 @@ test('an account that was replaced after a publish attempt gets no post', async 
   await linkFakeAccount(delivery.owner, 'youtube');
 
   await assert.rejects(delivery.advance(), { kind: 'unknown' });
+});
+
+test('a repeated irreversible request can still be prevented', async () => {
+  const delivery = await createDelivery(server, 'youtube');
+  await delivery.injectFault({ type: 'reset', step: 'publish' });
+  await assert.rejects(delivery.advance(), { kind: 'retry' });
+  delivery.saveCheckpoint = async (_values, { isBeforePublish }) => {
+    if (isBeforePublish) {
+      throw new Error('approval withdrawn');
+    }
+  };
+
+  await assert.rejects(delivery.advance(), /approval withdrawn/);
+
+  assert.deepEqual(await delivery.listPosts(), []);
 });
 
 test('a post that is still processing after a day needs a person', async () => {

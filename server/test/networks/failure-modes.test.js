@@ -8,9 +8,9 @@ import { createGraphError } from '../../dev/networks/graph.js';
 import { planChunks } from '../../src/features/networks/clients/tiktok-requests.js';
 import { createNetworkSettings } from '../../src/features/networks/settings.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createDelivery, DAY_MS, HOUR_MS } from './support.js';
+import { API_ONLY, createDelivery, DAY_MS, HOUR_MS } from './support.js';
 
-const server = setUpTestServer();
+const server = setUpTestServer(API_ONLY);
 afterEach(() => server.clock.reset());
 
 const SUSPECTED_SPAM = createGraphError(4, 2207051);

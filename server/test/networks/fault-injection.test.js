@@ -5,9 +5,9 @@ import { disableFakeQuotas } from '../../dev/networks/client.js';
 import { waitUntil } from '../../dev/wait-until.js';
 import { isPublishAttempted } from '../../src/features/networks/service.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createDelivery } from './support.js';
+import { API_ONLY, createDelivery } from './support.js';
 
-const server = setUpTestServer();
+const server = setUpTestServer(API_ONLY);
 
 // `hasLookup` is false where the network cannot say whether an unanswered request was executed.
 const FLOWS = [

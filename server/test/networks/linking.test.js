@@ -7,7 +7,11 @@ import { setUpTestServer } from '../support/test-server.js';
 
 // Real-looking credentials must change nothing in a dev or test server.
 const server = setUpTestServer({
-  environment: { YOUTUBE_CLIENT_ID: 'operator-id', YOUTUBE_CLIENT_SECRET: 'operator-secret' },
+  environment: {
+    PROCESS_ROLE: 'api',
+    YOUTUBE_CLIENT_ID: 'operator-id',
+    YOUTUBE_CLIENT_SECRET: 'operator-secret',
+  },
 });
 
 const RETURN_URL = 'outlap://oauth/complete';

@@ -4,9 +4,9 @@ import sharp from 'sharp';
 import { createFakeMedia } from '../../dev/networks/client.js';
 import { createGraphError } from '../../dev/networks/graph.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { CAPTION, createDelivery, DAY_MS, HOUR_MS } from './support.js';
+import { API_ONLY, CAPTION, createDelivery, DAY_MS, HOUR_MS } from './support.js';
 
-const server = setUpTestServer();
+const server = setUpTestServer(API_ONLY);
 afterEach(() => server.clock.reset());
 
 for (const network of ['instagram', 'facebook']) {

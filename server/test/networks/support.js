@@ -9,6 +9,9 @@ import {
 } from '../../dev/networks/client.js';
 import { publishPost } from '../../src/features/networks/service.js';
 
+/** The tests call the clients themselves, so no job may use up an injected fault. */
+export const API_ONLY = { environment: { PROCESS_ROLE: 'api' } };
+
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 export const CAPTION = 'P1 in qualifying 🏁 #27';

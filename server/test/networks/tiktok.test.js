@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { createFakeMedia, setFakeTraits } from '../../dev/networks/client.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { CAPTION, createDelivery, HOUR_MS } from './support.js';
+import { API_ONLY, CAPTION, createDelivery, HOUR_MS } from './support.js';
 
-const server = setUpTestServer();
+const server = setUpTestServer(API_ONLY);
 afterEach(() => server.clock.reset());
 
 const SIX_CHUNK_BYTES = 65_000_000;

@@ -3,9 +3,9 @@ import { createHash } from 'node:crypto';
 import { afterEach, test } from 'node:test';
 import { isPublishAttempted } from '../../src/features/networks/service.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { CAPTION, createDelivery, DAY_MS, getDefaultMedia } from './support.js';
+import { API_ONLY, CAPTION, createDelivery, DAY_MS, getDefaultMedia } from './support.js';
 
-const server = setUpTestServer();
+const server = setUpTestServer(API_ONLY);
 afterEach(() => server.clock.reset());
 
 const THREE_CHUNK_BYTES = 33 * 1024 * 1024;

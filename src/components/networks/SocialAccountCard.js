@@ -5,7 +5,6 @@ import { usePermission } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { useSocialAccountActions } from '../../hooks/useSocialAccountActions';
 import { MIN_TOUCH_SIZE, SPACING, useTheme } from '../../theme';
-import { joinParts } from '../../utils/format';
 import { Badge, Button, Card, Column, IconButton, Row, Text } from '../common';
 import { AccountChoiceSheet } from './AccountChoiceSheet';
 import { describeAccountStatus } from './accountStatus';
@@ -73,19 +72,28 @@ export function SocialAccountCard({ network, account, availability, isOnline }) 
   return (
     <Card stripe={stripe}>
       <Row gap="md">
-        <NetworkIcon network={network} size={44} />
+        <NetworkIcon network={network} size={40} />
         <Column isFlexible>
-          <Row isWrapping style={{ rowGap: 0 }}>
+          <Row isWrapping style={{ rowGap: 0, marginBottom: 2 }}>
             <Text role="heading" variant="cardTitle">
               {label}
             </Text>
             {badge && <Badge {...badge} style={{ paddingVertical: 2 }} />}
           </Row>
-          <Text variant="secondary" color="textMuted" numberOfLines={2}>
-            {account
-              ? joinParts(account.displayName, account.handle && `@${account.handle}`)
-              : 'Not linked'}
+          <Text
+            variant={account ? 'secondaryStrong' : 'secondary'}
+            color={account ? 'text' : 'textMuted'}
+            numberOfLines={2}
+          >
+            {account?.displayName ?? 'Not linked'}
           </Text>
+          {account?.handle ? (
+            <Text
+              variant="secondary"
+              color="textMuted"
+              numberOfLines={1}
+            >{`@${account.handle}`}</Text>
+          ) : null}
         </Column>
         {account ? (
           <AccountMenuButton account={account} actions={actions} canManage={canManage} />

@@ -12,8 +12,8 @@ export function createCheckpoint({ clock, storedValues, fingerprint, persist }) 
   }
   let values = isCurrent ? storedValues : { fingerprint };
 
-  async function replace(nextValues) {
-    await persist(nextValues);
+  async function replace(nextValues, isBeforePublish = false) {
+    await persist(nextValues, { isBeforePublish });
     values = nextValues;
   }
 
@@ -22,7 +22,7 @@ export function createCheckpoint({ clock, storedValues, fingerprint, persist }) 
   /** Commits the attempt, runs `send`, and withdraws the attempt after a definite refusal. */
   async function sendIrreversibleRequest(send) {
     const earlierAttemptMs = values.publishAttemptedAtMs;
-    await save({ publishAttemptedAtMs: earlierAttemptMs ?? clock.now() });
+    await replace({ ...values, publishAttemptedAtMs: earlierAttemptMs ?? clock.now() }, true);
     try {
       return await send();
     } catch (error) {

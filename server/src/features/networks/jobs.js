@@ -18,7 +18,7 @@ export async function checkAccounts(context) {
 export const jobs = [
   {
     name: 'check-social-accounts',
-    cron: '17 3 * * *',
+    cron: '23 1 * * *',
     queueOptions: { expireInSeconds: 6 * 3600 },
     run: checkAccounts,
   },

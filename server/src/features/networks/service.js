@@ -71,8 +71,9 @@ async function advanceDelivery(context, { client, account, post, checkpoint }) {
 /**
  * Advances the delivery of `content` (`{ caption, options, media: { key, kind, durationSec } }`) to
  * the team's account on `network`. Call it again with the last saved checkpoint after `processing`,
- * an error or a crash: it never posts twice. `saveCheckpoint` runs just before the irreversible
- * request, and can throw to prevent it. Calls for one delivery must not overlap.
+ * an error or a crash: it never posts twice. Before every irreversible request, also a repeated one,
+ * it calls `saveCheckpoint(values, { isBeforePublish: true })`, which can throw to prevent it. Calls
+ * for one delivery must not overlap.
  *
  * Returns `{ state: 'published', remoteId, url }`, `{ state: 'processing', retryAfterMs }` or
  * `{ state: 'inbox' }`, and throws a NetworkError.
