@@ -1,8 +1,16 @@
 const { execFileSync } = require('node:child_process');
 const { defineConfig } = require('@playwright/test');
 
+// The headless shell is the same engine without the browser's own UI, and starts much faster.
+const BROWSER_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 function findChromium() {
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
+  const command = BROWSER_COMMANDS.map((name) => `command -v ${name}`).join(' || ');
   return process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', command]).toString().trim();
 }
 

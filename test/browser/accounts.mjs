@@ -1,13 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEV_PASSWORD } from '../../server/dev/api-client.js';
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-export const getInput = (page, label) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true });
-
-export function confirmDialog(page, name) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-}
+import { getButton, getInput } from './fixtures.mjs';
 
 /** Starts on Sign-in, and returns the new account's email. */
 export async function signUpThroughScreens(

@@ -49,6 +49,18 @@ export function getVisibleText(page, text, options) {
   return page.getByText(text, options).filter({ visible: true });
 }
 
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: typeof name === 'string' });
+}
+
+export function getInput(page, label) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
+
+export function confirmDialog(page, name) {
+  return getButton(page.getByRole('dialog'), name).click();
+}
+
 export const test = baseTest.extend({
   /** `createOwner({ tier, ...account })` creates a team and returns its owner's API client. */
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.

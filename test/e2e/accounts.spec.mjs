@@ -2,13 +2,19 @@ import { sendRequest } from '../../server/dev/api-client.js';
 import { waitUntil } from '../../server/dev/wait-until.js';
 import {
   addVirtualAuthenticator,
-  confirmDialog,
-  getButton,
-  getInput,
   signInThroughScreens,
   signUpThroughScreens,
 } from '../browser/accounts.mjs';
-import { expect, getVisibleText, openPath, setOffline, test } from '../browser/fixtures.mjs';
+import {
+  confirmDialog,
+  expect,
+  getButton,
+  getInput,
+  getVisibleText,
+  openPath,
+  setOffline,
+  test,
+} from '../browser/fixtures.mjs';
 
 const ROLES = ['owner', 'admin', 'member', 'sponsor'];
 

@@ -1,11 +1,12 @@
+import { restartWithFakeBilling, signUpThroughScreens } from '../browser/accounts.mjs';
 import {
   confirmDialog,
+  expect,
   getButton,
   getInput,
-  restartWithFakeBilling,
-  signUpThroughScreens,
-} from '../browser/accounts.mjs';
-import { expect, getVisibleText, test } from '../browser/fixtures.mjs';
+  getVisibleText,
+  test,
+} from '../browser/fixtures.mjs';
 
 const openMember = (page, name) => page.getByRole('button', { name }).click();
 

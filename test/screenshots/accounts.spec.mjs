@@ -1,12 +1,16 @@
 import {
   addVirtualAuthenticator,
-  confirmDialog,
-  getButton,
-  getInput,
   restartWithFakeBilling,
   signInThroughScreens,
 } from '../browser/accounts.mjs';
-import { openPath, setOffline, test } from '../browser/fixtures.mjs';
+import {
+  confirmDialog,
+  getButton,
+  getInput,
+  openPath,
+  setOffline,
+  test,
+} from '../browser/fixtures.mjs';
 import { captureScreen, captureWhenVisible } from '../browser/screenshots.mjs';
 
 const LONG_TEAM_NAME = 'Scuderia Internazionale Autosport Endurance Racing and Driver Academy';

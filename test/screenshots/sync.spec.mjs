@@ -1,6 +1,5 @@
 import { CAR, createWeekendWithSheet } from '../../server/test/support/records.js';
-import { getButton, getInput } from '../browser/accounts.mjs';
-import { expect, openPath, setOffline, test } from '../browser/fixtures.mjs';
+import { expect, getButton, getInput, openPath, setOffline, test } from '../browser/fixtures.mjs';
 import { captureScreen, captureWhenVisible } from '../browser/screenshots.mjs';
 
 test('the queue, from synced through offline to refused', async ({ createOwner, openApp }) => {
