@@ -7,7 +7,7 @@ export const XRK_UNITS = { percent: 1, g: 3, bar: 14, rpm: 15, kph: 16, gear: 31
 export const XRK_ENCODINGS = { uint16: 1, float32: 6, gearCharacter: 15, float16: 20 };
 
 function createBytes(length, write) {
-  const bytes = Buffer.alloc(length);
+  const bytes = Buffer.allocUnsafe(length).fill(0);
   write(bytes);
   return bytes;
 }
@@ -59,8 +59,17 @@ export function createSampleMessage(opcode, t, index, content) {
   });
 }
 
-export const encodeUint16 = (...values) => Buffer.from(Uint16Array.from(values).buffer);
-const encodeFloat32 = (...values) => Buffer.from(Float32Array.from(values).buffer);
+export function encodeUint16(...values) {
+  return createBytes(2 * values.length, (bytes) =>
+    values.forEach((value, index) => bytes.writeUInt16LE(value & 0xffff, 2 * index)),
+  );
+}
+
+function encodeFloat32(...values) {
+  return createBytes(4 * values.length, (bytes) =>
+    values.forEach((value, index) => bytes.writeFloatLE(value, 4 * index)),
+  );
+}
 
 function convertToEcefCm({ lat, lon }) {
   const [phi, lambda] = [lat, lon].map((degrees) => (degrees * Math.PI) / 180);
@@ -100,36 +109,47 @@ export function createLapMessages({ crossingsMs }) {
   );
 }
 
+const listUnusedIndexes = (count) => Array.from({ length: count }, (_, position) => 4 + position);
+
 /** `unusedChannelCount` adds channels without a role, which make up most of a real file. */
-export function writeXrk(recording, { unusedChannelCount = 2 } = {}) {
+export function createXrkHeader(unusedChannelCount) {
   const { percent, bar, rpm, gear, g } = XRK_UNITS;
   const { uint16, float32, gearCharacter, float16 } = XRK_ENCODINGS;
-  const unusedChannels = Array.from({ length: unusedChannelCount }, (_, position) => ({
-    index: 4 + position,
-    name: `Sensor${position}`,
-    unit: g,
-    encoding: float16,
-    size: 2,
-  }));
   const channels = [
     { index: 0, name: 'RPM', unit: rpm, encoding: uint16, size: 2 },
     { index: 1, name: 'F_BRK', unit: bar, encoding: float32, size: 4 },
     { index: 2, name: 'TPS', unit: percent, encoding: float32, size: 4 },
     { index: 3, name: 'Gear', unit: gear, encoding: gearCharacter, size: 2 },
-    ...unusedChannels,
+    ...listUnusedIndexes(unusedChannelCount).map((index) => ({
+      index,
+      name: `Sensor${index}`,
+      unit: g,
+      encoding: float16,
+      size: 2,
+    })),
   ];
-  const createRowMessages = (row) => [
-    createGnssMessage(row, recording.startedAtMs),
-    createSampleMessage('S', row.t, 0, encodeUint16(row.rpm)),
-    createSampleMessage('G', row.t, 0, encodeFloat32(row.brake, row.throttle)),
-    createSampleMessage('S', row.t, 3, encodeUint16(0x30 + row.gear)),
-    ...unusedChannels.map(({ index }) =>
-      createSampleMessage('S', row.t, index, encodeUint16(row.rpm * index)),
-    ),
-  ];
+  return createConfiguration(channels, [[1, 2]]);
+}
+
+export function createXrkRecordMessages({ rows, startedAtMs }, unusedChannelCount) {
+  const unusedIndexes = listUnusedIndexes(unusedChannelCount);
+  const createRowMessages = (row) =>
+    Buffer.concat([
+      createGnssMessage(row, startedAtMs),
+      createSampleMessage('S', row.t, 0, encodeUint16(row.rpm)),
+      createSampleMessage('G', row.t, 0, encodeFloat32(row.brake, row.throttle)),
+      createSampleMessage('S', row.t, 3, encodeUint16(0x30 + row.gear)),
+      ...unusedIndexes.map((index) =>
+        createSampleMessage('S', row.t, index, encodeUint16(row.rpm * index)),
+      ),
+    ]);
+  return Buffer.concat(rows.map(createRowMessages));
+}
+
+export function writeXrk(recording, { unusedChannelCount = 2 } = {}) {
   return Buffer.concat([
-    createConfiguration(channels, [[1, 2]]),
-    ...recording.rows.flatMap(createRowMessages),
+    createXrkHeader(unusedChannelCount),
+    createXrkRecordMessages(recording, unusedChannelCount),
     ...createLapMessages(recording),
   ]);
 }

@@ -26,6 +26,7 @@ const VARIANTS = {
     joinLines(resave(lines, { delimiter: ';', convertCell: toDecimalComma })),
   'quoted decimal commas': (lines) => joinLines(resave(lines, { convertCell: toDecimalComma })),
   'digit grouping': (lines) => joinLines(resave(lines, { convertCell: toGrouped })),
+  'typographic minus signs': (lines) => joinLines(lines).replace(/-(122\.)/g, '−$1'),
   tabs: (lines) => joinLines(resave(lines, { delimiter: '\t' })),
   'padded rows': (lines) => joinLines(resave(lines, { isPadded: true })),
   'upper case': (lines) => joinLines(lines).toUpperCase(),
@@ -37,8 +38,8 @@ const VARIANTS = {
 };
 
 function summarizeLog(log) {
-  const { t, lat, speed } = log.samples;
-  return [log.dialect, t.length, t.at(-1), lat?.[7], speed[7], log.maxRpm, listStatedTimesMs(log)];
+  const { t, lon, speed } = log.samples;
+  return [log.dialect, t.length, t.at(-1), lon?.[7], speed[7], log.maxRpm, listStatedTimesMs(log)];
 }
 
 for (const dialect of [...CSV_DIALECTS, 'raceCapture']) {
@@ -65,6 +66,25 @@ test('Harry’s times that lost their hours give the same laps', () => {
     cell.replace(/^\d\d:(\d\d:\d\d\.\d)\d+$/, '$1'),
   );
   assert.deepEqual(listStatedTimesMs(log), [30_000, 30_000, 30_000]);
+});
+
+test('an emptied lap number does not split its lap', () => {
+  const lines = LINE_WRITERS.raceChronoCsv(recording);
+  lines[300] = lines[300].replace(',1,', ',,');
+  assert.deepEqual(listStatedTimesMs(parseLines(lines)), [30_000, 30_000, 30_000]);
+});
+
+test('a row of totals is not a lap', () => {
+  const lines = [
+    ...LINE_WRITERS.harrysCsv(recording),
+    'Total,377454,,,13545,42892,-110391,65016,0',
+  ];
+  assert.deepEqual(listStatedTimesMs(parseLines(lines)), [30_000, 30_000, 30_000]);
+});
+
+test('a column that was added to a RaceCapture file is ignored', () => {
+  const lines = LINE_WRITERS.raceCapture(recording).map((line) => `${line},note`);
+  assert.deepEqual(listStatedTimesMs(parseLines(lines)), [30_000, 30_000, 30_000]);
 });
 
 test('times rounded to seconds are refused', () => {

@@ -27,6 +27,7 @@ export function RunPicker({ session, timezone, isOpen, onPick, onClose }) {
   const describeRun = (run) => ({
     value: run.id,
     label: getSessionName(run),
+    leading: <IconCircle name="flag-outline" tone="neutral" />,
     subtitle: joinParts(
       run.driverMemberId && getMemberName(members.find(({ id }) => id === run.driverMemberId)),
       formatDateTime(run.gridTime, timezone),

@@ -13,6 +13,7 @@ import { ImportProgress } from './ImportProgress';
 import { describeImportNotice, getStageBadge } from './importStatus';
 import { LapSummary } from './LapSummary';
 
+const MIN_SHOWN_BYTES = 1000;
 const REMOVE_BUTTON_STYLE = { marginTop: -10, marginRight: -10 };
 
 function describeRemoval(file, laps) {
@@ -30,8 +31,9 @@ function describeRemoval(file, laps) {
 }
 
 /** Returns `{ label, icon, thunk }` for the step that the user can take on the transfer, or null. */
-function chooseTransferAction({ file, upload, stage }) {
-  if (file.status === 'failed') {
+function chooseTransferAction({ file, upload, stage }, hasSessionLaps) {
+  // A duplicate is only worth parsing again once its original is gone.
+  if (file.status === 'failed' && !(stage === 'duplicate' && hasSessionLaps)) {
     return { label: 'Retry', icon: 'refresh', thunk: retryParse(file.id) };
   }
   if (stage === 'paused' || stage === 'uploadFailed') {
@@ -43,7 +45,7 @@ function chooseTransferAction({ file, upload, stage }) {
     : null;
 }
 
-export function TelemetryFileCard({ fileId, sessionId, timezone }) {
+export function TelemetryFileCard({ fileId, sessionId, hasSessionLaps, timezone }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { askConfirmation } = useDialogs();
@@ -64,7 +66,8 @@ export function TelemetryFileCard({ fileId, sessionId, timezone }) {
   const timedLaps = laps.filter((lap) => lap.type === 'flying');
   const ownLaps = timedLaps.filter((lap) => lap.sessionId === sessionId);
   const notice = describeImportNotice(fileImport, timedLaps.length > 0);
-  const action = chooseTransferAction(fileImport);
+  const action = chooseTransferAction(fileImport, hasSessionLaps);
+  const isDivisible = laps.length > 1;
   const isSettled = ['ready', 'failed', 'duplicate'].includes(stage);
 
   return (
@@ -77,7 +80,7 @@ export function TelemetryFileCard({ fileId, sessionId, timezone }) {
           <Text variant="secondary" color="textMuted">
             {joinParts(
               DIALECT_LABELS[result.dialect],
-              formatBytes(file.sizeBytes),
+              formatBytes(Math.max(MIN_SHOWN_BYTES, file.sizeBytes)),
               result.startedAt && formatDateTime(result.startedAt, timezone),
             )}
           </Text>
@@ -104,7 +107,14 @@ export function TelemetryFileCard({ fileId, sessionId, timezone }) {
       <Row justify="space-between" isWrapping>
         <Badge {...badge} />
         <Row>
-          {action && (
+          {action && isDivisible && (
+            <IconButton
+              label={action.label}
+              icon={action.icon}
+              onPress={() => runThunk(action.thunk)}
+            />
+          )}
+          {action && !isDivisible && (
             <Button
               isCompact
               variant="secondary"
@@ -114,7 +124,7 @@ export function TelemetryFileCard({ fileId, sessionId, timezone }) {
               onPress={() => runThunk(action.thunk)}
             />
           )}
-          {laps.length > 1 && (
+          {isDivisible && (
             <Button
               isCompact
               variant="secondary"

@@ -109,6 +109,7 @@ export function TelemetryUploadScreen({ navigation, route }) {
             key={id}
             fileId={id}
             sessionId={sessionId}
+            hasSessionLaps={hasLaps}
             timezone={event?.timezone}
           />
         ))}

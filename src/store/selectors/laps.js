@@ -38,11 +38,27 @@ export function selectIsLocalResultReplaced(state, fileId) {
   return !file || (file.status === 'failed' && file.errorCode !== 'parse_failed');
 }
 
+/** As on the server, the laps of a deleted run return to the session of their file. */
+const returnOrphanedLaps = weakMapMemoize((result, fileSessionId, ...deletedIds) => ({
+  ...result,
+  laps: result.laps.map((lap) =>
+    deletedIds.includes(lap.sessionId) ? { ...lap, sessionId: fileSessionId } : lap,
+  ),
+}));
+
+const listRunIds = weakMapMemoize(({ laps }) => [...new Set(laps.map((lap) => lap.sessionId))]);
+
+function getShownResult(state, result) {
+  const deletedIds = listRunIds(result).filter((id) => !selectRecord(state, 'session', id));
+  const { sessionId } = selectRecord(state, 'telemetryFile', result.id);
+  return returnOrphanedLaps(result, sessionId, ...deletedIds);
+}
+
 const selectShownResults = lruMemoize(
   (state) =>
-    selectLocalResults(state).filter(
-      ({ id, status }) => status === 'ready' && !selectIsLocalResultReplaced(state, id),
-    ),
+    selectLocalResults(state)
+      .filter(({ id, status }) => status === 'ready' && !selectIsLocalResultReplaced(state, id))
+      .map((result) => getShownResult(state, result)),
   { resultEqualityCheck: shallowEqual },
 );
 

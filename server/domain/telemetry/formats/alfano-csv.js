@@ -4,11 +4,13 @@ import { findColumn } from '../text/table.js';
 import { parseClockTime } from '../text/times.js';
 import { buildLog } from '../trace/build-log.js';
 import { removeRepeatedFixes } from '../trace/select-rows.js';
+import { assertLapCount } from '../trace/stated-laps.js';
 
 function listStatedLaps({ times, lapSeconds = [] }) {
   const laps = [];
   lapSeconds.forEach((seconds, index) => {
     if (seconds > 0) {
+      assertLapCount(laps.length);
       laps.push({ startMs: times[index], endMs: times[index] + Math.round(seconds * 1000) });
     }
   });

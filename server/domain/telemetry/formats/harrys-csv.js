@@ -3,6 +3,7 @@ import { openCsvTable } from '../text/csv-table.js';
 import { findColumn, readTraceColumns, requireColumn } from '../text/table.js';
 import { DAY_MS, HOUR_MS, parseClockTime } from '../text/times.js';
 import { buildLog } from '../trace/build-log.js';
+import { assertLapCount } from '../trace/stated-laps.js';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 // A spreadsheet rounds TIME, so a lap can seem to start before the previous one ends.
@@ -25,6 +26,7 @@ function findLapStartMs(clockMs, earliestMs, periodMs) {
 function timeRows({ lapIndexes, dates, clockTimes, lapSeconds }, periodMs) {
   const times = new Float64Array(lapIndexes.length).fill(NaN);
   const statedLaps = [];
+  let midnightMs = dates?.find((dateMs) => dateMs > DAY_MS) ?? 0;
   let lap = { lapIndex: NaN, endMs: 0 };
   for (let index = 0; index < times.length; index += 1) {
     const elapsedMs = Math.round(lapSeconds[index] * 1000);
@@ -32,10 +34,12 @@ function timeRows({ lapIndexes, dates, clockTimes, lapSeconds }, periodMs) {
       continue;
     }
     if (lapIndexes[index] !== lap.lapIndex) {
-      const midnightMs = dates?.[index] > DAY_MS ? dates[index] : 0;
+      midnightMs = dates?.[index] > DAY_MS ? dates[index] : midnightMs;
       const clockMs = midnightMs + (clockTimes[index] - elapsedMs || 0);
       lap = { lapIndex: lapIndexes[index], startMs: findLapStartMs(clockMs, lap.endMs, periodMs) };
-      statedLaps.push(lap);
+    } else if (statedLaps[statedLaps.length - 1] !== lap) {
+      // A single row, such as a spreadsheet's totals, is not a lap.
+      assertLapCount(statedLaps.push(lap));
     }
     lap.endMs = lap.startMs + elapsedMs;
     times[index] = lap.endMs;

@@ -7,7 +7,11 @@ import { listRoleCandidates, normalizeName } from '../trace/channel-roles.js';
 import { assertSampleCount } from '../trace/number-list.js';
 import { removeRepeatedFixes } from '../trace/select-rows.js';
 import { findSpeedFactor } from '../trace/speed.js';
-import { MAX_CROSSING_DELAY_MS, positionReportedLaps } from '../trace/stated-laps.js';
+import {
+  assertLapCount,
+  MAX_CROSSING_DELAY_MS,
+  positionReportedLaps,
+} from '../trace/stated-laps.js';
 
 const FILE_HEADER_BYTES = 414;
 const CHANNEL_RECORD_BYTES = 84;
@@ -118,6 +122,7 @@ function* readStatedLaps(source, lapTime, lapNumber) {
       reports.pop();
     }
     if (durationMs > 0 && (isChanged || isRepeated)) {
+      assertLapCount(reports.length);
       reports.push({ reportedAtMs: times[index], durationMs });
     }
   }

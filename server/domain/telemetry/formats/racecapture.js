@@ -10,21 +10,33 @@ import {
 } from '../text/table.js';
 import { convertToMilliseconds, decodePackedTimes } from '../text/times.js';
 import { buildLog } from '../trace/build-log.js';
-import { listLapsByNumber, positionReportedLaps } from '../trace/stated-laps.js';
+import { assertLapCount, listLapsByNumber, positionReportedLaps } from '../trace/stated-laps.js';
 
 export const RACECAPTURE_HEADER = /^#?"?\w[^|,;]*\|"+[^|]*\|/;
 // LapTime holds minutes, even when its unit says seconds.
 const MS_PER_LAP_TIME_UNIT = 60_000;
 
+/** The header is not valid CSV: quotes open and close anywhere in a cell. */
+function splitDescriptors(line, separator) {
+  const descriptors = [''];
+  let isQuoted = false;
+  for (const character of line) {
+    if (character === '"') {
+      isQuoted = !isQuoted;
+    } else if (character === separator && !isQuoted) {
+      descriptors.push('');
+    } else {
+      descriptors[descriptors.length - 1] += character;
+    }
+  }
+  return descriptors;
+}
+
 function openTable(textFile) {
   const { headLines } = textFile;
   const separator = chooseSeparator(headLines);
   const headerIndex = headLines.findIndex((line) => RACECAPTURE_HEADER.test(line));
-  // The descriptors are not valid CSV. A separator inside a name is followed by no descriptor.
-  const descriptors = headLines[headerIndex]
-    .replace(/["#]/g, '')
-    .split(separator)
-    .filter((descriptor) => descriptor.includes('|'));
+  const descriptors = splitDescriptors(headLines[headerIndex], separator);
   return createTable(textFile, {
     separator,
     headerLineCount: headerIndex + 1,
@@ -63,6 +75,7 @@ function listStatedLaps({ times, lapCounts, lapTimes }) {
     lastTime = Number.isNaN(times[index]) ? lastTime : times[index];
     reportedAtMs = lapCounts[index] > lapCounts[index - 1] ? lastTime : reportedAtMs;
     if (!Number.isNaN(reportedAtMs + lapTimes[index])) {
+      assertLapCount(reports.length);
       reports.push({
         reportedAtMs,
         durationMs: Math.round(lapTimes[index] * MS_PER_LAP_TIME_UNIT),

@@ -3,11 +3,10 @@ import { getCommentValue, openCsvTable, readCsvRows } from '../text/csv-table.js
 import { findColumn } from '../text/table.js';
 import { parseClockTime } from '../text/times.js';
 import { buildLog } from '../trace/build-log.js';
-import { positionReportedLaps } from '../trace/stated-laps.js';
+import { assertLapCount, positionReportedLaps } from '../trace/stated-laps.js';
 
 const LAP_COMMENT = /#\s*Lap (\d+):\s*(\d+:\d\d:\d\d(?:\.\d+)?)/i;
 const TIMING_POINT = /^(-?\d+\.\d+)\D+?(-?\d+\.\d+)\s*@\s*(-?[\d.]+)/;
-const MAX_LAP_COMMENT_COUNT = 10_000;
 
 function readGate(table) {
   const [, lat, lon, heading] = TIMING_POINT.exec(getCommentValue(table, 'End Point')) ?? [];
@@ -27,7 +26,8 @@ export function* parseTrackAddictCsv({ textFile }) {
   const lapComments = [];
   const collectLapComment = (text, rowCount) => {
     const [, number, duration] = LAP_COMMENT.exec(text) ?? [];
-    if (duration && lapComments.length < MAX_LAP_COMMENT_COUNT) {
+    if (duration) {
+      assertLapCount(lapComments.length);
       const type = Number(number) === 0 ? 'out' : null;
       lapComments.push({ rowCount, durationMs: parseClockTime(duration), type });
     }

@@ -11,6 +11,8 @@ const QUOTE = 0x22;
 const HASH = 0x23;
 const MAX_CELL_LENGTH = 48;
 const MAX_COMMENT_LENGTH = 200;
+// The bytes of U+2212, which spreadsheets write in some locales.
+const UTF8_MINUS_SIGN = '\xe2\x88\x92';
 const MISSING_VALUE = /^(#?n\/?a|nan|null|none|-+)$/i;
 // Loggers corrupt a row now and then. More than this share means that the file was altered.
 const MAX_BAD_ROW_SHARE = 0.02;
@@ -80,7 +82,9 @@ function readTextCell(reader, column, bytes, start, end) {
   let value = column.parseText ? column.parseText(text) : NaN;
   if (Number.isNaN(value) && end - start <= MAX_CELL_LENGTH) {
     const textStart = bytes.indexOf(text.charCodeAt(0), start);
-    value = readNumber(bytes, textStart, textStart + text.length, reader.decimalByte);
+    const signLength = text.startsWith(UTF8_MINUS_SIGN) ? UTF8_MINUS_SIGN.length : 0;
+    value = readNumber(bytes, textStart + signLength, textStart + text.length, reader.decimalByte);
+    value *= signLength > 0 ? -1 : 1;
   }
   if (Number.isNaN(value)) {
     value = parseGroupedNumber(text, reader.decimalMark);

@@ -31,7 +31,7 @@ export const COLUMN_NAMES = {
 /** Splits a label such as `Speed (m/s) *obd` into its name, unit and source. */
 export function describeColumn(label, index, { unit = '', source = '' } = {}) {
   const [nameAndUnit, labelSource = source] = label.split('*');
-  const [name, labelUnit = unit] = nameAndUnit.split(/[([]/);
+  const [name, labelUnit = unit] = nameAndUnit.split(/[([（]/);
   return {
     index,
     label: label.trim().slice(0, 40),

@@ -1,12 +1,11 @@
-import { DomainError } from '../../errors/index.js';
 import { CHANNEL_ROLES } from './channel-roles.js';
 import { assertPositionsArePrecise, hasPositions, selectRows } from './select-rows.js';
 import { removeTimeSpikes, resampleSeries, scaleValues } from './series.js';
 import { deriveSpeeds, inferSpeedFactor } from './speed.js';
+import { assertLapCount } from './stated-laps.js';
 
 const SPEED_RANGE = [0, 1000];
 const MAX_NAME_LENGTH = 80;
-const MAX_STATED_LAP_COUNT = 5000;
 // Lap times are stored as 32-bit milliseconds.
 const MAX_LAP_MS = 24 * 60 * 60 * 1000;
 // Loggers without a fix report the start of the GPS or Unix epoch.
@@ -44,9 +43,7 @@ function* buildChannel({ times, channels = [] }, role, targetTimes) {
 }
 
 function listUsableLaps(statedLaps = []) {
-  if (statedLaps.length > MAX_STATED_LAP_COUNT) {
-    throw new DomainError('too_many_samples', `the file states ${statedLaps.length} laps`);
-  }
+  assertLapCount(statedLaps.length);
   let previousEndMs = -Infinity;
   return statedLaps.filter(({ startMs, endMs }) => {
     // Laps that overlap by more than half repeat the same samples.

@@ -1,24 +1,40 @@
+import { DomainError } from '../../errors/index.js';
+
+const MAX_LAP_COUNT = 5000;
 /** How long after a crossing a logger can report it. */
 export const MAX_CROSSING_DELAY_MS = 2000;
+
+export function assertLapCount(lapCount) {
+  if (lapCount > MAX_LAP_COUNT) {
+    throw new DomainError('too_many_samples', `the file states over ${MAX_LAP_COUNT} laps`);
+  }
+}
 
 /**
  * Returns the laps between changes of a lap number column. Lap 0 and NaN lie outside the timed laps.
  * The file's first and last stretch are incomplete, so neither is a timed lap.
  */
 export function listLapsByNumber(times, lapNumbers) {
-  const laps = [];
-  let current;
+  const stretches = [];
+  let currentNumber = NaN;
   for (let index = 0; index < times.length; index += 1) {
     const number = lapNumbers[index] || 0;
-    if (Number.isNaN(times[index]) || number === current?.number) {
+    if (number === currentNumber || Number.isNaN(times[index])) {
       continue;
     }
-    if (current?.number > 0 && !current.isFirst) {
-      laps.push({ startMs: current.startMs, endMs: times[index] });
+    // A lap that resumes after cells without a value is still one lap.
+    if (currentNumber === 0 && stretches[stretches.length - 2]?.number === number) {
+      stretches.pop();
+    } else {
+      assertLapCount(stretches.length);
+      stretches.push({ number, startMs: times[index] });
     }
-    current = { number, startMs: times[index], isFirst: !current };
+    currentNumber = number;
   }
-  return laps;
+  return stretches
+    .map((stretch, index) => ({ ...stretch, endMs: stretches[index + 1]?.startMs }))
+    .slice(1, -1)
+    .filter(({ number }) => number > 0);
 }
 
 function positionChain(chain) {
