@@ -1,4 +1,7 @@
 import { createWeekend } from '../../server/test/support/records.js';
+import { getButton } from './accounts.mjs';
+
+export { getButton };
 
 const WHEEL_PRESSURES = { fl: 1.6, fr: 1.6, rl: 1.55, rr: 1.55 };
 
@@ -23,9 +26,8 @@ export async function createWeekendWithCopy(admin, sections) {
 }
 
 export const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
-/** Shares the open sheet, and prints the page that the browser downloads. It replaces the app. */
+/** Shares the open sheet, and prints the page that the browser downloads. */
 export async function downloadSheetPdf(page, path) {
   await getButton(page, 'More actions').click();
   const [download] = await Promise.all([
@@ -33,7 +35,9 @@ export async function downloadSheetPdf(page, path) {
     getButton(page, 'Share as PDF').click(),
   ]);
   const chunks = await (await download.createReadStream()).toArray();
-  await page.goto('about:blank');
-  await page.setContent(Buffer.concat(chunks).toString());
-  return page.pdf({ path, format: 'A4' });
+  const printPage = await page.context().browser().newPage();
+  await printPage.setContent(Buffer.concat(chunks).toString());
+  const pdf = await printPage.pdf({ path, format: 'A4' });
+  await printPage.close();
+  return pdf;
 }

@@ -1,4 +1,6 @@
-import { createPressureChange } from '../../server/test/support/records.js';
+import { hashSignedContent } from '../../server/domain/setup/index.js';
+import { createChange, listPassingChanges } from '../../server/test/setups/support.js';
+import { CAR, createPressureChange } from '../../server/test/support/records.js';
 import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
 import { captureScreen } from '../browser/screenshots.mjs';
 import {
@@ -98,4 +100,34 @@ test('setup merge and warnings', async ({ createOwner, openApp }) => {
   await getVisibleText(page, 'You and a teammate changed').click();
   await page.getByRole('radio', { name: /Cold pressure FL, yours/ }).click();
   await captureScreen(page, 'setups/merge');
+});
+
+test('setup notices', async ({ createOwner, openApp }) => {
+  const owner = await createOwner({ displayName: 'Maximiliane Featherstonehaugh' });
+  const { sheet, baseline } = await createWeekendWithCopy(owner);
+  const saveChanges = (...changes) => owner.updateRecord('setupSheet', sheet.id, { changes });
+  const contentHash = hashSignedContent(await saveChanges(...listPassingChanges()));
+  await owner.createRecord('safetySignOff', { sheetId: sheet.id, contentHash });
+  const page = await openApp(await owner.addMember('member'), `/sheets/${sheet.id}`);
+  await expect(getField(page, 'Cold pressure FL')).toBeVisible();
+
+  await setOffline(page, true);
+  await getButton(page, 'Increase Cold pressure FL').click();
+  await getButton(page, 'Save').click();
+  await saveChanges(createChange('chassis.brakeBias', null, 57));
+  await setOffline(page, false);
+  await page.getByText('Safety sign-off voided').click();
+  await page.getByRole('radio', { name: 'Wheel nuts: Fail' }).click();
+  await captureScreen(page, 'setups/safety-voided');
+  await page.getByText('Merged with a teammate’s changes').click();
+  await captureScreen(page, 'setups/merged');
+  await getButton(page, 'Got it').click();
+
+  const otherCar = await owner.createRecord('car', { ...CAR, number: '72' });
+  await owner.updateRecord('session', sheet.id, { carId: otherCar.id });
+  await page.getByText('This sheet was written for').click();
+  await captureScreen(page, 'setups/car-changed');
+  await page.goto(`${process.env.APP_URL}/sheets/${baseline.id}`);
+  await expect(page.getByText('Only an owner or admin')).toBeVisible();
+  await captureScreen(page, 'setups/baseline-read-only');
 });

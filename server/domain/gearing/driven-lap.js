@@ -1,4 +1,5 @@
 // A driven lap is what the simulation needs from a trace. It is prepared once, for every candidate.
+import { findFloorIndex, findMinBy, getExtent } from '../analysis/numeric.js';
 
 const MAX_GAP_MS = 2000;
 const MIN_PROMINENCE_KPH = 3;
@@ -32,24 +33,33 @@ function listSlowdowns(speedKph) {
   return slowdowns;
 }
 
-/** A corner whose `endM` is below its `startM` runs across the start line. */
-function isInCorner({ startM, endM }, distanceM) {
-  return startM <= endM
-    ? distanceM >= startM && distanceM <= endM
-    : distanceM >= startM || distanceM <= endM;
+/** Returns the indexes of a corner's samples. One that ends before it starts spans the start line. */
+function listCornerIndexes(distanceM, { startM, endM }) {
+  if (endM < startM) {
+    return [
+      ...listCornerIndexes(distanceM, { startM, endM: Infinity }),
+      ...listCornerIndexes(distanceM, { startM: -Infinity, endM }),
+    ];
+  }
+  const indexes = [];
+  for (let index = findFloorIndex(distanceM, startM); distanceM[index] <= endM; index += 1) {
+    if (distanceM[index] >= startM) {
+      indexes.push(index);
+    }
+  }
+  return indexes;
 }
 
-/** Returns `{ number, index }` of the slowest sample of each corner that the lap passes. */
-function listApexes({ distanceM, speedKph }, corners) {
-  return corners.flatMap((corner) => {
-    let apexIndex = -1;
-    distanceM.forEach((distance, index) => {
-      if (isInCorner(corner, distance) && (apexIndex < 0 || speedKph[index] < speedKph[apexIndex])) {
-        apexIndex = index;
-      }
-    });
-    return apexIndex < 0 ? [] : { number: corner.number, index: apexIndex };
+/** Returns `isCornering` per sample, and `apexes`: each corner's slowest sample. */
+function locateCorners({ distanceM, speedKph }, corners) {
+  const isCornering = new Array(distanceM.length).fill(false);
+  const apexes = corners.flatMap((corner) => {
+    const indexes = listCornerIndexes(distanceM, corner);
+    indexes.forEach((index) => (isCornering[index] = true));
+    const apexIndex = findMinBy(indexes, (index) => speedKph[index]);
+    return apexIndex === null ? [] : { number: corner.number, index: apexIndex };
   });
+  return { isCornering, apexes };
 }
 
 /**
@@ -81,9 +91,8 @@ export function prepareDrivenLap(trace, corners = []) {
       (traceIndex, index) =>
         traceIndex - 1 !== indexes[index - 1] || timeMs[index] - timeMs[index - 1] > MAX_GAP_MS,
     ),
-    isCornering: distanceM.map((distance) => corners.some((corner) => isInCorner(corner, distance))),
-    topSpeedKph: speedKph.reduce((top, speed) => Math.max(top, speed), 0),
+    topSpeedKph: Math.max(0, getExtent(speedKph).max),
     slowdowns: listSlowdowns(speedKph),
-    apexes: listApexes({ distanceM, speedKph }, corners),
+    ...locateCorners({ distanceM, speedKph }, corners),
   };
 }

@@ -30,8 +30,12 @@ export function listRpmPerKph(gearing) {
 
 /** Returns the index of the ratio in `ratios` that differs from `ratio` by the smallest factor. */
 export function findNearestRatioIndex(ratios, ratio) {
-  const errors = ratios.map((candidate) => Math.abs(Math.log(ratio / candidate)));
-  return errors.indexOf(Math.min(...errors));
+  // The ratios fall, and the geometric mean of two neighbors divides them.
+  let index = 0;
+  while (index < ratios.length - 1 && ratio * ratio < ratios[index] * ratios[index + 1]) {
+    index += 1;
+  }
+  return index;
 }
 
 /** Returns the largest final drive that stays within the rev limit at `topSpeedKph`. */

@@ -13,7 +13,8 @@ const LIMITER_FRACTION = 0.99;
 const MIN_LIMITER_MS = 500;
 
 function measureMatchError(rpmPerKph, measuredRpmPerKph) {
-  return Math.min(...rpmPerKph.map((gearRpm) => Math.abs(measuredRpmPerKph / gearRpm - 1)));
+  const gearRpm = rpmPerKph[findNearestRatioIndex(rpmPerKph, measuredRpmPerKph)];
+  return Math.abs(measuredRpmPerKph / gearRpm - 1);
 }
 
 /** A gear counts once it has matched for a while, and holds through shifts and wheelspin. */
@@ -86,7 +87,7 @@ function listDownshiftOverRevs({ rpm, slowdowns }, revLimit) {
   return slowdowns.flatMap(({ peakIndex, minimumIndex }) => {
     const values = rpm.slice(peakIndex, minimumIndex + 1);
     const risenValues = values.filter((value) => value > Math.max(revLimit, values[0]));
-    return risenValues.length > 0 ? risenValues.reduce((a, b) => Math.max(a, b)) : [];
+    return risenValues.length > 0 ? Math.max(...risenValues) : [];
   });
 }
 

@@ -35,36 +35,32 @@ function simulateShifts(lap, gearing, { driverRatios, isFirstGearLaunchOnly }) {
   const lowestGearIndex = isFirstGearLaunchOnly ? Math.min(1, topGearIndex) : 0;
   const targets = listTargetGearIndexes(lap, gearing, { driverRatios, shiftRpm, lowestGearIndex });
 
-  const gearIndexes = new Uint8Array(speedKph.length);
-  const rpms = new Float64Array(speedKph.length);
+  const gearIndexes = [];
+  const rpms = [];
   const counts = { upshiftCount: 0, downshiftCount: 0, awkwardUpshiftCount: 0 };
   let gearIndex = findLowestGearIndex(rpmPerKph, speedKph[0], shiftRpm);
-  let slowdownIndex = 0;
+  let index = 0;
 
-  for (let index = 0; index < speedKph.length; index += 1) {
-    const speed = speedKph[index];
-    if (index > slowdowns[slowdownIndex]?.minimumIndex) {
-      slowdownIndex += 1;
+  // Each pass drives up to the end of one slowdown, and the last one to the end of the lap.
+  for (let slowdownIndex = 0; slowdownIndex <= slowdowns.length; slowdownIndex += 1) {
+    const { peakIndex = Infinity, minimumIndex = speedKph.length - 1 } = slowdowns[slowdownIndex] ?? {};
+    const targetGearIndex = targets[slowdownIndex];
+    for (; index <= minimumIndex; index += 1) {
+      const speed = speedKph[index];
+      while (gearIndex < topGearIndex && speed * rpmPerKph[gearIndex] > shiftRpm) {
+        gearIndex += 1;
+        counts.upshiftCount += 1;
+        const isBeforeBraking = timeMs[peakIndex] - timeMs[index] < LATE_UPSHIFT_MS;
+        counts.awkwardUpshiftCount += isCornering[index] || isBeforeBraking ? 1 : 0;
+      }
+      const isSlowing = index > peakIndex && speed <= speedKph[index - 1];
+      while (isSlowing && gearIndex > targetGearIndex && speed * rpmPerKph[gearIndex - 1] <= downshiftRpm) {
+        gearIndex -= 1;
+        counts.downshiftCount += 1;
+      }
+      gearIndexes[index] = gearIndex;
+      rpms[index] = speed * rpmPerKph[gearIndex];
     }
-    const slowdown = slowdowns[slowdownIndex];
-
-    while (gearIndex < topGearIndex && speed * rpmPerKph[gearIndex] > shiftRpm) {
-      gearIndex += 1;
-      counts.upshiftCount += 1;
-      const isBeforeBraking = timeMs[slowdown?.peakIndex] - timeMs[index] < LATE_UPSHIFT_MS;
-      counts.awkwardUpshiftCount += isCornering[index] || isBeforeBraking ? 1 : 0;
-    }
-    const isSlowing = index > slowdown?.peakIndex && speed <= speedKph[index - 1];
-    while (
-      isSlowing &&
-      gearIndex > targets[slowdownIndex] &&
-      speed * rpmPerKph[gearIndex - 1] <= downshiftRpm
-    ) {
-      gearIndex -= 1;
-      counts.downshiftCount += 1;
-    }
-    gearIndexes[index] = gearIndex;
-    rpms[index] = speed * rpmPerKph[gearIndex];
   }
   return { gearIndexes, rpms, ...counts };
 }

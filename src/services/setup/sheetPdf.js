@@ -8,6 +8,7 @@ import {
   getPathLabel,
   listLeafPaths,
   listVisibleFields,
+  reviewChecklist,
   SECTION_LABELS,
   SECTION_NAMES,
 } from '@outlap/domain/setup';
@@ -57,7 +58,7 @@ function listDerivedRows(section, { sheet, units }) {
 /** Returns the section's filled rows, those per wheel first, and its height in lines. */
 function createSection(section, printout) {
   const { sheet, car, teamFields, hiddenPaths } = printout;
-  const fieldRows = listVisibleFields(section, { teamFields, hiddenPaths, ...car })
+  const fieldRows = listVisibleFields(section, { teamFields, hiddenPaths, vehicleType: car.vehicleType })
     .filter((field) => field.type !== 'notes')
     .flatMap((field) => createFieldRow(field, printout));
   const listRows = (...scopes) => fieldRows.filter(({ field }) => scopes.includes(field.scope));
@@ -85,7 +86,8 @@ function splitIntoColumns(sections) {
   for (const section of [...sections].sort((a, b) => b.lineCount - a.lineCount)) {
     columns[countLines(columns[0]) <= countLines(columns[1]) ? 0 : 1].push(section);
   }
-  return columns.map((column) => sections.filter((section) => column.includes(section)));
+  const orderedColumns = columns[0].includes(sections[0]) ? columns : [columns[1], columns[0]];
+  return orderedColumns.map((column) => sections.filter((section) => column.includes(section)));
 }
 
 const renderCell = ({ text, oldText }) =>
@@ -125,13 +127,15 @@ function renderChanges({ changes, changesSince, units, teamFields }) {
   </div>`;
 }
 
-function describeSafety({ sheet, event, safetyState, signerName }) {
+function describeSafety({ sheet, event, car, safetyState, signerName }) {
   if (safetyState === 'signed') {
     return `Safety signed off by ${signerName}, ${formatDateTime(sheet.safetySignedAt, event.timezone)}`;
   }
-  return safetyState === 'voided'
-    ? 'Safety sign-off voided by a later change'
-    : 'Safety not signed off';
+  const { failedItems } = reviewChecklist(sheet.sections, { vehicleType: car.vehicleType });
+  return joinParts(
+    safetyState === 'voided' ? 'Safety sign-off voided by a later change' : 'Safety not signed off',
+    failedItems.length > 0 && `Failed: ${failedItems.map((item) => item.label).join(', ')}`,
+  );
 }
 
 /** Returns `{ html, fileName }` of one A4 page. The font shrinks until every filled field fits. */
