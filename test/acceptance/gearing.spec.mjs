@@ -1,6 +1,6 @@
 import { uploadTelemetry } from '../../server/dev/upload-telemetry.js';
-import { expect, test } from '../browser/fixtures.mjs';
-import { createWeekendWithCopy, getButton, getField } from '../browser/setupSheets.mjs';
+import { expect, getButton, getInput, test } from '../browser/fixtures.mjs';
+import { createWeekendWithCopy } from '../browser/setupSheets.mjs';
 
 const SPEED_KPH = 180;
 const RADIUS_M = 300;
@@ -28,11 +28,11 @@ test('Gearing over-rev', async ({ createOwner, openApp }) => {
   const page = await openApp(owner, `/sessions/${session.id}/gearing`);
 
   await page.getByText('Engine and tires').click();
-  await getField(page, 'Tire circumference').fill('1.9');
-  await getField(page, 'Rev limit').fill('6,000');
+  await getInput(page, 'Tire circumference').fill('1.9');
+  await getInput(page, 'Rev limit').fill('6,000');
   await getButton(page, 'Done').click();
   await page.getByText('Edit candidate A').click();
-  await getField(page, 'Final drive').fill('4.0');
+  await getInput(page, 'Final drive').fill('4.0');
   await getButton(page, 'Done').click();
 
   await expect(page.getByLabel('Peak rpm: 6,316', { exact: true })).toBeVisible();

@@ -1,5 +1,5 @@
-import { expect, getVisibleText, test } from '../browser/fixtures.mjs';
-import { createWeekendWithBaseline, getButton, getField } from '../browser/setupSheets.mjs';
+import { expect, getButton, getInput, getVisibleText, test } from '../browser/fixtures.mjs';
+import { createWeekendWithBaseline } from '../browser/setupSheets.mjs';
 
 test('New sheet copies its baseline', async ({ createOwner, openApp }) => {
   const owner = await createOwner();
@@ -8,9 +8,9 @@ test('New sheet copies its baseline', async ({ createOwner, openApp }) => {
 
   await page.getByRole('radio', { name: /Dry baseline/ }).click();
   await getButton(page, 'Start sheet').click();
-  await expect(getField(page, 'Cold pressure FL')).toHaveValue('1.60');
-  await getField(page, 'Cold pressure FL').clear();
-  await getField(page, 'Cold pressure FL').pressSequentially('1.7');
+  await expect(getInput(page, 'Cold pressure FL')).toHaveValue('1.60');
+  await getInput(page, 'Cold pressure FL').clear();
+  await getInput(page, 'Cold pressure FL').pressSequentially('1.7');
   await getButton(page, 'Save').click();
 
   await expect(getVisibleText(page, 'was 1.60')).toHaveCount(1);

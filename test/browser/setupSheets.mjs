@@ -1,7 +1,5 @@
 import { createWeekend } from '../../server/test/support/records.js';
-import { getButton } from './accounts.mjs';
-
-export { getButton };
+import { getButton } from './fixtures.mjs';
 
 const WHEEL_PRESSURES = { fl: 1.6, fr: 1.6, rl: 1.55, rr: 1.55 };
 
@@ -24,8 +22,6 @@ export async function createWeekendWithCopy(admin, sections) {
   const payload = { sessionId: session.id, carId: car.id, baselineId: baseline.id };
   return { ...weekend, sheet: await admin.createRecord('setupSheet', payload, session.id) };
 }
-
-export const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 /** Shares the open sheet, and prints the page that the browser downloads. */
 export async function downloadSheetPdf(page, path) {

@@ -5,13 +5,18 @@ import {
   SETUP_FIELDS,
 } from '../../server/domain/setup/index.js';
 import { createPressureChange } from '../../server/test/support/records.js';
-import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
+import {
+  expect,
+  getButton,
+  getInput,
+  getVisibleText,
+  setOffline,
+  test,
+} from '../browser/fixtures.mjs';
 import {
   createWeekendWithBaseline,
   createWeekendWithCopy,
   downloadSheetPdf,
-  getButton,
-  getField,
 } from '../browser/setupSheets.mjs';
 
 const listChanges = async (user) =>
@@ -21,7 +26,7 @@ const listChanges = async (user) =>
 
 async function savePressures(page, pressuresByWheel) {
   for (const [wheel, text] of Object.entries(pressuresByWheel)) {
-    await getField(page, `Cold pressure ${wheel}`).fill(text);
+    await getInput(page, `Cold pressure ${wheel}`).fill(text);
   }
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, /^Saved \d/)).toBeVisible();
@@ -29,7 +34,7 @@ async function savePressures(page, pressuresByWheel) {
 
 async function openOffline(openApp, user, sheetId) {
   const page = await openApp(user, `/sheets/${sheetId}`);
-  await expect(getField(page, 'Cold pressure FL')).toBeVisible();
+  await expect(getInput(page, 'Cold pressure FL')).toBeVisible();
   await setOffline(page, true);
   return page;
 }
@@ -50,9 +55,9 @@ test('two devices merge the same sheet field by field', async ({ createOwner, op
   await getButton(engineerPage, 'Merge').click();
 
   for (const page of [engineerPage, ownerPage]) {
-    await expect(getField(page, 'Cold pressure FL')).toHaveValue('1.70');
-    await expect(getField(page, 'Cold pressure FR')).toHaveValue('1.65');
-    await expect(getField(page, 'Cold pressure RL')).toHaveValue('1.50');
+    await expect(getInput(page, 'Cold pressure FL')).toHaveValue('1.70');
+    await expect(getInput(page, 'Cold pressure FR')).toHaveValue('1.65');
+    await expect(getInput(page, 'Cold pressure RL')).toHaveValue('1.50');
   }
   expect(await listChanges(owner)).toEqual([
     'fl 1.6 → 1.65',
@@ -108,9 +113,9 @@ test('the keyboard’s Next key moves around the car', async ({ createOwner, ope
   const { sheet } = await createWeekendWithCopy(owner);
   const page = await openApp(owner, `/sheets/${sheet.id}`);
 
-  await getField(page, 'Cold pressure FR').press('Enter');
+  await getInput(page, 'Cold pressure FR').press('Enter');
 
-  await expect(getField(page, 'Cold pressure RL')).toBeFocused();
+  await expect(getInput(page, 'Cold pressure RL')).toBeFocused();
 });
 
 test('a sheet with every field filled prints on one page', async ({ createOwner, openApp }) => {

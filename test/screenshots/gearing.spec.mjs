@@ -1,6 +1,5 @@
-import { expect, test } from '../browser/fixtures.mjs';
+import { expect, getButton, getInput, test } from '../browser/fixtures.mjs';
 import { captureScreen } from '../browser/screenshots.mjs';
-import { getButton, getField } from '../browser/setupSheets.mjs';
 
 test('gearing', async ({ demo, openApp }) => {
   const [, practice, qualifying] = demo.events.live.sessions.filter(
@@ -13,7 +12,7 @@ test('gearing', async ({ demo, openApp }) => {
   }
   await page.getByText('Edit candidate D').click();
   await captureScreen(page, 'gearing/candidate');
-  await getField(page, 'Final drive').fill('4.3');
+  await getInput(page, 'Final drive').fill('4.3');
   await getButton(page, 'Done').click();
   await page.getByRole('img', { name: /RPM map/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'gearing/over-rev');
@@ -24,8 +23,8 @@ test('gearing', async ({ demo, openApp }) => {
   await captureScreen(page, 'gearing/apply');
   await getButton(page, 'Close').click();
   await page.getByText('Engine and tires').click();
-  await getField(page, 'Tire circumference').fill('0.86');
-  await getField(page, 'Rev limit').focus();
+  await getInput(page, 'Tire circumference').fill('0.86');
+  await getInput(page, 'Rev limit').focus();
   await captureScreen(page, 'gearing/engine-and-tires');
   await getButton(page, 'Done').click();
   await page.getByText('The gearing isn’t complete').scrollIntoViewIfNeeded();

@@ -1,14 +1,16 @@
 import { hashSignedContent } from '../../server/domain/setup/index.js';
 import { createChange, listPassingChanges } from '../../server/test/setups/support.js';
 import { CAR, createPressureChange } from '../../server/test/support/records.js';
-import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
-import { captureScreen } from '../browser/screenshots.mjs';
 import {
-  createWeekendWithCopy,
-  downloadSheetPdf,
+  expect,
   getButton,
-  getField,
-} from '../browser/setupSheets.mjs';
+  getInput,
+  getVisibleText,
+  setOffline,
+  test,
+} from '../browser/fixtures.mjs';
+import { captureScreen } from '../browser/screenshots.mjs';
+import { createWeekendWithCopy, downloadSheetPdf } from '../browser/setupSheets.mjs';
 
 const findSession = (demo, name, carIndex = 0) =>
   demo.events.live.sessions.find(
@@ -24,7 +26,7 @@ async function chooseMenuItem(page, name) {
 
 test('setup sheet', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.admin, `/sheets/${findSession(demo, 'Qualifying').id}`);
-  await expect(getField(page, 'Cold pressure FL')).toBeVisible();
+  await expect(getInput(page, 'Cold pressure FL')).toBeVisible();
   await captureScreen(page, 'setups/tires');
   await page.getByText('For the hot target').scrollIntoViewIfNeeded();
   await captureScreen(page, 'setups/pressure-suggestion');
@@ -32,7 +34,7 @@ test('setup sheet', async ({ demo, openApp }) => {
     await openTab(page, name);
     await captureScreen(page, `setups/${name.toLowerCase()}`);
   }
-  await getField(page, 'Wheel nut torque').scrollIntoViewIfNeeded();
+  await getInput(page, 'Wheel nut torque').scrollIntoViewIfNeeded();
   await captureScreen(page, 'setups/safety-dates');
   await openTab(page, 'Gearing');
   await page.getByText('Speed at the rev limit').scrollIntoViewIfNeeded();
@@ -50,7 +52,7 @@ test('setup sheet', async ({ demo, openApp }) => {
 
 test('a sheet after its run', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.admin, `/sheets/${findSession(demo, 'Practice 2').id}`);
-  await expect(getField(page, 'Hot pressure FL')).toBeVisible();
+  await expect(getInput(page, 'Hot pressure FL')).toBeVisible();
   await captureScreen(page, 'setups/tire-readings');
   await openTab(page, 'Safety');
   await captureScreen(page, 'setups/safety-signed');
@@ -79,14 +81,14 @@ test('setup merge and warnings', async ({ createOwner, openApp }) => {
   const { sheet } = await createWeekendWithCopy(owner);
   const engineer = await owner.addMember('member', { displayName: 'Rina Endo' });
   const page = await openApp(engineer, `/sheets/${sheet.id}`);
-  await expect(getField(page, 'Cold pressure FL')).toBeVisible();
+  await expect(getInput(page, 'Cold pressure FL')).toBeVisible();
   await setOffline(page, true);
-  await getField(page, 'Cold pressure FL').fill('1.7');
-  await getField(page, 'Cold pressure FR').fill('17');
-  await getField(page, 'Cold pressure RL').fill('1.5.');
-  await getField(page, 'Hot pressure RR').focus();
+  await getInput(page, 'Cold pressure FL').fill('1.7');
+  await getInput(page, 'Cold pressure FR').fill('17');
+  await getInput(page, 'Cold pressure RL').fill('1.5.');
+  await getInput(page, 'Hot pressure RR').focus();
   await captureScreen(page, 'setups/warnings');
-  await getField(page, 'Cold pressure RL').fill('1.5');
+  await getInput(page, 'Cold pressure RL').fill('1.5');
   await getButton(page, '3 changes').click();
   await captureScreen(page, 'setups/changes-unsaved');
   await getButton(page, 'Save changes').click();
@@ -109,7 +111,7 @@ test('setup notices', async ({ createOwner, openApp }) => {
   const contentHash = hashSignedContent(await saveChanges(...listPassingChanges()));
   await owner.createRecord('safetySignOff', { sheetId: sheet.id, contentHash });
   const page = await openApp(await owner.addMember('member'), `/sheets/${sheet.id}`);
-  await expect(getField(page, 'Cold pressure FL')).toBeVisible();
+  await expect(getInput(page, 'Cold pressure FL')).toBeVisible();
 
   await setOffline(page, true);
   await getButton(page, 'Increase Cold pressure FL').click();
