@@ -633,6 +633,7 @@ paths:
       parameters:
         - $ref: "#/components/parameters/Id"
       requestBody:
+        required: true
         content:
           application/json:
             schema:

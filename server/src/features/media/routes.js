@@ -36,7 +36,7 @@ export function createRouter(context) {
   router.get('/media/:id/levels', async ({ member, params }, response) => {
     response.json(await assets.getLevels(context, member, params.id));
   });
-  router.post('/media/:id/process', async ({ member, params, body = {} }, response) => {
+  router.post('/media/:id/process', async ({ member, params, body }, response) => {
     response.json(await assets.processAsset(context, member, params.id, body));
   });
   router.post('/media/:id/cancel', async ({ member, params }, response) => {

@@ -11,11 +11,12 @@ const UPLOAD_FORMATS = 'mov,matroska,avi,mpegts,wav,mp3,aac,ogg,flac';
 const IDLE_TIMEOUT_MS = 10 * 60 * 1000;
 const MAX_STDERR_LENGTH = 2000;
 const INTERRUPTED_EXIT_CODE = 255;
+const DECODE_ERRORS_EXIT_CODE = 69;
 
 const FAILURE_PATTERNS = {
   storage_full: /No space left on device|Disk quota exceeded/,
   unsupported_media: /not on whitelist|Decoder .*not found|no decoder found/i,
-  damaged_media: /moov atom not found|Error while decoding|Decode error rate|Invalid NAL/,
+  damaged_media: /moov atom not found|Error while decoding|Invalid NAL/,
 };
 
 /** Returns the arguments that open an untrusted file. Every call that reads an upload uses them. */
@@ -30,6 +31,9 @@ function createExitError({ command, exitCode, signalName, stderr }) {
   const message = `${command} ended with ${signalName ?? `exit code ${exitCode}`}: ${stderr}`;
   if (signalName || exitCode === INTERRUPTED_EXIT_CODE) {
     return new Error(message);
+  }
+  if (exitCode === DECODE_ERRORS_EXIT_CODE) {
+    return new MediaError('damaged_media', message);
   }
   const defaultCode = command === 'ffprobe' ? 'unsupported_media' : 'processing_failed';
   const [code = defaultCode] =

@@ -9,6 +9,8 @@ import { countFrames } from './render-plan.js';
 import { getSegmentFileName } from './video-encoder.js';
 
 const SEGMENT_LIST_FILE_NAME = 'segments.txt';
+// An edit list hides AAC's priming packet. Without one, that packet must go, or the sound is late.
+const NO_EDIT_LIST_ARGUMENTS = ['-use_editlist', 0, '-copypriorss:a', 0];
 
 /** A stated duration places the next segment exactly, whatever its container rounds. */
 async function writeSegmentList({ plan, workspace }) {
@@ -53,7 +55,7 @@ export async function joinRender(ffmpeg, render, outputPath, options) {
     [
       ...(plan.isRemux ? createRemuxInputs(render) : await createJoinInputs(render)),
       ...['-c', 'copy', '-map_metadata', -1, '-map_chapters', -1, '-write_tmcd', 0],
-      ...(PROFILES[plan.purpose].isSocial ? ['-use_editlist', 0] : []),
+      ...(PROFILES[plan.purpose].isSocial ? NO_EDIT_LIST_ARGUMENTS : []),
       ...['-movflags', '+faststart', '-f', 'mp4', `file:${outputPath}`],
     ],
     options,

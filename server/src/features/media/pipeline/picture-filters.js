@@ -1,5 +1,5 @@
 // ffmpeg's autorotation runs before these filters, so they receive an upright picture.
-import { fitSize } from '@outlap/domain/media';
+import { fitSize, scaleSize } from '@outlap/domain/media';
 import { MediaError } from './media-error.js';
 
 const SDR_TAGS = 'setparams=range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709';
@@ -21,10 +21,13 @@ function listToneMapFilters({ hasZscale }, hdrTransfer) {
   throw new MediaError('hdr_unsupported', `transfer ${hdrTransfer} needs ffmpeg with zscale`);
 }
 
-/** The crop is relative, because the stored pixels may not be square. */
-function createCropFilter(video, frame) {
-  const crop = fitSize(frame, video);
-  return `crop=iw*${crop.width / video.width}:ih*${crop.height / video.height}`;
+/** Returns the smallest size with the ratio of `video` that covers `frame`. */
+function calculateCoverSize(video, frame) {
+  const { width, height } = scaleSize(
+    video,
+    Math.max(frame.width / video.width, frame.height / video.height),
+  );
+  return { width: Math.max(width, frame.width), height: Math.max(height, frame.height) };
 }
 
 /** Returns the filters that turn any `video` into limited-range BT.709 of the size of `frame`. */
@@ -34,11 +37,11 @@ export function listPictureFilters(ffmpeg, video, { frame, fit }) {
     Math.max(frame.width - fittedSize.width, frame.height - fittedSize.height) > MAX_STRETCH_PIXELS;
   const isCropped = hasOtherRatio && fit === 'crop';
   const isPadded = hasOtherRatio && !isCropped;
-  const { width, height } = isPadded ? fittedSize : frame;
+  const scaledSize = isCropped ? calculateCoverSize(video, frame) : fittedSize;
+  const { width, height } = hasOtherRatio ? scaledSize : frame;
   const scaleFilter = `scale=${width}:${height}`;
 
   return [
-    ...(isCropped ? [createCropFilter(video, frame)] : []),
     ...(video.hdrTransfer
       ? [scaleFilter, ...listToneMapFilters(ffmpeg, video.hdrTransfer)]
       : [
@@ -46,6 +49,7 @@ export function listPictureFilters(ffmpeg, video, { frame, fit }) {
         ]),
     'format=yuv420p',
     SDR_TAGS,
+    ...(isCropped ? [`crop=${frame.width}:${frame.height}`] : []),
     ...(isPadded ? [`pad=${frame.width}:${frame.height}:-1:-1`] : []),
     'setsar=1',
   ];

@@ -126,6 +126,7 @@ function describeVideo(stream) {
     packetCount: stream.packetCount,
     hdrTransfer,
     isInterlaced,
+    hasDisplayMatrix: Boolean(displayMatrix),
     // Players read an untagged HD picture as BT.709, where ffmpeg would assume BT.601.
     colorMatrix: isUntagged && stream.height > MAX_SD_HEIGHT ? 'bt709' : 'auto',
     isCopyable:

@@ -7,6 +7,9 @@ import { countFrames } from './render-plan.js';
 
 export const OVERLAY_FILE_NAME = 'overlay.png';
 
+// Undecodable frames come out frozen. MPEG-TS is exempt, because each seek in it starts with some.
+const MAX_DECODE_ERROR_RATE = 0.2;
+
 export function getSegmentFileName(partIndex, segmentIndex) {
   return `segment-${partIndex}-${segmentIndex}.mp4`;
 }
@@ -78,6 +81,9 @@ function createSegmentArguments(ffmpeg, { plan, files, workspace }, { fileIndex,
   const overlayPath = workspace.resolvePath(OVERLAY_FILE_NAME);
   return [
     '-copyts',
+    ...(probe.container === 'mpegts' ? [] : ['-max_error_rate', MAX_DECODE_ERROR_RATE]),
+    // A new filter graph after a change of resolution would count its frames from the start again.
+    ...(probe.video.hasDisplayMatrix || probe.video.isInterlaced ? [] : ['-reinit_filter', 0]),
     ...(seekSec > 0 ? ['-noaccurate_seek', '-ss', seekSec.toFixed(6)] : []),
     ...createInputArguments(path),
     ...(plan.logoRectangle ? ['-f', 'png_pipe', '-i', overlayPath] : []),

@@ -1,0 +1,25 @@
+import { once } from 'node:events';
+import { systemFfmpeg } from './support.js';
+
+/** Returns the part that an ffmpeg call encodes, for an output of two parts, or undefined. */
+export function getEncodedPart(ffmpegArguments) {
+  const text = ffmpegArguments.join(' ');
+  if (!text.includes('-crf 21')) {
+    return undefined;
+  }
+  return text.includes('start_time=0,') ? 'first' : 'second';
+}
+
+/** The system's ffmpeg, except that a second part never ends. `onStall(signal)` reports one. */
+export function createStallingFfmpeg(onStall) {
+  return {
+    ...systemFfmpeg,
+    async run(ffmpegArguments, options) {
+      if (getEncodedPart(ffmpegArguments) === 'second') {
+        onStall(options.signal);
+        await once(options.signal, 'abort');
+      }
+      return systemFfmpeg.run(ffmpegArguments, options);
+    },
+  };
+}
