@@ -14,7 +14,12 @@ export {
   isValidLap,
   listRepresentativeLaps,
 } from './lap-stats.js';
-export { applyCornerEdit, cornerNameSchema, findNextCorner, MIN_CORNER_LENGTH_M } from './layout-edits.js';
+export {
+  applyCornerEdit,
+  MAX_CORNER_NAME_LENGTH,
+  findNextCorner,
+  MIN_CORNER_LENGTH_M,
+} from './layout-edits.js';
 export { clamp, findMinBy, getExtent, interpolateAtIndex, interpolateAtKey } from './numeric.js';
 export { getElapsedMs, getLapDistanceM, getLayoutDistanceM, getSpeedKph } from './profile.js';
 export { createProjection } from './projection.js';

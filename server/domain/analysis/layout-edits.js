@@ -1,12 +1,10 @@
-import { createTextSchema } from '../validation/index.js';
 import { listCorners } from './corners.js';
 import { wrapSigned } from './numeric.js';
 import { getLinePoint } from './reference-line.js';
 
 export const MIN_CORNER_LENGTH_M = 6;
+export const MAX_CORNER_NAME_LENGTH = 40;
 const ANGLE_STEP_M = 4;
-
-export const cornerNameSchema = createTextSchema(40);
 
 /** Returns the signed angle that the line turns through in a stored range. Left is positive. */
 function measureTurnAngle(layout, startM, endM) {

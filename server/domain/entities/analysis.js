@@ -1,11 +1,16 @@
 import { z } from 'zod';
-import { applyCornerEdit, cornerNameSchema, isCornerEditPossible } from '../analysis/layout-edits.js';
+import {
+  applyCornerEdit,
+  isCornerEditPossible,
+  MAX_CORNER_NAME_LENGTH,
+} from '../analysis/layout-edits.js';
 import { DomainError } from '../errors/index.js';
-import { idSchema } from '../validation/index.js';
+import { createTextSchema, idSchema } from '../validation/index.js';
 import { defineEntity } from './define-entity.js';
 
 const MAX_CORNER_COUNT = 300;
 
+const cornerNameSchema = createTextSchema(MAX_CORNER_NAME_LENGTH);
 const cornerIdSchema = z.string().min(1).max(36);
 
 // An edit names what it changes, so that two people can edit different corners at the same time.

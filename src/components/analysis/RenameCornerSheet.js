@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { cornerNameSchema } from '@outlap/domain/analysis';
+import { MAX_CORNER_NAME_LENGTH } from '@outlap/domain/analysis';
+import { createTextSchema } from '@outlap/domain/validation';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, FormField, Sheet } from '../common';
 
-const resolver = zodResolver(z.object({ name: cornerNameSchema }));
+const resolver = zodResolver(z.object({ name: createTextSchema(MAX_CORNER_NAME_LENGTH) }));
 
 export function RenameCornerSheet({ corner, isSaving, onConfirm, onClose }) {
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { name: corner.name } });
