@@ -1,4 +1,5 @@
 import { mapOutputToSourceMs, mapSourceToOutputMs } from '@outlap/domain/media';
+import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { selectAssetUploads } from '../store/selectors/media';
 import { useAssetUrls } from './useAssetUrls';
@@ -19,11 +20,30 @@ function chooseOriginal({ asset, output, urls, queuedUri }) {
   return { isAvailable: Boolean(queuedUri), url: queuedUri };
 }
 
+/** The file changes with the version, and when an upload, a proxy or a new result is finished. */
+function useContinuousPlayback(playback, cuts, initialSourceMs) {
+  const sourceMsRef = useRef(initialSourceMs);
+  const shouldPlayRef = useRef(false);
+  useEffect(() => {
+    if (sourceMsRef.current !== undefined) {
+      playback.seekTo(mapSourceToOutputMs(cuts, sourceMsRef.current) / 1000);
+    }
+    if (shouldPlayRef.current) {
+      playback.play();
+    }
+    return () => {
+      const { hasStarted, isPlaying, timeSec } = playback.getState();
+      shouldPlayRef.current = isPlaying || playback.isWaitingToPlay();
+      sourceMsRef.current = hasStarted ? mapOutputToSourceMs(cuts, timeSec * 1000) : undefined;
+    };
+  }, [playback, cuts]);
+}
+
 /**
- * Plays the `original` or the `result` of an asset. Whichever plays, `getSourceMs`, `playSource` and
- * `seekToSource` speak source time. Pass the returned object to AssetPlayer.
+ * Plays the `original` or the `result` of an asset. Whichever plays, `initialSourceMs`,
+ * `getSourceMs` and `playSource` use source time. Pass the returned object to AssetPlayer.
  */
-export function useAssetPlayback(asset, version = 'original') {
+export function useAssetPlayback(asset, { version = 'original', initialSourceMs } = {}) {
   const urls = useAssetUrls(asset);
   const output = useRecord('mediaOutput', asset.outputId);
   const [upload] = useSelector((state) => selectAssetUploads(state, asset.id));
@@ -35,6 +55,7 @@ export function useAssetPlayback(asset, version = 'original') {
     : chooseOriginal({ asset, output, urls, queuedUri });
   const playback = usePlayback(asset.kind === 'image' ? undefined : url);
   const cuts = isResult ? output.cuts : NO_CUTS;
+  useContinuousPlayback(playback, cuts, initialSourceMs);
   const toPlayerSec = (sourceMs) => mapSourceToOutputMs(cuts, sourceMs) / 1000;
 
   return {
@@ -43,9 +64,9 @@ export function useAssetPlayback(asset, version = 'original') {
     url,
     urls,
     isAvailable,
+    isResult,
     durationSec: isResult ? output.durationSec : (asset.source?.durationMs ?? 0) / 1000,
     getSourceMs: () => Math.round(mapOutputToSourceMs(cuts, playback.getState().timeSec * 1000)),
-    seekToSource: (sourceMs) => playback.seekTo(toPlayerSec(sourceMs)),
     playSource: ({ inMs, outMs = Infinity }) =>
       playback.playRange({ startSec: toPlayerSec(inMs), endSec: toPlayerSec(outMs) }),
   };

@@ -120,6 +120,17 @@ test('before a video exists, a marker is set within a lap', async () => {
   ]);
 });
 
+test('a video from the library is linked to a session that has none', async () => {
+  const world = createSessionWorld({ hasVideo: false });
+  world.media.seedReadyAsset({ name: 'GX010023' });
+  const { user } = await openVideoTab(world);
+
+  await pressButton(user, 'From the library');
+  await user.press(await screen.findByRole('radio', { name: /GX010023/ }));
+
+  expect(await findText('Align this video with the laps')).toBeOnTheScreen();
+});
+
 test("changing only a marker's label keeps its exact times", async () => {
   const world = createSessionWorld();
   const { sessionId, telemetryFileId } = world;

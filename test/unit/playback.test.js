@@ -50,6 +50,17 @@ test('playback continues past the end of a finished range', () => {
   expect(player.playing).toBe(true);
 });
 
+test('a position reported from before a seek does not end the range', () => {
+  const { player, playback } = connectPlayback();
+  playback.play();
+  player.advanceTo(50);
+
+  playback.playRange({ startSec: 10, endSec: 15 });
+  player.advanceTo(50.1);
+
+  expect(playback.getState()).toMatchObject({ isPlaying: true, timeSec: 10 });
+});
+
 test('playback jumps over a skipped range', () => {
   const { player, playback } = connectPlayback();
   playback.setSkippedRanges([{ startSec: 20, endSec: 30 }]);

@@ -51,7 +51,7 @@ export function AssetDetails({ asset, onLink }) {
   const { source, fileCount, sizeBytes } = asset;
   const originalSummary = joinParts(
     source?.width && `${source.width} × ${source.height}`,
-    sizeBytes > 0 && formatBytes(sizeBytes),
+    asset.isUploaded && formatBytes(sizeBytes),
     fileCount > 1 && `joined from ${fileCount} files`,
   );
 

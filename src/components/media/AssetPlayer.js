@@ -5,7 +5,7 @@ import { getFrameAspectRatio, PlayerView } from './PlayerView';
 
 /** Shows the result of useAssetPlayback. */
 export function AssetPlayer({ assetPlayback }) {
-  const { asset, playback, url, urls, isAvailable, durationSec } = assetPlayback;
+  const { asset, playback, url, urls, isAvailable, isResult, durationSec } = assetPlayback;
   const { kind, source } = asset;
   const aspectRatio = source?.height ? source.width / source.height : undefined;
   const viewProps = {
@@ -35,6 +35,7 @@ export function AssetPlayer({ assetPlayback }) {
     <PlayerView
       playback={playback}
       durationSec={durationSec}
+      hasPosterUntilPlay={isResult}
       onRetry={urls.reloadUrls}
       {...viewProps}
     />

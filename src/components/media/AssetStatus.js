@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { WAITING_FOR_CONNECTION } from '../../config/labels';
 import { describeTrimOutcome } from '../../config/mediaLabels';
@@ -5,7 +6,7 @@ import { useRecord, useRecordsWhere } from '../../hooks/useRecords';
 import { getUploadProgress } from '../../services/media/assetStage';
 import { selectAssetStage, selectAssetUploads } from '../../store/selectors/media';
 import { formatTimeSpan, joinParts } from '../../utils/format';
-import { Badge, Column, ProgressBar, RecordSyncBadge, Row, Text } from '../common';
+import { Badge, Column, Icon, ProgressBar, RecordSyncBadge, Row, Text } from '../common';
 
 export const STAGE_BADGES = {
   offline: { label: WAITING_FOR_CONNECTION, icon: 'cloud-offline-outline', tone: 'neutral' },
@@ -27,6 +28,9 @@ const POST_BADGES = [
   { state: 'scheduled', label: 'Scheduled', icon: 'calendar-outline', tone: 'primary' },
   { state: 'published', label: 'Published', icon: 'checkmark-circle', tone: 'success' },
 ];
+
+// Below this width, at normal text size, the longest badge is wider than a card of the grid.
+const MIN_BADGE_WINDOW_WIDTH = 385;
 
 const formatPercent = (fraction) => `${Math.floor(fraction * 100)}%`;
 
@@ -56,6 +60,21 @@ function StatusProgress({ label, fraction, text }) {
   );
 }
 
+function StatusBadge(badge) {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale >= MIN_BADGE_WINDOW_WIDTH) {
+    return <Badge {...badge} />;
+  }
+  return (
+    <Row gap="xs" isFlexible>
+      <Icon name={badge.icon} size={13} color={badge.tone} />
+      <Text variant="caption" color={badge.tone} style={{ flex: 1 }}>
+        {badge.label}
+      </Text>
+    </Row>
+  );
+}
+
 function ReadyBadge({ asset }) {
   const output = useRecord('mediaOutput', asset.outputId);
   const posts = useRecordsWhere('post', 'mediaAssetId', asset.id);
@@ -65,7 +84,7 @@ function ReadyBadge({ asset }) {
     icon: 'cut-outline',
     tone: 'primary',
   };
-  const badge = <Badge {...(postBadge || trimBadge || STAGE_BADGES.ready)} />;
+  const badge = <StatusBadge {...(postBadge || trimBadge || STAGE_BADGES.ready)} />;
   return <RecordSyncBadge entity="mediaAsset" id={asset.id} fallback={badge} />;
 }
 
@@ -87,7 +106,7 @@ export function AssetStatus({ asset }) {
   }
   return (
     <Row>
-      {stage === 'ready' ? <ReadyBadge asset={asset} /> : <Badge {...STAGE_BADGES[stage]} />}
+      {stage === 'ready' ? <ReadyBadge asset={asset} /> : <StatusBadge {...STAGE_BADGES[stage]} />}
     </Row>
   );
 }

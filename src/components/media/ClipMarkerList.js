@@ -37,7 +37,7 @@ function describeUnplacedMarker(marker, { asset, laps }) {
   );
 }
 
-function MarkerRow({ marker, range, laps, assetPlayback, onExport }) {
+function MarkerRow({ marker, range, laps, assetPlayback, onPlay, onExport }) {
   const navigation = useNavigation();
   const asset = assetPlayback?.asset;
   const name = getMarkerName(marker);
@@ -52,7 +52,7 @@ function MarkerRow({ marker, range, laps, assetPlayback, onExport }) {
           size={26}
           color="primary"
           disabled={!assetPlayback.isAvailable}
-          onPress={() => assetPlayback.playSource(range)}
+          onPress={() => onPlay(range)}
         />
       ) : (
         <Icon name="bookmark-outline" color="textMuted" style={{ padding: SPACING.md }} />
@@ -90,7 +90,7 @@ function MarkerRow({ marker, range, laps, assetPlayback, onExport }) {
 }
 
 /** Lists `markers` in time order. Those in the video of `assetPlayback` can be played and exported. */
-export function ClipMarkerList({ markers, laps = [], assetPlayback, onExport }) {
+export function ClipMarkerList({ markers, laps = [], assetPlayback, onPlay, onExport }) {
   const rows = markers
     .map((marker) => ({
       marker,
@@ -112,6 +112,7 @@ export function ClipMarkerList({ markers, laps = [], assetPlayback, onExport }) 
           key={row.marker.id}
           laps={laps}
           assetPlayback={assetPlayback}
+          onPlay={onPlay}
           onExport={onExport}
           {...row}
         />

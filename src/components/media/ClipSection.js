@@ -11,7 +11,7 @@ import { ClipExportSheet } from './ClipExportSheet';
 import { ClipMarkerList } from './ClipMarkerList';
 
 /** Clip markers with the ways to add one. Without `assetPlayback`, the session has no video yet. */
-export function ClipSection({ markers, sessionId, assetPlayback, laps, bestLap }) {
+export function ClipSection({ markers, sessionId, assetPlayback, laps, bestLap, onPlay }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { showToast } = useAdapters();
@@ -21,6 +21,11 @@ export function ClipSection({ markers, sessionId, assetPlayback, laps, bestLap }
   function openNewMarker() {
     const params = asset ? { assetId: asset.id, inMs: assetPlayback.getSourceMs() } : { sessionId };
     navigation.navigate('ClipMarker', params);
+  }
+
+  function playRange(range) {
+    assetPlayback.playSource(range);
+    onPlay();
   }
 
   function openExport(marker) {
@@ -44,6 +49,7 @@ export function ClipSection({ markers, sessionId, assetPlayback, laps, bestLap }
         markers={markers}
         laps={laps}
         assetPlayback={assetPlayback}
+        onPlay={playRange}
         onExport={openExport}
       />
       <Row align="stretch">

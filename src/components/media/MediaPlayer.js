@@ -1,11 +1,21 @@
+import { Image } from 'expo-image';
 import { useEffect, useImperativeHandle, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFileUrl } from '../../hooks/useFileUrl';
 import { usePlayback } from '../../hooks/usePlayback';
 import { RADII } from '../../theme';
 import { MediaThumbnail } from './MediaThumbnail';
 import { getFrameAspectRatio, PlayButton, PlayerView } from './PlayerView';
 
 const FRAME_STYLE = { overflow: 'hidden', borderRadius: RADII.card };
+
+/** It lies over the poster, which is cached and so still shows offline. */
+function FullImage({ url }) {
+  const uri = useFileUrl(url);
+  return (
+    uri && <Image source={{ uri }} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+  );
+}
 
 function StartedPlayer({ url, request, onTimeChange, ...viewProps }) {
   const playback = usePlayback(url);
@@ -40,14 +50,18 @@ export function MediaPlayer({ ref, ...props }) {
       {...(isImage && { accessible: true, role: 'img', 'aria-label': label })}
     >
       <MediaThumbnail
-        url={(isImage && url) || posterUrl}
-        cacheKey={isImage && url ? undefined : posterCacheKey}
+        url={posterUrl}
+        cacheKey={posterCacheKey}
         kind={kind}
         durationSec={durationSec}
         aspectRatio={getFrameAspectRatio(kind, props.aspectRatio)}
         contentFit="contain"
       >
-        {!isImage && <PlayButton label={`Play ${label}`} onPress={() => playFrom(0)} />}
+        {isImage ? (
+          <FullImage url={url} />
+        ) : (
+          <PlayButton label={`Play ${label}`} onPress={() => playFrom(0)} />
+        )}
       </MediaThumbnail>
     </View>
   );

@@ -1,5 +1,5 @@
 import { VideoView } from 'expo-video';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { usePlaybackState } from '../../hooks/usePlayback';
@@ -9,7 +9,7 @@ import { Button, Column, Icon, Text, Touchable } from '../common';
 import { MediaThumbnail } from './MediaThumbnail';
 import { PlayerControls } from './PlayerControls';
 
-const AUDIO_ASPECT_RATIO = 3.2;
+const AUDIO_ASPECT_RATIO = 4;
 // A portrait video is letterboxed, so that the controls below it stay on the screen.
 const MIN_ASPECT_RATIO = 0.9;
 
@@ -42,13 +42,15 @@ function PlaybackFailure({ isOnline, onRetry }) {
 
 /**
  * Shows a `playback` of usePlayback with its controls. `onRetry` should fetch a new signed URL,
- * because an expired one is the usual cause of a failure.
+ * because an expired one is the usual cause of a failure. Without `hasPosterUntilPlay`, the first
+ * frame replaces the poster once it has loaded: an original must not show the result's logo.
  */
 export function PlayerView({
   playback,
   kind = 'video',
   posterUrl,
   posterCacheKey,
+  hasPosterUntilPlay = true,
   durationSec: expectedDurationSec = 0,
   aspectRatio,
   label,
@@ -58,7 +60,6 @@ export function PlayerView({
   const styles = useStyles();
   const { colors } = useTheme();
   const videoRef = useRef(null);
-  const [isFullscreen, setIsFullscreen] = useState(false);
   const isOnline = useSelector(selectIsOnline);
   const status = usePlaybackState(playback, (state) => state.status);
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
@@ -66,7 +67,7 @@ export function PlayerView({
   const loadedDurationSec = usePlaybackState(playback, (state) => state.durationSec);
   const isVideo = kind === 'video';
   const hasFailed = status === 'error' || (!playback.sourceUrl && !isOnline);
-  const hasPoster = !isVideo || (posterUrl && !(hasStarted && loadedDurationSec));
+  const hasPoster = !loadedDurationSec || (hasPosterUntilPlay && !hasStarted);
   const frameAspectRatio = getFrameAspectRatio(kind, aspectRatio);
 
   function retryPlayback() {
@@ -76,13 +77,14 @@ export function PlayerView({
 
   return (
     <View style={[styles.player, style]}>
-      <View style={{ aspectRatio: frameAspectRatio }}>
+      <View style={[isVideo && styles.letterbox, { aspectRatio: frameAspectRatio }]}>
         <VideoView
           ref={videoRef}
           player={playback.player}
           contentFit="contain"
           playsInline
-          nativeControls={isFullscreen}
+          // Both platforms still show their own controls in full screen.
+          nativeControls={false}
           // Android's default surface ignores rounded corners and stack transitions.
           surfaceType="textureView"
           allowsVideoFrameAnalysis={false}
@@ -90,11 +92,9 @@ export function PlayerView({
             enable: true,
             orientation: aspectRatio < 1 ? 'default' : 'landscape',
           }}
-          onFullscreenEnter={() => setIsFullscreen(true)}
-          onFullscreenExit={() => setIsFullscreen(false)}
           style={styles.video}
         />
-        {hasPoster && (
+        {(!isVideo || (posterUrl && hasPoster)) && (
           <MediaThumbnail
             url={posterUrl}
             cacheKey={posterCacheKey}
@@ -105,8 +105,8 @@ export function PlayerView({
           />
         )}
         {hasFailed && <PlaybackFailure isOnline={isOnline} onRetry={retryPlayback} />}
-        {!hasFailed && !hasStarted && (
-          <PlayButton label={`Play ${label}`} onPress={playback.sourceUrl && playback.play} />
+        {isVideo && !hasFailed && !hasStarted && (
+          <PlayButton label={`Play ${label}`} onPress={playback.play} />
         )}
         {!hasFailed && hasStarted && (
           <Pressable
@@ -118,7 +118,7 @@ export function PlayerView({
           </Pressable>
         )}
       </View>
-      {hasStarted && (
+      {(hasStarted || !isVideo) && (
         <PlayerControls
           playback={playback}
           durationSec={loadedDurationSec || expectedDurationSec || 0}
@@ -130,7 +130,8 @@ export function PlayerView({
 }
 
 const useStyles = createUseStyles((colors) => ({
-  player: { overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.mediaBackground },
+  player: { overflow: 'hidden', borderRadius: RADII.card },
+  letterbox: { backgroundColor: colors.mediaBackground },
   video: { position: 'absolute', width: '100%', height: '100%' },
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   failure: { padding: SPACING.sm, backgroundColor: colors.mediaScrim },

@@ -3,22 +3,15 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useAssetPlayback } from '../../hooks/useAssetPlayback';
 import { useRecordsWhere } from '../../hooks/useRecords';
+import { useScrollToPlayer } from '../../hooks/useScrollToPlayer';
 import { selectSessionBestLap, selectSessionLayout } from '../../store/selectors/analysis';
 import { selectSessionLaps } from '../../store/selectors/laps';
-import {
-  Card,
-  ChipGroup,
-  EmptyState,
-  ListGroup,
-  ListRow,
-  Notice,
-  ScrollBody,
-  SectionLabel,
-} from '../common';
+import { ChipGroup, ListGroup, ListRow, Notice, ScrollBody, SectionLabel } from '../common';
 import { AssetPlayer } from './AssetPlayer';
 import { AssetStatus } from './AssetStatus';
 import { ClipSection } from './ClipSection';
 import { LapPlaybackCard } from './LapPlaybackCard';
+import { NoSessionVideoCard } from './NoSessionVideoCard';
 
 /** An aligned video comes first. Exported clips belong to the session too, but are not its footage. */
 function listSessionVideos(assets) {
@@ -82,11 +75,12 @@ export function SessionVideoPanel({ sessionId }) {
   const bestLap = useSelector((state) => selectSessionBestLap(state, sessionId));
   const [selectedId, setSelectedId] = useState(null);
   const asset = videos.find(({ id }) => id === selectedId) ?? videos[0];
-  const clipProps = { sessionId, markers, laps, bestLap };
+  const [scrollRef, scrollToPlayer] = useScrollToPlayer();
+  const clipProps = { sessionId, markers, laps, bestLap, onPlay: scrollToPlayer };
   const openUpload = () => navigation.navigate('MediaUpload', { sessionId });
 
   return (
-    <ScrollBody isRefreshable>
+    <ScrollBody ref={scrollRef} isRefreshable>
       {videos.length > 1 && (
         <ChipGroup
           label="Video"
@@ -105,14 +99,7 @@ export function SessionVideoPanel({ sessionId }) {
         />
       ) : (
         <>
-          <Card isFlush>
-            <EmptyState
-              icon="videocam-outline"
-              title="No video yet"
-              message="Upload the onboard, or link one from the library. You can mark clips already."
-              action={{ label: 'Upload video', icon: 'cloud-upload-outline', onPress: openUpload }}
-            />
-          </Card>
+          <NoSessionVideoCard sessionId={sessionId} onUpload={openUpload} />
           <ClipSection {...clipProps} />
         </>
       )}

@@ -1,5 +1,5 @@
 import { getMarkerSourceRange } from '@outlap/domain/media';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button, MissingRecordScreen, Row, SelectField, Text } from '../../components/common';
 import { AssetPlayer } from '../../components/media/AssetPlayer';
@@ -22,15 +22,14 @@ function createDefaultRange(startMs, durationMs = Infinity) {
 }
 
 function VideoMarkerEditor({ asset, marker, startMs }) {
-  const assetPlayback = useAssetPlayback(asset);
-  const { playback, getSourceMs, playSource, isAvailable } = assetPlayback;
   const durationMs = asset.source?.durationMs;
   const [initialRange] = useState(
     () =>
       (marker && getMarkerSourceRange(marker, asset)) ?? createDefaultRange(startMs, durationMs),
   );
   const { form, setTime } = useClipMarkerForm({ marker, initialRange, durationMs });
-  useEffect(() => playback.seekTo(initialRange.inMs / 1000), [playback, initialRange]);
+  const assetPlayback = useAssetPlayback(asset, { initialSourceMs: initialRange.inMs });
+  const { getSourceMs, playSource, isAvailable } = assetPlayback;
 
   const readTime = (name) => parseTimecode(form.getValues(name));
 

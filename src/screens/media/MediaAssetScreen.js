@@ -1,6 +1,6 @@
 import { getMarkerSourceRange } from '@outlap/domain/media';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   Button,
@@ -25,6 +25,7 @@ import { useAssetActions } from '../../hooks/useAssetActions';
 import { useAssetPlayback } from '../../hooks/useAssetPlayback';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useScrollToPlayer } from '../../hooks/useScrollToPlayer';
 import { selectAssetStage } from '../../store/selectors/media';
 import { formatDuration, joinParts } from '../../utils/format';
 
@@ -48,30 +49,16 @@ function useAssetMarkers(asset) {
   );
 }
 
-/** Plays the result or the original, and stays on the same moment when the user switches. */
-function useVersionPlayback(asset) {
-  const [{ version, sourceMs }, setSelection] = useState({ version: 'result', sourceMs: 0 });
-  const assetPlayback = useAssetPlayback(asset, version);
-  const restorePosition = useEffectEvent(
-    () => sourceMs > 0 && assetPlayback.seekToSource(sourceMs),
-  );
-  useEffect(() => {
-    restorePosition();
-  }, [version]);
-
-  const switchVersion = (nextVersion) =>
-    setSelection({ version: nextVersion, sourceMs: assetPlayback.getSourceMs() });
-  return { assetPlayback, version, switchVersion };
-}
-
 function AssetView({ asset }) {
   const navigation = useNavigation();
   const { showMenu } = useDialogs();
   const actions = useAssetActions(asset);
   const stage = useSelector((state) => selectAssetStage(state, asset));
   const markers = useAssetMarkers(asset);
-  const { assetPlayback, version, switchVersion } = useVersionPlayback(asset);
+  const [version, setVersion] = useState('result');
+  const assetPlayback = useAssetPlayback(asset, { version });
   const [sheetName, setSheetName] = useState(null);
+  const [scrollRef, scrollToPlayer] = useScrollToPlayer();
   const OpenSheet = SHEETS[sheetName];
   const hasResult = asset.outputId !== null;
 
@@ -122,7 +109,7 @@ function AssetView({ asset }) {
       onOpenMenu={openMenu}
       footer={footer}
     >
-      <ScrollBody isRefreshable>
+      <ScrollBody ref={scrollRef} isRefreshable>
         <AssetPlayer assetPlayback={assetPlayback} />
         {hasResult && (
           <Row isWrapping justify="space-between">
@@ -130,7 +117,7 @@ function AssetView({ asset }) {
               label="Version"
               options={listVersionOptions(asset)}
               value={version}
-              onChange={switchVersion}
+              onChange={setVersion}
             />
             {stage === 'ready' && <RecordSyncBadge entity="mediaAsset" id={asset.id} />}
           </Row>
@@ -140,7 +127,7 @@ function AssetView({ asset }) {
           <AssetResultRows asset={asset} onReprocess={() => setSheetName('reprocess')} />
         )}
         {asset.kind === 'video' && (assetPlayback.isAvailable || markers.length > 0) && (
-          <ClipSection markers={markers} assetPlayback={assetPlayback} />
+          <ClipSection markers={markers} onPlay={scrollToPlayer} assetPlayback={assetPlayback} />
         )}
         <AssetDetails asset={asset} onLink={() => setSheetName('link')} />
       </ScrollBody>

@@ -1,6 +1,6 @@
 import { createAlignment, mapLogToSourceMs } from '@outlap/domain/media';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
@@ -37,12 +37,10 @@ function AlignmentEditor({ asset, laps }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { showToast } = useAdapters();
-  const assetPlayback = useAssetPlayback(asset);
-  const { playback } = assetPlayback;
   const [initialCrossing] = useState(() => findInitialCrossing(asset, laps));
   const [lapId, setLapId] = useState(initialCrossing.lapId);
   const lap = laps.find(({ id }) => id === lapId) ?? laps[0];
-  useEffect(() => playback.seekTo(initialCrossing.sourceMs / 1000), [playback, initialCrossing]);
+  const assetPlayback = useAssetPlayback(asset, { initialSourceMs: initialCrossing.sourceMs });
 
   const [saveAlignment, isSaving] = useAction(async () => {
     const alignment = createAlignment({

@@ -1,6 +1,7 @@
 const TIME_UPDATE_INTERVAL_SEC = 0.1;
 // A position this close to the end counts as the end, because players stop short of the last frame.
 const END_TOLERANCE_SEC = 0.15;
+const STALE_POSITION_TOLERANCE_SEC = 0.3;
 
 /**
  * Wraps an expo-video player in an observable state: `{ status, isPlaying, hasStarted, timeSec,
@@ -20,6 +21,7 @@ export function createPlayback(player) {
   let isPlayRequested = false;
   let stopAtSec = Infinity;
   let skippedRanges = [];
+  let seekOriginSec = null;
 
   function updateState(changes) {
     state = { ...state, ...changes };
@@ -29,9 +31,21 @@ export function createPlayback(player) {
   function setPosition(timeSec) {
     const clampedSec = Math.max(0, Math.min(timeSec, state.durationSec || Infinity));
     if (isLoaded) {
+      seekOriginSec ??= state.timeSec;
       player.currentTime = clampedSec;
     }
     updateState({ timeSec: clampedSec, hasStarted: true });
+  }
+
+  /** Seeking is asynchronous, so a report that is already on its way names the earlier position. */
+  function acceptPosition(timeSec) {
+    const originDistanceSec = Math.abs(timeSec - (seekOriginSec ?? Infinity));
+    const isStale =
+      originDistanceSec < Math.min(STALE_POSITION_TOLERANCE_SEC, Math.abs(timeSec - state.timeSec));
+    if (!isStale) {
+      seekOriginSec = null;
+    }
+    return isLoaded && !isStale;
   }
 
   function startPlayer() {
@@ -94,11 +108,12 @@ export function createPlayback(player) {
   function handlePlayingChange({ isPlaying }) {
     // Reading the position blocks Android's main thread, so it is reported only while playing.
     player.timeUpdateEventInterval = isPlaying ? TIME_UPDATE_INTERVAL_SEC : 0;
-    updateState({ isPlaying, ...(isLoaded && { timeSec: player.currentTime }) });
+    const timeSec = player.currentTime;
+    updateState({ isPlaying, ...(acceptPosition(timeSec) && { timeSec }) });
   }
 
   function handleTimeUpdate({ currentTime }) {
-    if (!isLoaded) {
+    if (!acceptPosition(currentTime)) {
       return;
     }
     const skippedRange =
@@ -124,6 +139,7 @@ export function createPlayback(player) {
     seekTo,
     playRange,
     getState: () => state,
+    isWaitingToPlay: () => isPlayRequested,
 
     subscribe(listener) {
       listeners.add(listener);
