@@ -59,13 +59,13 @@ function startSending(context, task, delivery) {
   });
 }
 
-/** The checkpoint before the irreversible request passes the approval gate, under the team lock. */
-async function saveCheckpoint(context, task, delivery, checkpoint) {
+/** The checkpoint before each irreversible request passes the approval gate, under the team lock. */
+async function saveCheckpoint(context, task, delivery, { checkpoint, isBeforePublish }) {
   const { database } = context;
   const store = async (queryable) =>
     assertLeaseHeld(task, await extendLease(queryable, task, getLeaseEnd(context), checkpoint));
 
-  if (isPublishAttempted(checkpoint) && !isPublishAttempted(task.checkpoint)) {
+  if (isBeforePublish) {
     await database.runInTeamTransaction(task.teamId, async (transaction) => {
       await store(transaction);
       await assertStillCleared(transaction, delivery.postId);
@@ -87,7 +87,8 @@ async function attemptDelivery(context, task, delivery, content) {
       network: delivery.network,
       content,
       checkpoint: task.checkpoint,
-      saveCheckpoint: (checkpoint) => saveCheckpoint(context, task, delivery, checkpoint),
+      saveCheckpoint: (checkpoint, options) =>
+        saveCheckpoint(context, task, delivery, { checkpoint, ...options }),
     });
     return planAfterResult(task, result, clock.now());
   } catch (error) {

@@ -1,0 +1,14 @@
+import { Row, Text } from '../common';
+
+export function FactRow({ label, value }) {
+  return (
+    <Row justify="space-between" gap="lg">
+      <Text variant="secondary" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="bodyStrong" align="right" style={{ flexShrink: 1 }}>
+        {value}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,39 @@
+import { NETWORK_LABELS } from '@outlap/domain/networks';
+import { View } from 'react-native';
+import { DELIVERY_STATES } from '../../config/deliveryStates';
+import { createUseStyles, RADII } from '../../theme';
+import { Icon, Row } from '../common';
+
+/** The networks of a post, each with the state of its delivery where it has one. */
+export function NetworkMarks({ networks, deliveries = [] }) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.row}>
+      {networks.map((network) => {
+        const status = DELIVERY_STATES[deliveries.find((d) => d.network === network)?.state];
+        const label = [NETWORK_LABELS[network], status?.label].filter(Boolean).join(': ');
+        return (
+          <View key={network} role="img" aria-label={label}>
+            <Icon name={`logo-${network}`} size={18} />
+            {status && (
+              <View style={styles.mark}>
+                <Icon name={status.icon} size={12} color={status.tone} />
+              </View>
+            )}
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  row: { gap: 10 },
+  mark: {
+    position: 'absolute',
+    right: -6,
+    bottom: -4,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,181 @@
+import {
+  FIT_LABELS,
+  FRAMING_LABELS,
+  getRenditionSpec,
+  listPrivacyChoices,
+} from '@outlap/domain/networks';
+import {
+  CheckRow,
+  ChipGroup,
+  Column,
+  Field,
+  SelectField,
+  SwitchRow,
+  TextField,
+} from '../../common';
+
+const toOptions = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
+
+const KIDS_OPTIONS = [
+  { value: false, label: 'No' },
+  { value: true, label: 'Yes' },
+];
+const MODE_OPTIONS = toOptions({ direct: 'Post directly', inbox: 'Send to inbox' });
+const TIKTOK_INTERACTIONS = [
+  { name: 'allowsComments', title: 'Allow comments', limit: 'isCommentDisabled' },
+  { name: 'allowsDuet', title: 'Allow Duet', limit: 'isDuetDisabled', isVideoOnly: true },
+  { name: 'allowsStitch', title: 'Allow Stitch', limit: 'isStitchDisabled', isVideoOnly: true },
+];
+
+function ChoiceField({ label, error, hint, ...groupProps }) {
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <ChipGroup label={label} {...groupProps} />
+    </Field>
+  );
+}
+
+function SwitchField({ error, ...rowProps }) {
+  return (
+    <Field error={error}>
+      <SwitchRow {...rowProps} />
+    </Field>
+  );
+}
+
+function CheckField({ value, onChange, title, subtitle, disabled }) {
+  return <CheckRow isChecked={value && !disabled} {...{ onChange, title, subtitle, disabled }} />;
+}
+
+function YouTubeFields({ options, bind }) {
+  const privacyChoices = listPrivacyChoices('youtube', options);
+  return (
+    <>
+      <TextField label="Title" maxLength={200} {...bind('title')} />
+      <ChoiceField label="Visibility" options={privacyChoices} {...bind('privacy')} />
+      <ChoiceField label="Made for kids" options={KIDS_OPTIONS} {...bind('isMadeForKids')} />
+      <SwitchField title="Paid promotion" {...bind('isPaidPartnership')} />
+    </>
+  );
+}
+
+function InstagramFields({ options, bind }) {
+  return (
+    <>
+      <SwitchField title="Paid partnership" {...bind('isPaidPartnership')} />
+      {options.isPaidPartnership && (
+        <TextField
+          label="Sponsor’s username"
+          placeholder="Optional"
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={60}
+          {...bind('sponsorHandle')}
+        />
+      )}
+    </>
+  );
+}
+
+function FacebookFields({ options, bind }) {
+  return (
+    <>
+      <SwitchField title="Paid partnership" {...bind('isPaidPartnership')} />
+      {options.isPaidPartnership && (
+        <>
+          <TextField
+            label="Disclosure line"
+            hint="Added to the end of the caption."
+            maxLength={200}
+            {...bind('disclosureText')}
+          />
+          <TextField
+            label="Sponsor’s Page ID"
+            placeholder="Optional"
+            keyboardType="number-pad"
+            maxLength={60}
+            {...bind('sponsorPageId')}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+// TikTok prescribes these controls, their wording, and that none starts selected.
+function TikTokDirectFields({ options, account, mediaKind, bind }) {
+  const privacyChoices = listPrivacyChoices('tiktok', options, account);
+  const interactions = TIKTOK_INTERACTIONS.filter(
+    ({ isVideoOnly }) => !isVideoOnly || mediaKind !== 'image',
+  );
+  return (
+    <>
+      <SelectField
+        label="Who can see this post"
+        options={privacyChoices.filter((choice) => !choice.isDisabled)}
+        hint={privacyChoices.find((choice) => choice.isDisabled)?.hint}
+        emptyMessage="Link a TikTok account to see its audiences."
+        {...bind('privacy')}
+      />
+      <Column>
+        {interactions.map(({ name, title, limit }) => {
+          const isDisabled = Boolean(account?.capabilities[limit]);
+          const subtitle = isDisabled ? 'Turned off for this account' : undefined;
+          return (
+            <CheckField key={name} {...{ title, subtitle }} disabled={isDisabled} {...bind(name)} />
+          );
+        })}
+      </Column>
+      <SwitchField title="Disclose commercial content" {...bind('isCommercial')} />
+      {options.isCommercial && (
+        <Column>
+          <CheckField
+            title="Your brand"
+            subtitle="You promote yourself or your own business"
+            {...bind('isOwnBrand')}
+          />
+          <CheckField
+            title="Branded content"
+            subtitle="You promote another brand or a third party"
+            {...bind('isBrandedContent')}
+          />
+        </Column>
+      )}
+    </>
+  );
+}
+
+function TikTokFields(props) {
+  return (
+    <>
+      <ChoiceField label="Delivery" options={MODE_OPTIONS} {...props.bind('mode')} />
+      {props.options.mode === 'direct' && <TikTokDirectFields {...props} />}
+    </>
+  );
+}
+
+const FIELDS_BY_NETWORK = {
+  youtube: YouTubeFields,
+  instagram: InstagramFields,
+  facebook: FacebookFields,
+  tiktok: TikTokFields,
+};
+
+/** The framing and the choices of one network. `getError(name)` returns an option's problem. */
+export function NetworkOptionFields({ network, options, account, media, getError, onChange }) {
+  const NetworkFields = FIELDS_BY_NETWORK[network];
+  const isReframed = Boolean(media) && getRenditionSpec(network, media, options).fit !== 'none';
+  const bind = (name) => ({
+    value: options[name],
+    error: getError(name),
+    onChange: (value) => onChange({ ...options, [name]: value }),
+  });
+
+  return (
+    <Column gap="md">
+      <ChoiceField label="Framing" options={toOptions(FRAMING_LABELS)} {...bind('framing')} />
+      {isReframed && <ChoiceField label="Fit" options={toOptions(FIT_LABELS)} {...bind('fit')} />}
+      <NetworkFields options={options} account={account} mediaKind={media?.kind} bind={bind} />
+    </Column>
+  );
+}

@@ -1,0 +1,39 @@
+import { NETWORK_LABELS, NETWORKS } from '@outlap/domain/networks';
+import { useNavigation } from '@react-navigation/native';
+import { usePermission } from '../../../hooks/useMember';
+import { Chip, Field, Notice, Row } from '../../common';
+
+/** Shows at once what a chosen network refuses about the account or the media. */
+export function NetworksField({ networks, problems, error, onToggle }) {
+  const navigation = useNavigation();
+  const canLinkAccounts = usePermission('team:manage');
+  const openAccounts = () => navigation.navigate('SocialAccounts');
+  const refusals = problems.filter(
+    ({ network, field }) => network && ['account', 'media'].includes(field),
+  );
+
+  return (
+    <Field label="Networks" error={error}>
+      <Row isWrapping style={{ rowGap: 0 }}>
+        {NETWORKS.map((network) => (
+          <Chip
+            key={network}
+            role="checkbox"
+            icon={`logo-${network}`}
+            label={NETWORK_LABELS[network]}
+            isSelected={networks.includes(network)}
+            onPress={() => onToggle(network)}
+          />
+        ))}
+      </Row>
+      {refusals.map(({ field, message }) => (
+        <Notice
+          key={message}
+          tone="danger"
+          message={message}
+          onPress={field === 'account' && canLinkAccounts ? openAccounts : undefined}
+        />
+      ))}
+    </Field>
+  );
+}

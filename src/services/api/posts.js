@@ -1,0 +1,6 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['PostRenditions']>} */
+export function fetchPostRenditions(api, postId) {
+  return api.get(`/posts/${postId}/renditions`);
+}

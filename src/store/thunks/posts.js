@@ -1,0 +1,54 @@
+import { isSameValue, listContentChanges } from '@outlap/domain/posts';
+import { createRecord, saveEdits } from './edits';
+import { createSessionThunk } from './sessionThunk';
+
+const getSubmitType = (post) => (post.needsApproval ? 'requestApproval' : 'schedule');
+
+/** `post` is the record as the user saw it, so that the intent names that content. */
+export function sendPostIntent(post, type, fields) {
+  const { id: postId, contentVersion } = post;
+  return createRecord('postIntent', { postId, contentVersion, type, ...fields });
+}
+
+/** Sends a draft on its way, or gives a submitted post another time. A null time means now. */
+export function submitPost(post, { scheduledAt, timezone }) {
+  return sendPostIntent(post, getSubmitType(post), { scheduledAt, timezone });
+}
+
+export function reviewPost({ id: postId, contentVersion }, decision, fields) {
+  return createRecord('postReview', { postId, contentVersion, decision, ...fields });
+}
+
+function createUpdate(post, values) {
+  // Only an intent changes the time of a submitted post.
+  const { scheduledAt, timezone, ...untimedValues } = values;
+  const changedValues = Object.entries(post.state === 'draft' ? values : untimedValues).filter(
+    ([field, value]) => !isSameValue(post[field], value),
+  );
+  const payload = Object.fromEntries(changedValues);
+  return changedValues.length > 0 && { entity: 'post', op: 'update', entityId: post.id, payload };
+}
+
+/**
+ * Saves the composer's parsed `values`, and with `shouldSubmit` submits exactly that content.
+ * `post` is the record as the composer opened it, or undefined. Resolves to the post's ID.
+ */
+export const savePost = createSessionThunk(
+  async ({ adapters, dispatch }, post, values, { shouldSubmit }) => {
+    const postId = post?.id ?? adapters.createId();
+    const write = post
+      ? createUpdate(post, values)
+      : { entity: 'post', op: 'create', entityId: postId, payload: values };
+    const isContentChanged = !post || listContentChanges(post, values).length > 0;
+    const payload = {
+      postId,
+      type: getSubmitType(values),
+      contentVersion: (post?.contentVersion ?? 0) + Number(isContentChanged),
+      scheduledAt: values.scheduledAt,
+      timezone: values.timezone,
+    };
+    const intent = shouldSubmit && { entity: 'postIntent', op: 'create', payload };
+    await dispatch(saveEdits([write, intent].filter(Boolean)));
+    return postId;
+  },
+);
