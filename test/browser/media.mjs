@@ -3,10 +3,6 @@ import { uploadTelemetry } from '../../server/dev/upload-telemetry.js';
 
 export const toPickedFile = (name, buffer, mimeType = 'video/mp4') => ({ name, mimeType, buffer });
 
-/** Earlier screens of a stack stay in the page, hidden, and roles match only visible elements. */
-export const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
-
 /** Returns the state of the newest video element. */
 export function readVideoState(page) {
   return page
@@ -53,4 +49,20 @@ export async function holdLaterChunks(page) {
     await route.fallback();
   });
   return { held, release };
+}
+
+/**
+ * Shows `valuesById` on top of the device's assets, for states that pass too quickly or take too
+ * long to reach. An edit by `owner` makes the device pull each asset again.
+ */
+export async function overrideAssets(page, owner, valuesById) {
+  await page.route(/\/sync(\?|$)/, async (route) => {
+    const response = await route.fetch();
+    const body = await response.json();
+    body.changes.forEach(({ id, record }) => record && Object.assign(record, valuesById[id]));
+    await route.fulfill({ response, json: body });
+  });
+  for (const assetId of Object.keys(valuesById)) {
+    await owner.updateRecord('mediaAsset', assetId, { split: true });
+  }
 }

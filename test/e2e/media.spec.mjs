@@ -6,10 +6,17 @@ import {
   createPhoto,
   createVideo,
 } from '../../server/dev/media-fixtures.js';
-import { expect, getVisibleText, pickFiles, setOffline, test } from '../browser/fixtures.mjs';
+import {
+  confirmDialog,
+  expect,
+  getButton,
+  getVisibleText,
+  pickFiles,
+  setOffline,
+  test,
+} from '../browser/fixtures.mjs';
 import {
   createSessionWithLaps,
-  getButton,
   holdLaterChunks,
   readVideoState,
   toPickedFile,
@@ -57,6 +64,7 @@ test('a logo and a video are uploaded, and the watermarked result plays', async 
   );
   await expect(getButton(page, 'Remove logo')).toBeVisible();
 
+  await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Media' }).click();
   await uploadMedia(page, toPickedFile('Pit stop.mp4', await createVideo({ durationSec: 3 })));
   await getButton(page, /Pit stop.*Ready/).click();
@@ -126,7 +134,7 @@ test('a cancelled upload frees its storage', async ({ createOwner, openApp }) =>
 
   await getButton(page, /Race 1/).click();
   await getButton(page, 'Cancel upload').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Cancel upload' }).click();
+  await confirmDialog(page, 'Cancel upload');
   await expect(getVisibleText(page, 'No media yet')).toBeVisible();
   chunks.release();
 

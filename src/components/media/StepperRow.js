@@ -5,7 +5,12 @@ export function StepperRow({ label, hint, range, ...stepperProps }) {
   return (
     <Row gap="md">
       <Column isFlexible>
-        <Text variant="bodyStrong">{label}</Text>
+        <Text
+          variant="bodyStrong"
+          aria-label={`${label}: ${stepperProps.formatValue(stepperProps.value)}`}
+        >
+          {label}
+        </Text>
         {hint && (
           <Text variant="secondary" color="textMuted">
             {hint}
