@@ -15,6 +15,8 @@ import {
 import { getSessionName } from '../config/labels';
 import { formatCount, formatDuration, joinParts } from './format';
 
+export const MIN_SIGNIFICANT_DELTA_MS = 50;
+
 const PHASE_PHRASES = { entry: 'on entry', mid: 'mid-corner', exit: 'on exit' };
 const ADVICE_BY_SPEED_CLASS = {
   slow: 'In slow corners, that points to mechanical settings.',
@@ -80,6 +82,14 @@ export function formatRunCondition(name, value, units) {
 export function formatConditionChange({ name, previousValue, value }, units) {
   const texts = [previousValue, value].map((each) => formatRunCondition(name, each, units));
   return [...new Set(texts)].join(' → ');
+}
+
+/** Green for time gained, red for time lost, and neutral within the scatter of GPS timing. */
+export function getDeltaTone(deltaMs) {
+  if (Math.abs(deltaMs) < MIN_SIGNIFICANT_DELTA_MS) {
+    return 'neutral';
+  }
+  return deltaMs < 0 ? 'success' : 'danger';
 }
 
 /** Names what else differed between the two runs of `comparison`, or returns undefined. */

@@ -1,7 +1,5 @@
 import { CAR, createWeekend, EVENT, SESSION } from '../../server/test/support/records.js';
-import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
-
-const tap = (page, role, name) => page.getByRole(role, { name, exact: true }).click();
+import { expect, getButton, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
 
 test('a phone in Los Angeles schedules a daylight-saving weekend in track time', async ({
   createOwner,
@@ -24,10 +22,10 @@ test('a phone in Los Angeles schedules a daylight-saving weekend in track time',
   await expect(getVisibleText(page, 'times in CET')).toBeVisible();
   await expect(getVisibleText(page, '09:00', { exact: true })).toBeVisible();
 
-  await tap(page, 'tab', 'Sun 28');
-  await tap(page, 'button', 'Add session');
-  await tap(page, 'radio', 'Race');
-  await tap(page, 'button', 'Save session');
+  await page.getByRole('tab', { name: 'Sun 28', exact: true }).click();
+  await getButton(page, 'Add session').click();
+  await page.getByRole('radio', { name: 'Race', exact: true }).click();
+  await getButton(page, 'Save session').click();
 
   await expect(getVisibleText(page, 'times in CEST')).toBeVisible();
   await expect(getVisibleText(page, '09:00', { exact: true })).toBeVisible();
@@ -40,7 +38,7 @@ test('a car picked from the catalog reaches the server', async ({ createOwner, o
   const owner = await createOwner();
   const page = await openApp(owner, '/cars');
 
-  await tap(page, 'button', 'Add car');
+  await getButton(page, 'Add car').click();
   await page.getByLabel('Number', { exact: true }).fill(CAR.number);
   await page.getByLabel('Name', { exact: true }).fill(CAR.name);
   for (const [label, option] of Object.entries({
@@ -48,10 +46,10 @@ test('a car picked from the catalog reaches the server', async ({ createOwner, o
     Model: '718 Cayman',
     Trim: 'GT4 RS Clubsport',
   })) {
-    await tap(page, 'button', `Pick ${label.toLowerCase()} from the catalog`);
+    await getButton(page, `Pick ${label.toLowerCase()} from the catalog`).click();
     await page.getByLabel(`${label} catalog`).selectOption(option);
   }
-  await tap(page, 'button', 'Save car');
+  await getButton(page, 'Save car').click();
 
   await expect
     .poll(() => owner.listRecords('car'))
@@ -74,12 +72,12 @@ test('a job from an offline debrief reaches the crew’s list for the next sessi
   await expect(getVisibleText(driverPage, 'Grip')).toBeVisible();
   await setOffline(driverPage, true);
 
-  await tap(driverPage, 'button', 'Add job');
-  await tap(driverPage, 'radio', 'Repair');
+  await getButton(driverPage, 'Add job').click();
+  await driverPage.getByRole('radio', { name: 'Repair', exact: true }).click();
   await driverPage.getByLabel('What needs doing').fill('Bleed the rear brakes');
-  await tap(driverPage, 'button', 'Save job');
-  await tap(driverPage, 'tab', 'Verdict');
-  await tap(driverPage, 'button', 'Finish');
+  await getButton(driverPage, 'Save job').click();
+  await driverPage.getByRole('tab', { name: 'Verdict', exact: true }).click();
+  await getButton(driverPage, 'Finish').click();
   await setOffline(driverPage, false);
   await owner.waitForRecord('debrief', session.id, (debrief) => debrief.completedAt);
 

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createAnalysisWorld } from '../support/analysisWorld';
 import { renderApp } from '../support/renderApp';
 import { createScheduleWorld, LUNCH_CLOCK } from '../support/scheduleWorld';
 
@@ -153,4 +154,44 @@ test('the PDF shows a note’s markup as text', async () => {
       html: expect.stringContaining('&lt;b&gt;Loose&lt;/b&gt;'),
     }),
   );
+});
+
+/** Qualifying is 1 % faster than practice, on simulated laps of about 84 s. */
+function renderMeasuredDebrief(query) {
+  const world = createAnalysisWorld();
+  world.seedSession({ pace: 1.01 });
+  const { session } = world.seedSession({
+    type: 'qualifying',
+    gridTime: '2027-05-15T12:10:00.000Z',
+  });
+  return renderDebrief({ world, session, query });
+}
+
+test('with telemetry, the summary shows the time gained and where', async () => {
+  await renderMeasuredDebrief('step=summary');
+
+  expect(await screen.findByText(/^−0\.[6-9]\d\d s$/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Min speed \+/)).toHaveLength(3);
+});
+
+test('with telemetry, a rating stores the position of its corner', async () => {
+  const { tap, device } = await renderMeasuredDebrief('cornerNumber=5');
+
+  await tap('Exit: Oversteer 1', 'radio');
+
+  await waitFor(() =>
+    expect(device.listRecords('cornerRating')).toMatchObject([
+      { corner: 5, exitBalance: 1, lat: expect.any(Number) },
+    ]),
+  );
+});
+
+test('with telemetry, the PDF has the track map and each corner’s delta', async () => {
+  const { tap, sharePdf } = await renderMeasuredDebrief();
+
+  await tap('More actions');
+  await tap('Share as PDF');
+
+  await waitFor(() => expect(sharePdf).toHaveBeenCalled());
+  expect(sharePdf.mock.calls[0][0].html).toMatch(/<svg[^]*To last run[^]*Turn 9/);
 });

@@ -1,9 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createWeekend } from '../../server/test/support/records.js';
-import { expect, getVisibleText, test } from '../browser/fixtures.mjs';
+import { expect, getButton, getVisibleText, test } from '../browser/fixtures.mjs';
 import { captureScreen } from '../browser/screenshots.mjs';
-
-const tap = (page, role, name) => page.getByRole(role, { name, exact: true }).first().click();
 
 async function captureText(page, text, name) {
   await getVisibleText(page, text).first().scrollIntoViewIfNeeded();
@@ -22,17 +20,17 @@ test('a finished debrief', async ({ demo, openApp }) => {
   await captureText(page, 'Brake 15 m later', 'summary-jobs');
   await page.getByRole('button', { name: /^Turn 3/ }).click();
   await captureText(page, 'Entry', 'corner');
-  await tap(page, 'button', 'Details');
+  await getButton(page, 'Details').click();
   await captureText(page, 'More on Turn 3', 'corner-detail');
-  await tap(page, 'button', 'Done');
+  await getButton(page, 'Done').click();
   await captureText(page, 'misses the apex', 'corner-notes');
-  await tap(page, 'tab', 'Track');
+  await page.getByRole('tab', { name: 'Track', exact: true }).click();
   await captureText(page, 'Grip', 'conditions');
-  await tap(page, 'tab', 'Car');
+  await page.getByRole('tab', { name: 'Car', exact: true }).click();
   await captureText(page, 'Confidence', 'handling');
-  await tap(page, 'tab', 'Verdict');
+  await page.getByRole('tab', { name: 'Verdict', exact: true }).click();
   await captureText(page, 'The car felt', 'verdict');
-  await tap(page, 'button', 'Add job');
+  await getButton(page, 'Add job').click();
   await captureText(page, 'New job', 'job');
 });
 
@@ -42,11 +40,11 @@ test('a debrief without telemetry', async ({ createOwner, openApp }) => {
   const page = await openApp(owner, `/sessions/${session.id}/debrief`);
   await getVisibleText(page, 'Tires, fuel and temperature').click();
   await captureText(page, 'Save readings', 'readings');
-  await tap(page, 'button', 'Close');
-  await tap(page, 'tab', 'Corners');
-  await tap(page, 'radio', 'Mid: Oversteer 2');
+  await getButton(page, 'Close').click();
+  await page.getByRole('tab', { name: 'Corners', exact: true }).click();
+  await page.getByRole('radio', { name: 'Mid: Oversteer 2', exact: true }).click();
   await captureText(page, '1 of 10 corners', 'corner-numbered');
-  await tap(page, 'button', 'Add note');
+  await getButton(page, 'Add note').click();
   await captureText(page, 'Save note', 'note');
 });
 
@@ -54,7 +52,7 @@ test('the PDF', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.engineer, getSecondPracticePath(demo));
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    tap(page, 'button', 'Share PDF'),
+    getButton(page, 'Share PDF').click(),
   ]);
   const printPage = await page.context().newPage();
   await printPage.setContent(await readFile(await download.path(), 'utf8'));

@@ -1,6 +1,17 @@
 import moment from 'moment-timezone';
 
-const TIMEZONE = 'Europe/Berlin';
+const TIMEZONES = [
+  'Europe/Berlin',
+  'Asia/Dubai',
+  'Asia/Kuala_Lumpur',
+  'Australia/Melbourne',
+  'Pacific/Auckland',
+  'America/Los_Angeles',
+  'America/New_York',
+  'America/Sao_Paulo',
+];
+const ANCHOR_HOUR = 13;
+const SATURDAY = 6;
 
 const CARS = [
   {
@@ -38,7 +49,7 @@ const LOGISTICS_BY_TRACK = {
     transport:
       'Tom takes the truck, leaving the workshop at 05:30 on the day before.\nThe crew van follows at 09:00.',
     paddockSpot: 'Garage 14, truck bay B3',
-    hotel: 'Hotel Seeblick, Uferweg 8. Six rooms under Apex 27, ten minutes from the gate.',
+    hotel: 'Lakeview Inn, 8 Shore Road. Six rooms under Apex 27, ten minutes from the gate.',
     logistics: 'Passes are at the welcome center. The tire service closes at 18:00.',
   },
   'Hillcrest Raceway': { paddockSpot: 'Garage 6, shared with one other team' },
@@ -50,20 +61,27 @@ const EVENTS = [
   { key: 'upcoming', name: 'Round 4 · Endurance', track: 'Hillcrest Raceway', dayOffset: 27 },
 ];
 
-function getAnchorTime(dayOffset) {
-  const now = moment.tz(TIMEZONE).startOf('minute');
-  return dayOffset === 0
-    ? now.subtract(now.minute() % 5, 'minutes')
-    : now.add(dayOffset, 'days').set({ hour: 13, minute: 30 });
+/** Puts the circuit where it is early afternoon now, so that the live event runs in daylight. */
+function chooseTimezone() {
+  const getHourGap = (timezone) => Math.abs(moment.tz(timezone).hour() - ANCHOR_HOUR);
+  return [...TIMEZONES].sort((a, b) => getHourGap(a) - getHourGap(b))[0];
 }
 
-async function seedEvent(admin, { name, track, dayOffset }, entries) {
-  const getGridTime = (slot) => getAnchorTime(dayOffset).add(slot.startMin, 'minutes');
+function getAnchorTime(dayOffset, timezone) {
+  const now = moment.tz(timezone).startOf('minute');
+  return dayOffset === 0
+    ? now.subtract(now.minute() % 5, 'minutes')
+    : now.add(dayOffset, 'days').isoWeekday(SATURDAY).set({ hour: ANCHOR_HOUR, minute: 30 });
+}
+
+async function seedEvent(admin, { name, track, dayOffset, timezone }, entries) {
+  const anchorTime = getAnchorTime(dayOffset, timezone);
+  const getGridTime = (slot) => anchorTime.clone().add(slot.startMin, 'minutes');
   const event = await admin.createRecord('event', {
     name,
     track,
     ...LOGISTICS_BY_TRACK[track],
-    timezone: TIMEZONE,
+    timezone,
     startDate: getGridTime(TIMETABLE[0]).format('YYYY-MM-DD'),
     endDate: getGridTime(TIMETABLE.at(-1)).format('YYYY-MM-DD'),
   });
@@ -85,9 +103,10 @@ export async function seedSchedule({ admin, driver, secondDriver }) {
     carId: cars[index].id,
     driverMemberId: member.id,
   }));
+  const timezone = chooseTimezone();
   const events = {};
   for (const event of EVENTS) {
-    events[event.key] = await seedEvent(admin, event, entries);
+    events[event.key] = await seedEvent(admin, { ...event, timezone }, entries);
   }
   return { cars, events };
 }

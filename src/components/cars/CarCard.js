@@ -6,7 +6,7 @@ import { useExpiringSafetyItems } from '../../hooks/useExpiringSafetyItems';
 import { selectCarBaselines, selectCarSessions } from '../../store/selectors/setups';
 import { selectSessionEvent } from '../../store/selectors/timetable';
 import { formatCount, formatDateTime, joinParts } from '../../utils/format';
-import { Badge, Card, Divider, Icon, RecordSyncBadge, Row, Text } from '../common';
+import { Card, Divider, Icon, RecordSyncBadge, Row, Text } from '../common';
 import { CarHeading } from './CarHeading';
 
 function describeNextSession(state, carId, now) {
@@ -17,14 +17,26 @@ function describeNextSession(state, carId, now) {
   return session && joinParts(getSessionName(session), formatDateTime(session.gridTime, timezone));
 }
 
-function SafetyBadge({ items }) {
-  const [{ label, isExpired }] = items;
-  const moreText = items.length > 1 ? ` +${items.length - 1}` : '';
+function StatusLine({ icon, tone, text }) {
   return (
-    <Badge
-      label={`${label} ${isExpired ? 'expired' : 'expires soon'}${moreText}`}
+    <Row>
+      <Icon name={icon} size={16} color={tone} />
+      <Text variant="secondaryStrong" color={tone} style={{ flex: 1 }}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+function SafetyWarning({ items }) {
+  const [{ label, isExpired }] = items;
+  const tone = isExpired ? 'danger' : 'warning';
+  const moreText = items.length > 1 && `${items.length - 1} more`;
+  return (
+    <StatusLine
       icon="alert-circle"
-      tone={isExpired ? 'danger' : 'warning'}
+      tone={tone}
+      text={joinParts(`${label} ${isExpired ? 'expired' : 'expires soon'}`, moreText)}
     />
   );
 }
@@ -40,23 +52,15 @@ export function CarCard({ car, now }) {
     <Card onPress={() => navigation.navigate('CarDetail', { carId: car.id })}>
       <CarHeading car={car} />
       {nextSessionText && (
-        <Row>
-          <Icon name="stopwatch-outline" size={16} color="primary" />
-          <Text variant="secondaryStrong" color="primary" numberOfLines={1} style={{ flex: 1 }}>
-            {nextSessionText}
-          </Text>
-        </Row>
+        <StatusLine icon="stopwatch-outline" tone="primary" text={nextSessionText} />
       )}
+      {safetyItems.length > 0 && <SafetyWarning items={safetyItems} />}
       <Divider />
       <Row justify="space-between" isWrapping>
         <Text variant="secondary" color="textMuted">
           {joinParts(formatCount(baselineCount, 'baseline'), formatCount(sessionCount, 'session'))}
         </Text>
-        <RecordSyncBadge
-          entity="car"
-          id={car.id}
-          fallback={safetyItems.length > 0 && <SafetyBadge items={safetyItems} />}
-        />
+        <RecordSyncBadge entity="car" id={car.id} />
       </Row>
     </Card>
   );

@@ -12,15 +12,17 @@ import { useInstantSave } from '../../hooks/useInstantSave';
 import { useUnits } from '../../hooks/useUnits';
 import { saveCornerAnswers } from '../../store/thunks/debriefs';
 import { SPACING } from '../../theme';
-import { formatDeltaSec, getDeltaTone } from '../../utils/analysisFormat';
-import { formatBalance, formatRatingDetails, getTendency } from '../../utils/debriefFormat';
+import { formatDeltaSec } from '../../utils/analysisFormat';
+import {
+  formatBalance,
+  formatRatingDetails,
+  getTendency,
+  MIN_SIGNIFICANT_DELTA_MS,
+} from '../../utils/debriefFormat';
 import { formatCount, joinParts } from '../../utils/format';
 import { Badge, Button, Card, Chip, Column, Divider, Row, Sheet, Text } from '../common';
 import { AnswerScale, Question } from './AnswerScale';
 import { NoteSheet } from './NoteSheet';
-
-// Smaller losses are within the scatter of GPS timing.
-const MIN_SHOWN_LOSS_MS = 50;
 
 const BALANCE_OPTIONS = Array.from({ length: 2 * MAX_BALANCE + 1 }, (_, index) => {
   const value = index - MAX_BALANCE;
@@ -48,8 +50,8 @@ function CornerHeading({ corner: { number, name, stats, notes } }) {
         {notes.length > 0 && (
           <Badge icon="chatbubble" tone="primary" label={formatCount(notes.length, 'note')} />
         )}
-        {stats?.timeLostMs >= MIN_SHOWN_LOSS_MS && (
-          <Badge tone={getDeltaTone(stats.timeLostMs)} label={formatDeltaSec(stats.timeLostMs)} />
+        {stats?.timeLostMs >= MIN_SIGNIFICANT_DELTA_MS && (
+          <Badge tone="danger" label={formatDeltaSec(stats.timeLostMs)} />
         )}
       </Row>
       {stats && (

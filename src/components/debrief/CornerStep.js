@@ -1,4 +1,5 @@
 import { MAX_CORNER_COUNT } from '@outlap/domain/debrief';
+import { useCallback } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useInstantSave } from '../../hooks/useInstantSave';
@@ -42,6 +43,7 @@ export function CornerStep({ sessionId, corners, corner, onSelectCorner }) {
   const layout = useSelector((state) => selectDebriefLayout(state, sessionId));
   const hasMap = layout?.corners.length > 0;
   const isMapOnTop = useWindowDimensions().height >= MIN_HEIGHT_FOR_TOP_MAP;
+  const selectMapCorner = useCallback(({ number }) => onSelectCorner(number), [onSelectCorner]);
 
   const map = hasMap && (
     <Card isFlush>
@@ -49,7 +51,7 @@ export function CornerStep({ sessionId, corners, corner, onSelectCorner }) {
         layout={layout}
         height={MAP_HEIGHT}
         selectedCornerId={corner.id}
-        onSelectCorner={({ number }) => onSelectCorner(number)}
+        onSelectCorner={selectMapCorner}
       />
     </Card>
   );

@@ -4,12 +4,13 @@ import { RUN_CONDITION_FIELDS, VERDICT_TONES } from '../../config/debriefLabels'
 import { useRecord } from '../../hooks/useRecords';
 import { useUnits } from '../../hooks/useUnits';
 import { selectPreviousRunName, selectRunComparison } from '../../store/selectors/debriefs';
-import { formatCornerTitle, formatDeltaSec, getDeltaTone } from '../../utils/analysisFormat';
+import { formatCornerTitle, formatDeltaSec } from '../../utils/analysisFormat';
 import {
   formatComparisonCaveat,
   formatConditionChange,
   formatMissingLaps,
   formatVerdict,
+  getDeltaTone,
 } from '../../utils/debriefFormat';
 import { formatLapTime } from '../../utils/format';
 import { Badge, Card, Column, Divider, Icon, Notice, Row, SectionLabel, Text } from '../common';

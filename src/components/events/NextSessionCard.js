@@ -12,6 +12,8 @@ import { formatCount, formatDay, formatTime, formatTimeSpan, joinParts } from '.
 import { formatCarLabel } from '../../utils/scheduleFormat';
 import { CarNumber, Column, Icon, Row, Text, Touchable } from '../common';
 
+const MAX_LARGE_COUNTDOWN_LENGTH = 8;
+
 const SAFETY_BADGES = {
   signed: { label: 'Safety signed', icon: 'shield-checkmark' },
   unsigned: { label: 'Safety not signed', icon: 'alert-circle' },
@@ -95,7 +97,10 @@ export function NextSessionCard({ slot, now }) {
           Next on track · {getSessionName(slot)}
         </Text>
         <Row justify="space-between" isWrapping style={{ rowGap: 0 }}>
-          <Text variant="display" color="onAction">
+          <Text
+            variant={countdown.length > MAX_LARGE_COUNTDOWN_LENGTH ? 'tile' : 'display'}
+            color="onAction"
+          >
             {countdown}
           </Text>
           <Column align="flex-end">
@@ -131,7 +136,7 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.action,
   },
   carRow: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  carStatus: { flex: 1, rowGap: SPACING.xs, paddingVertical: 2 },
+  carStatus: { flex: 1, rowGap: SPACING.xs, paddingVertical: SPACING.xs },
   pill: {
     paddingHorizontal: 9,
     paddingVertical: SPACING.xs,

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, ChipTabs, MissingRecordScreen, Screen, ScrollBody } from '../../components/common';
 import { ActionItemSheet } from '../../components/debrief/ActionItemSheet';
@@ -30,19 +30,24 @@ function Debrief({ session, params, navigation }) {
   const { clock, showToast } = useAdapters();
   const { showMenu } = useDialogs();
   const car = useRecord('car', session.carId);
-  const isFinished = Boolean(useRecord('debrief', sessionId)?.completedAt);
+  const completedAt = useRecord('debrief', sessionId)?.completedAt;
+  const isFinished = Boolean(completedAt);
   const corners = useSelector((state) => selectDebriefCorners(state, sessionId));
   const [shareDebrief, isSharing] = useShareDebrief(sessionId);
   const [isAddingJob, setIsAddingJob] = useState(false);
-  // State, so that the step stays when a teammate finishes the debrief.
-  const [initialStep] = useState(isFinished ? 'summary' : 'conditions');
+  // The step stays when a teammate finishes the debrief while this screen is open.
+  const [openedAtMs] = useState(() => clock.now());
+  const initialStep = Date.parse(completedAt) <= openedAtMs ? 'summary' : 'conditions';
 
   const requestedStep = params.step ?? (params.cornerNumber ? 'corners' : initialStep);
   const step = STEPS.find(({ value }) => value === requestedStep) ?? STEPS[0];
   const corner = corners.find(({ number }) => number === Number(params.cornerNumber)) ?? corners[0];
   const nextCorner = step.value === 'corners' && corners[corners.indexOf(corner) + 1];
   const showStep = (value) => navigation.setParams({ step: value });
-  const showCorner = (cornerNumber) => navigation.setParams({ step: 'corners', cornerNumber });
+  const showCorner = useCallback(
+    (cornerNumber) => navigation.setParams({ step: 'corners', cornerNumber }),
+    [navigation],
+  );
 
   const scrollRef = useRef(null);
   useEffect(() => {
@@ -51,8 +56,8 @@ function Debrief({ session, params, navigation }) {
 
   const [finishDebrief, isFinishing] = useAction(async () => {
     if (!isFinished) {
-      const completedAt = new Date(clock.now()).toISOString();
-      await dispatch(saveDebriefAnswers(sessionId, { completedAt }));
+      const answers = { completedAt: new Date(clock.now()).toISOString() };
+      await dispatch(saveDebriefAnswers(sessionId, answers));
       showToast('Debrief finished');
     }
     showStep('summary');

@@ -76,15 +76,21 @@ function describeDoubleBooking(state, session, { field, session: other }) {
   return `${subject} is also in ${getSessionName(other)}${eventText} at ${time}.`;
 }
 
+const selectDoubleBookings = createSelector(
+  [(_state, sessions) => sessions, (state) => selectRecords(state, 'session')],
+  (sessions, storedSessions) => {
+    const ids = new Set(sessions.map((session) => session.id));
+    const allSessions = [...sessions, ...storedSessions.filter(({ id }) => !ids.has(id))];
+    return sessions.flatMap((session) =>
+      listDoubleBookings(session, allSessions).map((booking) => ({ session, booking })),
+    );
+  },
+);
+
 /** Compares the `sessions` of one slot with each other and with every other session of the team. */
 export function selectDoubleBookingMessages(state, sessions) {
-  const ids = new Set(sessions.map((session) => session.id));
-  const otherSessions = selectRecords(state, 'session').filter(({ id }) => !ids.has(id));
-  const allSessions = [...sessions, ...otherSessions];
-  const messages = sessions.flatMap((session) =>
-    listDoubleBookings(session, allSessions).map((booking) =>
-      describeDoubleBooking(state, session, booking),
-    ),
+  const messages = selectDoubleBookings(state, sessions).map(({ session, booking }) =>
+    describeDoubleBooking(state, session, booking),
   );
   return [...new Set(messages)];
 }

@@ -8,8 +8,8 @@ export function selectVenueLayout(state, eventId) {
     return ownLayout;
   }
   const track = selectRecord(state, 'event', eventId)?.track;
-  const visit = selectRecordsWhere(state, 'event', 'track', track)
-    .filter((event) => selectEventLayout(state, event.id))
-    .sort((a, b) => b.startDate.localeCompare(a.startDate))[0];
+  const visit = [...selectRecordsWhere(state, 'event', 'track', track)]
+    .sort((a, b) => b.startDate.localeCompare(a.startDate))
+    .find((event) => selectEventLayout(state, event.id));
   return visit && selectEventLayout(state, visit.id);
 }

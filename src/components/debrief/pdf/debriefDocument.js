@@ -10,7 +10,7 @@ import {
   TENDENCY_TONES,
 } from '../../../config/debriefLabels';
 import { getSessionName } from '../../../config/labels';
-import { formatCornerTitle, formatDeltaSec, getDeltaTone } from '../../../utils/analysisFormat';
+import { formatCornerTitle, formatDeltaSec } from '../../../utils/analysisFormat';
 import {
   formatBalance,
   formatComparisonCaveat,
@@ -25,6 +25,7 @@ import {
   formatVerdict,
   getTendency,
   listAnswers,
+  getDeltaTone,
 } from '../../../utils/debriefFormat';
 import { formatDate, formatLapTime, formatTime, joinParts } from '../../../utils/format';
 import { html } from '../../../utils/html';
