@@ -4,11 +4,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
 import { usePermission } from '../../hooks/useMember';
+import { selectGearingChanges } from '../../store/selectors/gearing';
 import { selectCarBaselines, selectCarSessions } from '../../store/selectors/setups';
-import { applyCandidate, selectGearingChanges } from '../../store/thunks/gearing';
+import { applyCandidate } from '../../store/thunks/gearing';
+import { isJsonEqual } from '../../utils/equality';
 import { Button, Notice, SelectField, Sheet } from '../common';
 import { SetupDiffList } from '../setup/SetupDiffList';
-import { isJsonEqual } from '../setup/SheetEditorContext';
 import { selectSheetOption } from '../setup/sheetOptions';
 
 const MAX_LATER_SESSION_COUNT = 8;
@@ -30,7 +31,10 @@ export function ApplyGearingSheet({ session, name, onClose }) {
   const navigation = useNavigation();
   const { showToast } = useAdapters();
   const canManage = usePermission('baseline:write');
-  const options = useSelector((state) => selectTargetOptions(state, session, canManage), isJsonEqual);
+  const options = useSelector(
+    (state) => selectTargetOptions(state, session, canManage),
+    isJsonEqual,
+  );
   const [chosenId, setChosenId] = useState(null);
   const target = options.find((option) => option.value === chosenId) ?? options[0];
   const application = { sessionId: session.id, name, targetId: target.value };

@@ -6,6 +6,7 @@ import { getErrorMessage } from '../../config/messages';
 import { useAdapters } from '../../hooks/useAdapters';
 import { selectFieldValue } from '../../store/selectors/sheetDrafts';
 import { editDraft } from '../../store/thunks/sheetDrafts';
+import { isJsonEqual } from '../../utils/equality';
 
 const SheetEditorContext = createContext(undefined);
 
@@ -58,8 +59,6 @@ export function useFieldValue(path) {
   const { sheetId } = useSheetEditor();
   return useSelector((state) => selectFieldValue(state, sheetId, path));
 }
-
-export const isJsonEqual = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
 
 /** Returns `calculate(getValue, state)` of the shown values, and renders again when it changes. */
 export function useDerivedValue(calculate) {

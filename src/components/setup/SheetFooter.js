@@ -5,29 +5,14 @@ import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { selectHasCarChanged, selectSheet } from '../../store/selectors/setups';
 import { selectHasDraft, selectHighlightedChanges } from '../../store/selectors/sheetDrafts';
+import { selectCanSignOff, selectContentHash } from '../../store/selectors/sheetSignOff';
 import { ignoreClosedSession } from '../../store/thunks/sessionThunk';
-import {
-  discardDraft,
-  saveDraft,
-  selectContentHash,
-  signOffSheet,
-} from '../../store/thunks/sheetDrafts';
+import { discardDraft, saveDraft, signOffSheet } from '../../store/thunks/sheetDrafts';
 import { formatCount } from '../../utils/format';
 import { Button } from '../common';
 import { ChangesSheet } from './ChangesSheet';
-import { selectChecklistReview, selectStaysSigned } from './sections/SafetyStatus';
 import { useSheetEditor } from './SheetEditorContext';
-
-function selectCanSignOff(state, sheetId) {
-  return (
-    Boolean(selectSheet(state, sheetId)?.sessionId) &&
-    !selectStaysSigned(state, sheetId) &&
-    !selectHasCarChanged(state, sheetId) &&
-    selectChecklistReview(state, sheetId).isComplete
-  );
-}
 
 function SignOffButton({ sheetId }) {
   const store = useStore();
@@ -99,7 +84,11 @@ export function SheetFooter({ section, onSharePdf }) {
         <Button isFlexible label="Save" disabled={!hasDraft} isLoading={isSaving} onPress={save} />
       )}
       {isChangesOpen && (
-        <ChangesSheet onSave={save} onSharePdf={onSharePdf} onClose={() => setIsChangesOpen(false)} />
+        <ChangesSheet
+          onSave={save}
+          onSharePdf={onSharePdf}
+          onClose={() => setIsChangesOpen(false)}
+        />
       )}
     </>
   );

@@ -54,7 +54,11 @@ function SyncNotice({ sheetId }) {
   }
   return (
     mergeNotice && (
-      <Notice title="Merged with a teammate’s changes" message="See what changed." {...mergeProps} />
+      <Notice
+        title="Merged with a teammate’s changes"
+        message="See what changed."
+        {...mergeProps}
+      />
     )
   );
 }

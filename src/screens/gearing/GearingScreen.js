@@ -58,7 +58,14 @@ function LapPicker({ study: { laps, lap }, onChange, onClose }) {
     subtitle: `Top speed ${formatQuantity(maxSpeedKph, 'speed', units, 1)}`,
   }));
   return (
-    <SelectSheet isOpen title="Lap" options={options} value={lap.id} onChange={onChange} onClose={onClose} />
+    <SelectSheet
+      isOpen
+      title="Lap"
+      options={options}
+      value={lap.id}
+      onChange={onChange}
+      onClose={onClose}
+    />
   );
 }
 
@@ -74,7 +81,9 @@ function GearingOptimizer({ session }) {
   const panelProps = { session, onClose: () => setPanel(null) };
 
   const [addAndSelectCandidate] = useAction(async () =>
-    setSelectedName(await dispatch(addCandidate(session.id, candidate.name, drivenLap.topSpeedKph))),
+    setSelectedName(
+      await dispatch(addCandidate(session.id, candidate.name, drivenLap.topSpeedKph)),
+    ),
   );
   const tabs = [
     ...candidates.map((entry) => ({

@@ -13,16 +13,19 @@ import {
 } from '@outlap/domain/gearing';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { isJsonEqual } from '../../components/setup/SheetEditorContext';
 import { useLapTraces } from '../../hooks/useLapTraces';
 import { selectLayout } from '../../store/selectors/analysis';
 import { selectGearingInputs, selectGearingSettings } from '../../store/selectors/gearing';
 import { selectSessionLaps } from '../../store/selectors/laps';
+import { isJsonEqual } from '../../utils/equality';
 
 /** The best lap is often not the fastest on the straight, and the fastest one decides the gearing. */
 function findTopSpeedLap(laps) {
   const representativeLaps = listRepresentativeLaps(laps);
-  return findMinBy(representativeLaps.length > 0 ? representativeLaps : laps, (lap) => -lap.maxSpeedKph);
+  return findMinBy(
+    representativeLaps.length > 0 ? representativeLaps : laps,
+    (lap) => -lap.maxSpeedKph,
+  );
 }
 
 function listLapCorners(layout, lap) {
@@ -63,7 +66,9 @@ export function useGearingStudy(sessionId, lapId) {
   );
 
   const drivenLap = useMemo(
-    () => trace && prepareDrivenLap(trace, isLapOnLayout(layout, lap) ? listLapCorners(layout, lap) : []),
+    () =>
+      trace &&
+      prepareDrivenLap(trace, isLapOnLayout(layout, lap) ? listLapCorners(layout, lap) : []),
     [trace, layout, lap],
   );
   const driverRatios = useMemo(

@@ -12,7 +12,6 @@ import {
   ScrollBody,
   SelectField,
 } from '../../components/common';
-import { isJsonEqual } from '../../components/setup/SheetEditorContext';
 import { selectSheetOptions } from '../../components/setup/sheetOptions';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -29,7 +28,7 @@ export function NewBaselineScreen({ route, navigation }) {
   const { carId, sourceId = null } = route.params;
   const dispatch = useDispatch();
   const cars = useRecords('car');
-  const sheetOptions = useSelector(selectSheetOptions, isJsonEqual);
+  const sheetOptions = useSelector(selectSheetOptions);
   const { control, handleSubmit, formState } = useForm({
     resolver,
     defaultValues: { name: '', carId, sourceId },

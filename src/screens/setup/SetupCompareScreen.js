@@ -12,7 +12,6 @@ import {
   SwitchRow,
 } from '../../components/common';
 import { SetupDiffList } from '../../components/setup/SetupDiffList';
-import { isJsonEqual } from '../../components/setup/SheetEditorContext';
 import { selectSheetOptions } from '../../components/setup/sheetOptions';
 import { useRecord } from '../../hooks/useRecords';
 import { selectPreviousSheet } from '../../store/selectors/setups';
@@ -41,7 +40,7 @@ function Differences({ changes }) {
 export function SetupCompareScreen({ route, navigation }) {
   const { sheetId } = route.params;
   const [includesReadings, setIncludesReadings] = useState(false);
-  const options = useSelector(selectSheetOptions, isJsonEqual);
+  const options = useSelector(selectSheetOptions);
   const sheet = useRecord('setupSheet', sheetId);
   const previousSheet = useSelector((state) => selectPreviousSheet(state, sheetId));
   const otherSheet = useRecord(

@@ -11,7 +11,6 @@ import {
   ScrollBody,
   SectionLabel,
 } from '../../components/common';
-import { isJsonEqual } from '../../components/setup/SheetEditorContext';
 import { selectSheetOption } from '../../components/setup/sheetOptions';
 import { getSessionName } from '../../config/labels';
 import { useAction } from '../../hooks/useAction';
@@ -23,9 +22,14 @@ import {
   selectSheetName,
 } from '../../store/selectors/setups';
 import { startSheet } from '../../store/thunks/sheets';
+import { isJsonEqual } from '../../utils/equality';
 import { formatDay, joinParts } from '../../utils/format';
 
-const EMPTY_OPTION = { value: null, label: 'Empty sheet', subtitle: 'Fill in every value yourself' };
+const EMPTY_OPTION = {
+  value: null,
+  label: 'Empty sheet',
+  subtitle: 'Fill in every value yourself',
+};
 
 /** Returns the sources by group. The first option is the one that a crew normally starts from. */
 function selectSourceGroups(state, session) {

@@ -4,6 +4,7 @@ import { findInvalidGearingInput } from '@outlap/domain/gearing';
 import { getFieldValue, getGearing, SETUP_FIELDS } from '@outlap/domain/setup';
 import { selectRecord } from './records';
 import { selectLatestCarSheet, selectSheet } from './setups';
+import { selectNewSheet } from './sheetCopies';
 import { createVariantId, selectFieldValue, selectSavedSections } from './sheetDrafts';
 
 export const SHARED_VARIANT = 'shared';
@@ -61,5 +62,25 @@ export function selectGearingInputs(state, sessionId) {
 
   const sections = selectSavedSections(state, sessionId);
   const fittedGearing = getGearing(addSharedValues((path) => getFieldValue(sections, path)));
-  return { candidates, fittedGearing: findInvalidGearingInput(fittedGearing) ? null : fittedGearing };
+  return {
+    candidates,
+    fittedGearing: findInvalidGearingInput(fittedGearing) ? null : fittedGearing,
+  };
+}
+
+/** Returns the target's sheet, or the payload that starts it from the car's latest sheet. */
+export function selectTargetSheet(state, targetId) {
+  const session = selectRecord(state, 'session', targetId);
+  return (
+    selectSheet(state, targetId) ??
+    (session && selectNewSheet(state, session, selectLatestCarSheet(state, session)?.id))
+  );
+}
+
+/** Returns the changes that applying the candidate `name` makes to the sheet `targetId`. */
+export function selectGearingChanges(state, { sessionId, name, targetId }) {
+  const sections = selectTargetSheet(state, targetId)?.sections ?? {};
+  return selectCandidateValues(state, sessionId, name)
+    .map((value) => ({ ...value, oldValue: getFieldValue(sections, value.path) }))
+    .filter(({ oldValue, newValue }) => oldValue !== newValue);
 }

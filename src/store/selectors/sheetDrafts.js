@@ -15,6 +15,8 @@ import {
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectSheet } from './setups';
 
+const DRAFT_PREFIX = 'sheetDraft/';
+const VARIANT_PREFIX = 'sheetVariant/';
 const EMPTY_DRAFT = { fields: {}, reason: '' };
 const NO_SECTIONS = {};
 const KEEP_FEW_RESULTS = { memoize: lruMemoize, memoizeOptions: { maxSize: 4 } };
@@ -22,10 +24,17 @@ const KEEP_FEW_RESULTS = { memoize: lruMemoize, memoizeOptions: { maxSize: 4 } }
 export const createVariantId = (sheetId, variantName) => `${sheetId}#${variantName}`;
 
 export const getDraftName = (sheetId) =>
-  `${sheetId.includes('#') ? 'sheetVariant' : 'sheetDraft'}/${sheetId}`;
+  (sheetId.includes('#') ? VARIANT_PREFIX : DRAFT_PREFIX) + sheetId;
 
 export const selectDraft = (state, sheetId) => state.local[getDraftName(sheetId)] ?? EMPTY_DRAFT;
 export const selectHasDraft = (state, sheetId) => selectDraft(state, sheetId) !== EMPTY_DRAFT;
+
+/** Counts the unsaved fields of every sheet. */
+export function selectDraftedFieldCount(state) {
+  return Object.entries(state.local)
+    .filter(([name]) => name.startsWith(DRAFT_PREFIX))
+    .reduce((count, [, draft]) => count + Object.keys(draft.fields).length, 0);
+}
 
 const selectDraftFields = (state, sheetId) => selectDraft(state, sheetId).fields;
 

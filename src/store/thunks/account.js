@@ -3,6 +3,7 @@ import * as accountApi from '../../services/api/account';
 import { requestSignOut } from '../../services/api/auth';
 import { requestDeparture, requestTeamDeletion } from '../../services/api/team';
 import { countUnsentEntries, eraseMemberCache } from '../../services/cache/loadMemberCache';
+import { selectDraftedFieldCount } from '../selectors/sheetDrafts';
 import { selectSyncCounts } from '../selectors/sync';
 import { sessionClosed } from '../slices/authSlice';
 import { saveLocalValue, selectLocalValue } from './localValues';
@@ -75,7 +76,10 @@ export function countUnsentWork() {
     const counts = await Promise.all(
       listLinkedCaches(getState(), services).map(countUnsentEntries),
     );
-    return counts.reduce((sum, count) => sum + count, selectSyncCounts(getState()).unsentCount);
+    return counts.reduce(
+      (sum, count) => sum + count,
+      selectSyncCounts(getState()).unsentCount + selectDraftedFieldCount(getState()),
+    );
   };
 }
 

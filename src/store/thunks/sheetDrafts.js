@@ -1,11 +1,10 @@
 import { DomainError } from '@outlap/domain/errors';
-import { getFieldValue, getPathLabel, hashSignedContent } from '@outlap/domain/setup';
+import { getFieldValue, getPathLabel } from '@outlap/domain/setup';
 import { LOCAL_PREFIX } from '../../services/cache/cacheNames';
-import { selectSheet, selectTeamFields } from '../selectors/setups';
+import { selectTeamFields } from '../selectors/setups';
 import {
   getDraftName,
   selectDraft,
-  selectDraftedSections,
   selectInvalidPath,
   selectSavedSections,
   selectUnsavedChanges,
@@ -79,12 +78,6 @@ async function saveDraftWith(scope, sheetId, laterEdits) {
 
 /** Resolves to the number of changes saved. */
 export const saveDraft = createSessionThunk((scope, sheetId) => saveDraftWith(scope, sheetId, []));
-
-/** Returns the hash of the content on screen, drafted values included. */
-export function selectContentHash(state, sheetId) {
-  const { carId } = selectSheet(state, sheetId);
-  return hashSignedContent({ carId, sections: selectDraftedSections(state, sheetId) });
-}
 
 /** Saves the draft and signs `contentHash`. It is refused when the sheet has changed since. */
 export const signOffSheet = createSessionThunk((scope, sheetId, contentHash) => {

@@ -1,16 +1,7 @@
-import {
-  createSheetCopy,
-  diffSections,
-  getVisibilityId,
-  listCarMoveChanges,
-} from '@outlap/domain/setup';
+import { getVisibilityId, listCarMoveChanges } from '@outlap/domain/setup';
 import { selectRecord } from '../selectors/records';
-import {
-  selectCarSheets,
-  selectLatestCarSheet,
-  selectSheet,
-  selectSheetName,
-} from '../selectors/setups';
+import { selectCarSheets, selectLatestCarSheet, selectSheet } from '../selectors/setups';
+import { selectCopy, selectNewSheet } from '../selectors/sheetCopies';
 import { createRecord, saveEdits } from './edits';
 import { createSessionThunk } from './sessionThunk';
 
@@ -32,22 +23,6 @@ export const updateSheet = createSessionThunk((scope, sheetId, update) =>
   scope.dispatch(saveEdits([createSheetUpdate(scope, sheetId, update)])),
 );
 
-function selectCopy(state, sourceId, carId, carSheet) {
-  const source = selectSheet(state, sourceId);
-  if (!source) {
-    return { carId };
-  }
-  const sourceCar = source.carId !== carId && selectRecord(state, 'car', source.carId);
-  const sourceName = `${sourceCar ? `No. ${sourceCar.number} ` : ''}${selectSheetName(state, sourceId)}`;
-  return createSheetCopy({ source, sourceName, carId, carSections: carSheet?.sections });
-}
-
-/** Returns the create payload of a session's sheet. Without `sourceId`, the sheet is empty. */
-export function selectNewSheet(state, session, sourceId) {
-  const copy = selectCopy(state, sourceId, session.carId, selectLatestCarSheet(state, session));
-  return { ...copy, sessionId: session.id };
-}
-
 export const startSheet = createSessionThunk(({ dispatch, getState }, session, sourceId) =>
   dispatch(createRecord('setupSheet', selectNewSheet(getState(), session, sourceId), session.id)),
 );
@@ -58,20 +33,6 @@ export const createBaseline = createSessionThunk((scope, { carId, name, sourceId
   const { sections = {} } = selectCopy(state, sourceId, carId, selectCarSheets(state, carId)[0]);
   return scope.dispatch(createRecord('setupSheet', { carId, name, isBaseline: true, sections }));
 });
-
-/**
- * Returns the update that gives the sheet `targetId` the setup of `sourceId`. The target keeps its
- * readings, and takes the source as its baseline only when the source is one.
- */
-export function selectCopyUpdate(state, sourceId, targetId) {
-  const target = selectSheet(state, targetId);
-  const { sections, carId, ...baseline } = selectCopy(state, sourceId, target.carId, target);
-  return {
-    ...(selectSheet(state, sourceId).isBaseline && baseline),
-    changes: diffSections(target.sections, sections),
-    reason: `Copied from ${selectSheetName(state, sourceId)}`,
-  };
-}
 
 /** Gives a session's sheet to the car that the session has now. */
 export const moveSheetToSessionCar = createSessionThunk(({ dispatch, getState }, session) => {
@@ -86,7 +47,10 @@ export const moveSheetToSessionCar = createSessionThunk(({ dispatch, getState },
       baselineId,
       baselineName,
       baselineSections,
-      changes: listCarMoveChanges(selectSheet(state, session.id).sections, carSheet?.sections ?? {}),
+      changes: listCarMoveChanges(
+        selectSheet(state, session.id).sections,
+        carSheet?.sections ?? {},
+      ),
       reason: `Moved to No. ${selectRecord(state, 'car', session.carId).number}`,
     }),
   );

@@ -1,16 +1,12 @@
 import {
-  affectsCornerWeights,
   calculateRakeMm,
   calculateWeights,
-  getFieldValue,
   getFinalDrive,
-  getPathLabel,
   listGearSpeeds,
 } from '@outlap/domain/setup';
 import { formatDecimal, formatInteger, formatQuantity } from '@outlap/domain/units';
 import { useUnits } from '../../../hooks/useUnits';
-import { selectRecord } from '../../../store/selectors/records';
-import { selectChangeLog, selectEarlierSheets } from '../../../store/selectors/setups';
+import { selectStaleWeightCause } from '../../../store/selectors/sheetHints';
 import { joinParts } from '../../../utils/format';
 import { Card, Column, Notice, ProgressBar, Row, StatTile, Text } from '../../common';
 import { useDerivedValue, useFieldValue, useSheetEditor } from '../SheetEditorContext';
@@ -33,20 +29,6 @@ export function RakeSummary() {
       />
     </Row>
   );
-}
-
-/** Returns what changed since the weigh-in that this sheet's corner weights come from, or null. */
-function selectStaleWeightCause(state, sheetId, weighedAt) {
-  const earlierSheetIds = selectEarlierSheets(state, sheetId)
-    .filter((sheet) => getFieldValue(sheet.sections, 'scales.weighedAt') === weighedAt)
-    .map((sheet) => sheet.id);
-  const sheetIds = [sheetId, ...earlierSheetIds];
-  const change = sheetIds
-    .flatMap((id) => selectChangeLog(state, id))
-    .find(({ path, at }) => at > weighedAt && affectsCornerWeights(path));
-  const driverIds = sheetIds.map((id) => selectRecord(state, 'session', id)?.driverMemberId);
-  const hasDriverChanged = new Set(driverIds.filter(Boolean)).size > 1;
-  return change ? getPathLabel(change.path) : hasDriverChanged ? 'The driver' : null;
 }
 
 export function WeightSummary() {

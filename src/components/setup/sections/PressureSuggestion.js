@@ -1,46 +1,19 @@
 import {
   getCatalogField,
-  getFieldValue,
   parseFieldNumber,
   POSITION_LABELS,
   snapToKnownValue,
-  suggestColdPressures,
 } from '@outlap/domain/setup';
 import { formatQuantity, getUnit } from '@outlap/domain/units';
 import { useStore } from 'react-redux';
 import { useUnits } from '../../../hooks/useUnits';
-import { selectRecord } from '../../../store/selectors/records';
-import { selectEarlierSheets, selectSheetTitle } from '../../../store/selectors/setups';
 import { selectKnownValues } from '../../../store/selectors/sheetDrafts';
+import { selectPressureSuggestion } from '../../../store/selectors/sheetHints';
 import { RADII, SPACING, useTheme } from '../../../theme';
 import { Button, Column, Icon, Row, Text } from '../../common';
 import { useDerivedValue, useSheetEditor } from '../SheetEditorContext';
 
 const COLD_PRESSURE = getCatalogField('tires.coldPressure.fl');
-const MAX_REFERENCE_AGE_RUNS = 12;
-
-const normalizeName = (name) => name?.trim().toLowerCase();
-
-/** Uses the latest run on the same compound, in the same wet or dry conditions. */
-function selectSuggestion(state, sheetId, getValue) {
-  const isWet = (id) =>
-    ['damp', 'wet'].includes(selectRecord(state, 'debrief', id)?.trackCondition);
-  const compound = normalizeName(getValue('tires.compound'));
-  const isConditionKnown = Boolean(selectRecord(state, 'debrief', sheetId)?.trackCondition);
-  const expectsWet = isConditionKnown ? isWet(sheetId) : /wet|rain|inter/.test(compound ?? '');
-
-  for (const sheet of selectEarlierSheets(state, sheetId).slice(0, MAX_REFERENCE_AGE_RUNS)) {
-    const getReferenceValue = (path) => getFieldValue(sheet.sections, path);
-    const suggestion =
-      normalizeName(getReferenceValue('tires.compound')) === compound &&
-      isWet(sheet.id) === expectsWet &&
-      suggestColdPressures(getValue, getReferenceValue);
-    if (suggestion) {
-      return { ...suggestion, runName: selectSheetTitle(state, sheet.id, sheetId) };
-    }
-  }
-  return null;
-}
 
 function describeReference({ runName, fillDifferenceCelsius: difference }, units) {
   if (difference === null) {
@@ -59,7 +32,9 @@ export function PressureSuggestion() {
   const { colors } = useTheme();
   const { sheetId, editFields } = useSheetEditor();
   const suggestion = useDerivedValue((getValue, state) =>
-    getValue('tires.hotPressure.fl') === null ? selectSuggestion(state, sheetId, getValue) : null,
+    getValue('tires.hotPressure.fl') === null
+      ? selectPressureSuggestion(state, sheetId, getValue)
+      : null,
   );
   if (!suggestion) {
     return null;

@@ -5,11 +5,20 @@ import {
   MAX_TEXT_LENGTH,
   STATUS_LABELS,
 } from '@outlap/domain/setup';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectChangeLog } from '../../../store/selectors/setups';
 import { createUseStyles, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../../theme';
-import { Column, Icon, ListGroup, Row, SectionLabel, Text, TextField, Touchable } from '../../common';
+import {
+  Column,
+  Icon,
+  ListGroup,
+  Row,
+  SectionLabel,
+  Text,
+  TextField,
+  Touchable,
+} from '../../common';
 import { selectChangeAuthorText } from '../changeDetails';
 import { useFieldValue, useSheetEditor } from '../SheetEditorContext';
 
@@ -43,7 +52,7 @@ function StatusButton({ item, choice: { status, tone, icon }, isSelected, onPres
   );
 }
 
-function ChecklistRow({ item }) {
+const ChecklistRow = memo(function ChecklistRow({ item }) {
   const styles = useStyles();
   const { sheetId, timezone, editFields } = useSheetEditor();
   const [statusPath, notePath] = [getItemStatusPath(item), getItemNotePath(item)];
@@ -91,7 +100,7 @@ function ChecklistRow({ item }) {
       )}
     </Column>
   );
-}
+});
 
 /** Each item is checked by itself. There is deliberately no way to pass them all at once. */
 export function SafetyChecklist() {

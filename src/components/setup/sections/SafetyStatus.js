@@ -1,30 +1,12 @@
-import { isSignedPath, reviewChecklist } from '@outlap/domain/setup';
 import { useSelector } from 'react-redux';
 import { getMemberName } from '../../../config/labels';
 import { useRecord } from '../../../hooks/useRecords';
-import { selectRecord } from '../../../store/selectors/records';
-import { selectSafetyState, selectSheet } from '../../../store/selectors/setups';
-import { selectDraftedSections, selectUnsavedChanges } from '../../../store/selectors/sheetDrafts';
+import { selectSafetyState } from '../../../store/selectors/setups';
+import { selectChecklistReview, selectStaysSigned } from '../../../store/selectors/sheetSignOff';
+import { isJsonEqual } from '../../../utils/equality';
 import { formatDate, formatDateTime } from '../../../utils/format';
 import { Card, Column, IconCircle, Notice, ProgressBar, Row, Text } from '../../common';
-import { isJsonEqual, useSheetEditor } from '../SheetEditorContext';
-
-/** Reviews the checklist as it is on screen, drafted values included. */
-export function selectChecklistReview(state, sheetId) {
-  const session = selectRecord(state, 'session', sheetId);
-  return reviewChecklist(selectDraftedSections(state, sheetId), {
-    vehicleType: selectRecord(state, 'car', selectSheet(state, sheetId)?.carId)?.vehicleType,
-    lastEventDate: selectRecord(state, 'event', session?.eventId)?.endDate,
-  });
-}
-
-/** Returns whether the sign-off holds, and would still hold once the draft is saved. */
-export function selectStaysSigned(state, sheetId) {
-  return (
-    selectSafetyState(state, sheetId) === 'signed' &&
-    !selectUnsavedChanges(state, sheetId).some(({ path }) => isSignedPath(path))
-  );
-}
+import { useSheetEditor } from '../SheetEditorContext';
 
 function SignedCard() {
   const { sheetId, timezone } = useSheetEditor();

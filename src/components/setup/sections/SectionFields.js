@@ -1,5 +1,5 @@
 import { groupFields, listGearRatios, listVisibleFields } from '@outlap/domain/setup';
-import { Fragment, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectHiddenFieldPaths, selectTeamFields } from '../../../store/selectors/setups';
 import { SectionLabel } from '../../common';
@@ -10,6 +10,7 @@ import { PressureSuggestion } from './PressureSuggestion';
 import { TireCards } from './TireCards';
 import { TireSetRow } from './TireSetRow';
 
+const FIRST_GROUP_COUNT = 2;
 const DEFAULT_GEAR_COUNTS = { car: 6, kart: 1 };
 
 /** Leaves out the ratios of gears that the gearbox does not have. */
@@ -33,6 +34,18 @@ const LAYOUTS_BY_GROUP = {
   'Corner weight': { Summary: WeightSummary },
 };
 
+const FieldGroup = memo(function FieldGroup({ group, fields }) {
+  const layout = LAYOUTS_BY_GROUP[group] ?? {};
+  const { Fields = FieldGrid, Summary, isLabelHidden = fields[0].label === group } = layout;
+  return (
+    <>
+      {!isLabelHidden && <SectionLabel label={group} />}
+      <Fields fields={fields} />
+      {Summary && <Summary />}
+    </>
+  );
+});
+
 /** A baseline describes no run, so it has no readings. */
 export function SectionFields({ section, hasReadings }) {
   const { vehicleType } = useSheetEditor();
@@ -43,15 +56,8 @@ export function SectionFields({ section, hasReadings }) {
     return groupFields(fields.filter((field) => hasReadings || field.copy !== 'never'));
   }, [section, teamFields, hiddenPaths, vehicleType, hasReadings]);
 
-  return groups.map(({ group, fields }) => {
-    const layout = LAYOUTS_BY_GROUP[group] ?? {};
-    const { Fields = FieldGrid, Summary, isLabelHidden = fields[0].label === group } = layout;
-    return (
-      <Fragment key={group}>
-        {!isLabelHidden && <SectionLabel label={group} />}
-        <Fields fields={fields} />
-        {Summary && <Summary />}
-      </Fragment>
-    );
-  });
+  // A tab opens with the groups that fill the screen, and adds the rest in the background.
+  const groupCount = useDeferredValue(Infinity, FIRST_GROUP_COUNT);
+
+  return groups.slice(0, groupCount).map((props) => <FieldGroup key={props.group} {...props} />);
 }
