@@ -1,8 +1,11 @@
 // What the log's own rpm and gear channels say about the gearing that was fitted.
+import { findFloorIndex } from '../analysis/numeric.js';
 import { findNearestRatioIndex, listOverallRatios, listRpmPerKph } from './formulas.js';
 
 const MATCH_TOLERANCE = 0.04;
 const GEAR_CONFIRMATION_MS = 300;
+// The last downshift often shows in the log only once the driver is back on power.
+const CORNER_EXIT_MS = 1500;
 const MIN_MATCH_FRACTION = 0.8;
 const MIN_SPEED_KPH = 10;
 const MAX_FIT_SAMPLE_COUNT = 200;
@@ -24,7 +27,8 @@ function matchGearIndexes({ timeMs, speedKph, rpm }, fittedGearing) {
   let pending = { gearIndex: -1, sinceMs: 0 };
   return speedKph.map((speed, index) => {
     const measured = rpm[index] / speed;
-    const isMatch = speed >= MIN_SPEED_KPH && measureMatchError(rpmPerKph, measured) <= MATCH_TOLERANCE;
+    const isMatch =
+      speed >= MIN_SPEED_KPH && measureMatchError(rpmPerKph, measured) <= MATCH_TOLERANCE;
     const matchedIndex = isMatch ? findNearestRatioIndex(rpmPerKph, measured) : -1;
     if (matchedIndex !== pending.gearIndex) {
       pending = { gearIndex: matchedIndex, sinceMs: timeMs[index] };
@@ -33,14 +37,6 @@ function matchGearIndexes({ timeMs, speedKph, rpm }, fittedGearing) {
     }
     return gearIndex;
   });
-}
-
-/** Returns the overall ratio that the driver used at the end of each slowdown, or null if unknown. */
-export function listDriverRatios(lap, fittedGearing) {
-  const overallRatios = listOverallRatios(fittedGearing);
-  const gearIndexes =
-    lap.gear?.map((gear) => Math.round(gear) - 1) ?? (lap.rpm && matchGearIndexes(lap, fittedGearing));
-  return lap.slowdowns.map(({ minimumIndex }) => overallRatios[gearIndexes?.[minimumIndex]] ?? null);
 }
 
 /** A single-speed clutch slips in slow corners, so only the faster part of its lap counts. */
@@ -57,7 +53,8 @@ function listAcceleratingRpmPerKph({ speedKph, rpm, topSpeedKph }, isSingleSpeed
 function assessRatioFit(lap, fittedGearing) {
   const rpmPerKph = listRpmPerKph(fittedGearing);
   const samples = listAcceleratingRpmPerKph(lap, rpmPerKph.length === 1);
-  const listErrors = (factor) => samples.map((value) => measureMatchError(rpmPerKph, value / factor));
+  const listErrors = (factor) =>
+    samples.map((value) => measureMatchError(rpmPerKph, value / factor));
   const fitsLog = (factor) =>
     listErrors(factor).filter((error) => error <= MATCH_TOLERANCE).length >=
     MIN_MATCH_FRACTION * samples.length;
@@ -72,6 +69,32 @@ function assessRatioFit(lap, fittedGearing) {
     isMismatch: !isScaled && !fitsLog(1),
     correctedCircumferenceM: isScaled ? fittedGearing.tireCircumferenceM / factor : null,
   };
+}
+
+function listGearIndexes(lap, fittedGearing) {
+  if (lap.gear) {
+    return lap.gear.map((gear) => Math.round(gear) - 1);
+  }
+  const fit = lap.rpm && assessRatioFit(lap, fittedGearing);
+  // Against ratios that do not fit the log, the few matches are the wrong gears.
+  if (!fit || fit.isMismatch) {
+    return [];
+  }
+  const tireCircumferenceM = fit.correctedCircumferenceM ?? fittedGearing.tireCircumferenceM;
+  return matchGearIndexes(lap, { ...fittedGearing, tireCircumferenceM });
+}
+
+/** Returns the overall ratio in which the driver left each slowdown, or null where it is unknown. */
+export function listDriverRatios(lap, fittedGearing) {
+  const overallRatios = listOverallRatios(fittedGearing);
+  const gearIndexes = listGearIndexes(lap, fittedGearing);
+  return lap.slowdowns.map(({ minimumIndex }) => {
+    const exitIndex = findFloorIndex(lap.timeMs, lap.timeMs[minimumIndex] + CORNER_EXIT_MS);
+    const ratios = gearIndexes
+      .slice(minimumIndex, exitIndex + 1)
+      .map((index) => overallRatios[index] ?? 0);
+    return Math.max(0, ...ratios) || null;
+  });
 }
 
 function measureLimiterMs({ timeMs, speedKph, rpm, topSpeedKph, startsStretch }, revLimit) {

@@ -27,7 +27,10 @@ const LEVELS = { minRpm: 3000, revLimit: 6000, levelCount: 3 };
 function createRamp(...waypointsKph) {
   const legs = waypointsKph.slice(1).flatMap((end, index) => {
     const start = waypointsKph[index];
-    return Array.from({ length: Math.abs(end - start) }, (_, step) => start + Math.sign(end - start) * step);
+    return Array.from(
+      { length: Math.abs(end - start) },
+      (_, step) => start + Math.sign(end - start) * step,
+    );
   });
   return [...legs, waypointsKph.at(-1)];
 }
@@ -129,6 +132,19 @@ test('without a gear channel, 5600 rpm at 120 km/h is matched to 4th', () => {
   assert.deepEqual(listDriverRatios(lap, CAR), [5.4]);
 });
 
+test('rpm that mostly fits no gear says nothing about the driver’s gears', () => {
+  const speeds = createRamp(126, 120, 140);
+  const rpm = [...logRpm(speeds.slice(0, 7), 4), ...logRpm(speeds.slice(7), 3)];
+
+  assert.deepEqual(listDriverRatios(createLap(speeds, { rpm }), CAR), [null]);
+});
+
+test('a downshift that the log shows just after the apex still counts for that corner', () => {
+  const lap = createHairpinLap({ gear: [...Array(85).fill(5), ...Array(76).fill(3)] });
+
+  assert.deepEqual(listDriverRatios(lap, CAR), [6.8]);
+});
+
 test('a launch-only first gear is not used in a slow corner', () => {
   const lap = createLap(createRamp(100, 35, 100));
 
@@ -159,7 +175,9 @@ for (const [drivenTeeth, expectedRpm, expectedRangeCount] of [
 
 test('the best fit peaks just under the limit, and is not the tallest set', () => {
   const lap = createLap([180]);
-  const results = [3.3, 3.72, 3.79, 4].map((finalDrive) => simulateGearing(lap, { ...CAR, finalDrive }));
+  const results = [3.3, 3.72, 3.79, 4].map((finalDrive) =>
+    simulateGearing(lap, { ...CAR, finalDrive }),
+  );
 
   assert.deepEqual(rateCandidates(results, 6000), ['long', 'bestFit', 'tight', 'overRev']);
 });
@@ -185,13 +203,19 @@ test('logged rpm that is off by one factor suggests the true circumference', () 
 test('logged rpm that fits no gear is a mismatch', () => {
   const speeds = createRamp(100, 120);
 
-  assert.equal(inspectLoggedEngine(createLap(speeds, { rpm: logRpm(speeds, 3) }), CAR).isMismatch, true);
+  assert.equal(
+    inspectLoggedEngine(createLap(speeds, { rpm: logRpm(speeds, 3) }), CAR).isMismatch,
+    true,
+  );
 });
 
 test('logged rpm held at the limit at top speed is reported', () => {
   const speeds = Array(10).fill(171);
 
-  assert.equal(inspectLoggedEngine(createLap(speeds, { rpm: logRpm(speeds, 4) }), CAR).isOnLimiter, true);
+  assert.equal(
+    inspectLoggedEngine(createLap(speeds, { rpm: logRpm(speeds, 4) }), CAR).isOnLimiter,
+    true,
+  );
 });
 
 test('logged rpm above the limit after a downshift is listed separately', () => {

@@ -40,7 +40,7 @@ function listSummaryRows(units) {
             color: 'danger',
           }
         : { text: 'None' },
-    'Peak rpm': ({ peakRpm, overRevRanges }) => ({
+    'Peak rpm in top gear': ({ peakRpm, overRevRanges }) => ({
       text: formatInteger(peakRpm),
       color: overRevRanges.length > 0 ? 'danger' : 'text',
     }),
@@ -62,7 +62,10 @@ export function CandidateTable({ candidates, selectedName }) {
     <TableRow
       label={label}
       candidates={candidates}
-      getCell={(_result, name) => ({ text: name, color: name === selectedName ? 'primary' : 'text' })}
+      getCell={(_result, name) => ({
+        text: name,
+        color: name === selectedName ? 'primary' : 'text',
+      })}
     />
   );
 

@@ -71,7 +71,7 @@ function InputRows({ study: { lap, topSpeedLap, drivenLap }, candidate, onOpenPa
         subtitle={joinParts(
           `Top speed ${formatQuantity(drivenLap.topSpeedKph, 'speed', units)}`,
           lap === topSpeedLap
-            ? 'session best'
+            ? 'session high'
             : `lap ${topSpeedLap.number} reached ${formatQuantity(topSpeedLap.maxSpeedKph, 'speed', units)}`,
         )}
         onPress={() => onOpenPanel('lap')}
