@@ -4,7 +4,7 @@ import {
   authorizeGraphCall,
   createGraphEndpointFactory,
   createGraphError,
-  formatGraphTime,
+  createPostList,
   GRAPH_PATH,
   matchFields,
 } from './graph.js';
@@ -183,13 +183,8 @@ export function createFacebookFake(state) {
 
   function listPublishedPosts(call) {
     const { pageId } = authorizePage(call, 'pages_read_engagement');
-    const posts = state.listPosts('facebook', pageId).reverse();
-    const data = posts.slice(0, call.parameters.limit).map(({ id, caption, publishedAt }) => ({
-      id,
-      message: caption || undefined,
-      created_time: formatGraphTime(publishedAt),
-    }));
-    return { body: { data } };
+    const fieldNames = { textField: 'message', timeField: 'created_time' };
+    return createPostList(state.listPosts('facebook', pageId), call.parameters.limit, fieldNames);
   }
 
   function readObject(call) {

@@ -35,8 +35,18 @@ export const createGraphEndpointFactory = (state) =>
     },
   });
 
-/** Meta's timestamps have whole seconds and an offset without a colon. */
-export const formatGraphTime = (isoTime) => `${isoTime.slice(0, 19)}+0000`;
+/** Lists posts newest first. Meta's timestamps have whole seconds and an offset without a colon. */
+export function createPostList(posts, limit, { textField, timeField }) {
+  const data = posts
+    .slice(-limit)
+    .reverse()
+    .map(({ id, caption, publishedAt }) => ({
+      id,
+      [textField]: caption || undefined,
+      [timeField]: `${publishedAt.slice(0, 19)}+0000`,
+    }));
+  return { body: { data } };
+}
 
 /** Each user has a Page with Instagram, one without, and one that they may not post on. */
 function listPages({ user, name }) {

@@ -5,7 +5,7 @@ import {
   authorizeGraphCall,
   createGraphEndpointFactory,
   createGraphError,
-  formatGraphTime,
+  createPostList,
   GRAPH_PATH,
   matchFields,
 } from './graph.js';
@@ -165,13 +165,12 @@ export function createInstagramFake(state) {
 
   function listMedia(call) {
     const { instagramId } = authorizeAccount(call, 'instagram_basic');
-    const posts = state.listPosts('instagram', instagramId).reverse();
-    const data = posts.slice(0, call.parameters.limit).map(({ id, caption, publishedAt }) => ({
-      id,
-      caption: caption || undefined,
-      timestamp: formatGraphTime(publishedAt),
-    }));
-    return { body: { data } };
+    const fieldNames = { textField: 'caption', timeField: 'timestamp' };
+    return createPostList(
+      state.listPosts('instagram', instagramId),
+      call.parameters.limit,
+      fieldNames,
+    );
   }
 
   function readPermalink(call) {

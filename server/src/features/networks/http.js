@@ -3,11 +3,12 @@ import { Agent, request } from 'undici';
 import { createOutageError, NetworkError } from './network-error.js';
 
 const CONNECT_ERROR_CODES = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'UND_ERR_CONNECT_TIMEOUT'];
+const READ_BUFFER_BYTES = 512 * 1024;
 const dispatcher = new Agent();
 
 /** Returns the bytes `[start, end)` of a file as a stream. */
 export function readFileRange({ path, start, end }) {
-  return createReadStream(path, { start, end: end - 1 });
+  return createReadStream(path, { start, end: end - 1, highWaterMark: READ_BUFFER_BYTES });
 }
 
 function encodeBody({ json, form, multipart, fileRange }) {

@@ -1,5 +1,4 @@
 // Facebook Pages. A video goes live with its `finish` phase, and a photo with its feed post.
-import { buffer } from 'node:stream/consumers';
 import { FormData } from 'undici';
 import { readFileRange, requireField } from '../http.js';
 import { createOutageError, NetworkError } from '../network-error.js';
@@ -14,8 +13,8 @@ const PHASE_NAMES = ['uploading_phase', 'processing_phase', 'publishing_phase'];
 async function createMultipart(fields, fileFieldName, fileRange, type) {
   const multipart = new FormData();
   Object.entries(fields).forEach(([name, value]) => multipart.set(name, value));
-  const bytes = await buffer(readFileRange(fileRange));
-  multipart.set(fileFieldName, new Blob([bytes], { type }), fileFieldName);
+  const buffers = await readFileRange(fileRange).toArray();
+  multipart.set(fileFieldName, new Blob(buffers, { type }), fileFieldName);
   return multipart;
 }
 
