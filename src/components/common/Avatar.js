@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '../../theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 function getInitials(name) {
@@ -21,9 +22,13 @@ export function Avatar({ name = '', size = 36 }) {
   const fontSize = Math.max(11, Math.round(size * 0.36));
   return (
     <View aria-hidden style={circleStyle}>
-      <Text allowFontScaling={false} style={{ fontSize, lineHeight: size, fontWeight: '700' }}>
-        {getInitials(name)}
-      </Text>
+      {name ? (
+        <Text allowFontScaling={false} style={{ fontSize, lineHeight: size, fontWeight: '700' }}>
+          {getInitials(name)}
+        </Text>
+      ) : (
+        <Icon name="person" size={size / 2} color="textMuted" />
+      )}
     </View>
   );
 }
