@@ -1,7 +1,5 @@
 import { createSessionWithLaps } from '../../server/test/analysis/api-support.js';
-import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { expect, getButton, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
 
 test('dragging across a chart moves the cursor', async ({ createOwner, openApp }) => {
   const owner = await createOwner();
@@ -22,13 +20,13 @@ test('a corner renamed offline reaches the server', async ({ createOwner, openAp
   const owner = await createOwner();
   const { sessionId, layoutId } = await createSessionWithLaps(owner);
   const page = await openApp(owner, `/sessions/${sessionId}/analysis?tab=corners`);
-  await pressButton(page, 'Edit corners');
+  await getButton(page, 'Edit corners').click();
   await setOffline(page, true);
 
   await page.getByRole('button', { name: /^Turn 7\s*Right/ }).click();
-  await pressButton(page, 'Rename');
+  await getButton(page, 'Rename').click();
   await page.getByRole('textbox', { name: 'Corner name' }).fill('Quarry');
-  await pressButton(page, 'Save name');
+  await getButton(page, 'Save name').click();
   await expect(getVisibleText(page, 'Turn 7 · Quarry')).toBeVisible();
   await setOffline(page, false);
 
@@ -42,9 +40,9 @@ test('the start line moves by the chosen distance', async ({ createOwner, openAp
   const { layoutId } = await createSessionWithLaps(owner);
   const page = await openApp(owner, `/layouts/${layoutId}`);
 
-  await pressButton(page, 'Move the start line');
-  await pressButton(page, 'Increase position');
-  await pressButton(page, 'Move the line here');
+  await getButton(page, 'Move the start line').click();
+  await getButton(page, 'Increase position').click();
+  await getButton(page, 'Move the line here').click();
 
   await expect.poll(async () => (await owner.getRecord('trackLayout', layoutId)).startM).toBe(2);
 });

@@ -1,12 +1,18 @@
 import { simulateLogFile } from '../../server/dev/simulator/index.js';
 import { uploadTelemetry } from '../../server/dev/upload-telemetry.js';
 import { createWeekend, EVENT } from '../../server/test/support/records.js';
-import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
+import {
+  expect,
+  getButton,
+  getVisibleText,
+  openPath,
+  setOffline,
+  test,
+} from '../browser/fixtures.mjs';
 import { captureScreen } from '../browser/screenshots.mjs';
 
 const getAnalysisPath = (session) => `/sessions/${session.id}/analysis`;
 const getPracticeSession = (demo) => demo.events.live.sessions[2];
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 const scrollTo = (page, text, block = 'start') =>
@@ -51,9 +57,9 @@ test('session analysis', async ({ demo, openApp }) => {
   await scrollTo(page, 'Driver summary', 'center');
   await captureScreen(page, 'analysis/summary');
 
-  await pressButton(page, 'Color the map by speed');
-  await pressButton(page, 'Show pedals and RPM');
-  await pressButton(page, 'Zoom in');
+  await getButton(page, 'Color the map by speed').click();
+  await getButton(page, 'Show pedals and RPM').click();
+  await getButton(page, 'Zoom in').click();
   await scrollTo(page, 'Delta', 'center');
   await captureScreen(page, 'analysis/channels');
 
@@ -70,11 +76,11 @@ test('layout editing', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.engineer, `/layouts/${layout.id}`);
   await expect(page.getByRole('button', { name: 'Move the start line' })).toBeVisible();
   await captureScreen(page, 'analysis/layout');
-  await pressButton(page, 'Turn 6 on the map');
-  await pressButton(page, 'Split in two');
+  await getButton(page, 'Turn 6 on the map').click();
+  await getButton(page, 'Split in two').click();
   await captureScreen(page, 'analysis/layout-split');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Move the start line');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Move the start line').click();
   await captureScreen(page, 'analysis/layout-start-line');
 });
 
@@ -85,7 +91,7 @@ test('season comparison', async ({ demo, openApp }) => {
   await captureScreen(page, 'analysis/season');
   await scrollTo(page, 'Corner by corner');
   await captureScreen(page, 'analysis/season-corners');
-  await pressButton(page, 'Choose sessions');
+  await getButton(page, 'Choose sessions').click();
   await captureScreen(page, 'analysis/season-picker');
 });
 
@@ -96,11 +102,11 @@ test('empty states and the free tier', async ({ createOwner, openApp }) => {
   await captureScreen(page, 'analysis/tab-empty');
 
   const { session } = await createWeekend(owner);
-  await page.goto(process.env.APP_URL + getAnalysisPath(session));
+  await openPath(page, getAnalysisPath(session));
   await expect(page.getByRole('button', { name: 'Upload data' })).toBeVisible();
   await captureScreen(page, 'analysis/session-empty');
 
-  await page.goto(`${process.env.APP_URL}/season-comparison`);
+  await openPath(page, '/season-comparison');
   await expect(page.getByText('Upgrade your plan')).toBeVisible();
   await captureScreen(page, 'analysis/season-upgrade');
 });
