@@ -1,5 +1,5 @@
 import { getExtent, getSpeedKph, listCornerZones } from '@outlap/domain/analysis';
-import { formatQuantity } from '@outlap/domain/units';
+import { formatQuantity, toDisplayValue } from '@outlap/domain/units';
 import { useMemo } from 'react';
 import { useUnits } from '../../hooks/useUnits';
 import { useTheme } from '../../theme';
@@ -35,7 +35,7 @@ export function SpeedMap({ layout, lap, accessory, ...mapProps }) {
       <MapLegend
         accessory={accessory}
         colors={ramp}
-        startLabel={formatQuantity(min, 'speed', units)}
+        startLabel={String(Math.round(toDisplayValue(min, 'speed', units)))}
         endLabel={formatQuantity(max, 'speed', units)}
       />
     </Column>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { writeAdvice } from '@outlap/domain/analysis';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { getSessionName } from '../../config/labels';
 import { useUnits } from '../../hooks/useUnits';
@@ -9,11 +10,14 @@ import { formatLapTime, joinParts } from '../../utils/format';
 import { TrackOutline } from '../charts/TrackOutline';
 import { Column, Row, Text, Touchable } from '../common';
 
+const MIN_WIDE_WIDTH = 360;
+
 /** The best lap of one entry of selectSessionEntries, and the corner with most to gain. */
 export function LatestSessionCard({ entry: { session, car, driver, bestLap, layout } }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const units = useUnits();
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_WIDTH;
   const [finding] = useSelector((state) => selectSessionFindings(state, session.id));
 
   return (
@@ -33,7 +37,7 @@ export function LatestSessionCard({ entry: { session, car, driver, bestLap, layo
             {joinParts(car && `No. ${car.number}`, driver?.displayName, `Lap ${bestLap.number}`)}
           </Text>
         </Column>
-        {layout && <TrackOutline layout={layout} size={72} color="onAction" />}
+        {layout && <TrackOutline layout={layout} size={isNarrow ? 52 : 72} color="onAction" />}
       </Row>
       {finding && (
         <Column style={styles.finding}>

@@ -57,13 +57,18 @@ export function PositionSheet({
       title={title}
       onClose={onClose}
       footer={
-        <Button isFlexible label={confirmLabel} isLoading={isSaving} onPress={() => onConfirm(value)} />
+        <Button
+          isFlexible
+          label={confirmLabel}
+          isLoading={isSaving}
+          onPress={() => onConfirm(value)}
+        />
       }
     >
       <Text variant="secondary" color="textMuted">
         {message}
       </Text>
-      <TrackMap layout={layout} segments={segments} cursorM={originM + value} />
+      <TrackMap height={160} layout={layout} segments={segments} cursorM={originM + value} />
       <Slider {...control} />
       <Stepper {...control} label="position" step={STEP_M} formatValue={formatValue} />
     </Sheet>

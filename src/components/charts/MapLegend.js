@@ -17,7 +17,7 @@ export function MapLegend({ colors, startLabel, endLabel, accessory }) {
           {startLabel}
         </Text>
         <Row
-          style={{ gap: 0, width: 64, flexShrink: 1, borderRadius: RADII.pill, overflow: 'hidden' }}
+          style={{ gap: 0, width: 56, flexShrink: 1, borderRadius: RADII.pill, overflow: 'hidden' }}
         >
           {colors.map((color) => (
             <View key={color} style={{ flex: 1, height: SWATCH_HEIGHT, backgroundColor: color }} />
