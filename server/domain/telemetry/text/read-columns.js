@@ -4,6 +4,7 @@ import { DomainError } from '../../errors/index.js';
 import { appendNumber, createNumberList, getNumbers } from '../trace/number-list.js';
 import { parseGroupedNumber, readNumber } from './numbers.js';
 import { CARRIAGE_RETURN, LINE_FEED, readAscii } from './text-file.js';
+import { parseClockTime, readIsoTime } from './times.js';
 
 const TAB = 0x09;
 const SPACE = 0x20;
@@ -75,6 +76,10 @@ function splitLine(tokenizer, bytes, lineStart) {
 
 /** Reads a cell that is not a plain number. An unreadable one in a required column marks the row. */
 function readTextCell(reader, column, bytes, start, end) {
+  const isoTime = column.parseText === parseClockTime ? readIsoTime(bytes, start, end) : NaN;
+  if (!Number.isNaN(isoTime)) {
+    return isoTime;
+  }
   const text = readAscii(bytes, start, Math.min(end, start + MAX_CELL_LENGTH)).trim();
   if (text === '') {
     return NaN;

@@ -1,8 +1,10 @@
 import { getMedian } from '../trace/number-list.js';
+import { readNumber } from './numbers.js';
 
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 
+const [HYPHEN, COLON, POINT, UTC_MARK] = Array.from('-:.Z', (mark) => mark.charCodeAt(0));
 const ISO_DATE = /^(\d{4})[-/](\d\d?)[-/](\d\d?)/;
 const CLOCK_TIME =
   /(?:^|[T\s])(?:(\d+):)?(\d\d?):(\d\d(?:[.,]\d+)?)\s?([ap]m)?\s?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
@@ -31,6 +33,24 @@ export function parseClockTime(text) {
     (hour * 60 + Number(minutes) - zoneOffsetMin) * 60_000 +
     Math.round(seconds.replace(',', '.') * 1000)
   );
+}
+
+const readDigitPair = (bytes, offset) => readNumber(bytes, offset, offset + 2, POINT);
+
+/** Like parseClockTime for `2027-05-15T07:00:00.040Z`, without a string. Other forms give NaN. */
+export function readIsoTime(bytes, start, end) {
+  if (end - start < 19 || bytes[start + 4] !== HYPHEN || bytes[start + 16] !== COLON) {
+    return NaN;
+  }
+  const seconds = readNumber(bytes, start + 17, bytes[end - 1] === UTC_MARK ? end - 1 : end, POINT);
+  const minuteMs = Date.UTC(
+    readNumber(bytes, start, start + 4, POINT),
+    readDigitPair(bytes, start + 5) - 1,
+    readDigitPair(bytes, start + 8),
+    readDigitPair(bytes, start + 11),
+    readDigitPair(bytes, start + 14),
+  );
+  return minuteMs + Math.round(seconds * 1000);
 }
 
 export const hasTimeZone = (text) => /(Z|UTC|:\d\d(\.\d+)?[+-]\d\d(:?\d\d)?)$/i.test(text);
