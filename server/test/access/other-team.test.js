@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { before, describe, test } from 'node:test';
 import { ENTITIES } from '@outlap/domain/entities';
+import { getVisibilityId } from '@outlap/domain/setup';
 import { listLinkedRecords } from '@outlap/domain/sync';
 import { seedDemoTeam } from '../../dev/demo/index.js';
 import { setUpTestServer } from '../support/test-server.js';
@@ -44,10 +45,12 @@ describe('the demo team', () => {
       type: 'text',
       scope: 'car',
     });
-    await users.owner.createRecord('setupFieldVisibility', {
-      path: 'build.mainJet',
-      isHidden: true,
-    });
+    const path = 'build.mainJet';
+    await users.owner.createRecord(
+      'setupFieldVisibility',
+      { path, isHidden: true },
+      getVisibilityId(path),
+    );
     const changes = (await users.owner.pullChanges()).changes.filter(({ deleted }) => !deleted);
     recordsByEntity = Object.fromEntries(changes.map(({ entity, record }) => [entity, record]));
     const laps = changes.filter(({ entity }) => entity === 'lap').map(({ record }) => record);
@@ -75,7 +78,7 @@ describe('the demo team', () => {
   }
 
   for (const { name } of ENTITIES) {
-    test(`has a ${name} that another team can neither read, change nor link to`, async () => {
+    test(`has ${name} records that another team can neither read, change nor link to`, async () => {
       const record = recordsByEntity[name];
       const ops = [
         ['update', name, record.id, {}, 0],
