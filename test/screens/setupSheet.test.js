@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectFieldValue } from '../../src/store/selectors/sheetDrafts';
+import { countUnsentWork } from '../../src/store/thunks/account';
 import { savePreferences } from '../../src/store/thunks/preferences';
 import { renderApp } from '../support/renderApp';
 import {
@@ -85,6 +86,14 @@ test('an unsaved draft survives a restart', async () => {
     const state = (await device.restart()).getState();
     expect(selectFieldValue(state, practice.id, 'tires.coldPressure.fl')).toBe(1.7);
   });
+});
+
+test('a drafted field counts as unsent work at sign-out', async () => {
+  const { device } = await renderSheet();
+
+  typeInto('Cold pressure FL', '1.7');
+
+  expect(await device.dispatch(countUnsentWork())).toBe(1);
 });
 
 test('a revert removes the highlight and keeps both log entries', async () => {

@@ -47,8 +47,8 @@ const GEAR_NAMES = ['1st', '2nd', '3rd', '4th', '5th', '6th', '7th', '8th'];
 export const SETUP_FIELDS = [
   ...defineSection('build', {
     Fuel: [
-      defineField('fuelStart', 'Fuel before the run', 'car', LITERS, READING),
-      defineField('fuelEnd', 'Fuel after the run', 'car', LITERS, READING),
+      defineField('fuelStart', 'Fuel at start', 'car', LITERS, READING),
+      defineField('fuelEnd', 'Fuel at end', 'car', LITERS, READING),
       defineField('fuelType', 'Fuel type', 'car'),
     ],
     Electronics: [
@@ -95,7 +95,7 @@ export const SETUP_FIELDS = [
   ...defineSection('gearing', {
     Drivetrain: [
       defineField('finalDrive', 'Final drive', 'car', inUnit('', [1, 10], 0.001)),
-      defineField('primaryRatio', 'Primary or drop gear', 'car', RATIO),
+      defineField('primaryRatio', 'Primary gear', 'car', RATIO),
       defineField('revLimit', 'Rev limit', 'car', RPM),
       defineField('shiftRpm', 'Upshift at', 'car', RPM),
       defineField('tireCircumference', 'Tire circumference', 'car', inQuantity('circumference', TIRE_CIRCUMFERENCE_RANGE_M, 0.001, 0.05), NOT_MECHANICAL, { isRangeEnforced: true, hint: 'Driven tire, rolling' }),

@@ -72,7 +72,7 @@ function CarChangeNotice({ sheetId }) {
 
   const [moveSheet] = useAction(async () => {
     const isConfirmed = await askConfirmation({
-      title: `Move this sheet to No. ${sessionCar.number}?`,
+      title: `Move this sheet to No.\u00a0${sessionCar.number}?`,
       message:
         'The setup stays. Serials, weights and expiry dates become that car’s, and the safety checklist starts again.',
       confirmLabel: 'Move sheet',
