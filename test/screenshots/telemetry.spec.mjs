@@ -2,9 +2,9 @@ import { createCircleRecording, writeLoggerFile } from '../../server/dev/logger-
 import { simulateLogFile } from '../../server/dev/simulator/index.js';
 import { uploadTelemetry } from '../../server/dev/upload-telemetry.js';
 import { createWeekend } from '../../server/test/support/records.js';
-import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
+import { getButton, setOffline, test } from '../browser/fixtures.mjs';
 import { addLoggerFiles } from '../browser/loggerFiles.mjs';
-import { captureScreen } from '../browser/screenshots.mjs';
+import { captureWhenVisible } from '../browser/screenshots.mjs';
 
 const LONG_NAME = 'CMD_Cayman GT4_Lakeside Circuit GP_Generic testing_a_0033 (copy 2).vbo';
 
@@ -14,40 +14,37 @@ async function createSession(createOwner) {
   return { owner, session, path: `/sessions/${session.id}/data` };
 }
 
-async function captureWithText(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, `telemetry/${name}`);
-}
+const captureState = (page, text, name) => captureWhenVisible(page, text, `telemetry/${name}`);
 
 test('a file from the picker to its laps', async ({ createOwner, openApp }) => {
   const { owner, session, path } = await createSession(createOwner);
   await owner.updateRecord('session', session.id, { driverMemberId: owner.member.id });
   await owner.addMember('member', { displayName: 'Ines Varga', jobTitle: 'driver' });
   const page = await openApp(owner, path);
-  await captureWithText(page, 'Add this run’s data', 'empty');
+  await captureState(page, 'Add this run’s data', 'empty');
 
   await setOffline(page, true);
   await addLoggerFiles(page, { ...simulateLogFile({ sampleRateHz: 25 }), fileName: LONG_NAME });
-  await captureWithText(page, 'Read on this phone', 'offline');
+  await captureState(page, 'Read on this phone', 'offline');
 
   // The second chunk is held, so that the upload stays in progress.
   const chunkPattern = /\/uploads\/.*offset=[1-9]/;
   const heldRoutes = [];
   await page.route(chunkPattern, (route) => heldRoutes.push(route));
   await setOffline(page, false);
-  await captureWithText(page, /^1 MB of/, 'uploading');
-  await page.getByRole('button', { name: 'Pause' }).click();
-  await captureWithText(page, 'Paused', 'paused');
+  await captureState(page, /^1 MB of/, 'uploading');
+  await getButton(page, 'Pause').click();
+  await captureState(page, 'Paused', 'paused');
   await heldRoutes[0].continue();
   await page.unroute(chunkPattern);
-  await page.getByRole('button', { name: 'Resume' }).click();
-  await captureWithText(page, 'Ready', 'ready');
+  await getButton(page, 'Resume').click();
+  await captureState(page, 'Ready', 'ready');
 
-  await page.getByRole('button', { name: 'Divide laps' }).click();
+  await getButton(page, 'Divide laps').click();
   await page.getByRole('checkbox', { name: /^Lap 4/ }).click();
-  await captureWithText(page, 'Move 7 laps', 'divide');
-  await page.getByRole('button', { name: 'Move 7 laps' }).click();
-  await captureWithText(page, 'New run', 'divide-runs');
+  await captureState(page, 'Move 7 laps', 'divide');
+  await getButton(page, 'Move 7 laps').click();
+  await captureState(page, 'New run', 'divide-runs');
 });
 
 test('files that fail', async ({ createOwner, openApp }) => {
@@ -63,7 +60,7 @@ test('files that fail', async ({ createOwner, openApp }) => {
     bytes: Buffer.from('1.6 bar'),
   });
 
-  await captureWithText(await openApp(owner, path), 'Unsupported logger file', 'failed');
+  await captureState(await openApp(owner, path), 'Unsupported logger file', 'failed');
 });
 
 test('a file without GPS, a duplicate and a teammate’s upload', async ({
@@ -78,5 +75,5 @@ test('a file without GPS, a duplicate and a teammate’s upload', async ({
   const payload = { sessionId: session.id, fileName: 'a_0034.xrz', sizeBytes: 3_100_000 };
   await driver.createRecord('telemetryFile', payload);
 
-  await captureWithText(await openApp(owner, path), 'No track map', 'several');
+  await captureState(await openApp(owner, path), 'No track map', 'several');
 });
