@@ -1,42 +1,22 @@
 import { Picker } from '@react-native-picker/picker';
-import { useEffect, useRef, useState } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { createUseStyles, RADII, SPACING, useTheme } from '../../theme';
 import { Column, IconButton, Row, TextField } from '../common';
 
 // The height of a field's label, which the button stands below.
 const LABEL_HEIGHT = 21;
 
-function CatalogPicker({ label, options, value, onChange, onClose }) {
+function CatalogPicker({ label, options, value, onChange }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const pickerRef = useRef(null);
-  const isDialog = Platform.OS === 'android';
-
-  // Android opens its list on focus. iOS shows a wheel in position.
-  useEffect(() => {
-    if (isDialog) {
-      pickerRef.current?.focus();
-    }
-  }, [isDialog]);
-
-  function handleValueChange(option) {
-    if (option) {
-      onChange(option);
-    }
-    if (isDialog) {
-      onClose();
-    }
-  }
-
   return (
     <View style={styles.pickerFrame}>
       <Picker
-        ref={pickerRef}
         accessibilityLabel={`${label} catalog`}
         prompt={label}
         selectedValue={options.includes(value) ? value : ''}
-        onValueChange={handleValueChange}
+        onValueChange={(option) => option && onChange(option)}
         dropdownIconColor={colors.textMuted}
         itemStyle={styles.pickerItem}
         style={styles.picker}
@@ -92,13 +72,7 @@ export function CatalogField({ label, options, value, onChange, onPick, ...textF
         )}
       </Row>
       {isOpen && hasOptions && (
-        <CatalogPicker
-          label={label}
-          options={options}
-          value={value}
-          onChange={pickOption}
-          onClose={() => setIsOpen(false)}
-        />
+        <CatalogPicker label={label} options={options} value={value} onChange={pickOption} />
       )}
     </Column>
   );

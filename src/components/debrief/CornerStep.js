@@ -11,7 +11,7 @@ import { CornerCard } from './CornerCard';
 import { CornerNotes } from './CornerNotes';
 
 const MAP_HEIGHT = 140;
-// On a shorter screen, the map goes below the scales so that they need no scrolling.
+// On a shorter screen, the map goes below the scales so that they stay in view.
 const MIN_HEIGHT_FOR_TOP_MAP = 740;
 
 function CornerCountCard({ sessionId }) {

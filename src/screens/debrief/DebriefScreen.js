@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, ChipTabs, MissingRecordScreen, Screen, ScrollBody } from '../../components/common';
 import { ActionItemSheet } from '../../components/debrief/ActionItemSheet';
@@ -48,11 +48,6 @@ function Debrief({ session, params, navigation }) {
     (cornerNumber) => navigation.setParams({ step: 'corners', cornerNumber }),
     [navigation],
   );
-
-  const scrollRef = useRef(null);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [step, corner.number]);
 
   const [finishDebrief, isFinishing] = useAction(async () => {
     if (!isFinished) {
@@ -119,7 +114,7 @@ function Debrief({ session, params, navigation }) {
         </>
       }
     >
-      <ScrollBody ref={scrollRef}>
+      <ScrollBody key={step.value}>
         <step.component
           sessionId={sessionId}
           corners={corners}
