@@ -1,13 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createRecording } from '../fakeApi/fakeMedia';
-import {
-  createMediaWorld,
-  findText,
-  loadPlayer,
-  pressButton,
-  seedSession,
-  waitForSync,
-} from '../support/mediaWorld';
+import { createMediaWorld, loadPlayer, pressButton, seedSession } from '../support/mediaWorld';
 import { renderApp } from '../support/renderApp';
 
 const openAsset = (world, asset, adapters) =>
@@ -55,9 +48,7 @@ test('renaming an asset syncs its new name', async () => {
   await user.paste(await screen.findByLabelText('Name'), 'Pole lap');
   await pressButton(user, 'Save');
 
-  await waitForSync(() =>
-    expect(world.team.getRecord('mediaAsset', asset.id).name).toBe('Pole lap'),
-  );
+  await waitFor(() => expect(world.team.getRecord('mediaAsset', asset.id).name).toBe('Pole lap'));
 });
 
 test('linking an asset to a session moves its markers there too', async () => {
@@ -72,7 +63,7 @@ test('linking an asset to a session moves its markers there too', async () => {
   await user.press(await screen.findByRole('radio', { name: /Practice/ }));
   await pressButton(user, 'Save');
 
-  await waitForSync(() =>
+  await waitFor(() =>
     expect(world.team.getRecord('clipMarker', marker.id).sessionId).toBe(session.id),
   );
   expect(world.team.getRecord('mediaAsset', asset.id).sessionId).toBe(session.id);
@@ -86,7 +77,7 @@ test('sharing hands over the result, and never the original', async () => {
 
   await pressButton(user, 'Share');
 
-  await waitForSync(() =>
+  await waitFor(() =>
     expect(sharing.shareRemoteFile).toHaveBeenCalledWith({
       url: `http://api.test/files/${asset.outputId}/result`,
       fileName: 'Pole lap.mp4',
@@ -102,7 +93,7 @@ test('a confirmed delete removes the asset', async () => {
   await chooseMenuItem(user, 'Delete');
   await pressButton(user, 'Delete');
 
-  expect(await findText('No media yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No media yet')).toBeOnTheScreen();
 });
 
 test('an asset that a pending post uses cannot be deleted', async () => {
@@ -111,19 +102,19 @@ test('an asset that a pending post uses cannot be deleted', async () => {
 
   await chooseMenuItem(user, 'Delete');
 
-  expect(await findText('A post is waiting to use this')).toBeOnTheScreen();
+  expect(await screen.findByText('A post is waiting to use this')).toBeOnTheScreen();
 });
 
 test('a failed asset shows its reason and can be retried', async () => {
   const error = 'Processing stopped unexpectedly. Try again.';
   const world = createMediaWorld({ failure: { errorCode: 'processing_failed', error } });
   const { user } = await openAsset(world, world.media.seedReadyAsset({ isUploaded: true }));
-  expect(await findText(error)).toBeOnTheScreen();
+  expect(await screen.findByText(error)).toBeOnTheScreen();
 
   world.media.settings.failure = null;
   await pressButton(user, 'Try again');
 
-  expect(await findText('Create post')).toBeOnTheScreen();
+  expect(await screen.findByText('Create post')).toBeOnTheScreen();
 });
 
 test('stopped processing can be started again', async () => {
@@ -139,7 +130,7 @@ test('stopped processing can be started again', async () => {
   await pressButton(user, 'Stop processing');
   await pressButton(user, 'Process');
 
-  expect(await findText('Create post')).toBeOnTheScreen();
+  expect(await screen.findByText('Create post')).toBeOnTheScreen();
 });
 
 test('a result without a watermark says so', async () => {
@@ -147,7 +138,7 @@ test('a result without a watermark says so', async () => {
 
   await openAsset(world, world.media.seedReadyAsset({ kind: 'image' }));
 
-  expect(await findText('Not added, because the team has no logo yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Not added, because the team has no logo yet')).toBeOnTheScreen();
 });
 
 test('processing again adds a logo that the team uploaded later', async () => {
@@ -159,7 +150,7 @@ test('processing again adds a logo that the team uploaded later', async () => {
   await chooseMenuItem(user, 'Process again');
   await pressButton(user, 'Process');
 
-  expect(await findText('Added')).toBeOnTheScreen();
+  expect(await screen.findByText('Added')).toBeOnTheScreen();
 });
 
 test('an audio recording cannot be posted', async () => {
@@ -167,6 +158,6 @@ test('an audio recording cannot be posted', async () => {
 
   await openAsset(world, world.media.seedReadyAsset({ kind: 'audio' }));
 
-  expect(await findText('Share')).toBeOnTheScreen();
+  expect(await screen.findByText('Share')).toBeOnTheScreen();
   expect(screen.queryByText('Create post')).toBeNull();
 });

@@ -1,15 +1,8 @@
 import { analyzeLog, runSteps } from '@outlap/domain/analysis';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { simulateLog } from '../../server/dev/simulator';
 import { createRecording } from '../fakeApi/fakeMedia';
-import {
-  createMediaWorld,
-  findText,
-  loadPlayer,
-  pressButton,
-  seedSession,
-  waitForSync,
-} from '../support/mediaWorld';
+import { createMediaWorld, loadPlayer, pressButton, seedSession } from '../support/mediaWorld';
 import { renderApp } from '../support/renderApp';
 
 const VIDEO_DURATION_SEC = 400;
@@ -50,7 +43,7 @@ const openVideoTab = (world) =>
   renderApp({ world, path: `sessions/${world.sessionId}/analysis?tab=video` });
 const loadOriginal = () => loadPlayer('/original', VIDEO_DURATION_SEC);
 const expectMarkers = (world, expectedMarkers) =>
-  waitForSync(() => expect(world.team.listRecords('clipMarker')).toMatchObject(expectedMarkers));
+  waitFor(() => expect(world.team.listRecords('clipMarker')).toMatchObject(expectedMarkers));
 
 test('a marker set while the trimmed result plays is stored in source time', async () => {
   const world = createMediaWorld();
@@ -100,7 +93,7 @@ test.each([
   await user.paste(await screen.findByLabelText('Time out'), timeOut);
   await pressButton(user, 'Save');
 
-  expect(await findText(expectedMessage)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test('before a video exists, a marker is set within a lap', async () => {
@@ -114,7 +107,7 @@ test('before a video exists, a marker is set within a lap', async () => {
   await user.paste(screen.getByLabelText('Time out'), '0:42');
   await pressButton(user, 'Save');
 
-  expect(await findText('Lap 2 · 0:30 – 0:42 · no video yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Lap 2 · 0:30 – 0:42 · no video yet')).toBeOnTheScreen();
   await expectMarkers(world, [
     { telemetryFileId: world.telemetryFileId, inMs: 130_000, outMs: 142_000 },
   ]);
@@ -128,7 +121,7 @@ test('a video from the library is linked to a session that has none', async () =
   await pressButton(user, 'From the library');
   await user.press(await screen.findByRole('radio', { name: /GX010023/ }));
 
-  expect(await findText('Align this video with the laps')).toBeOnTheScreen();
+  expect(await screen.findByText('Align this video with the laps')).toBeOnTheScreen();
 });
 
 test("changing only a marker's label keeps its exact times", async () => {
@@ -159,7 +152,7 @@ test('marking one start-line crossing aligns the video', async () => {
   await pressButton(user, 'Forward one frame');
   await pressButton(user, 'Lap 2 starts here');
 
-  await waitForSync(() =>
+  await waitFor(() =>
     expect(world.team.getRecord('mediaAsset', world.asset.id).alignment).toEqual({
       telemetryFileId: world.telemetryFileId,
       offsetMs: 12_040,
@@ -205,7 +198,7 @@ test('the best lap is exported as a tall, watermarked clip', async () => {
   await user.press(await screen.findByRole('radio', { name: 'Tall 9:16' }));
   await pressButton(user, 'Export only');
 
-  await waitForSync(() =>
+  await waitFor(() =>
     expect(world.team.listRecords('mediaAsset')[1]).toMatchObject({
       name: 'Best lap 1:32.000',
       watermark: true,
@@ -218,9 +211,9 @@ test('clipping the best lap twice keeps one marker', async () => {
   const { user, device } = await openVideoTab(createSessionWorld({ hasVideo: false }));
 
   await pressButton(user, 'Clip the best lap');
-  await findText('Best lap 1:32.000');
+  await screen.findByText('Best lap 1:32.000');
   await pressButton(user, 'Clip the best lap');
 
-  await waitForSync(() => expect(device.adapters.toasts).toHaveLength(2));
+  await waitFor(() => expect(device.adapters.toasts).toHaveLength(2));
   expect(device.listRecords('clipMarker')).toHaveLength(1);
 });

@@ -1,12 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createRecording } from '../fakeApi/fakeMedia';
-import {
-  createMediaWorld,
-  findText,
-  pressButton,
-  seedSession,
-  waitForSync,
-} from '../support/mediaWorld';
+import { createMediaWorld, pressButton, seedSession } from '../support/mediaWorld';
 import { renderApp } from '../support/renderApp';
 import { createDeviceStorage } from '../support/testAdapters';
 
@@ -42,7 +36,7 @@ test('the library shows the part and the time left of a long video', async () =>
 
   await renderApp({ world, path: 'media' });
 
-  expect(await findText('Part 6 of 9 · 2 min left')).toBeOnTheScreen();
+  expect(await screen.findByText('Part 6 of 9 · 2 min left')).toBeOnTheScreen();
 });
 
 test('the library shows how much silence was cut', async () => {
@@ -51,7 +45,7 @@ test('the library shows how much silence was cut', async () => {
 
   await renderApp({ world, path: 'media' });
 
-  expect(await findText('0:10 of silence cut')).toBeOnTheScreen();
+  expect(await screen.findByText('0:10 of silence cut')).toBeOnTheScreen();
 });
 
 test('the library shows the storage used against the tier', async () => {
@@ -60,7 +54,7 @@ test('the library shows the storage used against the tier', async () => {
 
   await renderApp({ world, path: 'media' });
 
-  expect(await findText('12.4 of 50 GB')).toBeOnTheScreen();
+  expect(await screen.findByText('12.4 of 50 GB')).toBeOnTheScreen();
 });
 
 test.each([
@@ -75,7 +69,7 @@ test.each([
   await pressButton(user, 'Filter');
   await user.press(await screen.findByRole('radio', { name: filterLabel }));
 
-  expect(await findText('1 of 2 · Show all')).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 2 · Show all')).toBeOnTheScreen();
   expect(screen.getByText(expectedName)).toBeOnTheScreen();
 });
 
@@ -89,7 +83,7 @@ test('the event filter leaves only the assets of that event', async () => {
   await pressButton(user, 'Event: All events');
   await user.press(await screen.findByRole('radio', { name: /Round 3/ }));
 
-  expect(await findText('1 of 2 · Show all')).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 2 · Show all')).toBeOnTheScreen();
   expect(screen.getByText('Pole lap')).toBeOnTheScreen();
 });
 
@@ -102,7 +96,7 @@ test('several files become separate assets, with the watermark on', async () => 
 
   await pressButton(user, /^Upload 2 files/);
 
-  await waitForSync(() =>
+  await waitFor(() =>
     expect(world.team.listRecords('mediaAsset')).toMatchObject([
       { name: 'Pit stop', kind: 'video', watermark: true, status: 'ready' },
       { name: 'Podium', kind: 'image', watermark: true, status: 'ready' },
@@ -114,15 +108,11 @@ test('chapters are joined in the order that the user arranges', async () => {
   const world = createMediaWorld();
   const { user } = await openUploadScreen(world, [{ name: 'GX02.mp4' }, { name: 'GX01.mp4' }]);
 
-  act(() =>
-    screen
-      .getByRole('switch', { name: 'Join into one' })
-      .props.onChange({ nativeEvent: { value: true } }),
-  );
+  fireEvent(await screen.findByLabelText('Join into one'), 'valueChange', true);
   await pressButton(user, 'Move GX01.mp4 up');
   await pressButton(user, /^Upload 2 files/);
 
-  await waitForSync(() =>
+  await waitFor(() =>
     expect(world.team.listRecords('mediaAsset')).toMatchObject([{ isUploaded: true }]),
   );
   const uploads = world.media.listUploads(world.team.listRecords('mediaAsset')[0]);
@@ -136,7 +126,7 @@ test.each([
 ])('%j is refused before uploading', async (file, expectedMessage) => {
   await openUploadScreen(createMediaWorld(), [file]);
 
-  expect(await findText(expectedMessage)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Remove 1 file to continue' })).toBeDisabled();
 });
 
@@ -147,7 +137,7 @@ test('files beyond the storage quota show the upgrade prompt and create nothing'
 
   await pressButton(user, /^Upload 2 files/);
 
-  expect(await findText('The Free plan includes 5 GB of media.')).toBeOnTheScreen();
+  expect(await screen.findByText('The Free plan includes 5 GB of media.')).toBeOnTheScreen();
   expect(device.listRecords('mediaAsset')).toHaveLength(1);
 });
 
@@ -155,11 +145,11 @@ test('a denied camera roll is explained, and the file picker still works', async
   const { user } = await openUploadScreen(createMediaWorld(), [{ name: 'lap.mp4' }], {
     isDenied: true,
   });
-  expect(await findText('Outlap can’t see your camera roll')).toBeOnTheScreen();
+  expect(await screen.findByText('Outlap can’t see your camera roll')).toBeOnTheScreen();
 
   await pressButton(user, 'Choose from Files');
 
-  expect(await findText('lap.mp4')).toBeOnTheScreen();
+  expect(await screen.findByText('lap.mp4')).toBeOnTheScreen();
 });
 
 test('an upload made offline says that it waits, and runs on reconnect', async () => {
@@ -167,15 +157,17 @@ test('an upload made offline says that it waits, and runs on reconnect', async (
   act(() => device.adapters.setIsOnline(false));
 
   await pressButton(user, /^Upload 1 file/);
-  await findText('lap');
+  await screen.findByText('lap');
   expect(screen.getByText('Will run when online')).toBeOnTheScreen();
   act(() => device.adapters.setIsOnline(true));
 
-  expect(await findText('Ready')).toBeOnTheScreen();
+  expect(await screen.findByText('Ready')).toBeOnTheScreen();
 });
 
 test('without a team logo, the upload options promise no watermark', async () => {
   await openUploadScreen(createMediaWorld(), [{ name: 'lap.mp4' }], { role: 'member' });
 
-  expect(await findText('Nothing is watermarked until an admin adds one.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Nothing is watermarked until an admin adds one.'),
+  ).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { createMediaWorld, findText, pressButton, waitForSync } from '../support/mediaWorld';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createMediaWorld, pressButton } from '../support/mediaWorld';
 import { renderApp } from '../support/renderApp';
 import { createDeviceStorage } from '../support/testAdapters';
 
@@ -17,11 +17,11 @@ test('a logo picked offline is previewed at once, and uploaded on reconnect', as
   act(() => device.adapters.setIsOnline(false));
 
   await pressButton(user, 'Files');
-  expect(await findText('Will run when online')).toBeOnTheScreen();
+  expect(await screen.findByText('Will run when online')).toBeOnTheScreen();
   expect(await screen.findByLabelText('Preview: logo bottom right, 100% opaque')).toBeOnTheScreen();
   act(() => device.adapters.setIsOnline(true));
 
-  expect(await findText('Remove logo')).toBeOnTheScreen();
+  expect(await screen.findByText('Remove logo')).toBeOnTheScreen();
 });
 
 test('a file that is not a picture is refused as a logo', async () => {
@@ -29,7 +29,7 @@ test('a file that is not a picture is refused as a logo', async () => {
 
   await pressButton(user, 'Files');
 
-  expect(await findText(/The logo must be a PNG/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The logo must be a PNG/)).toBeOnTheScreen();
 });
 
 test('corner, size and opacity are saved for the team', async () => {
@@ -42,7 +42,7 @@ test('corner, size and opacity are saved for the team', async () => {
   await pressButton(user, 'Decrease Opacity');
   await pressButton(user, 'Save');
 
-  await waitForSync(() =>
+  await waitFor(() =>
     expect(world.team.getRecord('watermarkSettings', world.team.id)).toMatchObject({
       corner: 'topLeft',
       sizePercent: 16,
@@ -59,12 +59,12 @@ test('a removed logo is no longer previewed', async () => {
   await pressButton(user, 'Remove logo');
   await pressButton(user, 'Remove');
 
-  expect(await findText('No team logo yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No team logo yet')).toBeOnTheScreen();
   expect(screen.getByLabelText('Preview without a logo')).toBeOnTheScreen();
 });
 
 test('a member cannot open the logo settings', async () => {
   await openLogoScreen(createMediaWorld(), { role: 'member' });
 
-  expect(await findText('Access denied')).toBeOnTheScreen();
+  expect(await screen.findByText('Access denied')).toBeOnTheScreen();
 });

@@ -1,12 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createRecording } from '../fakeApi/fakeMedia';
-import {
-  createMediaWorld,
-  findText,
-  loadPlayer,
-  pressButton,
-  waitForSync,
-} from '../support/mediaWorld';
+import { createMediaWorld, loadPlayer, pressButton } from '../support/mediaWorld';
 import { renderApp } from '../support/renderApp';
 
 const TWO_SILENCES = {
@@ -25,7 +19,7 @@ async function openTrimScreen(recordingOptions, assetValues) {
 test('it shows the length before and after, and each silence', async () => {
   await openTrimScreen(TWO_SILENCES);
 
-  expect(await findText('2 silences · 0:13')).toBeOnTheScreen();
+  expect(await screen.findByText('2 silences · 0:13')).toBeOnTheScreen();
   expect(screen.getByLabelText('1:00 before, 0:47 after')).toBeOnTheScreen();
   expect(screen.getByText('0:20 – 0:30')).toBeOnTheScreen();
 });
@@ -37,7 +31,7 @@ test('a kept silence stays in the processed result', async () => {
   expect(screen.getByLabelText('1:00 before, 0:57 after')).toBeOnTheScreen();
   await pressButton(user, 'Process');
 
-  await waitForSync(() =>
+  await waitFor(() =>
     expect(team.getRecord('mediaAsset', asset.id).durationSec).toBeCloseTo(57.2, 1),
   );
 });
@@ -54,7 +48,7 @@ test('listening plays a silence with a second of sound before it', async () => {
 test('playback previews the result by skipping the cuts', async () => {
   const { user } = await openTrimScreen(TWO_SILENCES);
   const player = await loadPlayer('/original', 60);
-  await findText('2 silences · 0:13');
+  await screen.findByText('2 silences · 0:13');
 
   await pressButton(user, 'Play Onboard');
   act(() => player.advanceTo(20.2));
@@ -64,7 +58,7 @@ test('playback previews the result by skipping the cuts', async () => {
 
 test('a higher threshold finds the pauses in loud in-car audio', async () => {
   const { user } = await openTrimScreen({ ...TWO_SILENCES, quietDb: -39 });
-  expect(await findText('Nothing to cut')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing to cut')).toBeOnTheScreen();
 
   await pressButton(user, 'Increase Threshold');
 
@@ -87,13 +81,13 @@ test.each([
 ])('the recording %j says "%s"', async (recordingOptions, expectedTitle) => {
   await openTrimScreen(recordingOptions);
 
-  expect(await findText(expectedTitle)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('an audio briefing can be trimmed, and offers no logo', async () => {
   await openTrimScreen(TWO_SILENCES, { kind: 'audio' });
 
-  expect(await findText('2 silences · 0:13')).toBeOnTheScreen();
+  expect(await screen.findByText('2 silences · 0:13')).toBeOnTheScreen();
   expect(screen.queryByText(/logo/i)).toBeNull();
 });
 
@@ -103,5 +97,5 @@ test('leaving with unprocessed choices asks first', async () => {
   await pressButton(user, 'Keep 0:20 – 0:30');
   await pressButton(user, 'Back');
 
-  expect(await findText('Discard your changes?')).toBeOnTheScreen();
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

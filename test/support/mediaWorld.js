@@ -3,9 +3,6 @@ import { addFakeMedia } from '../fakeApi/fakeMedia';
 import { createdPlayers } from './fakeVideoPlayer';
 import { createFakeWorld } from './renderApp';
 
-/** The app polls every 2 s, so a change on the server takes longer than the default timeout. */
-export const SYNC_TIMEOUT = { timeout: 30_000 };
-
 export function createMediaWorld({ tier, ...mediaSettings } = {}) {
   createdPlayers.length = 0;
   const world = createFakeWorld({ tier });
@@ -24,22 +21,12 @@ export function seedSession({ seed }, eventName = 'Round 3') {
 }
 
 export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }, SYNC_TIMEOUT));
-}
-
-export function findText(text) {
-  return screen.findByText(text, undefined, SYNC_TIMEOUT);
-}
-
-export function waitForSync(assertion) {
-  return waitFor(assertion, SYNC_TIMEOUT);
+  await user.press(await screen.findByRole('button', { name }));
 }
 
 /** Waits until the newest player has a URL that ends with `urlSuffix`, loads it and returns it. */
 export async function loadPlayer(urlSuffix, durationSec) {
-  await waitForSync(() =>
-    expect(createdPlayers.at(-1)?.source).toMatch(new RegExp(`${urlSuffix}$`)),
-  );
+  await waitFor(() => expect(createdPlayers.at(-1)?.source).toMatch(new RegExp(`${urlSuffix}$`)));
   const player = createdPlayers.at(-1);
   act(() => player.finishLoading(durationSec));
   return player;

@@ -2,7 +2,6 @@ import { BYTES_PER_GB, TIER_LIMITS } from '@outlap/domain/tiers';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { TIER_LABELS } from '../../config/labels';
 import { usePermission, useTeam } from '../../hooks/useMember';
 import { useRecords } from '../../hooks/useRecords';
 import { createLibraryRows } from '../../services/media/libraryRows';
@@ -21,13 +20,13 @@ function describeStorage(usedBytes, quotaBytes) {
   return `${formatBytes(usedBytes).replace(' GB', '')} of ${quotaBytes / BYTES_PER_GB} GB`;
 }
 
-function StorageNotice({ tier, isFull }) {
+function StorageNotice({ isFull }) {
   const navigation = useNavigation();
   const isOwner = usePermission('team:own');
   return (
     <Notice
       tone={isFull ? 'danger' : 'warning'}
-      title={`The ${TIER_LABELS[tier]} plan’s storage is ${isFull ? 'full' : 'almost full'}`}
+      title={`Storage is ${isFull ? 'full' : 'almost full'}`}
       message={`Delete what you no longer need, or ${isOwner ? '' : 'ask the owner to '}upgrade.`}
       onPress={isOwner ? () => navigation.navigate('Subscription') : undefined}
     />
@@ -95,7 +94,7 @@ export function MediaLibrary({ filters, onClearFilters, onUpload }) {
       emptyState={emptyState}
       header={
         usedBytes >= quotaBytes * STORAGE_WARNING_FRACTION ? (
-          <StorageNotice tier={tier} isFull={usedBytes >= quotaBytes} />
+          <StorageNotice isFull={usedBytes >= quotaBytes} />
         ) : undefined
       }
     />

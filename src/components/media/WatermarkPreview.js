@@ -68,5 +68,5 @@ export function WatermarkPreview({ settings, logoUri }) {
 
 const useStyles = createUseStyles(() => ({
   frames: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-  frame: { overflow: 'hidden', borderRadius: RADII.input },
+  frame: { overflow: 'hidden', borderRadius: RADII.small },
 }));
