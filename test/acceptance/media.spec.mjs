@@ -10,8 +10,8 @@ import {
   isPictureUpright,
   probeMedia,
 } from '../../server/test/support/decoded-media.js';
-import { expect, pickFiles, test } from '../browser/fixtures.mjs';
-import { getButton, toPickedFile } from '../browser/media.mjs';
+import { expect, getButton, pickFiles, test } from '../browser/fixtures.mjs';
+import { toPickedFile } from '../browser/media.mjs';
 
 const PROCESSING_TIMEOUT_MS = 120_000;
 
