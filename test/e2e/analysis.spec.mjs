@@ -10,7 +10,8 @@ test('dragging across a chart moves the cursor', async ({ createOwner, openApp }
   const { x, y, width } = await chart.boundingBox();
 
   await page.mouse.down();
-  await page.mouse.move(x + width + 10, y + 48, { steps: 8 });
+  // In a browser, the first move outside the chart only reports that the pointer left it.
+  await page.mouse.move(x + width + 28, y + 48, { steps: 24 });
   await page.mouse.up();
 
   await expect(page.getByRole('slider', { name: 'Chart cursor' })).toHaveText(/^326\d m$/);

@@ -14,8 +14,7 @@ export function createScrubGesture(onScrub, testId) {
     .activeOffsetX([-ACTIVATION_OFFSET, ACTIVATION_OFFSET])
     .failOffsetY([-SCROLL_OFFSET, SCROLL_OFFSET])
     .onStart(handleEvent)
-    .onUpdate(handleEvent)
-    .onEnd((event, isCompleted) => isCompleted && handleEvent(event));
+    .onUpdate(handleEvent);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(SCROLL_OFFSET).onStart(handleEvent);
   return Gesture.Exclusive(pan, tap);
 }
