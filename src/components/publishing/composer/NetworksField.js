@@ -1,7 +1,9 @@
 import { NETWORK_LABELS, NETWORKS } from '@outlap/domain/networks';
 import { useNavigation } from '@react-navigation/native';
 import { usePermission } from '../../../hooks/useMember';
-import { Chip, Field, Notice, Row } from '../../common';
+import { Chip, Column, Field, Notice, Row } from '../../common';
+
+const CELL_STYLE = { flexBasis: '40%', flexGrow: 1 };
 
 /** Shows at once what a chosen network refuses about the account or the media. */
 export function NetworksField({ networks, problems, error, onToggle }) {
@@ -16,14 +18,15 @@ export function NetworksField({ networks, problems, error, onToggle }) {
     <Field label="Networks" error={error}>
       <Row isWrapping style={{ rowGap: 0 }}>
         {NETWORKS.map((network) => (
-          <Chip
-            key={network}
-            role="checkbox"
-            icon={`logo-${network}`}
-            label={NETWORK_LABELS[network]}
-            isSelected={networks.includes(network)}
-            onPress={() => onToggle(network)}
-          />
+          <Column key={network} style={CELL_STYLE}>
+            <Chip
+              role="checkbox"
+              icon={`logo-${network}`}
+              label={NETWORK_LABELS[network]}
+              isSelected={networks.includes(network)}
+              onPress={() => onToggle(network)}
+            />
+          </Column>
         ))}
       </Row>
       {refusals.map(({ field, message }) => (
