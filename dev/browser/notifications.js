@@ -13,6 +13,7 @@ export const notifications = {
   hasPermission,
   requestPermission: hasPermission,
   openSettings: async () => {},
+  getLaunchPath: () => undefined,
   addOpenListener: () => () => {},
 
   async replaceReminders(reminders) {

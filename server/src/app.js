@@ -11,13 +11,19 @@ import { createRequestLogger } from './http/logging.js';
 const OPENAPI_PATH = fileURLToPath(new URL('../openapi.yaml', import.meta.url));
 const MAX_JSON_BYTES = 2 * 1024 * 1024;
 
+/** Phones would otherwise keep responses in their HTTP cache, which is not encrypted. */
+function disableCaching(_request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
 /** `middleware` runs before the API. `validateResponses` checks responses against the contract. */
 export function createApp(context, { middleware = [], validateResponses = false } = {}) {
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
 
-  app.use(createRequestLogger(context.logger), helmet(), ...middleware);
+  app.use(createRequestLogger(context.logger), helmet(), disableCaching, ...middleware);
   app.use(compression({ level: 1 }));
   app.use(express.json({ limit: MAX_JSON_BYTES }));
   app.use(

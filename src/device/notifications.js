@@ -3,6 +3,8 @@ import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -24,6 +26,8 @@ setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+const getResponsePath = (response) => response?.notification.request.content.data?.path;
 
 function scheduleReminder({ title, body, path, remindAtMs }) {
   return scheduleNotificationAsync({
@@ -53,11 +57,17 @@ export const notifications = {
       await Promise.all(reminders.map(scheduleReminder));
     }),
 
+  /** Returns the path of the reminder whose tap started the app, before any listener existed. */
+  getLaunchPath: () => getResponsePath(getLastNotificationResponse()),
+
   /** Calls `listener(path)` when a reminder is tapped. Returns the function that unsubscribes. */
   addOpenListener(listener) {
-    const subscription = addNotificationResponseReceivedListener(({ notification }) =>
-      listener(notification.request.content.data.path),
-    );
+    // Android can start the app again in the same process, where a handled tap must not repeat.
+    clearLastNotificationResponse();
+    const subscription = addNotificationResponseReceivedListener((response) => {
+      clearLastNotificationResponse();
+      listener(getResponsePath(response));
+    });
     return () => subscription.remove();
   },
 };

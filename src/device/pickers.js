@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 /** A picked file is `{ uri, name, sizeBytes, mimeType }`. A cancelled picker gives an empty list. */
 export function createPickers(getFileSize) {
@@ -13,7 +13,12 @@ export function createPickers(getFileSize) {
 
   return {
     async pickDocuments({ mimeTypes = '*/*', isMultiple = false } = {}) {
-      const { assets } = await getDocumentAsync({ type: mimeTypes, multiple: isMultiple });
+      const { assets } = await getDocumentAsync({
+        type: mimeTypes,
+        multiple: isMultiple,
+        // Android copies on its main thread, which a large video would block for minutes.
+        copyToCacheDirectory: Platform.OS !== 'android',
+      });
       return (assets ?? []).map(toPickedFile);
     },
 
@@ -26,6 +31,8 @@ export function createPickers(getFileSize) {
         mediaTypes,
         allowsMultipleSelection: isMultiple,
         orderedSelection: true,
+        // Without it, iOS fails on a video whose original is only in iCloud.
+        shouldDownloadFromNetwork: true,
       });
       return { isDenied: false, files: (assets ?? []).map(toPickedFile) };
     },

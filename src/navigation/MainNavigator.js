@@ -12,7 +12,9 @@ import { listVisibleTabs } from './visibleTabs';
 
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
-const SCREEN_OPTIONS = { headerShown: false };
+const TAB_OPTIONS = { headerShown: false };
+// From iOS 26, a swipe anywhere goes back by default, which competes with chart and video scrubbing.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function renderGuardedScreen({ route, children }) {
   return <RouteGuard routeOptions={getRoute(route.name)}>{children}</RouteGuard>;
@@ -23,7 +25,7 @@ function TabStack({ route }) {
   return (
     <Stack.Navigator
       initialRouteName={rootRoute}
-      screenOptions={SCREEN_OPTIONS}
+      screenOptions={STACK_OPTIONS}
       screenLayout={renderGuardedScreen}
     >
       {ROUTES.map(({ name, component }) => (
@@ -52,7 +54,7 @@ export function MainNavigator({ member }) {
       <Tab.Navigator
         initialRouteName={visibleTabs[0].name}
         backBehavior="initialRoute"
-        screenOptions={SCREEN_OPTIONS}
+        screenOptions={TAB_OPTIONS}
         tabBar={(props) => <TabBar tabs={visibleTabs} {...props} />}
       >
         {TABS.map(({ name }) => (

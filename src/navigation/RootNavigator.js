@@ -37,8 +37,12 @@ function createNavigationTheme({ scheme, colors }) {
 export function RootNavigator() {
   const member = useSignedInMember();
   const theme = useTheme();
-  const { linkPrefixes } = useAdapters();
-  const linking = useMemo(() => createLinking(linkPrefixes, member), [linkPrefixes, member]);
+  const { linkPrefixes, notifications } = useAdapters();
+  const [launchPath] = useState(() => notifications.getLaunchPath());
+  const linking = useMemo(
+    () => createLinking(linkPrefixes, member, launchPath),
+    [linkPrefixes, member, launchPath],
+  );
 
   // The launch link waits for a sign-in, and opens for that first member only.
   const [isLaunchLinkUsed, setIsLaunchLinkUsed] = useState(false);

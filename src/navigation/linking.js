@@ -27,8 +27,14 @@ function getRoutePath(state) {
   return getPathFromState({ routes: [{ ...route, name }] }, { screens });
 }
 
-export function createLinking(prefixes, member) {
+/** `launchPath` is opened instead of the URL that started the app. */
+export function createLinking(prefixes, member, launchPath) {
   const screens = member ? createTabScreens(member) : toScreens(authRoutes);
   const initialRouteName = member ? undefined : authRoutes[0].name;
-  return { prefixes, config: { initialRouteName, screens }, getPathFromState: getRoutePath };
+  return {
+    prefixes,
+    config: { initialRouteName, screens },
+    getPathFromState: getRoutePath,
+    ...(launchPath && { getInitialURL: async () => `outlap:/${launchPath}` }),
+  };
 }

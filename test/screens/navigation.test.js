@@ -25,3 +25,15 @@ test('a link to a route that the role may not open shows Access denied', async (
 
   expect(await screen.findByText('Access denied')).toBeOnTheScreen();
 });
+
+test('a reminder that starts the app opens its path', async () => {
+  const notifications = {
+    getLaunchPath: () => '/cars',
+    addOpenListener: () => () => {},
+    replaceReminders: async () => {},
+  };
+
+  await renderApp({ adapters: { notifications } });
+
+  expect(await screen.findByRole('heading', { name: 'Cars' })).toBeOnTheScreen();
+});

@@ -79,6 +79,7 @@ export function createTestAdapters({ storage = createDeviceStorage(), httpAdapte
       reminders: [],
       hasPermission: async () => true,
       requestPermission: async () => true,
+      getLaunchPath: () => undefined,
       addOpenListener: () => () => {},
       async replaceReminders(reminders) {
         this.reminders = reminders;

@@ -42,6 +42,7 @@ export function DateTimeField({ label, mode = 'date', value, onChange, disabled,
           mode={mode}
           label={label}
           value={value || moment(clock.now()).format(format)}
+          isEmpty={!value}
           colorScheme={scheme}
           onChange={onChange}
           onClose={() => setIsOpen(false)}

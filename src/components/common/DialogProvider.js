@@ -108,7 +108,8 @@ export function DialogProvider({ children }) {
 
   return (
     <DialogContext value={showDialog}>
-      <View aria-hidden={Boolean(dialog)} style={{ flex: 1 }}>
+      {/* Without collapsable, toggling aria-hidden would reparent every native screen. */}
+      <View aria-hidden={Boolean(dialog)} collapsable={false} style={{ flex: 1 }}>
         {children}
       </View>
       {dialog && <Dialog dialog={dialog} onSelect={handleSelect} />}

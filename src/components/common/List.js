@@ -75,7 +75,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }) {
   const { colors } = useTheme();
   const toggle = (
     <Switch
-      aria-label={rowProps.title}
+      accessibilityLabel={rowProps.title}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

@@ -6,7 +6,6 @@ export function createRouter(context) {
   const router = Router();
 
   router.get('/sync', async (request, response) => {
-    response.set('Cache-Control', 'no-store');
     response.json(await pullChanges(context, request.member, request.query.since));
   });
 
