@@ -56,6 +56,8 @@ const STYLES = html`<style>
   }
   p {
     margin: 2pt 0;
+  }
+  .caption {
     white-space: pre-line;
   }
   a {
@@ -165,7 +167,7 @@ function renderEntry({ post, deliveries }, formatTime) {
     <p class="muted">
       ${mediaText} · <span class="approval">Approved ${formatTime(post.approvedAt)}</span>
     </p>
-    <p>${post.caption}</p>
+    <p class="caption">${post.caption}</p>
     <table>
       ${deliveries.map((delivery) => renderDelivery(post, delivery, formatTime))}
     </table>

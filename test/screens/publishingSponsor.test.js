@@ -29,6 +29,25 @@ test('the link of an email opens the post for approval', async () => {
   await waitFor(() => expect(world.team.getRecord('post', post.id).state).toBe('scheduled'));
 });
 
+test('a second version says what changed, and shows the earlier comment on a tap', async () => {
+  const world = createPublishingWorld();
+  const post = world.seedPost({ contentVersion: 2 });
+  world.seed('postReview', {
+    postId: post.id,
+    memberId: world.sponsor.member.id,
+    contentVersion: 1,
+    decision: 'reject',
+    comment: 'Give the time',
+    content: { ...post, caption: 'Fastest stop' },
+    decidedAt: '2020-05-16T11:00:00.000Z',
+  });
+  const { press } = await openScreen(world, 'approvals');
+
+  await press(/Version 2. Caption changed since your comment./);
+
+  expect(screen.getByText(/You wrote: “Give the time”/)).toBeOnTheScreen();
+});
+
 test('a rejection without a comment is not sent', async () => {
   const world = createPublishingWorld();
   world.seedPost();

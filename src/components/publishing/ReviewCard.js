@@ -24,7 +24,9 @@ import { RenditionPlayer } from './PostMedia';
 import { PostPreview, useSelectedNetwork } from './PostPreview';
 import { RejectSheet } from './RejectSheet';
 
+/** A tap shows the earlier comment and caption, which would push the decision off a small screen. */
 function ChangeNotice({ post }) {
+  const [isExpanded, setIsExpanded] = useState(false);
   const reviews = useRecordsWhere('postReview', 'postId', post.id);
   const [lastReview] = [...reviews].sort((a, b) => b.decidedAt.localeCompare(a.decidedAt));
   if (!lastReview) {
@@ -36,12 +38,13 @@ function ChangeNotice({ post }) {
     lastReview.comment && `You wrote: “${lastReview.comment}”`,
     lastReview.content.caption !== post.caption &&
       `Caption before: “${lastReview.content.caption}”`,
-  ];
+  ].filter(Boolean);
   return (
     <Notice
       icon="git-compare-outline"
       title={`Version ${reviews.length + 1}. ${changes[0].toUpperCase()}${changes.slice(1)} changed since ${since}.`}
-      message={lines.filter(Boolean).join('\n')}
+      message={isExpanded ? lines.join('\n') : undefined}
+      onPress={lines.length > 0 ? () => setIsExpanded(!isExpanded) : undefined}
     />
   );
 }
