@@ -1,5 +1,5 @@
 import { startReminderScheduler } from '../../src/store/reminderScheduler';
-import { signOut } from '../../src/store/thunks/auth';
+import { signOut } from '../../src/store/thunks/account';
 import { savePreferences } from '../../src/store/thunks/preferences';
 import { createScheduleWorld, LUNCH_CLOCK } from '../support/scheduleWorld';
 import { startDevice } from '../support/testDevice';
