@@ -39,6 +39,7 @@ module.exports = defineConfig([
   {
     rules: {
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',

@@ -23,8 +23,7 @@ function runOnCluster(databaseUrl, callback) {
   return runWithConnection(replaceDatabaseName(databaseUrl, 'postgres'), callback);
 }
 
-/** Creates the database if it is missing, and migrates it. */
-export async function prepareDatabase(databaseUrl) {
+export async function createDatabaseIfMissing(databaseUrl) {
   const name = getDatabaseName(databaseUrl);
   await runOnCluster(databaseUrl, async (client) => {
     const existing = await client.query('SELECT 1 FROM pg_database WHERE datname = $1', [name]);
@@ -32,6 +31,10 @@ export async function prepareDatabase(databaseUrl) {
       await client.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
     }
   });
+}
+
+export async function prepareDatabase(databaseUrl) {
+  await createDatabaseIfMissing(databaseUrl);
   await runMigrations(databaseUrl);
 }
 

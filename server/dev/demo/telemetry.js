@@ -5,7 +5,7 @@ import { uploadTelemetry } from '../upload-telemetry.js';
 const PACE_BY_EVENT = { past: [1.016, 1.011, 1.004, 1.009], live: [1.008, 1.001] };
 const LAP_COUNT_BY_TYPE = { practice: 8, qualifying: 4, race: 12 };
 const CAR_STYLES = [
-  { paceFactor: 1, weakCorner: 4 },
+  { paceFactor: 1, weakCorner: 5 },
   { paceFactor: 1.006, weakCorner: 7 },
 ];
 

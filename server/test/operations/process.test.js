@@ -4,10 +4,11 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { test } from 'node:test';
 import { createOp, createTeamOwner } from '../../dev/api-client.js';
-import { dropDatabase, generateTemporaryDatabaseUrl } from '../../dev/databases.js';
+import { dropDatabase } from '../../dev/databases.js';
 import { findFreePort } from '../../dev/dev-server.js';
 import { waitUntil } from '../../dev/wait-until.js';
 import { runWithConnection } from '../../src/db/migrations.js';
+import { restoreToNewDatabase } from '../support/backups.js';
 import { CAR, createWeekendWithSheet, EVENT } from '../support/records.js';
 import { createDeployment } from '../support/server-process.js';
 
@@ -79,14 +80,8 @@ test('a restored backup resets devices to its records', async (t) => {
   const { cursor } = await owner.pullChanges();
   await serverProcess.stop();
 
-  const DATABASE_URL = generateTemporaryDatabaseUrl();
-  await runWithConnection(environment.DATABASE_URL, (client) =>
-    client.query(`CREATE DATABASE ${new URL(DATABASE_URL).pathname.slice(1)}`),
-  );
+  const DATABASE_URL = await restoreToNewDatabase(dumpPath);
   t.after(() => dropDatabase(DATABASE_URL));
-  execFileSync(process.execPath, ['scripts/restore.js', dumpPath], {
-    env: { ...process.env, DATABASE_URL },
-  });
   await startProcess({ DATABASE_URL });
   const { reset, changes } = await owner.pullChanges(cursor);
 

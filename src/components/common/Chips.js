@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createUseStyles, MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -39,11 +39,12 @@ export function ChipTabs({ options, value, onChange }) {
   const styles = useStyles();
   const scrollRef = useRef(null);
   const [offsetsByValue, setOffsetsByValue] = useState({});
+  const { width } = useWindowDimensions();
   const selectedOffset = offsetsByValue[value] ?? 0;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
-  }, [selectedOffset]);
+  }, [selectedOffset, width]);
 
   const recordOffset = (optionValue, offset) =>
     setOffsetsByValue((offsets) => ({ ...offsets, [optionValue]: offset }));

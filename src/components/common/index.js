@@ -7,6 +7,7 @@ export { DateTimeField } from './DateTimeField';
 export { EmptyState, ErrorState } from './EmptyState';
 export { Field, FieldButton } from './Field';
 export { FormField } from './FormField';
+export { FormSheet } from './FormSheet';
 export { Icon, IconCircle } from './Icon';
 export { Input } from './Input';
 export { Column, Divider, Row } from './Layout';

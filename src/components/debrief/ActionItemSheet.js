@@ -13,8 +13,7 @@ import { saveActionItem } from '../../store/thunks/debriefs';
 import { deleteRecord } from '../../store/thunks/edits';
 import { formatDateTime, joinParts } from '../../utils/format';
 import { pickDirtyValues, toOptions } from '../../utils/formValues';
-import { Avatar, ChipGroup, FormField, Row, SelectField } from '../common';
-import { FormSheet } from './FormSheet';
+import { Avatar, ChipGroup, FormField, FormSheet, Row, SelectField } from '../common';
 
 const MAX_DUE_OPTION_COUNT = 8;
 const { createSchema, defaults } = getEntity('actionItem');

@@ -7,8 +7,7 @@ import { addNote } from '../../store/thunks/debriefs';
 import { deleteRecord, updateRecord } from '../../store/thunks/edits';
 import { formatClipMarker } from '../../utils/debriefFormat';
 import { pickDirtyValues } from '../../utils/formValues';
-import { FormField, SelectField } from '../common';
-import { FormSheet } from './FormSheet';
+import { FormField, FormSheet, SelectField } from '../common';
 
 const formSchema = getEntity('cornerNote').createSchema.pick({ text: true, clipMarkerId: true });
 

@@ -12,8 +12,7 @@ import { useUnits } from '../../hooks/useUnits';
 import { selectRunConditions } from '../../store/selectors/debriefs';
 import { saveDebriefAnswers } from '../../store/thunks/debriefs';
 import { pickDirtyValues } from '../../utils/formValues';
-import { FormField, Row } from '../common';
-import { FormSheet } from './FormSheet';
+import { FormField, FormSheet, Row } from '../common';
 
 const { shape } = getEntity('debrief').createSchema;
 const READING_NAMES = Object.keys(SHEET_PATHS_BY_READING);

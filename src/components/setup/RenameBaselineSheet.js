@@ -4,8 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 import { updateRecord } from '../../store/thunks/edits';
-import { FormField } from '../common';
-import { FormSheet } from '../debrief/FormSheet';
+import { FormField, FormSheet } from '../common';
 
 const resolver = zodResolver(z.object({ name: baselineNameSchema }));
 

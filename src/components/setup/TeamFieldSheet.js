@@ -5,8 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { createRecord, updateRecord } from '../../store/thunks/edits';
 import { pickDirtyValues } from '../../utils/formValues';
-import { ChipGroup, Field, FormField } from '../common';
-import { FormSheet } from '../debrief/FormSheet';
+import { ChipGroup, Field, FormField, FormSheet } from '../common';
 
 const { createSchema, defaults } = getEntity('setupField');
 const resolver = zodResolver(createSchema);

@@ -30,7 +30,7 @@ const useStyles = createUseStyles((colors) => ({
     height: SIZE,
     padding: 5,
     borderRadius: RADII.card,
-    backgroundColor: colors.mediaScrim,
+    backgroundColor: colors.mediaBackground,
   },
   image: { flex: 1 },
 }));

@@ -1,4 +1,5 @@
 import { teamNameSchema } from '@outlap/domain/accounts';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import {
@@ -17,6 +18,7 @@ import {
   Text,
 } from '../../components/common';
 import { DangerRow, DeleteAccountRow } from '../../components/team/AccountExits';
+import { MemberList } from '../../components/team/MemberList';
 import { RenameSheet } from '../../components/team/RenameSheet';
 import { TeamLogo } from '../../components/team/TeamLogo';
 import { TIER_LABELS } from '../../config/labels';
@@ -76,81 +78,89 @@ function ExportRow() {
       icon="download-outline"
       tone="neutral"
       title="Export team data"
-      subtitle={
-        isExporting ? 'Preparing the export…' : 'Everything as JSON, setups and laps as CSV'
-      }
+      subtitle={isExporting ? 'Preparing the export…' : 'As JSON and CSV'}
       onPress={shareExport}
     />
   );
 }
 
-export function TeamScreen({ navigation }) {
-  const team = useTeam();
-  const canManage = usePermission('team:manage');
+function ManagerSettings({ tier }) {
+  const navigation = useNavigation();
   const isOwner = usePermission('team:own');
   const memberCount = useRecordsWhere('member', 'isActive', true).length;
   const linkTo = (routeName) => () => navigation.navigate(routeName);
 
   return (
+    <>
+      <SectionLabel icon="people-outline" label="People" />
+      <ListGroup>
+        <ListRow
+          icon="people-outline"
+          title="Members"
+          value={String(memberCount)}
+          onPress={linkTo('Members')}
+        />
+        <ListRow
+          icon="ticket-outline"
+          tone="success"
+          title="Invite codes"
+          onPress={linkTo('Invites')}
+        />
+      </ListGroup>
+      <SectionLabel icon="megaphone-outline" label="Publishing" />
+      <ListGroup>
+        <ListRow
+          icon="image-outline"
+          tone="best"
+          title="Logo and watermark"
+          onPress={linkTo('WatermarkSettings')}
+        />
+        <ListRow
+          icon="share-social-outline"
+          tone="warning"
+          title="Social accounts"
+          onPress={linkTo('SocialAccounts')}
+        />
+      </ListGroup>
+      <SectionLabel icon="shield-checkmark-outline" label="Plan and data" />
+      <ListGroup>
+        <ListRow
+          icon="ribbon-outline"
+          title="Subscription"
+          value={TIER_LABELS[tier]}
+          onPress={linkTo('Subscription')}
+        />
+        <ExportRow />
+        <DeleteAccountRow />
+        {isOwner && (
+          <DangerRow icon="trash-outline" title="Delete team" onPress={linkTo('DeleteTeam')} />
+        )}
+      </ListGroup>
+    </>
+  );
+}
+
+function MemberOverview() {
+  return (
+    <>
+      <MemberList />
+      <SectionLabel icon="shield-checkmark-outline" label="Your data" />
+      <ListGroup>
+        <DeleteAccountRow />
+      </ListGroup>
+    </>
+  );
+}
+
+export function TeamScreen() {
+  const team = useTeam();
+  const canManage = usePermission('team:manage');
+  return (
     <Screen title="Team">
       <FirstSyncGate>
         <ScrollBody isRefreshable>
           {team && <TeamCard team={team} canManage={canManage} />}
-          <SectionLabel icon="people-outline" label="People" />
-          <ListGroup>
-            <ListRow
-              icon="people-outline"
-              title="Members"
-              value={String(memberCount)}
-              onPress={linkTo('Members')}
-            />
-            {canManage && (
-              <ListRow
-                icon="ticket-outline"
-                tone="success"
-                title="Invite codes"
-                onPress={linkTo('Invites')}
-              />
-            )}
-          </ListGroup>
-          {canManage && (
-            <>
-              <SectionLabel icon="megaphone-outline" label="Publishing" />
-              <ListGroup>
-                <ListRow
-                  icon="image-outline"
-                  tone="best"
-                  title="Logo and watermark"
-                  onPress={linkTo('WatermarkSettings')}
-                />
-                <ListRow
-                  icon="share-social-outline"
-                  tone="warning"
-                  title="Social accounts"
-                  onPress={linkTo('SocialAccounts')}
-                />
-              </ListGroup>
-            </>
-          )}
-          <SectionLabel
-            icon="shield-checkmark-outline"
-            label={canManage ? 'Plan and data' : 'Your data'}
-          />
-          <ListGroup>
-            {canManage && (
-              <ListRow
-                icon="ribbon-outline"
-                title="Subscription"
-                value={TIER_LABELS[team?.tier]}
-                onPress={linkTo('Subscription')}
-              />
-            )}
-            {canManage && <ExportRow />}
-            <DeleteAccountRow />
-            {isOwner && (
-              <DangerRow icon="trash-outline" title="Delete team" onPress={linkTo('DeleteTeam')} />
-            )}
-          </ListGroup>
+          {canManage ? <ManagerSettings tier={team?.tier} /> : <MemberOverview />}
         </ScrollBody>
       </FirstSyncGate>
     </Screen>

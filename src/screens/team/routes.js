@@ -10,7 +10,7 @@ import { TeamScreen } from './TeamScreen';
 
 const settingsRoutes = [
   { name: 'Team', component: TeamScreen, permission: 'team:read', path: 'team' },
-  { name: 'Members', component: MembersScreen, permission: 'team:read', path: 'team/members' },
+  { name: 'Members', component: MembersScreen, permission: 'team:manage', path: 'team/members' },
   { name: 'Invites', component: InvitesScreen, permission: 'team:manage', path: 'team/invites' },
   {
     name: 'Subscription',

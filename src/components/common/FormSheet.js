@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
-import { Button, IconButton, Sheet } from '../common';
+import { Button, IconButton } from './Button';
+import { Sheet } from './Sheet';
 
 /**
  * An open sheet around a react-hook-form `form`. It closes after `onSave(values)` or `onDelete()`,

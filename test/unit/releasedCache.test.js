@@ -1,0 +1,48 @@
+// The fixture is a phone's storage as release 1.0.0 wrote it. It never changes: a release with a
+// new format adds a migration, and a fixture of its own.
+import { selectCacheDamage, selectUploads } from '../../src/store/selectors/sync';
+import releasedStorage from '../fixtures/cache-1.0.0.json';
+import { createDeviceStorage } from '../support/testAdapters';
+import { startDevice } from '../support/testDevice';
+
+function openReleasedCache() {
+  const storage = {
+    ...createDeviceStorage(),
+    secrets: new Map(Object.entries(releasedStorage.secrets)),
+    values: new Map(Object.entries(releasedStorage.values)),
+  };
+  return startDevice({ storage });
+}
+
+test('the member is still signed in, and no entry is unreadable', async () => {
+  const state = (await openReleasedCache()).getState();
+
+  expect(state.auth.status).toBe('signedIn');
+  expect(selectCacheDamage(state)).toBeUndefined();
+});
+
+test('the records show with the queued edits on top', async () => {
+  const device = await openReleasedCache();
+
+  expect(device.listRecords('car')).toMatchObject([{ number: '27', name: 'Spare' }]);
+  expect(device.listRecords('setupSheet')[0].sections.tires.coldPressure.fl).toBe(1.7);
+});
+
+test('the queue keeps its order and its held and refused ops', async () => {
+  const { queue } = (await openReleasedCache()).getState();
+
+  expect(queue.map(({ entity, status }) => [entity, status])).toEqual([
+    ['setupSheet', 'held'],
+    ['event', 'rejected'],
+    ['car', 'pending'],
+    ['mediaAsset', 'pending'],
+  ]);
+});
+
+test('the waiting upload, the local values and the preferences are kept', async () => {
+  const state = (await openReleasedCache()).getState();
+
+  expect(selectUploads(state)).toMatchObject([{ fileName: 'pit-stop.mp4', status: 'queued' }]);
+  expect(state.local['firstSteps/isHidden']).toBe(true);
+  expect(state.preferences.theme).toBe('dark');
+});
