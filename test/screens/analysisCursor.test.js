@@ -23,7 +23,7 @@ function dragCursor(...positions) {
   return act(() => fireGestureHandler(getByGestureTestId('chart-scrub'), events));
 }
 
-const getCursorText = () => screen.getByRole('slider').props['aria-valuetext'];
+const getCursorText = () => screen.getByRole('adjustable').props['aria-valuetext'];
 
 test('moving the cursor renders neither a chart nor the map', async () => {
   await openCharts();

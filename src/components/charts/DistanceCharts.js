@@ -55,7 +55,8 @@ function CursorPosition({ cursor, corners, range }) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS has no trait for role="slider".
+      accessibilityRole="adjustable"
       aria-label="Chart cursor"
       aria-valuetext={text}
       accessibilityActions={ADJUST_ACTIONS}
@@ -84,7 +85,10 @@ export function DistanceCharts({ panels, corners, cursor, startM = 0, endM, acce
     const controls = {
       toRatio: (x) => clamp((x - AXIS_WIDTH) / (width - AXIS_WIDTH), 0, 1),
       updateRange: (getRange) =>
-        setZoom((old) => ({ bounds, range: getRange(old?.bounds === bounds ? old.range : bounds) })),
+        setZoom((old) => ({
+          bounds,
+          range: getRange(old?.bounds === bounds ? old.range : bounds),
+        })),
     };
     return { ...controls, zoomGesture: createZoomGesture({ ...controls, bounds }) };
   }, [bounds, width]);

@@ -30,7 +30,8 @@ export function SeekArea({ playback, durationSec, label, style, children }) {
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS has no trait for role="slider".
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={Math.ceil(durationSec)}

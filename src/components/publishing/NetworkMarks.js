@@ -13,7 +13,7 @@ export function NetworkMarks({ networks, deliveries = [] }) {
         const status = DELIVERY_STATES[deliveries.find((d) => d.network === network)?.state];
         const label = [NETWORK_LABELS[network], status?.label].filter(Boolean).join(': ');
         return (
-          <View key={network} role="img" aria-label={label}>
+          <View key={network} accessible role="img" aria-label={label}>
             <Icon name={`logo-${network}`} size={18} />
             {status && (
               <View style={styles.mark}>

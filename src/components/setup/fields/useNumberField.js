@@ -117,8 +117,9 @@ export function useNumberField({ field, position, isMirrored = false, nextPath }
       inputMode: 'decimal',
       returnKeyType: 'next',
       submitBehavior: 'submit',
-      // Selecting a lone minus sign would let the first digit replace it.
-      selectTextOnFocus: text !== '−',
+      // Android selects at its next layout, which may follow a key press. The next digit would
+      // then replace what was typed.
+      selectTextOnFocus: typed === null && text !== '−',
       maxLength: 10,
       readOnly: !isEditable,
       onChangeText: editText,
