@@ -82,7 +82,7 @@ CREATE TABLE action_items (
   member_id uuid NOT NULL,
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, session_id) REFERENCES sessions ON DELETE CASCADE,
-  FOREIGN KEY (team_id, owner_member_id) REFERENCES members
+  FOREIGN KEY (team_id, owner_member_id) REFERENCES members ON DELETE SET NULL (owner_member_id)
 );
 CREATE INDEX action_items_session ON action_items (team_id, session_id);
 CALL enable_sync('action_items', 'actionItem');

@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { findText, pressButton, waitForSync } from '../support/mediaWorld';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../support/mediaWorld';
 import { renderApp } from '../support/renderApp';
 import {
   createLoggerFile,
@@ -31,7 +31,7 @@ test('a chosen file shows its format and its best lap', async () => {
 
   await chooseFile(createLoggerFile());
 
-  expect(await findText('Ready')).toBeOnTheScreen();
+  expect(await screen.findByText('Ready')).toBeOnTheScreen();
   expect(screen.getByText(/^AiM XRK/)).toBeOnTheScreen();
   expect(screen.getByText('0:30.000')).toBeOnTheScreen();
 });
@@ -42,7 +42,7 @@ test('offline, the laps show while the upload waits', async () => {
 
   await chooseFile(createLoggerFile());
 
-  expect(await findText('3 timed laps')).toBeOnTheScreen();
+  expect(await screen.findByText('3 timed laps')).toBeOnTheScreen();
   expect(screen.getByText('Will run when online')).toBeOnTheScreen();
 });
 
@@ -51,7 +51,7 @@ test('an unknown file says that it is unsupported', async () => {
 
   await chooseFile(TEXT_FILE);
 
-  expect(await findText('Unsupported logger file')).toBeOnTheScreen();
+  expect(await screen.findByText('Unsupported logger file')).toBeOnTheScreen();
 });
 
 test('a file over 500 MB is refused before it is queued', async () => {
@@ -59,14 +59,14 @@ test('a file over 500 MB is refused before it is queued', async () => {
 
   await chooseFile({ ...TEXT_FILE, sizeBytes: 500_000_001 });
 
-  expect(await findText(/over the 500 MB limit/)).toBeOnTheScreen();
+  expect(await screen.findByText(/over the 500 MB limit/)).toBeOnTheScreen();
   expect(device.listRecords('telemetryFile')).toEqual([]);
 });
 
 test('a file without GPS says why there is no map', async () => {
   await openWithFile(createLoggerFile('motecCsv'));
 
-  expect(await findText(/This file has no GPS positions/)).toBeOnTheScreen();
+  expect(await screen.findByText(/This file has no GPS positions/)).toBeOnTheScreen();
 });
 
 test('a failed parse can be retried', async () => {
@@ -75,7 +75,7 @@ test('a failed parse can be retried', async () => {
 
   await pressButton(user, 'Retry');
 
-  expect(await findText('Ready')).toBeOnTheScreen();
+  expect(await screen.findByText('Ready')).toBeOnTheScreen();
 });
 
 test('a file is removed after a confirmation', async () => {
@@ -84,7 +84,7 @@ test('a file is removed after a confirmation', async () => {
   await pressButton(user, 'Remove run.xrk');
   await pressButton(user, 'Remove file');
 
-  expect(await findText('Add this run’s data')).toBeOnTheScreen();
+  expect(await screen.findByText('Add this run’s data')).toBeOnTheScreen();
 });
 
 test('a lap and those after it move to another run', async () => {
@@ -94,14 +94,14 @@ test('a lap and those after it move to another run', async () => {
   const { user, team } = await openUploadScreen(world);
 
   await pressButton(user, 'Divide laps');
-  await user.press(await findText('Lap 3'));
+  await user.press(await screen.findByText('Lap 3'));
   await pressButton(user, 'Move 2 laps');
-  await user.press(await findText('Practice 2'));
+  await user.press(await screen.findByText('Practice 2'));
 
   const listMovedNumbers = () =>
     team
       .listRecords('lap')
       .filter((lap) => lap.sessionId === run.id)
       .map((lap) => lap.number);
-  await waitForSync(() => expect(listMovedNumbers().sort()).toEqual([3, 4]));
+  await waitFor(() => expect(listMovedNumbers().sort()).toEqual([3, 4]));
 });

@@ -97,7 +97,7 @@ describe('in the demo team', () => {
   ]) {
     test(`the ${userKey}’s deletion leaves their name and email nowhere in the database`, async () => {
       const user = users[userKey];
-      const personalData = new RegExp(`\\b${lastName}\\b|${user.email}`);
+      const personalData = new RegExp(`\\b${lastName}\\b|\\b${user.email}`);
       await server.request('POST', '/auth/password-reset/code', { email: user.email });
       assert.equal(personalData.test(dumpDatabase()), true);
 
