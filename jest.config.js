@@ -41,4 +41,10 @@ const nodeProject = {
   roots: ['<rootDir>/test/unit'],
 };
 
-module.exports = { testTimeout: 120_000, projects: [...phoneProjects, nodeProject] };
+module.exports = {
+  testTimeout: 120_000,
+  // Each screen test loads the whole app. With this limit, Jest always runs tests in workers and
+  // replaces one that has grown.
+  workerIdleMemoryLimit: '1500MB',
+  projects: [...phoneProjects, nodeProject],
+};
