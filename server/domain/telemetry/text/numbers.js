@@ -1,9 +1,13 @@
 const PLUS = 0x2b;
 const MINUS = 0x2d;
+const POINT = 0x2e;
 const ZERO = 0x30;
+const NINE = 0x39;
 const LOWERCASE_E = 0x65;
 const LOWERCASE_BIT = 0x20;
 const MAX_EXPONENT = 38;
+// A double holds every integer of this many digits exactly.
+const MAX_EXACT_DIGIT_COUNT = 15;
 const POWERS_OF_TEN = Float64Array.from({ length: MAX_EXPONENT + 1 }, (_, index) => 10 ** index);
 
 const DECIMAL_NUMBER = /^[+-]?\d+([.,])(\d+)(e[+-]?\d+)?$/i;
@@ -57,6 +61,30 @@ export function readNumber(bytes, start, end, decimalByte) {
   }
   const value =
     exponent < 0 ? mantissa / POWERS_OF_TEN[-exponent] : mantissa * POWERS_OF_TEN[exponent];
+  return isNegative ? -value : value;
+}
+
+/** Returns `Number(text.slice(start, end))`, several times faster for a short plain decimal. */
+export function parseNumber(text, start = 0, end = text.length) {
+  const isNegative = text.charCodeAt(start) === MINUS;
+  let mantissa = 0;
+  let digitCount = 0;
+  let decimalOffset = -1;
+  for (let offset = isNegative ? start + 1 : start; offset < end; offset += 1) {
+    const code = text.charCodeAt(offset);
+    if (code >= ZERO && code <= NINE) {
+      mantissa = mantissa * 10 + (code - ZERO);
+      digitCount += 1;
+    } else if (code === POINT && decimalOffset < 0) {
+      decimalOffset = offset;
+    } else {
+      return Number(text.slice(start, end));
+    }
+  }
+  if (digitCount === 0 || digitCount > MAX_EXACT_DIGIT_COUNT) {
+    return Number(text.slice(start, end));
+  }
+  const value = mantissa / POWERS_OF_TEN[decimalOffset < 0 ? 0 : end - decimalOffset - 1];
   return isNegative ? -value : value;
 }
 

@@ -37,6 +37,9 @@ function createTokenizer({ separator, maxCellCount }) {
 function findClosingQuote(bytes, start) {
   for (let offset = start; ; offset += 1) {
     const byte = bytes[offset];
+    if (byte > QUOTE) {
+      continue;
+    }
     if (byte === QUOTE && bytes[offset + 1] === QUOTE) {
       offset += 1;
     } else if (byte === QUOTE || byte === LINE_FEED || byte === CARRIAGE_RETURN) {
@@ -51,14 +54,20 @@ function splitLine(tokenizer, bytes, lineStart) {
   let cellCount = 0;
   let hasExtraCells = false;
   for (let offset = lineStart; ; offset += 1) {
-    const isQuoted = bytes[offset] === QUOTE;
-    const start = isQuoted ? offset + 1 : offset;
-    const quoteOffset = isQuoted ? findClosingQuote(bytes, start) : offset;
-    offset = quoteOffset;
-    while (isCellEnd[bytes[offset]] === 0) {
-      offset += 1;
+    let byte = bytes[offset];
+    let start = offset;
+    let quoteOffset = -1;
+    if (byte === QUOTE) {
+      start += 1;
+      quoteOffset = findClosingQuote(bytes, start);
+      offset = quoteOffset;
+      byte = bytes[offset];
     }
-    const end = isQuoted ? quoteOffset : offset;
+    while (isCellEnd[byte] === 0) {
+      offset += 1;
+      byte = bytes[offset];
+    }
+    const end = quoteOffset < 0 ? offset : quoteOffset;
     if (cellCount === starts.length) {
       hasExtraCells ||= end > start;
     } else if (end > start || !skipsEmptyCells) {
@@ -66,7 +75,7 @@ function splitLine(tokenizer, bytes, lineStart) {
       ends[cellCount] = end;
       cellCount += 1;
     }
-    if (bytes[offset] === LINE_FEED || bytes[offset] === CARRIAGE_RETURN) {
+    if (byte === LINE_FEED || byte === CARRIAGE_RETURN) {
       tokenizer.cellCount = cellCount;
       tokenizer.hasExtraCells = hasExtraCells;
       return offset;
