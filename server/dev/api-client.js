@@ -87,6 +87,18 @@ export function createApiClient(baseUrl, credentials) {
   const getRecord = async (entity, id) =>
     (await listRecords(entity)).find((record) => record.id === id);
 
+  /** Polls with a cursor, as a phone does, and returns the record once `isExpected(record)`. */
+  function waitForRecord(entity, id, isExpected, options) {
+    let cursor, record;
+    return waitUntil(async () => {
+      const page = await pullChanges(cursor);
+      const change = page.changes.find((entry) => entry.entity === entity && entry.id === id);
+      cursor = page.cursor;
+      record = change || page.reset ? change?.record : record;
+      return record && isExpected(record) && record;
+    }, options);
+  }
+
   /** Sends the rest of `bytes` for an `upload` as the begin routes return it. */
   async function uploadBytes({ uploadUrl, receivedBytes }, bytes) {
     for (let offset = receivedBytes; offset < bytes.length; offset += CHUNK_BYTES) {
@@ -115,11 +127,7 @@ export function createApiClient(baseUrl, credentials) {
     pullChanges,
     listRecords,
     getRecord,
-    waitForRecord: (entity, id, isExpected, options) =>
-      waitUntil(async () => {
-        const record = await getRecord(entity, id);
-        return record && isExpected(record) && record;
-      }, options),
+    waitForRecord,
     uploadBytes,
     addMember,
   };

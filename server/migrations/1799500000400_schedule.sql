@@ -53,8 +53,8 @@ CREATE TABLE sessions (
   FOREIGN KEY (team_id, car_id) REFERENCES cars,
   FOREIGN KEY (team_id, driver_member_id) REFERENCES members
 );
-CREATE INDEX sessions_event ON sessions (team_id, event_id);
-CREATE INDEX sessions_car ON sessions (team_id, car_id);
+CREATE INDEX sessions_event ON sessions (event_id);
+CREATE INDEX sessions_car ON sessions (car_id);
 CALL enable_sync('sessions', 'session');
 
 -- Down Migration

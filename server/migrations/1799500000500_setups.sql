@@ -18,8 +18,8 @@ CREATE TABLE setup_sheets (
   FOREIGN KEY (team_id, session_id) REFERENCES sessions ON DELETE CASCADE,
   FOREIGN KEY (team_id, car_id) REFERENCES cars ON DELETE CASCADE
 );
-CREATE INDEX setup_sheets_session ON setup_sheets (team_id, session_id);
-CREATE INDEX setup_sheets_car ON setup_sheets (team_id, car_id);
+CREATE INDEX setup_sheets_session ON setup_sheets (session_id);
+CREATE INDEX setup_sheets_car ON setup_sheets (car_id);
 CALL enable_sync('setup_sheets', 'setupSheet');
 
 -- A session's sheet keeps its car when the session changes cars. Deleting that car must not take
@@ -51,7 +51,7 @@ CREATE TABLE setup_changes (
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, sheet_id) REFERENCES setup_sheets ON DELETE CASCADE
 );
-CREATE INDEX setup_changes_sheet ON setup_changes (team_id, sheet_id);
+CREATE INDEX setup_changes_sheet ON setup_changes (sheet_id);
 CALL enable_sync('setup_changes', 'setupChange');
 
 CREATE TABLE safety_sign_offs (
@@ -64,7 +64,7 @@ CREATE TABLE safety_sign_offs (
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, sheet_id) REFERENCES setup_sheets ON DELETE CASCADE
 );
-CREATE INDEX safety_sign_offs_sheet ON safety_sign_offs (team_id, sheet_id);
+CREATE INDEX safety_sign_offs_sheet ON safety_sign_offs (sheet_id);
 CALL enable_sync('safety_sign_offs', 'safetySignOff');
 
 CREATE TABLE setup_fields (

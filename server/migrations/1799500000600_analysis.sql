@@ -29,7 +29,7 @@ CREATE TABLE analyses (
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, session_id) REFERENCES sessions ON DELETE CASCADE
 );
-CREATE INDEX analyses_session ON analyses (team_id, session_id);
+CREATE INDEX analyses_session ON analyses (session_id);
 CALL enable_sync('analyses', 'analysis');
 
 -- Down Migration

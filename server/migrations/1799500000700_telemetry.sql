@@ -23,9 +23,9 @@ CREATE TABLE telemetry_files (
   FOREIGN KEY (team_id, member_id) REFERENCES members ON DELETE CASCADE,
   FOREIGN KEY (team_id, layout_id) REFERENCES track_layouts ON DELETE SET NULL (layout_id)
 );
-CREATE INDEX telemetry_files_session ON telemetry_files (team_id, session_id);
-CREATE INDEX telemetry_files_member ON telemetry_files (team_id, member_id);
-CREATE INDEX telemetry_files_layout ON telemetry_files (team_id, layout_id);
+CREATE INDEX telemetry_files_session ON telemetry_files (session_id);
+CREATE INDEX telemetry_files_member ON telemetry_files (member_id);
+CREATE INDEX telemetry_files_layout ON telemetry_files (layout_id);
 CALL enable_sync('telemetry_files', 'telemetryFile');
 
 CREATE TABLE laps (
@@ -48,9 +48,9 @@ CREATE TABLE laps (
   FOREIGN KEY (team_id, session_id) REFERENCES sessions ON DELETE CASCADE,
   FOREIGN KEY (team_id, layout_id) REFERENCES track_layouts ON DELETE SET NULL (layout_id)
 );
-CREATE INDEX laps_file ON laps (team_id, telemetry_file_id);
-CREATE INDEX laps_session ON laps (team_id, session_id);
-CREATE INDEX laps_layout ON laps (team_id, layout_id);
+CREATE INDEX laps_file ON laps (telemetry_file_id);
+CREATE INDEX laps_session ON laps (session_id);
+CREATE INDEX laps_layout ON laps (layout_id);
 CALL enable_sync('laps', 'lap');
 
 -- A file that is divided among runs outlives each of them. It passes to another of its runs, and

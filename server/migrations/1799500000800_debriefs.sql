@@ -25,7 +25,7 @@ CREATE TABLE debriefs (
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, session_id) REFERENCES sessions ON DELETE CASCADE
 );
-CREATE INDEX debriefs_session ON debriefs (team_id, session_id);
+CREATE INDEX debriefs_session ON debriefs (session_id);
 CALL enable_sync('debriefs', 'debrief');
 
 CREATE TABLE corner_ratings (
@@ -49,7 +49,7 @@ CREATE TABLE corner_ratings (
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, session_id) REFERENCES sessions ON DELETE CASCADE
 );
-CREATE INDEX corner_ratings_session ON corner_ratings (team_id, session_id);
+CREATE INDEX corner_ratings_session ON corner_ratings (session_id);
 CALL enable_sync('corner_ratings', 'cornerRating');
 
 CREATE TABLE corner_notes (
@@ -66,7 +66,7 @@ CREATE TABLE corner_notes (
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, session_id) REFERENCES sessions ON DELETE CASCADE
 );
-CREATE INDEX corner_notes_session ON corner_notes (team_id, session_id);
+CREATE INDEX corner_notes_session ON corner_notes (session_id);
 CALL enable_sync('corner_notes', 'cornerNote');
 
 CREATE TABLE action_items (
@@ -84,7 +84,7 @@ CREATE TABLE action_items (
   FOREIGN KEY (team_id, session_id) REFERENCES sessions ON DELETE CASCADE,
   FOREIGN KEY (team_id, owner_member_id) REFERENCES members ON DELETE SET NULL (owner_member_id)
 );
-CREATE INDEX action_items_session ON action_items (team_id, session_id);
+CREATE INDEX action_items_session ON action_items (session_id);
 CALL enable_sync('action_items', 'actionItem');
 
 -- Down Migration

@@ -46,8 +46,8 @@ CREATE TABLE media_assets (
   FOREIGN KEY (team_id, event_id) REFERENCES events ON DELETE SET NULL (event_id),
   FOREIGN KEY (team_id, session_id) REFERENCES sessions ON DELETE SET NULL (session_id)
 );
-CREATE INDEX media_assets_event ON media_assets (team_id, event_id);
-CREATE INDEX media_assets_session ON media_assets (team_id, session_id);
+CREATE INDEX media_assets_event ON media_assets (event_id);
+CREATE INDEX media_assets_session ON media_assets (session_id);
 CALL enable_sync('media_assets', 'mediaAsset');
 
 -- The files of an asset's original, in playing order. `id` is also the ID of the file's upload.
@@ -84,7 +84,7 @@ CREATE TABLE media_outputs (
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, asset_id) REFERENCES media_assets ON DELETE CASCADE
 );
-CREATE INDEX media_outputs_asset ON media_outputs (team_id, asset_id);
+CREATE INDEX media_outputs_asset ON media_outputs (asset_id);
 CALL enable_sync('media_outputs', 'mediaOutput');
 
 -- A hold keeps an output after reprocessing. With blocks_deletion, it also keeps the asset.
@@ -96,7 +96,7 @@ CREATE TABLE media_output_holds (
   PRIMARY KEY (team_id, holder_id),
   FOREIGN KEY (team_id, output_id) REFERENCES media_outputs ON DELETE CASCADE
 );
-CREATE INDEX media_output_holds_output ON media_output_holds (team_id, output_id);
+CREATE INDEX media_output_holds_output ON media_output_holds (output_id);
 CALL enable_team_isolation('media_output_holds');
 
 -- An output as a social network needs it. It has neither `file` nor `error_code` while it renders.
@@ -126,7 +126,7 @@ CREATE TABLE media_renders (
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, asset_id) REFERENCES media_assets ON DELETE CASCADE
 );
-CREATE INDEX media_renders_asset ON media_renders (team_id, asset_id);
+CREATE INDEX media_renders_asset ON media_renders (asset_id);
 CALL enable_team_isolation('media_renders');
 
 -- One row for each video part of a render, and one for its audio.
@@ -155,8 +155,8 @@ CREATE TABLE clip_markers (
   FOREIGN KEY (team_id, session_id) REFERENCES sessions ON DELETE CASCADE,
   FOREIGN KEY (team_id, media_asset_id) REFERENCES media_assets ON DELETE CASCADE
 );
-CREATE INDEX clip_markers_session ON clip_markers (team_id, session_id);
-CREATE INDEX clip_markers_asset ON clip_markers (team_id, media_asset_id);
+CREATE INDEX clip_markers_session ON clip_markers (session_id);
+CREATE INDEX clip_markers_asset ON clip_markers (media_asset_id);
 CALL enable_sync('clip_markers', 'clipMarker');
 
 -- Down Migration

@@ -41,7 +41,7 @@ CREATE TABLE social_links (
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, member_id) REFERENCES members ON DELETE CASCADE
 );
-CREATE INDEX social_links_member ON social_links (team_id, member_id);
+CREATE INDEX social_links_member ON social_links (member_id);
 CALL enable_team_isolation('social_links');
 
 -- Down Migration

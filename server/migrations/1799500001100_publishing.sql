@@ -43,7 +43,7 @@ CREATE TABLE posts (
     OR approved_content_version IS NOT DISTINCT FROM content_version
   )
 );
-CREATE INDEX posts_sponsor ON posts (team_id, sponsor_member_id);
+CREATE INDEX posts_sponsor ON posts (sponsor_member_id);
 CREATE INDEX posts_next_check ON posts (next_check_at) WHERE next_check_at IS NOT NULL;
 CREATE INDEX posts_submitted_to_sponsor ON posts (sponsor_member_id)
   WHERE needs_approval AND state IN ('awaiting_approval', 'scheduled');
@@ -73,7 +73,7 @@ CREATE TABLE post_intents (
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, post_id) REFERENCES posts ON DELETE CASCADE
 );
-CREATE INDEX post_intents_post ON post_intents (team_id, post_id);
+CREATE INDEX post_intents_post ON post_intents (post_id);
 CALL enable_sync('post_intents', 'postIntent');
 
 CREATE TABLE post_reviews (
@@ -91,7 +91,7 @@ CREATE TABLE post_reviews (
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, post_id) REFERENCES posts ON DELETE CASCADE
 );
-CREATE INDEX post_reviews_post ON post_reviews (team_id, post_id);
+CREATE INDEX post_reviews_post ON post_reviews (post_id);
 CALL enable_sync('post_reviews', 'postReview');
 
 CREATE TABLE post_events (
@@ -107,7 +107,7 @@ CREATE TABLE post_events (
   PRIMARY KEY (team_id, id),
   FOREIGN KEY (team_id, post_id) REFERENCES posts ON DELETE CASCADE
 );
-CREATE INDEX post_events_post ON post_events (team_id, post_id);
+CREATE INDEX post_events_post ON post_events (post_id);
 CALL enable_sync('post_events', 'postEvent');
 
 CREATE TABLE deliveries (

@@ -21,7 +21,7 @@ import { uploadsFeature } from './uploads/index.js';
  * - `createRouter(context)`: its Express router.
  * - `jobs`: its job definitions (see jobs/job-queue.js).
  * - `startWorker(context)`: starts a loop of its own in worker processes, and returns `{ stop }`.
- * - `syncHandlers`: hooks by entity name (see sync/push.js).
+ * - `syncHandlers`: hooks by entity name (see sync/writes.js).
  */
 export const FEATURES = [
   healthFeature,

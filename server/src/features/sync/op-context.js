@@ -3,8 +3,11 @@ import { describeOp, listLinkedRecords } from '@outlap/domain/sync';
 import { TIER_LIMITS } from '@outlap/domain/tiers';
 import { selectRecords, selectRecordState } from './record-queries.js';
 
-/** Loads every record that the domain rules read for `op`, and returns their context. */
-export async function loadOpContext(transaction, { op, member, now }) {
+/**
+ * Loads every record that the domain rules read for `op`, and returns their context. `cachedStates`
+ * holds the states that earlier ops of the batch read or wrote.
+ */
+export async function loadOpContext({ transaction, member, cachedStates }, op, now) {
   const entity = getEntity(op.entity);
   const statesByKey = new Map();
   const isLimited = entity.tierResource && TIER_LIMITS[member.tier][entity.tierResource] < Infinity;
@@ -27,8 +30,11 @@ export async function loadOpContext(transaction, { op, member, now }) {
   let links = [{ entity: op.entity, id: op.entityId }, ...listLinkedRecords(op.entity, op.payload)];
   while (links.length > 0) {
     for (const link of links) {
-      const state = await selectRecordState(transaction, link.entity, link.id);
-      statesByKey.set(link.entity + link.id, state);
+      const key = link.entity + link.id;
+      if (!cachedStates.has(key)) {
+        cachedStates.set(key, await selectRecordState(transaction, link.entity, link.id));
+      }
+      statesByKey.set(key, cachedStates.get(key));
     }
     links = listDependencies().filter((link) => link.id && !statesByKey.has(link.entity + link.id));
   }

@@ -6,32 +6,8 @@ import { translateDatabaseError } from '../../http/errors.js';
 import { runAsMember } from '../teams/membership.js';
 import { loadOpContext } from './op-context.js';
 import { insertOpOutcomes, selectOpOutcomes } from './queries.js';
-import { deleteRecord, insertRecord, selectRecord, updateRecord } from './record-queries.js';
-
-/**
- * A sync handler is `{ beforeWrite, afterWrite }`, registered by entity name. Both run in the op's
- * savepoint, for its side effects too, as `(context, transaction, { op, member, record, nextRecord })`.
- * They do what needs SQL or a job, and reject the op by throwing a DomainError. Records that a
- * cascade deletes reach no handler.
- */
-async function storeWrite({ context, transaction, member }, op, opContext, write) {
-  const { entity, id, isNew } = write;
-  const handler = context.syncHandlers[entity];
-  const change = { op, member, record: opContext.getRecord(entity, id) };
-
-  await handler?.beforeWrite?.(context, transaction, {
-    ...change,
-    nextRecord: write.record ?? undefined,
-  });
-  let nextRecord;
-  if (write.record) {
-    nextRecord = await (isNew ? insertRecord : updateRecord)(transaction, entity, write.record);
-  } else {
-    await deleteRecord(transaction, entity, id);
-  }
-  await handler?.afterWrite?.(context, transaction, { ...change, nextRecord });
-  return nextRecord;
-}
+import { selectRecord } from './record-queries.js';
+import { storeWrites, UnisolatedWriteError } from './writes.js';
 
 function getOwnVersions(batch, entity, id) {
   if (!batch.ownVersionsByKey.has(entity + id)) {
@@ -42,23 +18,17 @@ function getOwnVersions(batch, entity, id) {
 
 /** Returns the op's outcome, and its record when that is already loaded. */
 async function executeOp(batch, rawOp) {
-  const { context, transaction, member } = batch;
+  const { context, member } = batch;
   const op = parseOp(rawOp, member);
   const now = new Date(context.clock.now()).toISOString();
-  const opContext = await loadOpContext(transaction, { op, member, now });
+  const opContext = await loadOpContext(batch, op, now);
 
   const decision = evaluateOp(op, opContext, getOwnVersions(batch, op.entity, op.entityId));
   if (decision === 'conflict') {
     return { outcome: { status: 'conflict' }, record: opContext.getRecord(op.entity, op.entityId) };
   }
   const writes = decision === 'apply' ? applyOp(op, opContext) : [];
-  const records = await transaction.runInSavepoint(async () => {
-    const storedRecords = [];
-    for (const write of writes) {
-      storedRecords.push(await storeWrite(batch, op, opContext, write));
-    }
-    return storedRecords;
-  });
+  const records = await storeWrites(batch, op, opContext, writes);
 
   const producedVersions = writes
     .map(({ entity, id }, index) => ({ entity, id, version: records[index]?.version }))
@@ -120,8 +90,20 @@ async function runBatch(batch, ops) {
 }
 
 /** Applies `ops` in order, up to the first conflict. A repeated op ID returns its first outcome. */
-export function pushOps(context, signedInMember, ops) {
-  return runAsMember(context, signedInMember, 'account:use', (transaction, member) =>
-    runBatch({ context, transaction, member, ownVersionsByKey: new Map() }, ops),
-  );
+export async function pushOps(context, signedInMember, ops) {
+  const runInTransaction = (usesSavepoints) =>
+    runAsMember(context, signedInMember, 'account:use', (transaction, member) => {
+      const batchState = { ownVersionsByKey: new Map(), cachedStates: new Map() };
+      return runBatch({ context, transaction, member, usesSavepoints, ...batchState }, ops);
+    });
+
+  // A savepoint per op doubles the round trips, and a write is rarely refused this late.
+  try {
+    return await runInTransaction(false);
+  } catch (error) {
+    if (!(error instanceof UnisolatedWriteError)) {
+      throw error;
+    }
+    return runInTransaction(true);
+  }
 }

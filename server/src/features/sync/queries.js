@@ -7,9 +7,12 @@ export function selectRevisionsAfter(transaction, { revision, entity, id }, limi
   );
 }
 
+/** LATERAL forces one key lookup per ID. With ANY, stale statistics give a scan of the member. */
 export async function selectOpOutcomes(transaction, memberId, opIds) {
   const rows = await transaction.query(
-    'SELECT id, result FROM op_results WHERE team_id = $1 AND member_id = $2 AND id = ANY($3)',
+    `SELECT ids.id, result FROM unnest($3::uuid[]) AS ids (id), LATERAL (
+       SELECT result FROM op_results WHERE team_id = $1 AND member_id = $2 AND id = ids.id LIMIT 1
+     ) AS stored`,
     [transaction.teamId, memberId, opIds],
   );
   return new Map(rows.map(({ id, result }) => [id, JSON.parse(result)]));

@@ -14,7 +14,10 @@ function createStatements({ name, table, readableFields, storedFields }) {
   return {
     columnsByField: writtenFields.map((field) => [field, toSnakeCase(field)]),
     selectAll: `SELECT ${readableColumns} FROM ${table} WHERE team_id = $1`,
-    selectByIds: `SELECT ${readableColumns} FROM ${table} WHERE team_id = $1 AND id = ANY($2)`,
+    selectByIds: `SELECT stored.* FROM unnest($2::uuid[]) AS ids (requested_id), LATERAL (
+                    SELECT ${readableColumns} FROM ${table}
+                    WHERE team_id = $1 AND id = requested_id LIMIT 1
+                  ) AS stored`,
     selectState: `SELECT is_deleted AS is_tombstone, ${readableColumns}
                   FROM record_revisions LEFT JOIN ${table} USING (team_id, id)
                   WHERE team_id = $1 AND id = $2 AND record_revisions.entity = '${name}'`,
