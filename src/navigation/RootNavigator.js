@@ -13,16 +13,15 @@ import { MainNavigator } from './MainNavigator';
 import { listVisibleTabs } from './visibleTabs';
 
 const Stack = createNativeStackNavigator();
+const NO_TEAM_ROUTES = [{ name: 'NoTeam', component: NoTeamScreen }];
 const DOCUMENT_TITLE = { enabled: false };
 
 function AuthNavigator() {
   const hasNoTeam = useSelector((state) => state.auth.accountToken !== null);
-  if (hasNoTeam) {
-    return <NoTeamScreen />;
-  }
+  const routes = hasNoTeam ? NO_TEAM_ROUTES : authRoutes;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {authRoutes.map(({ name, component }) => (
+      {routes.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
     </Stack.Navigator>

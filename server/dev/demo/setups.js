@@ -38,7 +38,11 @@ function listChanges(sections, valuesByPath) {
 async function seedSheet({ engineer, admin }, session, source, { runIndex, valuesByReason }) {
   const getTime = (offsetMin) => moment(session.gridTime).add(offsetMin, 'minutes').toISOString();
   const copy = createSheetCopy({ source, sourceName: source.name, carId: session.carId });
-  let sheet = await engineer.createRecord('setupSheet', { ...copy, sessionId: session.id }, session.id);
+  let sheet = await engineer.createRecord(
+    'setupSheet',
+    { ...copy, sessionId: session.id },
+    session.id,
+  );
 
   async function saveValues(user, valuesByPath, offsetMin, reason = '') {
     const details = { reason, at: getTime(offsetMin) };
@@ -53,7 +57,11 @@ async function seedSheet({ engineer, admin }, session, source, { runIndex, value
   if (moment(session.gridTime).isBefore()) {
     await saveValues(admin, PASSED_CHECKLIST, -20);
     const contentHash = hashSignedContent(sheet);
-    await admin.createRecord('safetySignOff', { sheetId: sheet.id, contentHash, signedAt: getTime(-15) });
+    await admin.createRecord('safetySignOff', {
+      sheetId: sheet.id,
+      contentHash,
+      signedAt: getTime(-15),
+    });
     await saveValues(engineer, createReadingsAfter(runIndex), session.durationMin + 3);
   }
   return sheet;

@@ -73,8 +73,8 @@ export function alignTrace(layout, trace) {
   const { lengthM, isClosed } = layout;
   const drivenM = trace.distanceM;
   const maxErrorM = lengthM * MAX_LENGTH_ERROR;
-const errorM = drivenM.at(-1) - lengthM;
-if (errorM < -maxErrorM || errorM > maxErrorM + EXTRA_LENGTH_M) {
+  const errorM = drivenM.at(-1) - lengthM;
+  if (errorM < -maxErrorM || errorM > maxErrorM + EXTRA_LENGTH_M) {
     return null;
   }
   const path = getLineProjection(layout).toPath(trace);

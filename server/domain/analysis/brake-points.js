@@ -59,7 +59,7 @@ export function findBrakePointsM(trace, { isLowRate, brakeExtent }, maxCount) {
   const onsetTimes = brakeExtent
     ? findMeasuredTimes(trace, brakeExtent)
     : findEstimatedTimes(trace);
-  return onsetTimes.slice(0, maxCount).map((timeMs) =>
-    Math.round(interpolateAtKey(trace.timeMs, trace.distanceM, timeMs)),
-  );
+  return onsetTimes
+    .slice(0, maxCount)
+    .map((timeMs) => Math.round(interpolateAtKey(trace.timeMs, trace.distanceM, timeMs)));
 }

@@ -35,12 +35,16 @@ export function findCrossingTimes({ timeMs, x, y, speedKph }, gate) {
         values[index - 1] + (values[index] - values[index - 1]) * fraction;
       const lateralM =
         (interpolate(x) - gateX) * directionY - (interpolate(y) - gateY) * directionX;
-      
+
       if (
         Math.abs(lateralM) <= halfWidthM &&
         interpolate(speedKph) > MIN_CROSSING_SPEED_KPH &&
         timeMs[index] - timeMs[index - 1] <= MAX_GAP_MS
-) { addCrossing(crossings, { timeMs: Math.round(interpolate(timeMs)), offsetM: Math.abs(lateralM) });
+      ) {
+        addCrossing(crossings, {
+          timeMs: Math.round(interpolate(timeMs)),
+          offsetM: Math.abs(lateralM),
+        });
       }
     }
     previousAheadM = aheadM;

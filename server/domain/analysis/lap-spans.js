@@ -16,7 +16,7 @@ const getDistanceM = (samples, timeMs) =>
 
 /** Adds what the samples say about a span. `isCovered` is false when they hold only part of it. */
 function describeSpan(samples, span) {
-const { startMs, endMs } = span;
+  const { startMs, endMs } = span;
   const { timeMs, speedKph, distanceM, intervalMs } = samples;
   const startM = getDistanceM(samples, startMs);
   const drivenM = getDistanceM(samples, endMs) - startM;

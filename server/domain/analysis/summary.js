@@ -27,11 +27,16 @@ export function writeAdvice(finding, units) {
   const formatSpeed = (speedKph) => formatQuantity(Math.abs(speedKph), 'speed', units);
   const brakeDistance = formatQuantity(Math.abs(brakeLaterM), 'distance', units);
   // Braking earlier or slowing more is advice only when it buys speed further on.
-const clauses = [ brakeLaterM > 0 && `brake ${brakeDistance} later`,
-brakeLaterM < 0 && (minSpeedGainKph > 0 || exitSpeedGainKph > 0) && `brake ${brakeDistance} earlier`,
+  const clauses = [
+    brakeLaterM > 0 && `brake ${brakeDistance} later`,
+    brakeLaterM < 0 &&
+      (minSpeedGainKph > 0 || exitSpeedGainKph > 0) &&
+      `brake ${brakeDistance} earlier`,
     minSpeedGainKph > 0 &&
       `carry ${formatSpeed(minSpeedGainKph)} more to the apex (${formatSpeed(minSpeedKph)})`,
-    minSpeedGainKph < 0 && exitSpeedGainKph > 0 && `give up ${formatSpeed(minSpeedGainKph)} at the apex`,
+    minSpeedGainKph < 0 &&
+      exitSpeedGainKph > 0 &&
+      `give up ${formatSpeed(minSpeedGainKph)} at the apex`,
     exitSpeedGainKph > 0 && `exit ${formatSpeed(exitSpeedGainKph)} faster`,
   ].filter(Boolean);
 

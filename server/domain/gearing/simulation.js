@@ -43,7 +43,8 @@ function simulateShifts(lap, gearing, { driverRatios, isFirstGearLaunchOnly }) {
 
   // Each pass drives up to the end of one slowdown, and the last one to the end of the lap.
   for (let slowdownIndex = 0; slowdownIndex <= slowdowns.length; slowdownIndex += 1) {
-    const { peakIndex = Infinity, minimumIndex = speedKph.length - 1 } = slowdowns[slowdownIndex] ?? {};
+    const { peakIndex = Infinity, minimumIndex = speedKph.length - 1 } =
+      slowdowns[slowdownIndex] ?? {};
     const targetGearIndex = targets[slowdownIndex];
     for (; index <= minimumIndex; index += 1) {
       const speed = speedKph[index];
@@ -54,7 +55,11 @@ function simulateShifts(lap, gearing, { driverRatios, isFirstGearLaunchOnly }) {
         counts.awkwardUpshiftCount += isCornering[index] || isBeforeBraking ? 1 : 0;
       }
       const isSlowing = index > peakIndex && speed <= speedKph[index - 1];
-      while (isSlowing && gearIndex > targetGearIndex && speed * rpmPerKph[gearIndex - 1] <= downshiftRpm) {
+      while (
+        isSlowing &&
+        gearIndex > targetGearIndex &&
+        speed * rpmPerKph[gearIndex - 1] <= downshiftRpm
+      ) {
         gearIndex -= 1;
         counts.downshiftCount += 1;
       }

@@ -61,7 +61,9 @@ export function calculateTreadTemperatures(getValue, wheelPosition) {
 
 /** Sprockets, when both are set, replace the typed final drive. */
 export function getFinalDrive(getValue) {
-  const [driveTeeth, drivenTeeth] = ['gearing.driveTeeth', 'gearing.drivenTeeth'].map((path) => getValue(path));
+  const [driveTeeth, drivenTeeth] = ['gearing.driveTeeth', 'gearing.drivenTeeth'].map((path) =>
+    getValue(path),
+  );
   return driveTeeth > 0 && drivenTeeth > 0
     ? drivenTeeth / driveTeeth
     : getValue('gearing.finalDrive');

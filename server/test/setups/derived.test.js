@@ -35,7 +35,10 @@ const getValue = createReader({
 });
 
 const suggestFor = (tires) =>
-  suggestColdPressures(createReader({ tires: { targetHotPressure: { fl: 2 }, ...tires } }), getValue);
+  suggestColdPressures(
+    createReader({ tires: { targetHotPressure: { fl: 2 }, ...tires } }),
+    getValue,
+  );
 
 test('corner weights give the total and the front, left and cross shares', () => {
   const weights = calculateWeights(getValue);
@@ -99,7 +102,11 @@ test('tread temperatures give the spread and the center offset', () => {
 });
 
 test('the cold pressure follows absolute pressure and temperature', () => {
-  const coldBar = calculateColdPressureBar({ targetHotBar: 2, fillCelsius: 20, runningCelsius: 80 });
+  const coldBar = calculateColdPressureBar({
+    targetHotBar: 2,
+    fillCelsius: 20,
+    runningCelsius: 80,
+  });
 
   assertRounded(coldBar, '1.488');
 });

@@ -13,7 +13,9 @@ let ownerPromise;
 /** Creates a sheet whose checklist has passed, and then applies `extraChanges` to it. */
 async function createCheckedSheet(...extraChanges) {
   const owner = await (ownerPromise ??= server.createOwner());
-  const { sheet: { id } } = await createWeekendWithSheet(owner);
+  const {
+    sheet: { id },
+  } = await createWeekendWithSheet(owner);
   const saveChanges = (...changes) => owner.updateRecord('setupSheet', id, { changes });
   const sheet = await saveChanges(...listPassingChanges(), ...extraChanges);
   const payload = { sheetId: id, contentHash: hashSignedContent(sheet) };
@@ -21,7 +23,8 @@ async function createCheckedSheet(...extraChanges) {
   return { owner, sheet, saveChanges, signOff };
 }
 
-const createBiasChange = (oldValue, newValue) => createChange('chassis.brakeBias', oldValue, newValue);
+const createBiasChange = (oldValue, newValue) =>
+  createChange('chassis.brakeBias', oldValue, newValue);
 
 test('a sign-off records who signed and when', async () => {
   const { owner, sheet, signOff } = await createCheckedSheet();
@@ -42,13 +45,17 @@ for (const status of [null, 'fail']) {
 }
 
 test('a harness that expires before the event’s last day blocks the sign-off', async () => {
-  const { signOff } = await createCheckedSheet(createChange('safety.harnessExpiry', null, '2027-05-15'));
+  const { signOff } = await createCheckedSheet(
+    createChange('safety.harnessExpiry', null, '2027-05-15'),
+  );
 
   assert.equal((await signOff()).error.code, 'safety_incomplete');
 });
 
 test('a harness that expires on the event’s last day allows the sign-off', async () => {
-  const { signOff } = await createCheckedSheet(createChange('safety.harnessExpiry', null, '2027-05-16'));
+  const { signOff } = await createCheckedSheet(
+    createChange('safety.harnessExpiry', null, '2027-05-16'),
+  );
 
   assert.equal((await signOff()).status, 'applied');
 });
@@ -83,7 +90,9 @@ test('a mechanical change voids the sign-off, even when it is changed back', asy
 test('a payload cannot sign a sheet', async () => {
   const { owner, sheet } = await createCheckedSheet();
 
-  const record = await owner.updateRecord('setupSheet', sheet.id, { safetySignedBy: owner.member.id });
+  const record = await owner.updateRecord('setupSheet', sheet.id, {
+    safetySignedBy: owner.member.id,
+  });
 
   assert.equal(record.safetySignedBy, null);
 });

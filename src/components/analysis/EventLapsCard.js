@@ -3,7 +3,13 @@ import { findMinBy } from '@outlap/domain/analysis';
 import { Fragment } from 'react';
 import { getSessionName } from '../../config/labels';
 import { SPACING } from '../../theme';
-import { formatCount, formatDate, formatLapTime, formatSigned, joinParts } from '../../utils/format';
+import {
+  formatCount,
+  formatDate,
+  formatLapTime,
+  formatSigned,
+  joinParts,
+} from '../../utils/format';
 import { TrackOutline } from '../charts/TrackOutline';
 import { Badge, Card, CarNumber, Column, Divider, IconCircle, ListRow, Row, Text } from '../common';
 

@@ -12,7 +12,16 @@ import { formatLapTime } from '../../utils/format';
 import { useCursor } from '../charts/cursor';
 import { DistanceCharts } from '../charts/DistanceCharts';
 import { LapTimeChart } from '../charts/LapTimeChart';
-import { Card, Column, Divider, ListGroup, ListRow, SectionLabel, SelectField, Text } from '../common';
+import {
+  Card,
+  Column,
+  Divider,
+  ListGroup,
+  ListRow,
+  SectionLabel,
+  SelectField,
+  Text,
+} from '../common';
 import { SetupDiffList } from '../setup/SetupDiffList';
 import { TimeLostMap } from './ColoredMaps';
 import { CornerDeltaBars } from './CornerDeltaBars';
@@ -71,7 +80,8 @@ export function SeasonResults({ layout, entries, results, onChoose, onSetReferen
     return results.map((result, index) => ({
       ...entries[index],
       ...result,
-      color: index === 0 ? colors.textMuted : palette[(results.length - 1 - index) % palette.length],
+      color:
+        index === 0 ? colors.textMuted : palette[(results.length - 1 - index) % palette.length],
     }));
   }, [entries, results, colors, scheme]);
   const [reference] = rows;
@@ -86,7 +96,8 @@ export function SeasonResults({ layout, entries, results, onChoose, onSetReferen
       label: getEntryTitle(row),
       color: row.color,
       getValue: (distanceM) =>
-        interpolateAtIndex(row.deltasMs, (distanceM / layout.lengthM) * (row.deltasMs.length - 1)) / 1000,
+        interpolateAtIndex(row.deltasMs, (distanceM / layout.lengthM) * (row.deltasMs.length - 1)) /
+        1000,
     }));
     return [createDeltaPanel(series, DELTA_CHART_HEIGHT)];
   }, [rows, focused, layout]);
@@ -98,7 +109,11 @@ export function SeasonResults({ layout, entries, results, onChoose, onSetReferen
         icon: 'locate-outline',
         onPress: () => onSetReference(row.sessionId),
       },
-      { label: 'Open its analysis', icon: 'analytics-outline', onPress: () => onOpen(row.sessionId) },
+      {
+        label: 'Open its analysis',
+        icon: 'analytics-outline',
+        onPress: () => onOpen(row.sessionId),
+      },
     ]);
 
   return (
@@ -128,7 +143,12 @@ export function SeasonResults({ layout, entries, results, onChoose, onSetReferen
           }))}
         />
         <Divider />
-        <DistanceCharts panels={panels} corners={listCorners(layout)} cursor={cursor} endM={layout.lengthM} />
+        <DistanceCharts
+          panels={panels}
+          corners={listCorners(layout)}
+          cursor={cursor}
+          endM={layout.lengthM}
+        />
       </Card>
       <SectionLabel label="Corner by corner" />
       <Card>

@@ -22,7 +22,9 @@ export function SessionPickerSheet({ entries, initialIds, onConfirm, onClose }) 
         value={formatLapTime(entry.bestLap.timeMs)}
         isChecked={ids.includes(id)}
         disabled={isFull && !ids.includes(id)}
-        onChange={(isChecked) => setIds(isChecked ? [...ids, id] : ids.filter((other) => other !== id))}
+        onChange={(isChecked) =>
+          setIds(isChecked ? [...ids, id] : ids.filter((other) => other !== id))
+        }
       />
     );
   };
@@ -46,7 +48,9 @@ export function SessionPickerSheet({ entries, initialIds, onConfirm, onClose }) 
         const eventEntries = latestEntries.filter((entry) => entry.event === event);
         return (
           <Column key={event.id}>
-            <SectionLabel label={joinParts(event.name, formatEntryDay(eventEntries[0], 'MMM YYYY'))} />
+            <SectionLabel
+              label={joinParts(event.name, formatEntryDay(eventEntries[0], 'MMM YYYY'))}
+            />
             {eventEntries.map(renderEntry)}
           </Column>
         );

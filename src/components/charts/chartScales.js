@@ -13,11 +13,12 @@ export function createValueScale(values, { height, minSpan, tickCount = 3 }) {
   const margin = Math.max(0, minSpan - (extent.max - extent.min)) / 2;
   const [min, max] = [extent.min - margin, extent.max + margin];
   const magnitude = 10 ** Math.floor(Math.log10((max - min) / tickCount));
-  const step = magnitude * NICE_FACTORS.find((factor) => factor * magnitude * tickCount >= (max - min) * 0.999);
+  const step =
+    magnitude *
+    NICE_FACTORS.find((factor) => factor * magnitude * tickCount >= (max - min) * 0.999);
   const firstIndex = Math.ceil(min / step - 1e-6);
-  const ticks = Array.from(
-    { length: Math.floor(max / step + 1e-6) - firstIndex + 1 },
-    (_, index) => Number(((firstIndex + index) * step).toPrecision(10)),
+  const ticks = Array.from({ length: Math.floor(max / step + 1e-6) - firstIndex + 1 }, (_, index) =>
+    Number(((firstIndex + index) * step).toPrecision(10)),
   );
   const toY = (value) =>
     VERTICAL_PADDING + ((max - value) / (max - min)) * (height - 2 * VERTICAL_PADDING);
@@ -25,7 +26,8 @@ export function createValueScale(values, { height, minSpan, tickCount = 3 }) {
 }
 
 /** Returns where `distanceM` lies in `range`, from 0 to 1. */
-export const getRangeRatio = ({ startM, endM }, distanceM) => (distanceM - startM) / (endM - startM);
+export const getRangeRatio = ({ startM, endM }, distanceM) =>
+  (distanceM - startM) / (endM - startM);
 
 export const getRangeDistanceM = ({ startM, endM }, ratio) => startM + (endM - startM) * ratio;
 

@@ -61,7 +61,7 @@ export function ListRow({
         ) : null}
       </Column>
       {value ? (
-        <Text color="textMuted" numberOfLines={1} style={{ maxWidth: '50%' }}>
+        <Text color="textMuted" numberOfLines={1} style={{ maxWidth: '38%' }}>
           {value}
         </Text>
       ) : null}

@@ -9,7 +9,8 @@ import { selectChangeAuthorText } from './changeDetails';
 /** Says who set `path` to `value`, when and why. A queued change, of version 0, is the user's own. */
 function selectMergeDetail(state, { sheetId, path, value, isQueued, timezone }) {
   const change = selectChangeLog(state, sheetId).find(
-    (entry) => entry.path === path && entry.newValue === value && (entry.version === 0) === isQueued,
+    (entry) =>
+      entry.path === path && entry.newValue === value && (entry.version === 0) === isQueued,
   );
   return change && joinParts(selectChangeAuthorText(state, change, timezone), change.reason);
 }

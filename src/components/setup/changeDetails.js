@@ -1,6 +1,10 @@
 import { getMemberName } from '../../config/labels';
 import { selectRecord } from '../../store/selectors/records';
-import { selectChangeLog, selectEarlierSheets, selectSheetTitle } from '../../store/selectors/setups';
+import {
+  selectChangeLog,
+  selectEarlierSheets,
+  selectSheetTitle,
+} from '../../store/selectors/setups';
 import { formatDay, formatTime, joinParts } from '../../utils/format';
 
 const MAX_SEARCHED_SHEET_COUNT = 12;

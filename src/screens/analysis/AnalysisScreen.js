@@ -2,7 +2,14 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { EventLapsCard } from '../../components/analysis/EventLapsCard';
 import { LatestSessionCard } from '../../components/analysis/LatestSessionCard';
-import { ChipTabs, EmptyState, ListBody, ListGroup, ListRow, Screen } from '../../components/common';
+import {
+  ChipTabs,
+  EmptyState,
+  ListBody,
+  ListGroup,
+  ListRow,
+  Screen,
+} from '../../components/common';
 import { useSignedInMember } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { selectSessionEntries, selectTracks } from '../../store/selectors/analysisEntries';
@@ -13,7 +20,8 @@ const ALL_CARS = 'all';
 /** Groups `entries` by event, with the latest event and the latest session first. */
 function groupByEvent(entries) {
   const sortedEntries = [...entries].sort(
-    (a, b) => Date.parse(b.session.gridTime) - Date.parse(a.session.gridTime) || compareCars(a.car, b.car),
+    (a, b) =>
+      Date.parse(b.session.gridTime) - Date.parse(a.session.gridTime) || compareCars(a.car, b.car),
   );
   return [...new Set(sortedEntries.map((entry) => entry.event))].map((event) => ({
     id: event.id,
@@ -25,7 +33,8 @@ function groupByEvent(entries) {
 /** A driver sees their own run of the latest event. */
 function findLatestEntry(groups, memberId) {
   const isTimed = (entry) => entry.bestLap;
-  const entries = groups.find((group) => group.entries.some(isTimed))?.entries.filter(isTimed) ?? [];
+  const entries =
+    groups.find((group) => group.entries.some(isTimed))?.entries.filter(isTimed) ?? [];
   return entries.find((entry) => entry.driver?.id === memberId) ?? entries[0];
 }
 
@@ -68,7 +77,9 @@ export function AnalysisScreen({ navigation }) {
     <Screen
       title="Analysis"
       toolbar={
-        cars.length > 1 && <ChipTabs options={carOptions} value={carId} onChange={setSelectedCarId} />
+        cars.length > 1 && (
+          <ChipTabs options={carOptions} value={carId} onChange={setSelectedCarId} />
+        )
       }
     >
       <ListBody

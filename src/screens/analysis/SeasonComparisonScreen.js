@@ -18,12 +18,17 @@ function listDefaultIds(entries, anchorId) {
   const anchor = entries.find(({ session }) => session.id === anchorId) ?? entries.at(-1);
   const carEntries = entries.filter((entry) => entry.car === anchor.car);
   const otherEntries = (carEntries.length > 1 ? carEntries : entries).filter((e) => e !== anchor);
-  return [...otherEntries.slice(1 - DEFAULT_SESSION_COUNT), anchor].map(({ session }) => session.id);
+  return [...otherEntries.slice(1 - DEFAULT_SESSION_COUNT), anchor].map(
+    ({ session }) => session.id,
+  );
 }
 
 function UpgradePrompt({ tier, navigation }) {
   const isOwner = usePermission('team:own');
-  const limit = getErrorMessage({ code: 'tier_limit', details: { tier, resource: 'seasonComparison' } });
+  const limit = getErrorMessage({
+    code: 'tier_limit',
+    details: { tier, resource: 'seasonComparison' },
+  });
   const offer = 'With Plus or Pro, see what each setup change was worth, corner by corner.';
   return (
     <EmptyState
@@ -89,7 +94,10 @@ export function SeasonComparisonScreen({ route, navigation }) {
     tracks.find(({ layout }) => layout.id === layoutId) ??
     tracks.find(({ entries }) => entries.some(({ session }) => session.id === anchorId)) ??
     tracks[0];
-  const trackOptions = tracks.map((entry) => ({ value: entry.layout.id, label: getTrackName(entry) }));
+  const trackOptions = tracks.map((entry) => ({
+    value: entry.layout.id,
+    label: getTrackName(entry),
+  }));
 
   function renderContent() {
     if (tier && !isIncluded) {

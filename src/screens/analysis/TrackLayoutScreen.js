@@ -47,7 +47,11 @@ function EditorSheet({ editor: { type, corner }, layout, onSave, ...sheetProps }
 
   if (type === 'rename') {
     return (
-      <RenameCornerSheet corner={corner} onConfirm={(name) => saveCorner({ name })} {...sheetProps} />
+      <RenameCornerSheet
+        corner={corner}
+        onConfirm={(name) => saveCorner({ name })}
+        {...sheetProps}
+      />
     );
   }
   if (type === 'split') {
@@ -83,7 +87,9 @@ function EditorSheet({ editor: { type, corner }, layout, onSave, ...sheetProps }
           : `${formatDistance(offsetM)} ${offsetM > 0 ? 'later' : 'earlier'}`
       }
       confirmLabel="Move the line here"
-      onConfirm={(offsetM) => onSave({ startM: normalizeDistanceM(layout, layout.startM + offsetM) })}
+      onConfirm={(offsetM) =>
+        onSave({ startM: normalizeDistanceM(layout, layout.startM + offsetM) })
+      }
       {...sheetProps}
     />
   );
@@ -116,14 +122,20 @@ function LayoutEditor({ layout }) {
       confirmLabel: 'Merge',
     });
     if (isConfirmed) {
-      await save({ cornerEdit: { type: 'merge', cornerId: corner.id, nextCornerId: nextCorner.id } });
+      await save({
+        cornerEdit: { type: 'merge', cornerId: corner.id, nextCornerId: nextCorner.id },
+      });
     }
   }
 
   function openCorner(corner) {
     const nextCorner = findNextCorner(layout, corner.id);
     showMenu(formatCornerTitle(corner), [
-      { label: 'Rename', icon: 'pencil-outline', onPress: () => setEditor({ type: 'rename', corner }) },
+      {
+        label: 'Rename',
+        icon: 'pencil-outline',
+        onPress: () => setEditor({ type: 'rename', corner }),
+      },
       nextCorner && {
         label: `Merge with Turn ${nextCorner.number}`,
         icon: 'git-merge-outline',
@@ -188,7 +200,11 @@ function LayoutEditor({ layout }) {
         </ListGroup>
       </ScrollBody>
       {editor && (
-        <EditorSheet {...{ editor, layout, isSaving }} onSave={save} onClose={() => setEditor(null)} />
+        <EditorSheet
+          {...{ editor, layout, isSaving }}
+          onSave={save}
+          onClose={() => setEditor(null)}
+        />
       )}
     </Screen>
   );

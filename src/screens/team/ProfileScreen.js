@@ -28,7 +28,7 @@ import { updateRecord } from '../../store/thunks/edits';
 import { savePreferences } from '../../store/thunks/preferences';
 
 const THEME_OPTIONS = [
-  { value: 'system', label: 'Same as the phone' },
+  { value: 'system', label: 'Automatic' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ];

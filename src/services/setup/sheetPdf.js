@@ -36,7 +36,11 @@ function createFieldRow(field, { sheet, event, units }) {
     const value = getFieldValue(sheet.sections, path);
     const isTracked = sheet.baselineSections && field.copy !== 'never';
     const baselineValue = isTracked ? getFieldValue(sheet.baselineSections, path) : value;
-    return { value, text: format(value), oldText: baselineValue !== value && format(baselineValue) };
+    return {
+      value,
+      text: format(value),
+      oldText: baselineValue !== value && format(baselineValue),
+    };
   });
   const isEmpty = cells.every((cell) => cell.value === null && !cell.oldText);
   return isEmpty ? [] : { field, label: field.label, symbol: getFieldSymbol(field, units), cells };
@@ -58,7 +62,11 @@ function listDerivedRows(section, { sheet, units }) {
 /** Returns the section's filled rows, those per wheel first, and its height in lines. */
 function createSection(section, printout) {
   const { sheet, car, teamFields, hiddenPaths } = printout;
-  const fieldRows = listVisibleFields(section, { teamFields, hiddenPaths, vehicleType: car.vehicleType })
+  const fieldRows = listVisibleFields(section, {
+    teamFields,
+    hiddenPaths,
+    vehicleType: car.vehicleType,
+  })
     .filter((field) => field.type !== 'notes')
     .flatMap((field) => createFieldRow(field, printout));
   const listRows = (...scopes) => fieldRows.filter(({ field }) => scopes.includes(field.scope));
@@ -67,7 +75,10 @@ function createSection(section, printout) {
     { headings: ['Front', 'Rear'], rows: listRows('axle') },
     { headings: [], rows: [...listRows('car'), ...listDerivedRows(section, printout)] },
   ].filter((table) => table.rows.length > 0);
-  const notes = truncateText(getFieldValue(sheet.sections, `${section}.notes`) ?? '', MAX_NOTES_LENGTH);
+  const notes = truncateText(
+    getFieldValue(sheet.sections, `${section}.notes`) ?? '',
+    MAX_NOTES_LENGTH,
+  );
 
   const lineCount = tables
     .flatMap(({ headings, rows }) => [
@@ -96,13 +107,26 @@ const renderCell = ({ text, oldText }) =>
     : html`<td>${text}</td>`;
 
 const renderRow = ({ label, symbol, cells }) =>
-  html`<tr><th>${label} <small>${symbol}</small></th>${cells.map(renderCell)}</tr>`;
+  html`<tr>
+    <th>${label} <small>${symbol}</small></th>
+    ${cells.map(renderCell)}
+  </tr>`;
 
 function renderTable({ headings, rows }) {
   const headingCells = headings.map((heading) => html`<td>${heading}</td>`);
   return html`<table>
-    <colgroup><col style="width: 46%" /></colgroup>
-    ${headings.length > 0 && html`<thead><tr><th></th>${headingCells}</tr></thead>`}
+    <colgroup>
+      <col style="width: 46%" />
+    </colgroup>
+    ${
+      headings.length > 0 &&
+      html`<thead>
+        <tr>
+          <th></th>
+          ${headingCells}
+        </tr>
+      </thead>`
+    }
     ${rows.map(renderRow)}
   </table>`;
 }
@@ -117,12 +141,17 @@ function renderChanges({ changes, changesSince, units, teamFields }) {
   const format = (path, value) => formatPathValue(path, value, units, { teamFields });
   const items = changes.slice(0, MAX_LISTED_CHANGE_COUNT).map(
     ({ path, oldValue, newValue }) =>
-      html`<li>☐ ${getPathLabel(path, teamFields)}: <s>${format(path, oldValue)}</s> → <b>${format(path, newValue)}</b></li>`,
+      html`<li>
+        ☐ ${getPathLabel(path, teamFields)}: <s>${format(path, oldValue)}</s> →
+        <b>${format(path, newValue)}</b>
+      </li>`,
   );
   const remainingCount = changes.length - items.length;
   return html`<div class="box changes">
     <h2>Changes since ${changesSince}</h2>
-    <ul>${items}</ul>
+    <ul>
+      ${items}
+    </ul>
     ${remainingCount > 0 && html`<p>and ${remainingCount} more: set every value below.</p>`}
   </div>`;
 }
@@ -142,7 +171,8 @@ function describeSafety({ sheet, event, car, safetyState, signerName }) {
 export function createSheetPdf(printout, logoUri) {
   const { sheet, session, event, car, name, teamName, driverName, changes } = printout;
   const columns = splitIntoColumns(SECTION_NAMES.flatMap((key) => createSection(key, printout)));
-  const changeLineCount = changes.length && 3 + Math.min(changes.length, MAX_LISTED_CHANGE_COUNT) / 2;
+  const changeLineCount =
+    changes.length && 3 + Math.min(changes.length, MAX_LISTED_CHANGE_COUNT) / 2;
   const lineCount = HEADER_LINE_COUNT + changeLineCount + Math.max(...columns.map(countLines));
   const fontSizeVw = Math.min(MAX_FONT_SIZE_VW, CONTENT_HEIGHT_VW / lineCount / LINE_HEIGHT_EM);
   const title = session ? `${name} setup` : name;
