@@ -4,6 +4,7 @@ import { EVENT } from '../../server/test/support/records';
 import { ENTITY_NOUNS } from '../../src/config/editLabels';
 import { syncFailed } from '../../src/store/slices/syncSlice';
 import { updateRecord } from '../../src/store/thunks/edits';
+import { openSession } from '../../src/store/thunks/session';
 import { createFakeWorld, renderApp } from '../support/renderApp';
 
 const pressButton = async (user, name) => user.press(await screen.findByRole('button', { name }));
@@ -27,6 +28,17 @@ test('every entity that users can edit has a noun', () => {
   );
 
   expect(Object.keys(ENTITY_NOUNS).sort()).toEqual(editableEntities.map(({ name }) => name).sort());
+});
+
+test('Sync does not claim to be synced before the first pull of a launch has ended', async () => {
+  const { api, device, user } = await renderApp({ role: null });
+  await screen.findByText('Create an account');
+  api.addRoute('GET', '/sync', () => new Promise(() => {}));
+  await act(() => device.dispatch(openSession(api.addMember(api.createTeam(), { role: 'owner' }))));
+
+  await pressButton(user, 'Sync status: Pending');
+
+  expect(await screen.findByText('Syncing')).toBeOnTheScreen();
 });
 
 test('a waiting edit shows its attempts', async () => {

@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { selectRecordSyncStatus, selectSyncCounts } from '../../store/selectors/sync';
+import {
+  selectIsSyncPending,
+  selectRecordSyncStatus,
+  selectSyncCounts,
+} from '../../store/selectors/sync';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import { joinParts } from '../../utils/format';
 import { Badge } from './Badge';
@@ -34,7 +38,7 @@ export function SyncBadge({ isHiddenWhenSynced = false }) {
   const navigation = useNavigation();
   const counts = useSelector(selectSyncCounts);
   const errorCode = useSelector((state) => state.sync.errorCode);
-  const isPending = useSelector(({ sync }) => sync.isSlow || sync.lastSuccessAt === null);
+  const isPending = useSelector(selectIsSyncPending);
   const badge = describeSync({ errorCode, isPending, ...counts });
 
   if (isHiddenWhenSynced && badge.tone === 'success') {

@@ -1,10 +1,14 @@
 import { useSelector } from 'react-redux';
 import { getErrorMessage } from '../../config/messages';
-import { selectLastSyncTime, selectSyncCounts } from '../../store/selectors/sync';
+import {
+  selectIsSyncPending,
+  selectLastSyncTime,
+  selectSyncCounts,
+} from '../../store/selectors/sync';
 import { formatCount, formatDateTime } from '../../utils/format';
 import { Card, Column, Divider, IconCircle, Row, Text } from '../common';
 
-function describeConnection(errorCode, { waitingCount, attentionCount }) {
+function describeConnection({ errorCode, isPending, waitingCount, attentionCount }) {
   if (errorCode === 'insecure_connection') {
     const message =
       'Nothing is sent over this network. Switch to mobile data or another Wi-Fi. If that doesn’t help, update the app.';
@@ -22,6 +26,10 @@ function describeConnection(errorCode, { waitingCount, attentionCount }) {
   if (waitingCount > 0) {
     const message = `${formatCount(waitingCount, 'change')} still to go.`;
     return { icon: 'sync-outline', tone: 'warning', title: 'Sending', message };
+  }
+  if (isPending) {
+    const message = 'Fetching your team’s latest changes.';
+    return { icon: 'sync-outline', tone: 'warning', title: 'Syncing', message };
   }
   return attentionCount > 0
     ? {
@@ -41,10 +49,9 @@ function describeConnection(errorCode, { waitingCount, attentionCount }) {
 export function ConnectionCard() {
   const errorCode = useSelector((state) => state.sync.errorCode);
   const lastSuccessAt = useSelector(selectLastSyncTime);
-  const { icon, tone, title, message } = describeConnection(
-    errorCode,
-    useSelector(selectSyncCounts),
-  );
+  const isPending = useSelector(selectIsSyncPending);
+  const counts = useSelector(selectSyncCounts);
+  const { icon, tone, title, message } = describeConnection({ errorCode, isPending, ...counts });
   return (
     <Card>
       <Row gap="md">

@@ -11,6 +11,8 @@ export const selectUploads = createSelector([(state) => state.uploads], (uploads
   Object.values(uploads).sort((a, b) => a.sequence - b.sequence),
 );
 
+export const selectIsSyncPending = ({ sync }) => sync.isSlow || sync.lastSuccessAt === null;
+
 export const selectIsOnline = (state) => state.sync.errorCode === null;
 
 const selectStatusesByRecord = createSelector([selectQueue], (ops) => {
