@@ -6,6 +6,7 @@ import { test } from 'node:test';
 import { createOp, createTeamOwner } from '../../dev/api-client.js';
 import { dropDatabase } from '../../dev/databases.js';
 import { findFreePort } from '../../dev/dev-server.js';
+import { createPhoto } from '../../dev/media-fixtures.js';
 import { waitUntil } from '../../dev/wait-until.js';
 import { runWithConnection } from '../../src/db/migrations.js';
 import { restoreToNewDatabase } from '../support/backups.js';
@@ -50,6 +51,24 @@ test('killing the server in the middle of a batch loses and repeats nothing', as
       ['Round 3', 1],
     ],
   );
+});
+
+test('an upload resumes at its confirmed offset after the server was killed', async (t) => {
+  const { owner, serverProcess, startProcess } = await startDeployment(t);
+  const photo = await createPhoto();
+  const { id: assetId } = await owner.createRecord('mediaAsset', { name: 'Podium', kind: 'image' });
+  const file = { assetId, fileName: 'podium.jpg', sizeBytes: photo.length };
+  const beginUpload = () => owner.call('POST', '/media/upload-url', file);
+  await owner.uploadBytes(await beginUpload(), photo.subarray(0, 100));
+
+  await serverProcess.stop('SIGKILL');
+  await startProcess();
+  const upload = await beginUpload();
+  await owner.uploadBytes(upload, photo);
+  await owner.call('POST', `/media/${assetId}/process`, {});
+
+  assert.equal(upload.receivedBytes, 100);
+  await owner.waitForRecord('mediaAsset', assetId, (asset) => asset.status === 'ready');
 });
 
 test('SIGTERM stops the server cleanly', async (t) => {
