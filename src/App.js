@@ -6,7 +6,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch, useSelector } from 'react-redux';
 import { DialogProvider } from './components/common/DialogProvider';
-import { ErrorBoundary, RecoveryScreen } from './components/common/RecoveryScreen';
+import { ErrorBoundary } from './components/common/ErrorBoundary';
+import { RecoveryScreen } from './components/common/RecoveryScreen';
 import { AdaptersContext, useAdapters } from './hooks/useAdapters';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createAppStore } from './store';
@@ -49,7 +50,7 @@ function AppContent() {
   }
   return (
     status !== 'starting' && (
-      <ErrorBoundary>
+      <ErrorBoundary Fallback={RecoveryScreen}>
         <DialogProvider>
           <RootNavigator />
         </DialogProvider>

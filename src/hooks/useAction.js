@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useShowError } from './useShowError';
 
 /**
- * Returns `[run, isRunning]` for an async user action. A failure is shown to the user, and a second
+ * Returns `[runAction, isRunning]` for an async user action. A failure is shown to the user, and a second
  * tap is ignored while the first is running.
  */
 export function useAction(action) {
@@ -10,7 +10,7 @@ export function useAction(action) {
   const [isRunning, setIsRunning] = useState(false);
   const isRunningRef = useRef(false);
 
-  async function run(...actionArguments) {
+  async function runAction(...actionArguments) {
     if (isRunningRef.current) {
       return;
     }
@@ -26,5 +26,5 @@ export function useAction(action) {
     }
   }
 
-  return [run, isRunning];
+  return [runAction, isRunning];
 }

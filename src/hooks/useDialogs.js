@@ -2,6 +2,15 @@ import { createContext, useContext, useMemo } from 'react';
 
 export const DialogContext = createContext(undefined);
 
+/** The `askConfirmation` options for leaving unsaved input. */
+export const DISCARD_DIALOG = {
+  title: 'Discard your changes?',
+  message: 'What you entered here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
 export function useDialogs() {
   const showDialog = useContext(DialogContext);
   return useMemo(

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useDialogs } from './useDialogs';
+import { DISCARD_DIALOG, useDialogs } from './useDialogs';
 
 /**
  * Asks before the user leaves a form with unsaved input, by any back gesture or button. Call the
@@ -13,14 +13,7 @@ export function useLeaveGuard(hasUnsavedInput, onDiscard) {
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (!isAllowedRef.current) {
-      const isConfirmed = await askConfirmation({
-        title: 'Discard your changes?',
-        message: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      });
-      if (!isConfirmed) {
+      if (!(await askConfirmation(DISCARD_DIALOG))) {
         return;
       }
       onDiscard?.();

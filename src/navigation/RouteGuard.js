@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState, Screen, ScrollBody } from '../components/common';
+import { ErrorBoundary } from '../components/common/ErrorBoundary';
+import { RecoveryState } from '../components/common/RecoveryScreen';
 import { RouteOptionsContext } from '../components/common/Screen';
 import { ROLE_LABELS } from '../config/labels';
 import { usePermission, useSignedInMember } from '../hooks/useMember';
@@ -8,7 +10,7 @@ import { listVisibleTabs } from './visibleTabs';
 function AccessDeniedScreen({ member }) {
   const navigation = useNavigation();
   const [homeTab] = listVisibleTabs(member);
-  const goHome = () => navigation.getParent().reset({ routes: [{ name: homeTab.name }] });
+  const openHomeTab = () => navigation.getParent().reset({ routes: [{ name: homeTab.name }] });
   return (
     <Screen title="Outlap">
       <ScrollBody>
@@ -17,20 +19,32 @@ function AccessDeniedScreen({ member }) {
           tone="warning"
           title="Access denied"
           message={`The ${ROLE_LABELS[member.role]} role can’t open this screen. Ask the team’s owner if you need it.`}
-          action={{ label: `Go to ${homeTab.label}`, onPress: goHome }}
+          action={{ label: `Go to ${homeTab.label}`, onPress: openHomeTab }}
         />
       </ScrollBody>
     </Screen>
   );
 }
 
-/** Mounts a route's screen only for a role that may open it. */
+function FailedScreen({ onRetry }) {
+  return (
+    <Screen title="Outlap">
+      <ScrollBody>
+        <RecoveryState onRetry={onRetry} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+/** Mounts a route's screen only for a role that may open it. If it throws, the others still work. */
 export function RouteGuard({ routeOptions, children }) {
   const member = useSignedInMember();
   const isAllowed = usePermission(routeOptions.permission);
   return (
     <RouteOptionsContext value={routeOptions}>
-      {isAllowed ? children : member && <AccessDeniedScreen member={member} />}
+      <ErrorBoundary Fallback={FailedScreen}>
+        {isAllowed ? children : member && <AccessDeniedScreen member={member} />}
+      </ErrorBoundary>
     </RouteOptionsContext>
   );
 }

@@ -1,13 +1,13 @@
 import moment from 'moment-timezone';
 
 const MINUS_SIGN = '−';
-const pad = (number, length = 2) => String(number).padStart(length, '0');
+const padNumber = (number, length = 2) => String(number).padStart(length, '0');
 
 /** 92418 gives `1:32.418`. */
 export function formatLapTime(timeMs) {
   const totalMs = Math.round(timeMs);
   const seconds = Math.floor(totalMs / 1000);
-  return `${Math.floor(seconds / 60)}:${pad(seconds % 60)}.${pad(totalMs % 1000, 3)}`;
+  return `${Math.floor(seconds / 60)}:${padNumber(seconds % 60)}.${padNumber(totalMs % 1000, 3)}`;
 }
 
 /** Always shows the sign: `+0.31`, `−0.62` or `±0.00`. */
@@ -24,8 +24,8 @@ export function formatDuration(durationSec) {
   const seconds = Math.round(durationSec);
   const minutes = Math.floor(seconds / 60);
   return minutes < 60
-    ? `${minutes}:${pad(seconds % 60)}`
-    : `${Math.floor(minutes / 60)}:${pad(minutes % 60)}:${pad(seconds % 60)}`;
+    ? `${minutes}:${padNumber(seconds % 60)}`
+    : `${Math.floor(minutes / 60)}:${padNumber(minutes % 60)}:${padNumber(seconds % 60)}`;
 }
 
 /** The two largest units of a time span: `42 min`, `3 h 5 min` or `2 days`. */
@@ -42,12 +42,13 @@ export function formatTimeSpan(durationMs) {
   return parts.filter(Boolean).join(' ');
 }
 
+/** Uses the smallest of kB, MB and GB in which the rounded value is below 1000. */
 export function formatBytes(byteCount) {
-  const [divisor, unit] = [
-    [1e9, 'GB'],
-    [1e6, 'MB'],
-  ].find(([size]) => byteCount >= size) ?? [1e3, 'kB'];
-  return `${Number((byteCount / divisor).toFixed(1))} ${unit}`;
+  const divideBy = (divisor) => Number((byteCount / divisor).toFixed(1));
+  if (divideBy(1e3) < 1000) {
+    return `${divideBy(1e3)} kB`;
+  }
+  return divideBy(1e6) < 1000 ? `${divideBy(1e6)} MB` : `${divideBy(1e9)} GB`;
 }
 
 export function formatCount(count, singular, plural = `${singular}s`) {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DialogContext } from '../../hooks/useDialogs';
 import { createUseStyles, RADII, SPACING } from '../../theme';
 import { Button } from './Button';
-import { IconCircle } from './Icon';
+import { CenteredMessage } from './CenteredMessage';
 import { Column } from './Layout';
 import { ListRow } from './List';
 import { Text } from './Text';
@@ -40,17 +40,9 @@ function MenuContent({ title, menuItems, onSelect }) {
 function MessageContent({ title, message, icon, tone, actions = [], onSelect }) {
   return (
     <>
-      <Column gap="sm" align="center" style={{ padding: SPACING.sm }}>
-        {icon && <IconCircle name={icon} tone={tone} size={56} />}
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        {message ? (
-          <Text color="textMuted" align="center">
-            {message}
-          </Text>
-        ) : null}
-      </Column>
+      <View style={{ padding: SPACING.sm }}>
+        <CenteredMessage icon={icon} iconSize={56} tone={tone} title={title} message={message} />
+      </View>
       {actions.map(({ label, variant, value }) => (
         <Button key={label} label={label} variant={variant} onPress={() => onSelect(value)} />
       ))}
@@ -62,7 +54,7 @@ function Dialog({ dialog, onSelect }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const Content = dialog.menuItems ? MenuContent : MessageContent;
-  const dismiss = () => onSelect(undefined);
+  const dismissDialog = () => onSelect(undefined);
   const padding = { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, SPACING.md) };
 
   useEffect(() => {
@@ -82,10 +74,14 @@ function Dialog({ dialog, onSelect }) {
       entering={FadeIn.duration(120)}
       style={[StyleSheet.absoluteFill, styles.backdrop, padding]}
     >
-      <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={dismiss} />
+      <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={dismissDialog} />
       <ScrollView bounces={false} style={styles.panel} contentContainerStyle={styles.content}>
         <Content {...dialog} onSelect={onSelect} />
-        <Button label={dialog.cancelLabel ?? 'Cancel'} variant="secondary" onPress={dismiss} />
+        <Button
+          label={dialog.cancelLabel ?? 'Cancel'}
+          variant="secondary"
+          onPress={dismissDialog}
+        />
       </ScrollView>
     </Animated.View>
   );

@@ -1,28 +1,21 @@
 import { getErrorMessage } from '../../config/messages';
 import { SPACING } from '../../theme';
 import { Button } from './Button';
-import { IconCircle } from './Icon';
+import { CenteredMessage } from './CenteredMessage';
 import { Column } from './Layout';
-import { Text } from './Text';
 
 const CONTAINER_STYLE = { flexGrow: 1, justifyContent: 'center', padding: SPACING.xl };
+const ACTION_STYLE = { paddingHorizontal: SPACING.xl };
 
-/** Says what belongs here, and offers the next `action`: Button props such as `{ label, onPress }`. */
-export function EmptyState({ icon, tone = 'primary', title, message, action }) {
+/**
+ * Takes `icon`, `tone`, `title` and `message`, and offers the next `action`: Button props such as
+ * `{ label, onPress }`.
+ */
+export function EmptyState({ action, ...messageProps }) {
   return (
     <Column gap="lg" align="center" style={CONTAINER_STYLE}>
-      <IconCircle name={icon} tone={tone} size={72} />
-      <Column gap="sm">
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        {message ? (
-          <Text color="textMuted" align="center">
-            {message}
-          </Text>
-        ) : null}
-      </Column>
-      {action && <Button {...action} />}
+      <CenteredMessage iconSize={72} {...messageProps} />
+      {action && <Button style={ACTION_STYLE} {...action} />}
     </Column>
   );
 }
@@ -35,7 +28,7 @@ export function ErrorState({ error, onRetry }) {
       tone={isOffline ? 'neutral' : 'danger'}
       title={isOffline ? 'This needs a connection' : 'This couldn’t be loaded'}
       message={getErrorMessage(error)}
-      action={onRetry && { label: 'Try again', variant: 'secondary', onPress: onRetry }}
+      action={onRetry && { label: 'Try again', variant: 'tinted', onPress: onRetry }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { useDialogs } from '../../hooks/useDialogs';
+import { DISCARD_DIALOG, useDialogs } from '../../hooks/useDialogs';
 import { Button, IconButton } from './Button';
 import { Sheet } from './Sheet';
 
@@ -8,7 +8,16 @@ import { Sheet } from './Sheet';
  * An open sheet around a react-hook-form `form`. It closes after `onSave(values)` or `onDelete()`,
  * and asks before it discards input or deletes. `noun` is lowercase.
  */
-export function FormSheet({ title, noun, form, onSave, onDelete, onClose, children }) {
+export function FormSheet({
+  title,
+  noun,
+  saveLabel = `Save ${noun}`,
+  form,
+  onSave,
+  onDelete,
+  onClose,
+  children,
+}) {
   const { askConfirmation } = useDialogs();
   const [isAsking, setIsAsking] = useState(false);
   const { isDirty } = form.formState;
@@ -22,12 +31,7 @@ export function FormSheet({ title, noun, form, onSave, onDelete, onClose, childr
   }
 
   async function closeSheet() {
-    const dialog = {
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    };
-    if (!isDirty || (await confirmAction(dialog))) {
+    if (!isDirty || (await confirmAction(DISCARD_DIALOG))) {
       onClose();
     }
   }
@@ -62,7 +66,7 @@ export function FormSheet({ title, noun, form, onSave, onDelete, onClose, childr
       footer={
         <Button
           isFlexible
-          label={`Save ${noun}`}
+          label={saveLabel}
           isLoading={isSaving}
           onPress={form.handleSubmit(saveValues)}
         />

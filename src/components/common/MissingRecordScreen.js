@@ -24,7 +24,7 @@ export function MissingRecordScreen({ title, noun }) {
               message="A teammate may have deleted it, or it hasn’t reached this phone yet."
               action={{
                 label: 'Go back',
-                variant: 'secondary',
+                variant: 'tinted',
                 onPress: () => navigation.goBack(),
               }}
             />

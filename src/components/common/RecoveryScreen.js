@@ -1,40 +1,29 @@
-import { Component } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../theme';
 import { EmptyState } from './EmptyState';
 
-export function RecoveryScreen({ title, message, onRetry }) {
-  const { colors } = useTheme();
+export function RecoveryState({
+  title = 'This screen ran into a problem',
+  message = 'Everything you saved is still on this phone.',
+  onRetry,
+}) {
   return (
-    <View style={{ flex: 1, backgroundColor: colors.background }}>
-      <EmptyState
-        icon="construct-outline"
-        tone="warning"
-        title={title}
-        message={message}
-        action={{ label: 'Try again', onPress: onRetry }}
-      />
-    </View>
+    <EmptyState
+      icon="construct-outline"
+      tone="warning"
+      title={title}
+      message={message}
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
   );
 }
 
-/** The store lives outside this boundary, so a failed screen loses no queued edit. */
-export class ErrorBoundary extends Component {
-  state = { hasFailed: false };
-
-  static getDerivedStateFromError() {
-    return { hasFailed: true };
-  }
-
-  render() {
-    return this.state.hasFailed ? (
-      <RecoveryScreen
-        title="This screen ran into a problem"
-        message="Everything you saved is still on this phone."
-        onRetry={() => this.setState({ hasFailed: false })}
-      />
-    ) : (
-      this.props.children
-    );
-  }
+/** A RecoveryState for a failure outside the navigator, where no header can be shown. */
+export function RecoveryScreen(props) {
+  const { colors } = useTheme();
+  return (
+    <View style={{ flex: 1, backgroundColor: colors.background }}>
+      <RecoveryState {...props} />
+    </View>
+  );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '../../theme';
+import { matchesSearch } from '../../utils/search';
 import { Field, FieldButton } from './Field';
 import { Icon } from './Icon';
 import { ListRow } from './List';
@@ -12,10 +13,7 @@ const MIN_SEARCHABLE_COUNT = 12;
 const MAX_VISIBLE_COUNT = 60;
 
 function filterOptions(options, query) {
-  const words = query.toLowerCase().split(/\s+/);
-  return options.filter(({ label, subtitle = '' }) =>
-    words.every((word) => `${label} ${subtitle}`.toLowerCase().includes(word)),
-  );
+  return options.filter(({ label, subtitle = '' }) => matchesSearch(`${label} ${subtitle}`, query));
 }
 
 /** Picks one of `options`, each `{ value, label, subtitle?, leading? }`. A long list has a search. */

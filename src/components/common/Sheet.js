@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -80,12 +80,17 @@ function OpenSheet({ title, accessory, header, footer, height, onClose, children
   );
 }
 
+/** A sheet lies above the navigator, so it would cover a screen that opens meanwhile. */
+function FocusedSheet(props) {
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
+}
+
 /**
  * A bottom sheet that fits its content. With a `height` such as '70%', the title, `header` and
  * `footer` stay in position while the content scrolls. `accessory` stands beside the title.
  */
 export function Sheet({ isOpen, ...props }) {
-  return isOpen ? <OpenSheet {...props} /> : null;
+  return isOpen ? <FocusedSheet {...props} /> : null;
 }
 
 const useStyles = createUseStyles((colors) => ({

@@ -1,11 +1,10 @@
+import { formatBytes, formatCount } from '../../utils/format';
 import { TIER_LABELS } from '../labels';
 
-const countNoun = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 const TIER_LIMIT_PHRASES = {
-  cars: (limit) => `includes ${countNoun(limit, 'car')}`,
-  events: (limit) => `includes ${countNoun(limit, 'event')}`,
-  mediaBytes: (limit) => `includes ${limit / 1e9} GB of media`,
+  cars: (limit) => `includes ${formatCount(limit, 'car')}`,
+  events: (limit) => `includes ${formatCount(limit, 'event')}`,
+  mediaBytes: (limit) => `includes ${formatBytes(limit)} of media`,
   scheduledPublishing: () => 'doesn’t include scheduled publishing',
   seasonComparison: () => 'doesn’t include season comparison',
 };

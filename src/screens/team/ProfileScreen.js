@@ -7,6 +7,7 @@ import {
   ListGroup,
   ListRow,
   RecordSyncBadge,
+  RenameSheet,
   Screen,
   ScrollBody,
   SectionLabel,
@@ -17,7 +18,6 @@ import { ReminderSetting } from '../../components/events/ReminderSetting';
 import { UnitSettings } from '../../components/setup/UnitSettings';
 import { AccountExits } from '../../components/team/AccountExits';
 import { MembershipList } from '../../components/team/MembershipList';
-import { RenameSheet } from '../../components/team/RenameSheet';
 import { JOB_TITLE_OPTIONS } from '../../components/team/roles';
 import { useAction } from '../../hooks/useAction';
 import { useApiQuery } from '../../hooks/useApiQuery';
@@ -96,8 +96,9 @@ function PersonalDetails({ member, email, isCrew }) {
       </ListGroup>
       {isRenaming && (
         <RenameSheet
+          title="Change your name"
           label="Your name"
-          initialValue={member.displayName}
+          initialName={member.displayName}
           schema={displayNameSchema}
           onSave={(displayName) => saveMember({ displayName })}
           onClose={() => setIsRenaming(false)}

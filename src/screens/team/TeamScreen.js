@@ -11,6 +11,7 @@ import {
   ListGroup,
   ListRow,
   RecordSyncBadge,
+  RenameSheet,
   Row,
   Screen,
   ScrollBody,
@@ -19,7 +20,6 @@ import {
 } from '../../components/common';
 import { DangerRow, DeleteAccountRow } from '../../components/team/AccountExits';
 import { MemberList } from '../../components/team/MemberList';
-import { RenameSheet } from '../../components/team/RenameSheet';
 import { TeamLogo } from '../../components/team/TeamLogo';
 import { TIER_LABELS } from '../../config/labels';
 import { useAction } from '../../hooks/useAction';
@@ -55,8 +55,9 @@ function TeamCard({ team, canManage }) {
       </Row>
       {isRenaming && (
         <RenameSheet
+          title="Rename team"
           label="Team name"
-          initialValue={team.name}
+          initialName={team.name}
           schema={teamNameSchema}
           onSave={(name) => dispatch(updateRecord('team', team.id, { name }))}
           onClose={() => setIsRenaming(false)}
