@@ -7,6 +7,7 @@ import { AppState } from 'react-native';
 import { createBilling } from '../services/billing';
 import { authBrowser } from './authBrowser';
 import { cipher } from './cipher';
+import { acquireWakeLock } from './wakeLock';
 
 const toUnsubscribe = (subscription) => () => subscription.remove();
 
@@ -20,6 +21,7 @@ export const portableAdapters = {
   keyValueStore: AsyncStorage,
   cipher,
   authBrowser,
+  acquireWakeLock,
   createBilling,
   copyText: setStringAsync,
   network: {

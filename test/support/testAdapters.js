@@ -51,6 +51,7 @@ export function createTestAdapters({ storage = createDeviceStorage(), httpAdapte
     linkPrefixes: ['outlap://'],
     cipher: nodeCipher,
     createBilling,
+    acquireWakeLock: () => () => {},
     showToast: (message) => toasts.push(message),
     secureStore: {
       getItem: async (name) => secrets.get(name) ?? null,

@@ -54,6 +54,20 @@ function assertClipIsExportable({ assetId, inMs, outMs }, context) {
   }
 }
 
+// Not `references`, which would reject the op: an upload must not fail because a teammate deleted
+// its event or session while it waited offline.
+const ASSET_LINKS = [
+  { field: 'eventId', entity: 'event' },
+  { field: 'sessionId', entity: 'session' },
+];
+
+function clearMissingLinks({ payload, context }) {
+  const missingLinks = ASSET_LINKS.filter(
+    ({ field, entity }) => payload[field] && !context.getRecord(entity, payload[field]),
+  );
+  return { ...payload, ...Object.fromEntries(missingLinks.map(({ field }) => [field, null])) };
+}
+
 const mediaAsset = defineEntity({
   name: 'mediaAsset',
   table: 'media_assets',
@@ -104,9 +118,12 @@ const mediaAsset = defineEntity({
     isInUse: false,
   },
   authorField: 'createdBy',
-  references: { eventId: 'event', sessionId: 'session' },
   permissions: MEDIA_PERMISSIONS,
-  listDependencies: ({ payload }) => [{ entity: 'mediaAsset', id: payload.clip?.assetId }],
+  listDependencies: ({ payload }) => [
+    { entity: 'mediaAsset', id: payload.clip?.assetId },
+    ...ASSET_LINKS.map(({ field, entity }) => ({ entity, id: payload[field] })),
+  ],
+  applyPayload: clearMissingLinks,
   validate({ op, payload, record, context }) {
     if (op.op === 'delete' && record.isInUse) {
       throw new DomainError('in_use', `a pending post uses mediaAsset ${record.id}`, {
@@ -152,8 +169,15 @@ const clipMarker = defineEntity({
   },
   defaults: { sessionId: null, mediaAssetId: null, telemetryFileId: null, label: '' },
   authorField: 'createdBy',
-  parents: { sessionId: 'session', mediaAssetId: 'mediaAsset' },
+  parents: { mediaAssetId: 'mediaAsset' },
+  // Deleting a session deletes only the markers that lie in no video. See detach_video_markers.
+  references: { sessionId: 'session' },
   permissions: MEDIA_PERMISSIONS,
+  // A payload that names a video and no session gives the marker that video's session.
+  applyPayload({ payload, context }) {
+    const asset = payload.mediaAssetId && context.getRecord('mediaAsset', payload.mediaAssetId);
+    return asset && !payload.sessionId ? { ...payload, sessionId: asset.sessionId } : payload;
+  },
   validate({ nextRecord }) {
     if (!nextRecord) {
       return;

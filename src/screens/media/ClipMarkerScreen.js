@@ -56,12 +56,7 @@ function VideoMarkerEditor({ asset, marker, startMs }) {
       form={form}
       marker={marker}
       subtitle={asset.name}
-      toPosition={(range) => ({
-        ...range,
-        mediaAssetId: asset.id,
-        sessionId: asset.sessionId,
-        telemetryFileId: null,
-      })}
+      toPosition={(range) => ({ ...range, mediaAssetId: asset.id, telemetryFileId: null })}
       header={
         <>
           <AssetPlayer assetPlayback={assetPlayback} />

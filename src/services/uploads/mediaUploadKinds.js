@@ -4,6 +4,7 @@ export const mediaUploadKinds = {
   // `params` are `{ fileIndex, totalBytes }`, where the total covers every file of a joined asset.
   media: {
     label: 'Media',
+    deletesRecordOnCancel: true,
     begin: (api, { recordId, params, fileName, sizeBytes }) =>
       beginMediaUpload(api, {
         assetId: recordId,

@@ -16,7 +16,10 @@ export const cancelProcessing = createSessionThunk(async ({ api, dispatch }, ass
   await dispatch(syncNow());
 });
 
-/** The asset's markers move with it. Its alignment belongs to the previous session's laps. */
+/**
+ * Writing a marker's `mediaAssetId` again moves it to the asset's new session. The alignment is
+ * cleared, because it belongs to the previous session's laps.
+ */
 export const linkAsset = createSessionThunk(
   ({ dispatch, getState }, asset, { eventId, sessionId }) => {
     const isSameSession = sessionId === asset.sessionId;
@@ -31,7 +34,7 @@ export const linkAsset = createSessionThunk(
           entity: 'clipMarker',
           op: 'update',
           entityId: id,
-          payload: { sessionId },
+          payload: { mediaAssetId: asset.id },
         })),
       ]),
     );

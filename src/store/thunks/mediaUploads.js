@@ -1,5 +1,5 @@
-import { MAX_LOGO_BYTES } from '@outlap/domain/media';
 import { DomainError } from '@outlap/domain/errors';
+import { MAX_LOGO_BYTES } from '@outlap/domain/media';
 import { assertWithinTierLimit } from '@outlap/domain/tiers';
 import { deleteLogo, getMediaLimits } from '../../services/api/media';
 import { detectFileKind, findFileError, sumFileBytes } from '../../services/media/pickedFiles';
@@ -11,11 +11,17 @@ import {
   selectUsedMediaBytes,
 } from '../selectors/media';
 import { selectTeam } from '../selectors/records';
-import { createRecord, deleteRecord } from './edits';
+import { createRecord } from './edits';
 import { saveLocalValue } from './localValues';
 import { createSessionThunk } from './sessionThunk';
 import { syncNow } from './sync';
-import { cancelUpload, enqueueUpload, pauseUpload, resumeUpload } from './uploads';
+import {
+  cancelUpload,
+  deleteRecordWithUploads,
+  enqueueUpload,
+  pauseUpload,
+  resumeUpload,
+} from './uploads';
 
 /** Remembers the server's file size limit, so that a file is also refused in time while offline. */
 export const refreshMediaLimits = createSessionThunk(async ({ api, dispatch }) => {
@@ -31,13 +37,8 @@ function createAssetUploadsThunk(uploadThunk) {
 
 export const pauseAssetUploads = createAssetUploadsThunk(pauseUpload);
 export const resumeAssetUploads = createAssetUploadsThunk(resumeUpload);
-const cancelAssetUploads = createAssetUploadsThunk(cancelUpload);
 
-/** Deletes the record first, because a rule may refuse that, and then its queued files. */
-export const deleteAsset = createSessionThunk(async ({ dispatch }, assetId) => {
-  await dispatch(deleteRecord('mediaAsset', assetId));
-  await dispatch(cancelAssetUploads(assetId));
-});
+export const deleteAsset = (assetId) => deleteRecordWithUploads('mediaAsset', assetId);
 
 /** Throws `tier_limit` unless the team's storage has room for `files`. */
 export const assertStorageAvailable = createSessionThunk(({ getState }, files) => {

@@ -3,9 +3,11 @@ import { isTransientError } from '../../services/api/httpClient';
 import { UPLOAD_PREFIX } from '../../services/cache/cacheNames';
 import { getStoredRecord } from '../../services/sync/recordTables';
 import { transferFile } from '../../services/uploads/transferFile';
-import { selectTables } from '../selectors/records';
+import { UPLOAD_KINDS } from '../../services/uploads/uploadKinds';
+import { selectRecord, selectTables } from '../selectors/records';
 import { selectRecordSyncStatus, selectUploads } from '../selectors/sync';
 import { uploadChanged, uploadRemoved } from '../slices/uploadsSlice';
+import { deleteRecord } from './edits';
 import { createSessionThunk } from './sessionThunk';
 
 // The next attempt asks the server for its offset again.
@@ -28,16 +30,17 @@ function setUploadStatus(scope, id, status, error = null) {
   });
 }
 
-function removeUpload(scope, id) {
-  return scope.runExclusive(async () => {
+/** Forgets the upload and its copy of the file, and leaves its record as it is. */
+export const removeUpload = createSessionThunk((scope, id) =>
+  scope.runExclusive(async () => {
     const upload = getUpload(scope, id);
     if (upload) {
       await scope.cache.removeEntries([UPLOAD_PREFIX + id]);
       await scope.adapters.files.remove(upload.storedName);
       scope.dispatch(uploadRemoved(id));
     }
-  });
-}
+  }),
+);
 
 /**
  * Queues a picked `file` for the record `entity`/`recordId`, and resolves to the upload's ID. The
@@ -75,10 +78,28 @@ export const enqueueUpload = createSessionThunk(async (scope, { file, params = {
 
 export const pauseUpload = createSessionThunk((scope, id) => setUploadStatus(scope, id, 'paused'));
 export const resumeUpload = createSessionThunk((scope, id) => setUploadStatus(scope, id, 'queued'));
-/** Forgets the upload and its copy of the file. Deleting its record is up to the caller. */
-export const cancelUpload = createSessionThunk(removeUpload);
 
-/** Returns false when the lane should wait for the next sync round. */
+/** Deletes the record first, because a rule may refuse that, and then its queued files. */
+export const deleteRecordWithUploads = createSessionThunk(
+  async ({ dispatch, getState }, entity, recordId) => {
+    if (selectRecord(getState(), entity, recordId)) {
+      await dispatch(deleteRecord(entity, recordId));
+    }
+    const uploads = selectUploads(getState()).filter((upload) => upload.recordId === recordId);
+    await Promise.all(uploads.map(({ id }) => dispatch(removeUpload(id))));
+  },
+);
+
+export const cancelUpload = createSessionThunk((scope, id) => {
+  const upload = getUpload(scope, id);
+  return scope.dispatch(
+    UPLOAD_KINDS[upload?.kind]?.deletesRecordOnCancel
+      ? deleteRecordWithUploads(upload.entity, upload.recordId)
+      : removeUpload(id),
+  );
+});
+
+/** Returns false when the uploads of this kind should wait for the next sync round. */
 async function runUpload(scope, upload) {
   const { id } = upload;
   const reportProgress = (receivedBytes) => {
@@ -91,7 +112,7 @@ async function runUpload(scope, upload) {
 
   try {
     if (await transferFile(scope, upload, reportProgress)) {
-      await removeUpload(scope, id);
+      await scope.dispatch(removeUpload(id));
     }
     return true;
   } catch (error) {
@@ -115,22 +136,30 @@ function findNextUpload(state, kind) {
   );
 }
 
-async function runLane(scope, kind) {
+async function runUploadsOfKind(scope, kind) {
   let upload = findNextUpload(scope.getState(), kind);
   while (upload && (await runUpload(scope, upload))) {
     upload = findNextUpload(scope.getState(), kind);
   }
 }
 
-/** Starts a lane for each kind that has none running, and resolves when those lanes end. */
+/**
+ * Starts the uploads of each kind that has none running, and resolves when those end. The screen
+ * stays on meanwhile, because a locked phone suspends the app.
+ */
 export const runUploads = createSessionThunk((scope) => {
   const activeKinds = (scope.tasks.activeUploadKinds ??= new Set());
-  const kinds = new Set(selectUploads(scope.getState()).map((upload) => upload.kind));
-  const idleKinds = [...kinds].filter((kind) => !activeKinds.has(kind));
+  const startableKinds = Object.keys(UPLOAD_KINDS).filter(
+    (kind) => !activeKinds.has(kind) && findNextUpload(scope.getState(), kind),
+  );
   return Promise.all(
-    idleKinds.map((kind) => {
+    startableKinds.map((kind) => {
       activeKinds.add(kind);
-      return runLane(scope, kind).finally(() => activeKinds.delete(kind));
+      const releaseWakeLock = scope.adapters.acquireWakeLock(kind);
+      return runUploadsOfKind(scope, kind).finally(() => {
+        releaseWakeLock();
+        activeKinds.delete(kind);
+      });
     }),
   );
 });
