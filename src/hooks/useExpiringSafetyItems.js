@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { shallowEqual, useSelector } from 'react-redux';
-import { selectExpiringSafetyItems } from '../store/selectors/setups';
+import { selectExpiringSafetyItems } from '../store/selectors/sheetSafety';
 
 // Time enough to order a replacement.
 const WARNING_DAY_COUNT = 90;

@@ -1,6 +1,6 @@
 import { formatPathValue, getPathLabel } from '@outlap/domain/setup';
 import { shallowEqual, useSelector } from 'react-redux';
-import { selectTeamFields } from '../store/selectors/setups';
+import { selectTeamFields } from '../store/selectors/setupFields';
 import { useUnits } from './useUnits';
 
 /** Returns `getLabel(path)` and `formatValue(path, value, options)`, with the team's own fields. */

@@ -7,21 +7,15 @@ import {
   changesSchema,
   copySections,
   findBlockedChange,
-  getVisibilityId,
   hashSignedContent,
   hasStaleChange,
   isSignedPath,
   reviewChecklist,
-  SECTION_NAMES,
   sectionsSchema,
 } from '../setup/index.js';
-import {
-  createRequiredTextSchema,
-  createTextSchema,
-  dateTimeSchema,
-  idSchema,
-} from '../validation/index.js';
+import { createTextSchema, dateTimeSchema, idSchema } from '../validation/index.js';
 import { defineEntity } from './define-entity.js';
+import { setupField, setupFieldVisibility } from './setup-fields.js';
 
 const UNSIGNED = { safetySignedBy: null, safetySignedAt: null };
 
@@ -191,37 +185,6 @@ const safetySignOff = defineEntity({
     const isCurrent = contentHash === hashSignedContent(context.getRecord('setupSheet', sheetId));
     const values = { safetySignedBy: memberId, safetySignedAt: signedAt };
     return isCurrent ? [{ entity: 'setupSheet', id: sheetId, values }] : [];
-  },
-});
-
-/** A field that the team added. It can be hidden but not deleted, because history names it. */
-const setupField = defineEntity({
-  name: 'setupField',
-  table: 'setup_fields',
-  fields: {
-    section: z.enum(SECTION_NAMES),
-    label: createRequiredTextSchema(40, 'Enter a name for the field'),
-    type: z.enum(['number', 'text']),
-    scope: z.enum(['car', 'axle', 'wheel']),
-    symbol: createTextSchema(8),
-    step: z.number().min(0.001).max(1000),
-    isReading: z.boolean(),
-  },
-  defaults: { type: 'number', scope: 'car', symbol: '', step: 1, isReading: false },
-  immutableFields: ['section', 'type', 'scope', 'isReading'],
-  permissions: { create: 'baseline:write', update: 'baseline:write' },
-});
-
-const setupFieldVisibility = defineEntity({
-  name: 'setupFieldVisibility',
-  table: 'setup_field_visibilities',
-  fields: { path: z.string().max(100), isHidden: z.boolean() },
-  immutableFields: ['path'],
-  permissions: { create: 'baseline:write', update: 'baseline:write' },
-  validate({ nextRecord: { id, path } }) {
-    if (id !== getVisibilityId(path)) {
-      throw new DomainError('invalid', `entityId ${id} is not the visibility ID of path ${path}`);
-    }
   },
 });
 

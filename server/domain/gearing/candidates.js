@@ -27,7 +27,7 @@ export function findInvalidGearingInput(gearing) {
 }
 
 /**
- * Returns `overRev`, `bestFit`, `tight`, `fits` or `long` for each result of simulateGearing.
+ * Returns `overRev`, `bestFit`, `lowMargin`, `fits` or `long` for each result of simulateGearing.
  * Ranking by over-rev alone would always choose the tallest set, so the peak's margin decides.
  */
 export function rateCandidates(results, revLimit) {
@@ -47,7 +47,7 @@ export function rateCandidates(results, revLimit) {
       return 'bestFit';
     }
     if (margin < MIN_MARGIN) {
-      return 'tight';
+      return 'lowMargin';
     }
     return margin <= MAX_MARGIN ? 'fits' : 'long';
   });

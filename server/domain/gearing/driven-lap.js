@@ -64,7 +64,7 @@ function locateCorners({ distanceM, speedKph }, corners) {
 
 /**
  * `trace` has the columns `timeMs`, `distanceM` and `speedKph`, and optionally `latitude`,
- * `longitude`, `rpm` and `gear`. Points without a fix are skipped, and `startsStretch` marks the
+ * `longitude`, `rpm` and `gear`. Points without a fix are skipped, and `isSegmentStart` marks the
  * point after them or after a gap. `corners` are `{ number, startM, endM }` in the trace's distance.
  */
 export function prepareDrivenLap(trace, corners = []) {
@@ -87,7 +87,7 @@ export function prepareDrivenLap(trace, corners = []) {
           longitude: trace.longitude[index],
         }))
       : null,
-    startsStretch: indexes.map(
+    isSegmentStart: indexes.map(
       (traceIndex, index) =>
         traceIndex - 1 !== indexes[index - 1] || timeMs[index] - timeMs[index - 1] > MAX_GAP_MS,
     ),

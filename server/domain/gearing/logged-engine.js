@@ -97,10 +97,11 @@ export function listDriverRatios(lap, fittedGearing) {
   });
 }
 
-function measureLimiterMs({ timeMs, speedKph, rpm, topSpeedKph, startsStretch }, revLimit) {
+function measureLimiterMs({ timeMs, speedKph, rpm, topSpeedKph, isSegmentStart }, revLimit) {
   return rpm.reduce((totalMs, value, index) => {
     const isAtTopSpeed = speedKph[index] >= LIMITER_FRACTION * topSpeedKph;
-    const isLimited = isAtTopSpeed && value >= LIMITER_FRACTION * revLimit && !startsStretch[index];
+    const isLimited =
+      isAtTopSpeed && value >= LIMITER_FRACTION * revLimit && !isSegmentStart[index];
     return isLimited ? totalMs + timeMs[index] - timeMs[index - 1] : totalMs;
   }, 0);
 }

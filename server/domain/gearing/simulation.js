@@ -37,7 +37,8 @@ function simulateShifts(lap, gearing, { driverRatios, isFirstGearLaunchOnly }) {
 
   const gearIndexes = [];
   const rpms = [];
-  const counts = { upshiftCount: 0, downshiftCount: 0, awkwardUpshiftCount: 0 };
+  const mistimedUpshiftIndexes = [];
+  const counts = { upshiftCount: 0, downshiftCount: 0 };
   let gearIndex = findLowestGearIndex(rpmPerKph, speedKph[0], shiftRpm);
   let index = 0;
 
@@ -52,7 +53,9 @@ function simulateShifts(lap, gearing, { driverRatios, isFirstGearLaunchOnly }) {
         gearIndex += 1;
         counts.upshiftCount += 1;
         const isBeforeBraking = timeMs[peakIndex] - timeMs[index] < LATE_UPSHIFT_MS;
-        counts.awkwardUpshiftCount += isCornering[index] || isBeforeBraking ? 1 : 0;
+        if (isCornering[index] || isBeforeBraking) {
+          mistimedUpshiftIndexes.push(index);
+        }
       }
       const isSlowing = index > peakIndex && speed <= speedKph[index - 1];
       while (
@@ -67,11 +70,11 @@ function simulateShifts(lap, gearing, { driverRatios, isFirstGearLaunchOnly }) {
       rpms[index] = speed * rpmPerKph[gearIndex];
     }
   }
-  return { gearIndexes, rpms, ...counts };
+  return { gearIndexes, rpms, mistimedUpshiftIndexes, ...counts };
 }
 
 /** Returns `{ startM, lengthM, durationMs }` for each run of points above `maxRpm`. */
-function listOverRevRanges({ timeMs, distanceM, startsStretch }, rpms, maxRpm) {
+function listOverRevRanges({ timeMs, distanceM, isSegmentStart }, rpms, maxRpm) {
   const ranges = [];
   let range = null;
   for (let index = 0; index < rpms.length; index += 1) {
@@ -79,8 +82,8 @@ function listOverRevRanges({ timeMs, distanceM, startsStretch }, rpms, maxRpm) {
       range = null;
       continue;
     }
-    const previousIndex = startsStretch[index] ? index : index - 1;
-    if (!range || startsStretch[index]) {
+    const previousIndex = isSegmentStart[index] ? index : index - 1;
+    if (!range || isSegmentStart[index]) {
       range = { startM: distanceM[previousIndex], lengthM: 0, durationMs: 0 };
       ranges.push(range);
     }
@@ -93,13 +96,14 @@ function listOverRevRanges({ timeMs, distanceM, startsStretch }, rpms, maxRpm) {
 /**
  * Drives a lap from prepareDrivenLap with `gearing`. `options` are `{ driverRatios,
  * isFirstGearLaunchOnly }`. `peakRpm` is that of top gear at the lap's top speed.
+ * `mistimedUpshiftIndexes` are the samples of upshifts in a corner or shortly before braking.
  */
 export function simulateGearing(lap, gearing, options = {}) {
-  const { gearIndexes, rpms, ...shiftCounts } = simulateShifts(lap, gearing, options);
+  const { gearIndexes, rpms, ...shifts } = simulateShifts(lap, gearing, options);
   const overRevRanges = listOverRevRanges(lap, rpms, gearing.revLimit + RPM_EPSILON);
   return {
     rpms,
-    ...shiftCounts,
+    ...shifts,
     overRevRanges,
     overRevMs: overRevRanges.reduce((sum, range) => sum + range.durationMs, 0),
     overRevM: overRevRanges.reduce((sum, range) => sum + range.lengthM, 0),
@@ -119,7 +123,11 @@ export function simulateGearing(lap, gearing, options = {}) {
  * Splits a lap's line into `{ level, points }` for the map. Levels 0 to `levelCount - 1` divide
  * `minRpm` to `revLimit`, and level `levelCount` is over-rev. A skipped point breaks the line.
  */
-export function listRpmSegments({ points, startsStretch }, rpms, { minRpm, revLimit, levelCount }) {
+export function listRpmSegments(
+  { points, isSegmentStart },
+  rpms,
+  { minRpm, revLimit, levelCount },
+) {
   const levelsPerRpm = levelCount / (revLimit - minRpm);
   const segments = [];
   let segment = null;
@@ -129,8 +137,8 @@ export function listRpmSegments({ points, startsStretch }, rpms, { minRpm, revLi
       rpm > revLimit + RPM_EPSILON
         ? levelCount
         : Math.min(levelCount - 1, Math.max(0, Math.floor((rpm - minRpm) * levelsPerRpm)));
-    if (startsStretch[index] || level !== segment.level) {
-      segment = { level, points: startsStretch[index] ? [] : [points[index - 1]] };
+    if (isSegmentStart[index] || level !== segment.level) {
+      segment = { level, points: isSegmentStart[index] ? [] : [points[index - 1]] };
       segments.push(segment);
     }
     segment.points.push(point);

@@ -2,9 +2,10 @@ import { diffSections, isReadingPath } from './diff.js';
 import { describePath, getPathSection } from './fields.js';
 import { applyChanges, getFieldValue, listFieldPaths } from './paths.js';
 
-function listValues(sections, copyRule) {
+/** Returns a change for each filled path of `sections` whose field passes `isIncluded`. */
+function listValues(sections, isIncluded) {
   return listFieldPaths(sections)
-    .filter((path) => describePath(path).field.copy === copyRule)
+    .filter((path) => isIncluded(describePath(path).field))
     .map((path) => ({ path, newValue: getFieldValue(sections, path) }))
     .filter(({ newValue }) => newValue !== null);
 }
@@ -15,19 +16,27 @@ function listValues(sections, copyRule) {
  */
 export function copySections(sections, carSections = sections) {
   return applyChanges({}, [
-    ...listValues(sections, 'always'),
-    ...listValues(carSections, 'sameCar'),
+    ...listValues(sections, (field) => field.copy === 'always'),
+    ...listValues(carSections, (field) => field.copy === 'sameCar'),
   ]);
+}
+
+/** An older setup of a car does not bring back the engine or the harness that it had then. */
+function copyWithinCar(sections, carSections) {
+  const partValues = listValues(carSections, (field) => field.isInstalledPart);
+  return applyChanges(copySections(sections), partValues);
 }
 
 /**
  * Returns the create payload's values for a sheet of `carId` that starts from the sheet `source`.
  * A session's sheet passes its own baseline on, so that highlights last through a weekend. Any other
- * source becomes the baseline, under `sourceName`.
+ * source becomes the baseline, under `sourceName`. `carSections` are the car's latest values.
  */
 export function createSheetCopy({ source, sourceName, carId, carSections = {} }) {
   const isSameCar = source.carId === carId;
-  const sections = copySections(source.sections, isSameCar ? source.sections : carSections);
+  const sections = isSameCar
+    ? copyWithinCar(source.sections, carSections)
+    : copySections(source.sections, carSections);
   if (isSameCar && !source.isBaseline && source.baselineSections) {
     const { baselineId, baselineName, baselineSections } = source;
     return { carId, sections, baselineId, baselineName, baselineSections };

@@ -6,7 +6,9 @@
 // A number also has `min`, `max` and `step` in its stored unit, and either a `quantity` with an
 // `imperialStep`, or a fixed `symbol`. A value outside the range is saved with a warning, unless
 // `isRangeEnforced`. `isMeasured` turns mirroring off, `isRequired` keeps a team from hiding the
-// field, and `itemLabel` marks the expiry date of a safety item.
+// field, and `itemLabel` marks the expiry date of a safety item. `isInstalledPart` marks a `sameCar`
+// field that describes a part now on the car, `isPerTireSet` a reading of one set of tires, and
+// `isPerEvent` a reading that holds for one event.
 
 export const POSITIONS_BY_SCOPE = {
   car: [null],
@@ -17,6 +19,7 @@ export const POSITIONS_BY_SCOPE = {
 
 export const READING = { copy: 'never', isMechanical: false };
 export const SAME_CAR = { copy: 'sameCar' };
+export const INSTALLED_PART = { ...SAME_CAR, isInstalledPart: true };
 export const NOT_MECHANICAL = { isMechanical: false };
 export const CARS_ONLY = { vehicleType: 'car' };
 export const KARTS_ONLY = { vehicleType: 'kart' };
@@ -28,12 +31,12 @@ export function defineField(key, label, scope, ...traits) {
 }
 
 /** A number that converts to the user's unit. */
-export function inQuantity(quantity, [min, max], step, imperialStep) {
+export function defineQuantity(quantity, [min, max], step, imperialStep) {
   return { type: 'number', quantity, min, max, step, imperialStep };
 }
 
 /** A number whose unit is the same for every user. */
-export function inUnit(symbol, [min, max], step) {
+export function defineNumber(symbol, [min, max], step) {
   return { type: 'number', symbol, min, max, step };
 }
 

@@ -1,6 +1,12 @@
 import { v5 as createNameUuid } from 'uuid';
 import { SECTION_LABELS, SETUP_FIELDS } from './catalog.js';
-import { defineField, getLeafPath, inUnit, POSITIONS_BY_SCOPE, READING } from './field-builders.js';
+import {
+  defineField,
+  getLeafPath,
+  defineNumber,
+  POSITIONS_BY_SCOPE,
+  READING,
+} from './field-builders.js';
 import { SECTION_NAMES } from './paths.js';
 
 export const POSITION_LABELS = {
@@ -54,7 +60,7 @@ export function toTeamField({ id, section, label, type, scope, symbol, step, isR
     `${isReading ? TEAM_READING_KEY : TEAM_SETTING_KEY}.${id}`,
     label,
     scope,
-    type === 'number' && inUnit(symbol, [-Infinity, Infinity], step),
+    type === 'number' && defineNumber(symbol, [-Infinity, Infinity], step),
     isReading && READING,
   );
   return { ...field, path: `${section}.${key}`, section, group: 'Team fields', recordId: id };

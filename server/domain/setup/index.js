@@ -1,4 +1,5 @@
 export * from './catalog.js';
+export * from './cold-pressure.js';
 export * from './copy.js';
 export * from './derived.js';
 export * from './diff.js';
@@ -8,4 +9,5 @@ export * from './paths.js';
 export * from './safety.js';
 export * from './safety-items.js';
 export * from './schemas.js';
+export * from './sheet-gearing.js';
 export * from './values.js';

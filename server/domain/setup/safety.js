@@ -11,7 +11,7 @@ export const EXPIRY_FIELDS = SETUP_FIELDS.filter((field) => field.itemLabel);
 /** Returns whether a change to `path` voids a sign-off. Pressures, readings and notes do not. */
 export const isSignedPath = (path) => describePath(path).field.isMechanical;
 
-/** Names the content that a sign-off covers: the car, its mechanical settings and the checklist. */
+/** Hashes the content that a sign-off covers: the car, its mechanical settings and the checklist. */
 export function hashSignedContent({ carId, sections }) {
   const entries = listFieldPaths(sections)
     .filter(isSignedPath)
@@ -22,13 +22,13 @@ export function hashSignedContent({ carId, sections }) {
 }
 
 /** Returns `{ path, label, date }` for each safety item that is no longer valid on `date`. */
-export function listExpiredItems(sections, date, vehicleType) {
+function listExpiredItems(sections, date, vehicleType) {
   return EXPIRY_FIELDS.filter((field) => !field.vehicleType || field.vehicleType === vehicleType)
     .map(({ path, itemLabel }) => ({ path, label: itemLabel, date: getFieldValue(sections, path) }))
     .filter((item) => item.date !== null && item.date < date);
 }
 
-/** Returns what stands between a sheet and its sign-off. `lastEventDate` is `YYYY-MM-DD`. */
+/** Returns the items that block a sheet's sign-off. `lastEventDate` is `YYYY-MM-DD`. */
 export function reviewChecklist(sections, { vehicleType, lastEventDate }) {
   const items = listSafetyItems(vehicleType);
   const listWithStatus = (status) =>

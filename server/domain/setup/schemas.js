@@ -54,7 +54,7 @@ function isLeafPath(path) {
 }
 
 /** Returns why `value` cannot be stored at `path`, in the user's words, or undefined. */
-function findValueProblem(path, value) {
+function findValueError(path, value) {
   if (!isLeafPath(path)) {
     return 'This is not a field of the setup sheet';
   }
@@ -72,18 +72,18 @@ function findValueProblem(path, value) {
 
 const createGroupSchema = (childSchema) =>
   z.record(z.string().regex(new RegExp(`^${KEY_SOURCE}$`)), childSchema);
-const nestValue = (childSchema) => z.union([valueSchema, createGroupSchema(childSchema)]);
+const createNodeSchema = (childSchema) => z.union([valueSchema, createGroupSchema(childSchema)]);
 
 const isGroup = (node) => node !== null && typeof node === 'object';
 
 /** Returns `{ path, message }` for each value of `group`, or group below it, that cannot be stored. */
-function listProblems(group, prefix = '') {
+function listValueErrors(group, prefix = '') {
   return Object.entries(group).flatMap(([key, node]) => {
     const path = prefix + key;
     if (isGroup(node) && !getCatalogField(path)) {
-      return listProblems(node, `${path}.`);
+      return listValueErrors(node, `${path}.`);
     }
-    const message = findValueProblem(path, node);
+    const message = findValueError(path, node);
     return message ? { path, message } : [];
   });
 }
@@ -96,10 +96,13 @@ function isWithinSizeLimit(sections) {
 }
 
 export const sectionsSchema = z
-  .partialRecord(z.enum(SECTION_NAMES), createGroupSchema(nestValue(nestValue(valueSchema))))
+  .partialRecord(
+    z.enum(SECTION_NAMES),
+    createGroupSchema(createNodeSchema(createNodeSchema(valueSchema))),
+  )
   .refine(isWithinSizeLimit, { error: 'This setup sheet is too large', abort: true })
   .superRefine((sections, context) => {
-    for (const { path, message } of listProblems(sections)) {
+    for (const { path, message } of listValueErrors(sections)) {
       context.addIssue({ code: 'custom', path: path.split('.'), message });
     }
   });
@@ -114,7 +117,7 @@ const changeSchema = z
     at: dateTimeSchema.optional(),
   })
   .superRefine(({ path, newValue }, context) => {
-    const message = findValueProblem(path, newValue);
+    const message = findValueError(path, newValue);
     if (message) {
       context.addIssue({ code: 'custom', path: ['path'], message });
     }

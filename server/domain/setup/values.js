@@ -8,7 +8,7 @@ import {
 } from '../units/index.js';
 import { describePath } from './fields.js';
 
-export const EMPTY_TEXT = '–';
+const EMPTY_TEXT = '–';
 export const STATUS_LABELS = {
   unchecked: 'Unchecked',
   pass: 'Pass',
@@ -20,14 +20,14 @@ const MAX_DIGIT_COUNT = 3;
 const THOUSANDS_PATTERN = /^\s*[1-9]\d?[.,]\d{3}\s*$/;
 
 /** Returns how many decimals `value` has, or undefined when it has more than MAX_DIGIT_COUNT. */
-function countDigits(value) {
+function countDecimals(value) {
   return [0, 1, 2, 3].find((count) => Math.abs(Number(value.toFixed(count)) - value) < 1e-9);
 }
 
-const toFieldDisplay = (field, value, units) =>
+const toFieldDisplayValue = (field, value, units) =>
   field.quantity ? toDisplayValue(value, field.quantity, units) : value;
 
-const toFieldStored = (field, value, units) =>
+const toFieldStoredValue = (field, value, units) =>
   field.quantity ? toStoredValue(value, field.quantity, units) : value;
 
 export function getFieldSymbol(field, units) {
@@ -44,21 +44,21 @@ function getDisplayStep(field, units) {
  * and a converted one is rounded to the field's step.
  */
 export function formatFieldNumber(field, value, units) {
-  const displayValue = toFieldDisplay(field, value, units);
+  const displayValue = toFieldDisplayValue(field, value, units);
   const step = getDisplayStep(field, units);
-  const stepDigitCount = countDigits(step) ?? MAX_DIGIT_COUNT;
+  const stepDigitCount = countDecimals(step) ?? MAX_DIGIT_COUNT;
   const minDigitCount = step <= 0.1 ? stepDigitCount : 0;
-  const digitCount = Math.max(minDigitCount, countDigits(displayValue) ?? stepDigitCount);
+  const digitCount = Math.max(minDigitCount, countDecimals(displayValue) ?? stepDigitCount);
   return formatDecimal(displayValue, digitCount);
 }
 
 /** Returns the stored value of typed `text`: a number, null when empty, or NaN when invalid. */
 export function parseFieldNumber(field, text, units) {
-  // No rev limit is 7.8 rpm, so `7,800` and `7.800` have a thousands separator in such a field.
-  const maxValue = toFieldDisplay(field, field.max, units);
+  // In a field whose range reaches 1000, the separator of `7,800` or `7.800` groups thousands.
+  const maxValue = toFieldDisplayValue(field, field.max, units);
   const isGrouped = maxValue >= 1000 && maxValue < Infinity && THOUSANDS_PATTERN.test(text);
   const displayValue = parseDecimal(isGrouped ? text.replace(/[.,]/, '') : text);
-  return displayValue === null ? null : toFieldStored(field, displayValue, units);
+  return displayValue === null ? null : toFieldStoredValue(field, displayValue, units);
 }
 
 /** Returns the stored value one step up (`direction` 1) or down (−1) from the displayed `value`. */
@@ -67,8 +67,8 @@ export function stepFieldNumber(field, value, direction, units) {
   const displayValue = parseDecimal(formatFieldNumber(field, value, units));
   // A step such as 1/32 has more decimals than the display, so it moves along its own grid.
   const start =
-    countDigits(step) === undefined ? Math.round(displayValue / step) * step : displayValue;
-  return toFieldStored(field, Number((start + direction * step).toFixed(6)), units);
+    countDecimals(step) === undefined ? Math.round(displayValue / step) * step : displayValue;
+  return toFieldStoredValue(field, Number((start + direction * step).toFixed(6)), units);
 }
 
 /**
@@ -76,8 +76,9 @@ export function stepFieldNumber(field, value, direction, units) {
  * 23.2 psi thus keeps a stored 1.6 bar and writes no change.
  */
 export function snapToKnownValue(field, value, knownValues, units) {
-  const format = (number) => parseDecimal(formatFieldNumber(field, number, units));
-  const isEqual = (known) => typeof known === 'number' && format(known) === format(value);
+  const roundAsDisplayed = (number) => parseDecimal(formatFieldNumber(field, number, units));
+  const isEqual = (known) =>
+    typeof known === 'number' && roundAsDisplayed(known) === roundAsDisplayed(value);
   return value === null ? null : (knownValues.find(isEqual) ?? value);
 }
 

@@ -50,6 +50,24 @@ test('a copy from another car starts without highlights', () => {
   assert.deepEqual(diffSections(copy.baselineSections, copy.sections), []);
 });
 
+test('a copy within a car takes the serials of the parts now installed', () => {
+  const source = { id: 'dry', carId: 'a', isBaseline: true, sections: SECTIONS };
+  const carSections = { build: { engineId: 'E-28' } };
+
+  const copy = createSheetCopy({ source, sourceName: 'Dry', carId: 'a', carSections });
+
+  assert.equal(copy.sections.build.engineId, 'E-28');
+});
+
+test('a copy within a car keeps the ballast of its source', () => {
+  const source = { id: 'dry', carId: 'a', sections: { scales: { ballastWeight: 15 } } };
+  const carSections = { scales: { ballastWeight: 30 } };
+
+  const copy = createSheetCopy({ source, sourceName: 'Dry', carId: 'a', carSections });
+
+  assert.equal(copy.sections.scales.ballastWeight, 15);
+});
+
 test('a diff leaves out readings', () => {
   const paths = diffSections({}, SECTIONS).map((change) => change.path);
 

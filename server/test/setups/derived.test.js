@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   calculateColdPressureBar,
+  calculateFuelUsedLiters,
   calculatePressureRiseBar,
   calculateRakeMm,
   calculateRunningCelsius,
@@ -34,7 +35,7 @@ const getValue = createReader({
   },
 });
 
-const suggestFor = (tires) =>
+const suggestPressures = (tires) =>
   suggestColdPressures(
     createReader({ tires: { targetHotPressure: { fl: 2 }, ...tires } }),
     getValue,
@@ -58,7 +59,9 @@ test('a total below the class minimum reports the shortfall', () => {
 test('a missing input gives no result instead of zero', () => {
   const reader = createReader({ scales: { cornerWeight: { fl: 310, fr: 300, rl: 345 } } });
 
-  const results = [calculateWeights, calculateRakeMm, listGearSpeeds].map((get) => get(reader));
+  const results = [calculateWeights, calculateRakeMm, listGearSpeeds].map((calculateValue) =>
+    calculateValue(reader),
+  );
 
   assert.deepEqual(results, [null, null, null]);
 });
@@ -66,6 +69,18 @@ test('a missing input gives no result instead of zero', () => {
 test('rake is the mean rear minus the mean front ride height', () => {
   assert.equal(calculateRakeMm(getValue), 18);
 });
+
+for (const [fuelEnd, expectedLiters] of [
+  [21, 34],
+  [60, null],
+  [null, null],
+]) {
+  test(`55 L at the start and ${fuelEnd} at the end give a fuel use of ${expectedLiters}`, () => {
+    const reader = createReader({ build: { fuelStart: 55, fuelEnd } });
+
+    assert.equal(calculateFuelUsedLiters(reader), expectedLiters);
+  });
+}
 
 test('the overall ratio is gear × final drive', () => {
   assertRounded(listGearSpeeds(getValue)[3].overallRatio, '5.40');
@@ -116,15 +131,15 @@ test('a rise from 1.60 to 2.05 bar, filled at 20 °C, implies 70.5 °C', () => {
 });
 
 test('an earlier run suggests 1.557 bar at the same fill temperature', () => {
-  assertRounded(suggestFor({ fillTemperature: 20 }).pressures[0].coldBar, '1.557');
+  assertRounded(suggestPressures({ fillTemperature: 20 }).pressures[0].coldBar, '1.557');
 });
 
 test('an earlier run suggests 1.470 bar when the tires are 10 °C colder', () => {
-  assertRounded(suggestFor({ fillTemperature: 10 }).pressures[0].coldBar, '1.470');
+  assertRounded(suggestPressures({ fillTemperature: 10 }).pressures[0].coldBar, '1.470');
 });
 
 test('without a fill temperature, the suggestion assumes that of the earlier run', () => {
-  const suggestion = suggestFor({});
+  const suggestion = suggestPressures({});
 
   assertRounded(suggestion.pressures[0].coldBar, '1.557');
   assert.equal(suggestion.fillDifferenceCelsius, null);

@@ -45,9 +45,9 @@ function listSummaryRows(units) {
       color: overRevRanges.length > 0 ? 'danger' : 'text',
     }),
     Upshifts: ({ upshiftCount }) => ({ text: String(upshiftCount) }),
-    'Awkward upshifts': ({ awkwardUpshiftCount }) => ({
-      text: String(awkwardUpshiftCount),
-      color: awkwardUpshiftCount > 0 ? 'warning' : 'text',
+    'Awkward upshifts': ({ mistimedUpshiftIndexes }) => ({
+      text: String(mistimedUpshiftIndexes.length),
+      color: mistimedUpshiftIndexes.length > 0 ? 'warning' : 'text',
     }),
     Downshifts: ({ downshiftCount }) => ({ text: String(downshiftCount) }),
     'Unused gears': ({ unusedGearNumbers }) => ({ text: unusedGearNumbers.join(', ') || 'None' }),

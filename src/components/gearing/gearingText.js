@@ -4,7 +4,7 @@ export const RATING_BADGES = {
   overRev: { label: 'Over-rev', icon: 'warning-outline', tone: 'danger' },
   bestFit: { label: 'Best fit', icon: 'checkmark', tone: 'success' },
   fits: { label: 'Fits', icon: 'checkmark', tone: 'success' },
-  tight: { label: 'No margin', tone: 'warning' },
+  lowMargin: { label: 'No margin', tone: 'warning' },
   long: { label: 'Long', tone: 'neutral' },
   incomplete: { label: 'Incomplete', tone: 'warning' },
 };

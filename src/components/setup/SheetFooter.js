@@ -6,7 +6,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { selectHasDraft, selectHighlightedChanges } from '../../store/selectors/sheetDrafts';
-import { selectCanSignOff, selectContentHash } from '../../store/selectors/sheetSignOff';
+import { selectCanSignOff, selectContentHash } from '../../store/selectors/sheetSafety';
 import { ignoreClosedSession } from '../../store/thunks/sessionThunk';
 import { discardDraft, saveDraft, signOffSheet } from '../../store/thunks/sheetDrafts';
 import { formatCount } from '../../utils/format';

@@ -8,7 +8,7 @@ import {
   selectHasCarChanged,
   selectSafetyState,
   selectVoidingChanges,
-} from '../../store/selectors/setups';
+} from '../../store/selectors/sheetSafety';
 import { selectHeldMergeFields, selectRecordSyncStatus } from '../../store/selectors/sync';
 import { getMergeNoticeName } from '../../store/thunks/conflicts';
 import { selectLocalValue } from '../../store/thunks/localValues';

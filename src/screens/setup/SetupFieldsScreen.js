@@ -22,7 +22,7 @@ import {
 import { TeamFieldSheet } from '../../components/setup/TeamFieldSheet';
 import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useRecords';
-import { selectHiddenFieldPaths, selectTeamFields } from '../../store/selectors/setups';
+import { selectHiddenFieldPaths, selectTeamFields } from '../../store/selectors/setupFields';
 import { setFieldHidden } from '../../store/thunks/sheets';
 import { joinParts } from '../../utils/format';
 

@@ -2,7 +2,8 @@ import { selectSessionBestLap, selectSessionLayout } from './analysis';
 import { selectDebriefStatus } from './debriefs';
 import { selectSessionLaps } from './laps';
 import { selectRecord, selectRecordsWhere } from './records';
-import { selectHasCarChanged, selectSafetyState, selectSheet } from './setups';
+import { selectSheet } from './setups';
+import { selectHasCarChanged, selectSafetyState } from './sheetSafety';
 
 const PROGRESS_BY_SAFETY_STATE = { signed: 'done', voided: 'problem', unsigned: 'open' };
 const PROGRESS_BY_DEBRIEF_STATUS = { finished: 'done', started: 'started', none: 'open' };

@@ -1,90 +1,83 @@
 import { sortSessions } from '@outlap/domain/schedule';
-import {
-  diffSections,
-  EXPIRY_FIELDS,
-  getFieldValue,
-  isSignedPath,
-  toTeamField,
-} from '@outlap/domain/setup';
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { diffSections } from '@outlap/domain/setup';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { getSessionName } from '../../config/labels';
-import { selectRecord, selectRecords, selectRecordsWhere } from './records';
+import { createComparator } from '../../utils/sorting';
+import { selectRecord, selectRecordsWhere } from './records';
 
 const NO_CHANGES = [];
-
-const compareBy =
-  (...fields) =>
-  (a, b) => {
-    const field = fields.find((name) => a[name] !== b[name]);
-    return field ? (a[field] < b[field] ? -1 : 1) : 0;
-  };
+const MAX_RECENT_SHEET_COUNT = 12;
 
 const getSortedSessions = weakMapMemoize(sortSessions);
 const getDifferences = weakMapMemoize(diffSections);
-const getTeamField = weakMapMemoize(toTeamField);
+const getIndexesById = weakMapMemoize(
+  (records) => new Map(records.map(({ id }, index) => [id, index])),
+);
 
 export const selectSheet = (state, sheetId) => selectRecord(state, 'setupSheet', sheetId);
-
-export const selectTeamFields = createSelector(
-  [(state) => selectRecords(state, 'setupField')],
-  (records) =>
-    [...records].sort(compareBy('createdAt', 'id')).map((record) => getTeamField(record)),
-);
-
-export const selectHiddenFieldPaths = createSelector(
-  [(state) => selectRecords(state, 'setupFieldVisibility')],
-  (records) => records.filter((record) => record.isHidden).map((record) => record.path),
-);
 
 /** Returns the car's sessions of every event, earliest first. */
 export function selectCarSessions(state, carId) {
   return getSortedSessions(selectRecordsWhere(state, 'session', 'carId', carId ?? undefined));
 }
 
-function splitCarSessions(state, sessionId) {
+/** Returns the sessions of the session's car, and the session's index among them. */
+function locateSession(state, sessionId) {
   const sessions = selectCarSessions(state, selectRecord(state, 'session', sessionId)?.carId);
-  const index = sessions.findIndex((session) => session.id === sessionId);
-  return { earlier: sessions.slice(0, index), later: sessions.slice(index + 1) };
+  return { sessions, index: getIndexesById(sessions).get(sessionId) ?? 0 };
 }
 
 /** Returns the session that the same car runs before this one, in any event. */
 export function selectPreviousSession(state, sessionId) {
-  return splitCarSessions(state, sessionId).earlier.at(-1);
+  const { sessions, index } = locateSession(state, sessionId);
+  return sessions[index - 1];
 }
 
-export function selectNextSession(state, sessionId) {
-  return splitCarSessions(state, sessionId).later[0];
-}
-
-/** Returns the sheets of `sessions`, latest first, without those still written for another car. */
-function listSessionSheets(state, sessions) {
-  return sessions
-    .map((session) => selectSheet(state, session.id))
-    .filter((sheet, index) => sheet && sheet.carId === sessions[index].carId)
-    .reverse();
+/**
+ * Returns up to `maxCount` sheets of the `sessions` before `endIndex`, latest first, without those
+ * still written for another car.
+ */
+function listSessionSheets(state, sessions, endIndex, maxCount = Infinity) {
+  const sheets = [];
+  for (let index = endIndex - 1; index >= 0 && sheets.length < maxCount; index -= 1) {
+    const sheet = selectSheet(state, sessions[index].id);
+    if (sheet?.carId === sessions[index].carId) {
+      sheets.push(sheet);
+    }
+  }
+  return sheets;
 }
 
 /** Returns the sheets of the car's sessions before this one, latest first, as a new array. */
-export function selectEarlierSheets(state, sessionId) {
-  return listSessionSheets(state, splitCarSessions(state, sessionId).earlier);
+export function selectEarlierSheets(state, sessionId, maxCount) {
+  const { sessions, index } = locateSession(state, sessionId);
+  return listSessionSheets(state, sessions, index, maxCount);
 }
 
+/** Returns the first MAX_RECENT_SHEET_COUNT earlier sheets, as a stable array. */
+export const selectRecentSheets = lruMemoize(
+  (state, sessionId) => selectEarlierSheets(state, sessionId, MAX_RECENT_SHEET_COUNT),
+  { resultEqualityCheck: shallowEqual },
+);
+
 export function selectPreviousSheet(state, sessionId) {
-  return selectEarlierSheets(state, sessionId)[0];
+  return selectEarlierSheets(state, sessionId, 1)[0];
 }
 
 /** Returns the car's baselines, last edited first, as a new array. */
 export function selectCarBaselines(state, carId) {
   return selectRecordsWhere(state, 'setupSheet', 'carId', carId)
     .filter((sheet) => sheet.isBaseline)
-    .sort(compareBy('updatedAt', 'id'))
+    .sort(createComparator('updatedAt', 'id'))
     .reverse();
 }
 
 /** Returns the car's session sheets, latest first, and then its baselines, as a new array. */
 export function selectCarSheets(state, carId) {
+  const sessions = selectCarSessions(state, carId);
   return [
-    ...listSessionSheets(state, selectCarSessions(state, carId)),
+    ...listSessionSheets(state, sessions, sessions.length),
     ...selectCarBaselines(state, carId),
   ];
 }
@@ -111,7 +104,7 @@ export function selectSheetTitle(state, sheetId, viewerSheetId) {
 }
 
 /** Returns the saved `{ path, oldValue, newValue }` differences from the sheet's baseline. */
-export function selectBaselineChanges(state, sheetId) {
+function selectBaselineChanges(state, sheetId) {
   const sheet = selectSheet(state, sheetId);
   return sheet?.baselineSections
     ? getDifferences(sheet.baselineSections, sheet.sections)
@@ -138,56 +131,5 @@ export const selectChangeCount = (state, sessionId) =>
 /** Returns the sheet's setupChange records, latest first. */
 export const selectChangeLog = createSelector(
   [(state, sheetId) => selectRecordsWhere(state, 'setupChange', 'sheetId', sheetId)],
-  (changes) => [...changes].sort(compareBy('createdAt', 'at', 'path')).reverse(),
+  (changes) => [...changes].sort(createComparator('createdAt', 'at', 'path')).reverse(),
 );
-
-export function selectLatestSignOff(state, sheetId) {
-  const signOffs = selectRecordsWhere(state, 'safetySignOff', 'sheetId', sheetId);
-  return [...signOffs].sort(compareBy('createdAt', 'signedAt')).at(-1);
-}
-
-/** Returns whether the session no longer has the car that its sheet was written for. */
-export function selectHasCarChanged(state, sessionId) {
-  const sheet = selectSheet(state, sessionId);
-  const session = selectRecord(state, 'session', sessionId);
-  return Boolean(sheet && session && session.carId !== sheet.carId);
-}
-
-/** Returns `unsigned`, `signed` or `voided`. */
-export function selectSafetyState(state, sessionId) {
-  if (selectSheet(state, sessionId)?.safetySignedAt) {
-    return selectHasCarChanged(state, sessionId) ? 'voided' : 'signed';
-  }
-  return selectLatestSignOff(state, sessionId) ? 'voided' : 'unsigned';
-}
-
-/** Returns the changes that voided the latest sign-off, as a new array. */
-export function selectVoidingChanges(state, sheetId) {
-  const signOff = selectLatestSignOff(state, sheetId);
-  // The ops of one request share a `createdAt`, so the device's own times order them.
-  const isLater = ({ createdAt, at }) =>
-    createdAt === signOff?.createdAt ? at > signOff.signedAt : createdAt > signOff?.createdAt;
-  return selectChangeLog(state, sheetId).filter(
-    (change) => isLater(change) && isSignedPath(change.path),
-  );
-}
-
-const getExpiryItem = weakMapMemoize(({ path, itemLabel }, date) => ({
-  path,
-  label: itemLabel,
-  date,
-}));
-
-/**
- * Returns `{ path, label, date }` for the car's safety items that expire before `date`
- * (`YYYY-MM-DD`), soonest first. The array is new and its items are stable: use `shallowEqual`.
- */
-export function selectExpiringSafetyItems(state, carId, date) {
-  const sheets = selectCarSheets(state, carId);
-  return EXPIRY_FIELDS.flatMap((field) => {
-    const expiryDate = sheets
-      .map((sheet) => getFieldValue(sheet.sections, field.path))
-      .find(Boolean);
-    return expiryDate < date ? getExpiryItem(field, expiryDate) : [];
-  }).sort(compareBy('date'));
-}

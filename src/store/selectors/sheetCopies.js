@@ -2,7 +2,10 @@ import { createSheetCopy, diffSections } from '@outlap/domain/setup';
 import { selectRecord } from './records';
 import { selectLatestCarSheet, selectSheet, selectSheetName } from './setups';
 
-/** Returns the values of a sheet for `carId` that starts from `sourceId`, or empty without one. */
+/**
+ * Returns the values of a sheet for `carId` that starts from `sourceId`, or empty without one.
+ * `carSheet` holds the car's latest values.
+ */
 export function selectCopy(state, sourceId, carId, carSheet) {
   const source = selectSheet(state, sourceId);
   if (!source) {
@@ -10,7 +13,10 @@ export function selectCopy(state, sourceId, carId, carSheet) {
   }
   const sourceCar = source.carId !== carId && selectRecord(state, 'car', source.carId);
   const sourceName = `${sourceCar ? `No. ${sourceCar.number} ` : ''}${selectSheetName(state, sourceId)}`;
-  return createSheetCopy({ source, sourceName, carId, carSections: carSheet?.sections });
+  // One baseline of a car is no more current than another.
+  const isCarSheetUsed = source.carId !== carId || !carSheet?.isBaseline;
+  const carSections = isCarSheetUsed ? carSheet?.sections : undefined;
+  return createSheetCopy({ source, sourceName, carId, carSections });
 }
 
 /** Returns the create payload of a session's sheet. Without `sourceId`, the sheet is empty. */

@@ -19,7 +19,7 @@ const DRAFT_PREFIX = 'sheetDraft/';
 const VARIANT_PREFIX = 'sheetVariant/';
 const EMPTY_DRAFT = { fields: {}, reason: '' };
 const NO_SECTIONS = {};
-const KEEP_FEW_RESULTS = { memoize: lruMemoize, memoizeOptions: { maxSize: 4 } };
+const LRU_OPTIONS = { memoize: lruMemoize, memoizeOptions: { maxSize: 4 } };
 
 export const createVariantId = (sheetId, variantName) => `${sheetId}#${variantName}`;
 
@@ -29,10 +29,11 @@ export const getDraftName = (sheetId) =>
 export const selectDraft = (state, sheetId) => state.local[getDraftName(sheetId)] ?? EMPTY_DRAFT;
 export const selectHasDraft = (state, sheetId) => selectDraft(state, sheetId) !== EMPTY_DRAFT;
 
-/** Counts the unsaved fields of every sheet. */
+/** Counts the unsaved fields of every sheet that still exists. */
 export function selectDraftedFieldCount(state) {
   return Object.entries(state.local)
     .filter(([name]) => name.startsWith(DRAFT_PREFIX))
+    .filter(([name]) => selectSheet(state, name.slice(DRAFT_PREFIX.length)))
     .reduce((count, [, draft]) => count + Object.keys(draft.fields).length, 0);
 }
 
@@ -68,19 +69,19 @@ export const selectUnsavedChanges = createSelector(
         [oldValue, getFieldValue(sections, path)].every((value) => value !== newValue),
       )
       .sort((a, b) => comparePaths(a.path, b.path)),
-  KEEP_FEW_RESULTS,
+  LRU_OPTIONS,
 );
 
 export const selectDraftedSections = createSelector(
   [selectSavedSections, selectUnsavedChanges],
   applyChanges,
-  KEEP_FEW_RESULTS,
+  LRU_OPTIONS,
 );
 
 export const selectHighlightedChanges = createSelector(
   [selectReferenceSections, selectDraftedSections],
   diffSections,
-  KEEP_FEW_RESULTS,
+  LRU_OPTIONS,
 );
 
 /** Returns the first drafted path that cannot be saved, or undefined. */

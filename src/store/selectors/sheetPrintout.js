@@ -1,15 +1,14 @@
 import { getMemberName } from '../../config/labels';
 import { selectRecord, selectTeam } from './records';
+import { selectHiddenFieldPaths, selectTeamFields } from './setupFields';
 import {
-  selectHiddenFieldPaths,
   selectPreviousSheet,
-  selectSafetyState,
   selectSessionChanges,
   selectSheet,
   selectSheetName,
   selectSheetTitle,
-  selectTeamFields,
 } from './setups';
+import { selectSafetyState } from './sheetSafety';
 
 /** Collects everything that createSheetPdf prints. */
 export function selectSheetPrintout(state, sheetId) {

@@ -1,7 +1,7 @@
 import { DomainError } from '@outlap/domain/errors';
 import { getFieldValue, getPathLabel } from '@outlap/domain/setup';
 import { LOCAL_PREFIX } from '../../services/cache/cacheNames';
-import { selectTeamFields } from '../selectors/setups';
+import { selectTeamFields } from '../selectors/setupFields';
 import {
   getDraftName,
   selectDraft,

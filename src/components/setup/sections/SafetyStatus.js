@@ -1,8 +1,11 @@
 import { useSelector } from 'react-redux';
 import { getMemberName } from '../../../config/labels';
 import { useRecord } from '../../../hooks/useRecords';
-import { selectSafetyState } from '../../../store/selectors/setups';
-import { selectChecklistReview, selectStaysSigned } from '../../../store/selectors/sheetSignOff';
+import {
+  selectChecklistReview,
+  selectSafetyState,
+  selectStaysSigned,
+} from '../../../store/selectors/sheetSafety';
 import { isJsonEqual } from '../../../utils/equality';
 import { formatDate, formatDateTime } from '../../../utils/format';
 import { Card, Column, IconCircle, Notice, ProgressBar, Row, Text } from '../../common';

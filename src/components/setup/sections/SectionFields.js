@@ -1,7 +1,7 @@
 import { groupFields, listGearRatios, listVisibleFields } from '@outlap/domain/setup';
 import { memo, useDeferredValue, useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { selectHiddenFieldPaths, selectTeamFields } from '../../../store/selectors/setups';
+import { selectHiddenFieldPaths, selectTeamFields } from '../../../store/selectors/setupFields';
 import { SectionLabel } from '../../common';
 import { FieldGrid } from '../fields/FieldGrid';
 import { useDerivedValue, useSheetEditor } from '../SheetEditorContext';
