@@ -1,12 +1,14 @@
 import { findBestLap, isLapOnLayout, listRepresentativeLaps } from '@outlap/domain/analysis';
 import { hasTierFeature } from '@outlap/domain/tiers';
 import { useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { getSessionName } from '../config/labels';
-import { selectSessionEntries } from '../store/selectors/analysisEntries';
+import { selectEventBestLaps } from '../store/selectors/analysis';
 import { getLapStatusLabel } from '../utils/analysisFormat';
 import { joinParts } from '../utils/format';
+import { formatCarLabel } from '../utils/scheduleFormat';
 import { useTeam } from './useMember';
+import { useRecords, useRecordsWhere } from './useRecords';
 
 /** The median of the other representative laps, or else the fastest other lap. */
 function findTypicalLap(laps, referenceLap) {
@@ -22,44 +24,56 @@ const describeOwnLap = (lap, bestLap) => ({
   detail: lap === bestLap ? 'Best lap' : getLapStatusLabel(lap),
 });
 
-const describeOtherSession = ({ session, car, driver, bestLap }) => ({
-  lap: bestLap,
-  label: car ? `No. ${car.number}` : getSessionName(session),
-  detail: joinParts(`Best lap of ${getSessionName(session)}`, driver?.displayName),
-});
+/** Returns the best laps of the event's other sessions as choices. They need season comparison. */
+function useOtherSessionChoices({ id, eventId, carId }, layout) {
+  const isIncluded = hasTierFeature(useTeam()?.tier, 'seasonComparison');
+  const bestLaps = useSelector((state) => selectEventBestLaps(state, eventId), shallowEqual);
+  const sessions = useRecordsWhere('session', 'eventId', eventId);
+  const cars = useRecords('car');
+  const members = useRecords('member');
+
+  return useMemo(() => {
+    function describeLap(lap) {
+      const session = sessions.find((other) => other.id === lap.sessionId);
+      const carLabel = formatCarLabel(cars.find((car) => car.id === session.carId));
+      const driver = members.find((member) => member.id === session.driverMemberId);
+      const name = getSessionName(session);
+      const isOtherCar = session.carId !== carId && carLabel;
+      return {
+        lap,
+        label: isOtherCar ? carLabel : name,
+        detail: joinParts(isOtherCar ? `Best lap of ${name}` : 'Best lap', driver?.displayName),
+      };
+    }
+    return bestLaps
+      .filter((lap) => isIncluded && lap.sessionId !== id && isLapOnLayout(layout, lap))
+      .map(describeLap);
+  }, [isIncluded, bestLaps, sessions, cars, members, id, carId, layout]);
+}
 
 /**
  * Chooses the two laps of the charts: by default the best lap and a typical one. Each of `choices`,
- * `reference` and `compared` is `{ lap, label, detail }`. With season comparison, the choices
- * include the best laps of the event's other sessions.
+ * `reference` and `compared` is `{ lap, label, detail }`.
  */
 export function useLapSelection({ session, layout, laps }) {
   const [ids, setIds] = useState({});
-  const entries = useSelector(selectSessionEntries);
-  const canUseOtherSessions = hasTierFeature(useTeam()?.tier, 'seasonComparison');
+  const otherChoices = useOtherSessionChoices(session, layout);
 
   const selection = useMemo(() => {
     const ownLaps = laps.filter((lap) =>
       layout ? isLapOnLayout(layout, lap) : lap.type === 'flying' && lap.traceKey,
     );
     const bestLap = findBestLap(ownLaps);
-    const otherEntries = entries.filter(
-      (entry) =>
-        canUseOtherSessions &&
-        entry.session.eventId === session.eventId &&
-        entry.session.id !== session.id &&
-        isLapOnLayout(layout, entry.bestLap),
-    );
-    const choices = [
-      ...ownLaps.map((lap) => describeOwnLap(lap, bestLap)),
-      ...otherEntries.map(describeOtherSession),
-    ];
+    const choices = [...ownLaps.map((lap) => describeOwnLap(lap, bestLap)), ...otherChoices];
     const findChoice = (id) => choices.find(({ lap }) => lap.id === id);
     const reference = findChoice(ids.reference) ?? findChoice((bestLap ?? ownLaps[0])?.id);
+    // A session of one lap has only the other sessions to be compared with.
     const compared =
-      findChoice(ids.compared) ?? findChoice(findTypicalLap(ownLaps, reference?.lap)?.id);
+      findChoice(ids.compared) ??
+      findChoice(findTypicalLap(ownLaps, reference?.lap)?.id) ??
+      otherChoices[0];
     return { choices, reference, compared: compared === reference ? undefined : compared };
-  }, [session, layout, laps, entries, canUseOtherSessions, ids]);
+  }, [layout, laps, otherChoices, ids]);
 
   // Picking the lap that the other side shows swaps the two.
   function selectLap(side, otherSide, id) {

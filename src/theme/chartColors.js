@@ -15,3 +15,6 @@ export const DELTA_COLORS = {
   light: { success: '#16a34a', neutral: '#cbd5e1', warning: '#f59e0b', danger: '#dc2626' },
   dark: { success: '#4ade80', neutral: '#52525b', warning: '#fbbf24', danger: '#f87171' },
 };
+
+/** The line of a compared lap. The primary text color is too close to the best lap's purple. */
+export const COMPARED_LAP_STROKES = { light: '#0899c9', dark: '#22d3ee' };

@@ -1,6 +1,6 @@
 import { pickFiles } from './fixtures.mjs';
 
-/** Answers the Logger data screen's picker with paths or `{ fileName, bytes }`. */
+/** Opens the logger file picker, and answers it with paths or `{ fileName, bytes }`. */
 export function addLoggerFiles(page, ...files) {
   const toPickerFile = (file) =>
     file.bytes
@@ -10,6 +10,6 @@ export function addLoggerFiles(page, ...files) {
           buffer: Buffer.from(file.bytes),
         }
       : file;
-  const button = page.getByRole('button', { name: /^(Choose|Add) file$/ });
+  const button = page.getByRole('button', { name: /^(Choose|Add|Add logger) file$/ });
   return pickFiles(page, () => button.click(), files.map(toPickerFile));
 }

@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Svg from 'react-native-svg';
 import { createAnalysisWorld } from '../support/analysisWorld';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 // The map and every chart draw into an Svg, so its renders are theirs.
@@ -13,8 +14,8 @@ const MID_PLOT_X = 360;
 
 async function openCharts() {
   const world = createAnalysisWorld();
-  const { user } = await renderApp({ world, path: world.seedSession().path });
-  await user.press(await screen.findByRole('button', { name: 'Show pedals and RPM' }));
+  await renderApp({ world, path: world.seedSession().path });
+  await pressButton('Show pedals and RPM');
   renderSvg.mockClear();
 }
 
@@ -51,6 +52,14 @@ test('each chart shows its values at the cursor', async () => {
 
   expect(screen.getByLabelText(/^Delta, Lap \d: ±0.00 s$/)).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/^Throttle, Lap \d: (99|100) %$/)).toHaveLength(2);
+});
+
+test('the gear chart shows each lap’s gear at the cursor', async () => {
+  await openCharts();
+
+  await dragCursor(PLOT_START_X);
+
+  expect(screen.getAllByLabelText(/^Gear, Lap \d: [45]$/)).toHaveLength(2);
 });
 
 test('a pinch zooms the charts around the fingers', async () => {

@@ -1,6 +1,7 @@
 import { DomainError } from '@outlap/domain/errors';
 import { screen } from '@testing-library/react-native';
 import { createAnalysisWorld } from '../support/analysisWorld';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const PATH = 'season-comparison';
@@ -38,7 +39,7 @@ test('another session can become the reference', async () => {
   const { user } = await renderApp({ world: createSeason(), path: PATH });
 
   await user.press(await findSessionRow('Qualifying · 15 May'));
-  await user.press(await screen.findByRole('button', { name: 'Use as the reference' }));
+  await pressButton('Use as the reference');
 
   expect(await findSessionRow('Practice · 14 May')).toHaveTextContent(/−1\.\d{3} s/);
 });

@@ -1,21 +1,21 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../support/mediaWorld';
+import { expectText, pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import {
   createLoggerFile,
   createTelemetryWorld,
-  offerFile,
+  stagePickerFile,
   TEXT_FILE,
 } from '../support/telemetryWorld';
 
-async function openUploadScreen(world = createTelemetryWorld()) {
+async function openUploadScreen(world = createTelemetryWorld(), screenName = 'data') {
   const pickers = { pickDocuments: jest.fn() };
-  const path = `sessions/${world.session.id}/data`;
+  const path = `sessions/${world.session.id}/${screenName}`;
   const app = await renderApp({ world, role: 'member', path, adapters: { pickers } });
 
   async function chooseFile(loggerFile) {
-    pickers.pickDocuments.mockResolvedValue([offerFile(app.device, loggerFile)]);
-    await pressButton(app.user, 'Choose file');
+    pickers.pickDocuments.mockResolvedValue([stagePickerFile(app.device, loggerFile)]);
+    await pressButton(/^(Choose file|Add logger file)$/);
   }
   return { ...app, chooseFile };
 }
@@ -31,19 +31,27 @@ test('a chosen file shows its format and its best lap', async () => {
 
   await chooseFile(createLoggerFile());
 
-  expect(await screen.findByText('Ready')).toBeOnTheScreen();
+  await expectText('Ready');
   expect(screen.getByText(/^AiM XRK/)).toBeOnTheScreen();
   expect(screen.getByText('0:30.000')).toBeOnTheScreen();
 });
 
 test('offline, the laps show while the upload waits', async () => {
   const { chooseFile, device } = await openUploadScreen();
-  act(() => device.adapters.setIsOnline(false));
+  await act(async () => device.adapters.setIsOnline(false));
 
   await chooseFile(createLoggerFile());
 
-  expect(await screen.findByText('3 timed laps')).toBeOnTheScreen();
+  await expectText('3 timed laps');
   expect(screen.getByText('Will run when online')).toBeOnTheScreen();
+});
+
+test('a session’s empty analysis opens the picker and then shows the laps', async () => {
+  const { chooseFile } = await openUploadScreen(createTelemetryWorld(), 'analysis');
+
+  await chooseFile(createLoggerFile());
+
+  expect(await screen.findByLabelText('Best · Lap 2: 0:30.000')).toBeOnTheScreen();
 });
 
 test('an unknown file says that it is unsupported', async () => {
@@ -51,7 +59,7 @@ test('an unknown file says that it is unsupported', async () => {
 
   await chooseFile(TEXT_FILE);
 
-  expect(await screen.findByText('Unsupported logger file')).toBeOnTheScreen();
+  await expectText('Unsupported logger file');
 });
 
 test('a file over 500 MB is refused before it is queued', async () => {
@@ -59,44 +67,44 @@ test('a file over 500 MB is refused before it is queued', async () => {
 
   await chooseFile({ ...TEXT_FILE, sizeBytes: 500_000_001 });
 
-  expect(await screen.findByText(/over the 500 MB limit/)).toBeOnTheScreen();
+  await expectText(/over the 500 MB limit/);
   expect(device.listRecords('telemetryFile')).toEqual([]);
 });
 
 test('a file without GPS says why there is no map', async () => {
   await openWithFile(createLoggerFile('motecCsv'));
 
-  expect(await screen.findByText(/This file has no GPS positions/)).toBeOnTheScreen();
+  await expectText(/This file has no GPS positions/);
 });
 
 test('a failed parse can be retried', async () => {
   const failure = { status: 'failed', errorCode: 'parse_failed', error: 'Try again.' };
-  const { user } = await openWithFile(createLoggerFile(), failure);
+  await openWithFile(createLoggerFile(), failure);
 
-  await pressButton(user, 'Retry');
+  await pressButton('Retry');
 
-  expect(await screen.findByText('Ready')).toBeOnTheScreen();
+  await expectText('Ready');
 });
 
 test('a file is removed after a confirmation', async () => {
-  const { user } = await openWithFile(createLoggerFile());
+  await openWithFile(createLoggerFile());
 
-  await pressButton(user, 'Remove run.xrk');
-  await pressButton(user, 'Remove file');
+  await pressButton('Remove run.xrk');
+  await pressButton('Remove file');
 
-  expect(await screen.findByText('Add this run’s data')).toBeOnTheScreen();
+  await expectText('Add this run’s data');
 });
 
 test('a lap and those after it move to another run', async () => {
   const world = createTelemetryWorld();
   const run = world.addSession('Practice 2');
   world.seedFile(world.session.id, createLoggerFile());
-  const { user, team } = await openUploadScreen(world);
+  const { team } = await openUploadScreen(world);
 
-  await pressButton(user, 'Divide laps');
-  await user.press(await screen.findByText('Lap 3'));
-  await pressButton(user, 'Move 2 laps');
-  await user.press(await screen.findByText('Practice 2'));
+  await pressButton('Divide laps');
+  await pressControl('checkbox', /^Lap 3/);
+  await pressButton('Move 2 laps');
+  await pressControl('radio', /Practice 2/);
 
   const listMovedNumbers = () =>
     team

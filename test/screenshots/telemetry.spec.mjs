@@ -2,7 +2,7 @@ import { createCircleRecording, writeLoggerFile } from '../../server/dev/logger-
 import { simulateLogFile } from '../../server/dev/simulator/index.js';
 import { uploadTelemetry } from '../../server/dev/upload-telemetry.js';
 import { createWeekend } from '../../server/test/support/records.js';
-import { getButton, setOffline, test } from '../browser/fixtures.mjs';
+import { getButton, openPath, setOffline, test } from '../browser/fixtures.mjs';
 import { addLoggerFiles } from '../browser/loggerFiles.mjs';
 import { captureWhenVisible } from '../browser/screenshots.mjs';
 
@@ -76,4 +76,16 @@ test('a file without GPS, a duplicate and a teammate’s upload', async ({
   await driver.createRecord('telemetryFile', payload);
 
   await captureState(await openApp(owner, path), 'No track map', 'several');
+});
+
+test('a refused file, and a file that a teammate removed', async ({ createOwner, openApp }) => {
+  const { owner, session, path } = await createSession(createOwner);
+  const page = await openApp(owner, path);
+  await addLoggerFiles(page, { fileName: LONG_NAME, bytes: Buffer.alloc(0) });
+  await captureState(page, 'This file can’t be added', 'refused');
+
+  const { file } = await uploadTelemetry(owner, session.id, simulateLogFile({ lapCount: 1 }));
+  await owner.deleteRecord('telemetryFile', file.id);
+  await openPath(page, `/logger-files/${file.id}`);
+  await captureState(page, 'This file isn’t here', 'divide-deleted');
 });

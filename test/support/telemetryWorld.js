@@ -38,7 +38,7 @@ export function createTelemetryWorld() {
 }
 
 /** Puts a file where the device's picker finds it, and returns what the picker gives. */
-export function offerFile(device, { fileName, bytes, sizeBytes = bytes.length }) {
+export function stagePickerFile(device, { fileName, bytes, sizeBytes = bytes.length }) {
   const uri = `picker://${fileName}`;
   device.adapters.storage.pickedFiles.set(uri, bytes);
   return { uri, name: fileName, sizeBytes };

@@ -13,7 +13,7 @@ import { runUploads } from '../../src/store/thunks/uploads';
 import {
   createLoggerFile,
   createTelemetryWorld,
-  offerFile,
+  stagePickerFile,
   TEXT_FILE,
 } from '../support/telemetryWorld';
 import { startDevice } from '../support/testDevice';
@@ -37,7 +37,7 @@ async function startPhone(world = createTelemetryWorld(), adapters) {
       await device.sync();
     },
     async addFile(loggerFile = createLoggerFile()) {
-      const pickedFile = offerFile(device, loggerFile);
+      const pickedFile = stagePickerFile(device, loggerFile);
       const fileId = await device.dispatch(addTelemetryFile(world.session.id, pickedFile));
       await device.dispatch(readQueuedFiles());
       return fileId;
@@ -106,6 +106,15 @@ test('two offline files of one track share a layout', async () => {
 
   expect(phone.listLaps()).toHaveLength(7);
   expect(selectLocalLayouts(phone.device.getState())).toHaveLength(1);
+});
+
+test('the laps of a second file continue the numbers of the first', async () => {
+  const phone = await startOfflinePhone();
+
+  await phone.addFile(createLoggerFile('xrk'));
+  await phone.addFile(createLoggerFile('harrysCsv'));
+
+  expect(phone.listLaps().map((lap) => lap.number)).toEqual([1, 2, 3, 4, 5, 6, 7]);
 });
 
 test('the same file twice adds no laps while offline', async () => {

@@ -2,7 +2,7 @@
 export const MPH = 1.609344;
 export const DAY_MS = 86_400_000;
 
-export const quote = (cells) => cells.map((cell) => `"${cell}"`).join();
+export const joinQuoted = (cells) => cells.map((cell) => `"${cell}"`).join();
 export const formatSeconds = (timeMs) => (timeMs / 1000).toFixed(3);
 export const formatPosition = ({ lat, lon }) => [lat.toFixed(7), lon.toFixed(7)];
 export const formatControls = (row) => [

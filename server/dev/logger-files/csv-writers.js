@@ -8,19 +8,19 @@ import {
   formatSeconds,
   getLastLapMs,
   MPH,
-  quote,
+  joinQuoted,
 } from './cells.js';
 
 export function writeAimCsv({ rows, crossingsMs }) {
   const duration = formatSeconds(rows.at(-1).t);
   return [
-    ...[quote(['Format', 'AiM CSV File']), quote(['Session', 'Lakeside'])],
-    ...[quote(['Time', '11:49 AM']), quote(['Duration', duration])],
-    ...[quote(['Beacon Markers', ...crossingsMs.map(formatSeconds), duration]), ''],
-    quote(['Time', 'GPS Speed', 'GPS Latitude', 'GPS Longitude', 'RPM', 'BRK', 'TPS']),
-    ...[quote(['s', 'km/h', 'deg', 'deg', 'rpm', 'bar', '%']), ''],
+    ...[joinQuoted(['Format', 'AiM CSV File']), joinQuoted(['Session', 'Lakeside'])],
+    ...[joinQuoted(['Time', '11:49 AM']), joinQuoted(['Duration', duration])],
+    ...[joinQuoted(['Beacon Markers', ...crossingsMs.map(formatSeconds), duration]), ''],
+    joinQuoted(['Time', 'GPS Speed', 'GPS Latitude', 'GPS Longitude', 'RPM', 'BRK', 'TPS']),
+    ...[joinQuoted(['s', 'km/h', 'deg', 'deg', 'rpm', 'bar', '%']), ''],
     ...rows.map((row) =>
-      quote([
+      joinQuoted([
         formatSeconds(row.t),
         row.speed.toFixed(4),
         ...formatPosition(row),
@@ -30,15 +30,48 @@ export function writeAimCsv({ rows, crossingsMs }) {
   ];
 }
 
-/** It has no positions. */
-export function writeMotecCsv({ rows, crossingsMs }) {
+/** Race Studio 2 repeats the names, numbers the channels and puts all markers in one cell. */
+export function writeRaceStudio2Csv({ rows, crossingsMs }) {
+  const duration = formatSeconds(rows.at(-1).t);
+  const names = joinQuoted(['Time', 'GPS_Speed', 'GPS_Latitude', 'GPS_Longitude', 'RPM']);
+  const preamble = {
+    Format: 'AIM CSV File',
+    Venue: 'Lakeside',
+    User: 'Luca Dorn',
+    'Data Source': 'AIM Data Logger',
+    Time: '11:49:05',
+    Duration: duration,
+    'Beacon Markers': [...crossingsMs.map(formatSeconds), duration].join(', '),
+  };
+  return [
+    ...Object.entries(preamble).map(joinQuoted),
+    ...['', names, names, joinQuoted(['sec', 'km/h', 'deg', 'deg', 'rpm'])],
+    ...[joinQuoted(['', 1, 2, 3, 4]), ''],
+    ...rows.map((row) => [formatSeconds(row.t), row.speed, ...formatPosition(row), row.rpm].join()),
+  ];
+}
+
+export function writeMotecCsv({ rows, crossingsMs }, { hasGps = false } = {}) {
+  const getGpsCells = (cells) => (hasGps ? cells : []);
   return [
     ...['"Format","MoTeC CSV File",,,"Workbook",""', '"Sample Rate","10.000","Hz"'],
-    ...[quote(['Beacon Markers', `${crossingsMs.map(formatSeconds).join(' ')} `]), '', ''],
-    quote(['Time', 'Vehicle Speed', 'Engine RPM', 'Brake Press', 'Throttle Pos']),
-    ...[quote(['s', 'km/h', 'rpm', 'bar', '%']), '', ''],
+    ...[joinQuoted(['Beacon Markers', `${crossingsMs.map(formatSeconds).join(' ')} `]), '', ''],
+    joinQuoted([
+      'Time',
+      'Vehicle Speed',
+      'Engine RPM',
+      'Brake Press',
+      'Throttle Pos',
+      ...getGpsCells(['GPS Latitude', 'GPS Longitude']),
+    ]),
+    ...[joinQuoted(['s', 'km/h', 'rpm', 'bar', '%', ...getGpsCells(['deg', 'deg'])]), '', ''],
     ...rows.map((row) =>
-      quote([formatSeconds(row.t), row.speed.toFixed(1), ...formatControls(row)]),
+      joinQuoted([
+        formatSeconds(row.t),
+        row.speed.toFixed(1),
+        ...formatControls(row),
+        ...getGpsCells(formatPosition(row)),
+      ]),
     ),
   ];
 }
@@ -76,7 +109,7 @@ export function writeRaceChronoV1Csv({ rows, startedAtMs }) {
 export function writeTrackAddictCsv({ rows, crossingsMs }) {
   return [
     '# RaceRender Data: TrackAddict 4.8.0 on iOS 15.5 [iPhone12,1] (Mode: 0)',
-    quote([
+    joinQuoted([
       'Time',
       'Lap',
       'GPS_Update',
@@ -100,7 +133,7 @@ export function writeTrackAddictCsv({ rows, crossingsMs }) {
 export function writeLapLegendCsv({ rows }) {
   return [
     ...['# Lap Legend export', '# Track: Lakeside', ''],
-    quote([
+    joinQuoted([
       'Time (s)',
       'Lap',
       'GPS Latitude (deg)',

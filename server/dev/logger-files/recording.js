@@ -2,8 +2,8 @@
 // logger files. A row is `{ t, lat, lon, speed, rpm, brake, throttle, gear, lap }`.
 import { simulateLog } from '../simulator/index.js';
 
-export const CIRCLE = { lapMs: 30_000, outLapMs: 10_000, inLapMs: 5000, speedKph: 72 };
-export const CIRCLE_CENTER = { lat: 47.5, lon: -122.25 };
+const CIRCLE = { lapMs: 30_000, outLapMs: 10_000, inLapMs: 5000, speedKph: 72 };
+const CIRCLE_CENTER = { lat: 47.5, lon: -122.25 };
 const RADIUS_M = 600 / (2 * Math.PI);
 const METERS_PER_DEGREE = 111_195;
 

@@ -62,30 +62,29 @@ export function writeGpx({ rows, startedAtMs }) {
   ];
 }
 
-export function writeNmea({ rows, startedAtMs }) {
-  const formatAngle = (degrees, hemispheres) => {
-    const magnitude = Math.abs(degrees);
-    const value = Math.floor(magnitude) * 100 + (magnitude % 1) * 60;
-    return `${value.toFixed(5)},${hemispheres[degrees < 0 ? 1 : 0]}`;
-  };
+function formatNmeaAngle(degrees, hemispheres) {
+  const magnitude = Math.abs(degrees);
+  const value = Math.floor(magnitude) * 100 + (magnitude % 1) * 60;
+  return `${value.toFixed(5)},${hemispheres[degrees < 0 ? 1 : 0]}`;
+}
+
+function createNmeaSentence(fields) {
+  const body = fields.join();
+  const checksum = Buffer.from(body).reduce((sum, byte) => sum ^ byte, 0);
+  return `$${body}*${checksum.toString(16).toUpperCase().padStart(2, '0')}`;
+}
+
+/** `sentenceType` is RMC, or GGA, which has neither a speed nor a date. */
+export function writeNmea({ rows, startedAtMs }, { sentenceType = 'RMC' } = {}) {
   return rows.map(({ t, lat, lon, speed }) => {
-    const date = formatIsoTime(startedAtMs + t)
+    const [year, month, day] = formatIsoTime(startedAtMs + t)
       .slice(2, 10)
-      .split('-')
-      .reverse()
-      .join('');
-    const position = [formatAngle(lat, 'NS'), formatAngle(lon, 'EW')];
-    const body = [
-      'GPRMC',
-      formatPackedClock(startedAtMs + t),
-      'A',
-      ...position,
-      (speed / 1.852).toFixed(3),
-      '',
-      date,
-      ',,A',
-    ].join();
-    const checksum = Buffer.from(body).reduce((sum, byte) => sum ^ byte, 0);
-    return `$${body}*${checksum.toString(16).toUpperCase().padStart(2, '0')}`;
+      .split('-');
+    const position = [formatNmeaAngle(lat, 'NS'), formatNmeaAngle(lon, 'EW')];
+    const fields =
+      sentenceType === 'RMC'
+        ? ['A', ...position, (speed / 1.852).toFixed(3), '', day + month + year, ',,A']
+        : [...position, '1,09,0.9,412.5,M,47.0,M,,'];
+    return createNmeaSentence([`GP${sentenceType}`, formatPackedClock(startedAtMs + t), ...fields]);
   });
 }

@@ -118,8 +118,6 @@ export function simulateLog({
   const crossingTimes = timesMs.filter((_, index) => steps[index].point === points[0]);
   const { latitude, longitude } = projection.toPosition(points[0]);
   return {
-    format: 'vbo',
-    source: 'vbox',
     startedAtMs: new Date(startedAt).getTime(),
     trackName: circuit.name,
     samples,

@@ -41,7 +41,7 @@ export function solveSpeeds(steps) {
   const getGripMps2 = (step) => GRIP_MPS2 * step.gripRatio;
   const getSpareRatio = (step, speedMps) =>
     Math.sqrt(Math.max(0.01, 1 - ((speedMps ** 2 * step.curvature) / getGripMps2(step)) ** 2));
-  const accelerate = (speedMps, accelerationMps2) =>
+  const getNextSpeedMps = (speedMps, accelerationMps2) =>
     Math.sqrt(speedMps ** 2 + 2 * accelerationMps2 * STEP_M);
   const speeds = steps.map((step) =>
     Math.min(step.maxSpeedMps, Math.sqrt(getGripMps2(step) / step.curvature)),
@@ -51,12 +51,12 @@ export function solveSpeeds(steps) {
     const speedMps = speeds[index - 1];
     const tractionMps2 = TRACTION_MPS2 * getSpareRatio(steps[index], speedMps);
     const driveMps2 = Math.min(tractionMps2, getDriveMps2(speedMps)) - getDragMps2(speedMps);
-    speeds[index] = Math.min(speeds[index], accelerate(speedMps, driveMps2));
+    speeds[index] = Math.min(speeds[index], getNextSpeedMps(speedMps, driveMps2));
   }
   for (let index = steps.length - 2; index >= 0; index -= 1) {
     const [step, speedMps] = [steps[index], speeds[index + 1]];
     const brakingMps2 = BRAKING_MPS2 * step.brakingRatio * getSpareRatio(step, speedMps);
-    speeds[index] = Math.min(speeds[index], accelerate(speedMps, brakingMps2));
+    speeds[index] = Math.min(speeds[index], getNextSpeedMps(speedMps, brakingMps2));
   }
   return speeds;
 }

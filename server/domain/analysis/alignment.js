@@ -1,4 +1,4 @@
-import { findFloorIndex, findMinBy, getQuantile, wrap } from './numeric.js';
+import { findFloorIndex, findMinBy, getQuantile, getSum, resampleEvenly, wrap } from './numeric.js';
 import { getLinePath, getLineProjection } from './reference-line.js';
 import { getScaleByLength } from './track-scale.js';
 
@@ -63,21 +63,9 @@ function findStartEstimateM(layout, path, drivenM) {
   return (nearestIndex * layout.lengthM) / (x.length - 1);
 }
 
-/**
- * Projects a lap's trace onto the layout's line. Returns null unless it covers one lap, or else:
- * - `startM`: where the lap starts on the line, since each logger has its own timing line
- * - `distanceM`: each point's distance from there, non-decreasing from 0 to the layout's length
- * - `offsetM`: how far the trace strays from the line, without its worst 2 % of points
- */
-export function alignTrace(layout, trace) {
+/** Returns alignTrace's result for a `path` in meters, or null when it does not follow one lap. */
+function projectPath(layout, path, drivenM) {
   const { lengthM, isClosed } = layout;
-  const drivenM = trace.distanceM;
-  const maxErrorM = lengthM * MAX_LENGTH_ERROR;
-  const errorM = drivenM.at(-1) - lengthM;
-  if (errorM < -maxErrorM || errorM > maxErrorM + EXTRA_LENGTH_M) {
-    return null;
-  }
-  const path = getLineProjection(layout).toPath(trace);
   const locatePoint = createLineLocator(layout);
   const startM = isClosed
     ? locatePoint(path.x[0], path.y[0], findStartEstimateM(layout, path, drivenM)).distanceM
@@ -93,10 +81,46 @@ export function alignTrace(layout, trace) {
     distanceM[index] = Math.min(lengthM, lineM - startM);
     squaredOffsets[index] = location.squaredOffset;
   }
-  if (Math.abs(lineM - startM - lengthM) > maxErrorM) {
+  if (Math.abs(lineM - startM - lengthM) > lengthM * MAX_LENGTH_ERROR) {
     return null;
   }
   distanceM[distanceM.length - 1] = lengthM;
   const offsetM = Math.sqrt(getQuantile(squaredOffsets, OFFSET_QUANTILE));
   return { startM: wrap(startM, lengthM), distanceM, offsetM };
+}
+
+/** Returns `path` with its centroid on the line's, or null when they are too far apart for drift. */
+function removeDrift(layout, path, drivenM) {
+  const line = getLinePath(layout);
+  const getMean = (values) => getSum(values) / values.length;
+  const [driftX, driftY] = ['x', 'y'].map(
+    (axis) => getMean(resampleEvenly(drivenM, path[axis], line.x.length - 1)) - getMean(line[axis]),
+  );
+  return Math.hypot(driftX, driftY) <= getScaleByLength(layout.lengthM).gateHalfWidthM
+    ? { x: path.x.map((x) => x - driftX), y: path.y.map((y) => y - driftY) }
+    : null;
+}
+
+/**
+ * Projects a lap's trace onto the layout's line. Returns null unless it covers one lap, or else:
+ * - `startM`: where the lap starts on the line, since each logger has its own timing line
+ * - `distanceM`: each point's distance from there, non-decreasing from 0 to the layout's length
+ * - `offsetM`: how far the trace deviates from the line, without its worst 2 % of points
+ */
+export function alignTrace(layout, trace) {
+  const drivenM = trace.distanceM;
+  const maxErrorM = layout.lengthM * MAX_LENGTH_ERROR;
+  const errorM = drivenM.at(-1) - layout.lengthM;
+  if (errorM < -maxErrorM || errorM > maxErrorM + EXTRA_LENGTH_M) {
+    return null;
+  }
+  const path = getLineProjection(layout).toPath(trace);
+  const alignment = projectPath(layout, path, drivenM);
+  if (alignment?.offsetM <= getScaleByLength(layout.lengthM).smoothingM) {
+    return alignment;
+  }
+  // GPS drift shifts a whole lap by a few meters, which on a small track is the width of a hairpin.
+  const correctedPath = removeDrift(layout, path, drivenM);
+  const correctedAlignment = correctedPath && projectPath(layout, correctedPath, drivenM);
+  return findMinBy([alignment, correctedAlignment].filter(Boolean), ({ offsetM }) => offsetM);
 }

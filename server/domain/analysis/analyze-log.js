@@ -21,13 +21,13 @@ const MIN_DISTANCE_RATIO = 0.95;
 const MIN_TIME_RATIO = 0.75;
 
 const getDurationMs = (span) => span.endMs - span.startMs;
-const isTimed = (span) => span.type === 'flying' && getDurationMs(span) >= MIN_LAP_TIME_MS;
+const isFlying = (span) => span.type === 'flying' && getDurationMs(span) >= MIN_LAP_TIME_MS;
 
 /** Returns the whole flying laps of the usual length, the fastest first. */
 function listReferenceSpans(spans) {
   const wholeSpans = spans.filter(
     (span) =>
-      isTimed(span) &&
+      isFlying(span) &&
       span.isCovered &&
       !span.hasGap &&
       span.drivenM >= MIN_LAYOUT_LENGTH_M &&
@@ -45,7 +45,7 @@ function listReferenceSpans(spans) {
     : [];
 }
 
-/** Returns how far the nearest of the fastest laps strays from `layout`. */
+/** Returns how far the nearest of the fastest laps deviates from `layout`. */
 function measureOffsetM(samples, spans, layout) {
   const offsetsM = listReferenceSpans(spans)
     .slice(0, MATCH_LAP_COUNT)
@@ -73,11 +73,12 @@ function* matchLayout({ samples, log, fileSpans }, layouts) {
 
 /** Without a layout, only the other laps of the file can show that one is too short. */
 function createShortLapTest(spans) {
-  const timedSpans = spans.filter(isTimed);
-  const medianTimeMs = getMedian(timedSpans.map(getDurationMs));
-  const medianDrivenM = getMedian(timedSpans.filter((s) => s.isCovered).map((s) => s.drivenM));
+  const flyingSpans = spans.filter(isFlying);
+  const medianTimeMs = getMedian(flyingSpans.map(getDurationMs));
+  const coveredSpans = flyingSpans.filter((span) => span.isCovered);
+  const medianDrivenM = getMedian(coveredSpans.map((span) => span.drivenM));
   return (span) =>
-    !isTimed(span) ||
+    !isFlying(span) ||
     (span.isCovered && medianDrivenM > 0
       ? span.drivenM < medianDrivenM * MIN_DISTANCE_RATIO
       : getDurationMs(span) < medianTimeMs * MIN_TIME_RATIO);
@@ -89,6 +90,8 @@ function createLap(samples, span, { layout, isTooShort }) {
     type: span.type,
     startMs: span.startMs,
     timeMs: getDurationMs(span),
+    isTimedPitLap:
+      span.type !== 'flying' && span.isLineToLine && getDurationMs(span) >= MIN_LAP_TIME_MS,
     invalidReason: null,
     maxSpeedKph: trace && roundToTenth(getExtent(trace.speedKph).max),
     profile: null,
@@ -157,13 +160,4 @@ export function* analyzeLog(log, { layouts = [] } = {}) {
   }
   const laps = yield* createLaps(samples, match.spans, match.layout);
   return { layout: match.layout, isNewLayout: false, laps };
-}
-
-/** Runs a generator to its end, and returns its result. */
-export function runSteps(steps) {
-  let step = steps.next();
-  while (!step.done) {
-    step = steps.next();
-  }
-  return step.value;
 }

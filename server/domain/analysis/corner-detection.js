@@ -27,7 +27,7 @@ function measureLap(layout, { trace, profile }, stepCount) {
   const spacingM = lengthM / stepCount;
   const sampleSpacingM = lengthM / trace.distanceM.length;
   const sigma = Math.max(getScaleByLength(lengthM).smoothingM, sampleSpacingM / 3) / spacingM;
-  const resample = (values) => resampleEvenly(trace.distanceM, values, stepCount);
+  const resampleToGrid = (values) => resampleEvenly(trace.distanceM, values, stepCount);
   // Smoothing steps, not positions, keeps the offset between the lap's two ends out of the result.
   const smoothSteps = (values) =>
     smoothValues(
@@ -37,9 +37,12 @@ function measureLap(layout, { trace, profile }, stepCount) {
     );
 
   const path = getLineProjection(layout).toPath(trace);
-  const [stepsX, stepsY] = [smoothSteps(resample(path.x)), smoothSteps(resample(path.y))];
+  const [stepsX, stepsY] = [
+    smoothSteps(resampleToGrid(path.x)),
+    smoothSteps(resampleToGrid(path.y)),
+  ];
   const headings = stepsX.map((stepX, index) => Math.atan2(stepsY[index], stepX));
-  const speedsKph = resample(trace.speedKph).subarray(0, stepCount);
+  const speedsKph = resampleToGrid(trace.speedKph).subarray(0, stepCount);
   const lateralG = headings.map((heading, index) => {
     const previousHeading = headings.at(isClosed ? index - 1 : Math.max(0, index - 1));
     const curvature = wrapSigned(heading - previousHeading, 2 * Math.PI) / spacingM;
@@ -47,8 +50,8 @@ function measureLap(layout, { trace, profile }, stepCount) {
   });
 
   const shift = Math.round(profile.startM / spacingM);
-  const rotate = (values) => values.map((_, index) => values[wrap(index - shift, stepCount)]);
-  return { speedsKph: rotate(speedsKph), lateralG: rotate(lateralG) };
+  const rotateValues = (values) => values.map((_, index) => values[wrap(index - shift, stepCount)]);
+  return { speedsKph: rotateValues(speedsKph), lateralG: rotateValues(lateralG) };
 }
 
 /** Returns the same-sign ranges `{ start, end, sign }` of `lateralG`, joined across short gaps. */
@@ -110,8 +113,11 @@ export function* detectCorners(layout, laps) {
   // A circuit is scanned from a straight point, so that no corner is cut in two at the start line.
   const smoothedG = smoothValues(medianLateralG.map(Math.abs), scale.cornerGapM / spacingM, true);
   const shift = isClosed ? findMinBy(smoothedG.keys(), (index) => smoothedG[index]) : 0;
-  const rotate = (values) => values.map((_, index) => values[(index + shift) % stepCount]);
-  const medians = { speedsKph: rotate(medianSpeedsKph), lateralG: rotate(medianLateralG) };
+  const rotateValues = (values) => values.map((_, index) => values[(index + shift) % stepCount]);
+  const medians = {
+    speedsKph: rotateValues(medianSpeedsKph),
+    lateralG: rotateValues(medianLateralG),
+  };
   const toLineM = (index) => Math.floor(((index + shift) % stepCount) * spacingM);
 
   // Sparse samples blur each corner into the gap beside it.

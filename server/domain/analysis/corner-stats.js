@@ -46,7 +46,7 @@ export function getCornerStats(layout, lap) {
   return isLapOnLayout(layout, lap) ? measureCorners(layout, lap, listCornerZones(layout)) : [];
 }
 
-const subtract = (a, b) => (a === null || b === null ? null : roundToTenth(a - b));
+const getDifference = (a, b) => (a === null || b === null ? null : roundToTenth(a - b));
 
 /** Adds `lap` minus `referenceLap` to its corners. A positive `brakeDeltaM` brakes earlier. */
 export function compareCorners(layout, lap, referenceLap) {
@@ -55,9 +55,9 @@ export function compareCorners(layout, lap, referenceLap) {
   return corners.map((corner, index) => ({
     ...corner,
     deltaMs: corner.timeMs - references[index].timeMs,
-    minSpeedDeltaKph: subtract(corner.minSpeedKph, references[index].minSpeedKph),
-    exitSpeedDeltaKph: subtract(corner.exitSpeedKph, references[index].exitSpeedKph),
-    brakeDeltaM: subtract(corner.brakeM, references[index].brakeM),
+    minSpeedDeltaKph: getDifference(corner.minSpeedKph, references[index].minSpeedKph),
+    exitSpeedDeltaKph: getDifference(corner.exitSpeedKph, references[index].exitSpeedKph),
+    brakeDeltaM: getDifference(corner.brakeM, references[index].brakeM),
   }));
 }
 
@@ -129,7 +129,7 @@ export function summarizeCorners(layout, laps) {
       typicalPass,
       bestPassLap: getLap(bestPass),
       typicalPassLap: getLap(
-        findMinBy(otherPasses, (p) => Math.abs(p.timeMs - typicalPass.timeMs)),
+        findMinBy(otherPasses, (pass) => Math.abs(pass.timeMs - typicalPass.timeMs)),
       ),
       timeLostMs: Math.round(typicalPass.timeMs - bestPass.timeMs),
       speedClass: getSpeedClass(corner.minSpeedKph / topSpeedKph),

@@ -2,7 +2,7 @@
 import { findFloorIndex, findMinBy, getMedian, getQuantile } from './numeric.js';
 import { RADIANS_PER_DEGREE } from './projection.js';
 import { getLinePoint, getLineProjection } from './reference-line.js';
-import { MAX_GAP_MS, surveyValues } from './samples.js';
+import { MAX_GAP_MS, sampleEvenly } from './samples.js';
 import { getScaleByDiagonal, getScaleByLength } from './track-scale.js';
 
 export const MIN_LAP_TIME_MS = 10_000;
@@ -31,18 +31,18 @@ export function findCrossingTimes({ timeMs, x, y, speedKph }, gate) {
     const aheadM = (x[index] - gateX) * directionX + (y[index] - gateY) * directionY;
     if (previousAheadM < 0 && aheadM >= 0) {
       const fraction = previousAheadM / (previousAheadM - aheadM);
-      const interpolate = (values) =>
+      const interpolateAtGate = (values) =>
         values[index - 1] + (values[index] - values[index - 1]) * fraction;
       const lateralM =
-        (interpolate(x) - gateX) * directionY - (interpolate(y) - gateY) * directionX;
+        (interpolateAtGate(x) - gateX) * directionY - (interpolateAtGate(y) - gateY) * directionX;
 
       if (
         Math.abs(lateralM) <= halfWidthM &&
-        interpolate(speedKph) > MIN_CROSSING_SPEED_KPH &&
+        interpolateAtGate(speedKph) > MIN_CROSSING_SPEED_KPH &&
         timeMs[index] - timeMs[index - 1] <= MAX_GAP_MS
       ) {
         addCrossing(crossings, {
-          timeMs: Math.round(interpolate(timeMs)),
+          timeMs: Math.round(interpolateAtGate(timeMs)),
           offsetM: Math.abs(lateralM),
         });
       }
@@ -62,7 +62,7 @@ export function getLayoutGate(layout, samples) {
 }
 
 function estimateHalfWidthM({ x, y, speedKph }) {
-  const indexes = surveyValues(x.length, (index) => index);
+  const indexes = sampleEvenly(x.length, (index) => index);
   const medianSpeedKph = getMedian(indexes.map((index) => speedKph[index]));
   const fastIndexes = indexes.filter((index) => speedKph[index] >= medianSpeedKph);
   const [widthM, heightM] = [x, y].map((coordinates) => {

@@ -1,4 +1,4 @@
-export { analyzeLog, runSteps } from './analyze-log.js';
+export { analyzeLog } from './analyze-log.js';
 export { compareCorners, getCornerStats, summarizeCorners } from './corner-stats.js';
 export { findCornerAt, listCorners, listCornerZones, listSectors } from './corners.js';
 export { extractFindings, getFindingsKey } from './findings.js';
@@ -11,6 +11,7 @@ export {
   getBestSectorTimesMs,
   getSectorTimesMs,
   isLapOnLayout,
+  isTimedLap,
   isValidLap,
   listRepresentativeLaps,
 } from './lap-stats.js';
@@ -29,5 +30,7 @@ export {
   listLinePoints,
   normalizeDistanceM,
 } from './reference-line.js';
+export { runSteps } from './run-steps.js';
 export { compareSeason, MAX_COMPARED_SESSION_COUNT } from './season.js';
+export { numberSessionLaps } from './session-laps.js';
 export { getCornerLabel, isSummaryGrounded, writeAdvice, writeSummary } from './summary.js';

@@ -44,15 +44,15 @@ function addPartialSpans(samples, spans) {
   if (spans.length === 0) {
     return [{ startMs: firstMs, endMs: lastMs, type: 'out' }];
   }
-  const isWorthKeeping = ({ startMs, endMs }) =>
+  const isLongEnough = ({ startMs, endMs }) =>
     endMs - startMs >= MIN_LAP_TIME_MS &&
     getDistanceM(samples, endMs) - getDistanceM(samples, startMs) >= MIN_PARTIAL_LAP_M;
   const outSpan = { startMs: firstMs, endMs: spans[0].startMs, type: 'out', isPartial: true };
   const inSpan = { startMs: spans.at(-1).endMs, endMs: lastMs, type: 'in', isPartial: true };
-  return [...[outSpan].filter(isWorthKeeping), ...spans, ...[inSpan].filter(isWorthKeeping)];
+  return [...[outSpan].filter(isLongEnough), ...spans, ...[inSpan].filter(isLongEnough)];
 }
 
-/** Gives a type to each span that has none, from its stops and from passages of the pit lane. */
+/** A span without a type runs from line to line. Its stops and pit lane passages give it one. */
 function classifySpans(samples, spans) {
   const getSpeedKph = (timeMs) => interpolateAtKey(samples.timeMs, samples.speedKph, timeMs);
   const lineSpeedsKph = spans
@@ -77,7 +77,11 @@ function classifySpans(samples, spans) {
     return isPitPassage(span, spans[index + 1]) || span.stopRatios.length > 0 ? 'in' : 'flying';
   }
 
-  return spans.map((span, index) => ({ ...span, type: span.type ?? getType(span, index) }));
+  return spans.map((span, index) => ({
+    ...span,
+    type: span.type ?? getType(span, index),
+    isLineToLine: !span.type,
+  }));
 }
 
 /** Completes timed spans with the out lap and the in lap, and describes and classifies them all. */

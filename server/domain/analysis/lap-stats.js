@@ -4,6 +4,11 @@ import { getElapsedMs } from './profile.js';
 
 const REPRESENTATIVE_RATIO = 1.07;
 
+/** A timed lap runs once round from line to line, also when it crosses the line in the pit lane. */
+export function isTimedLap(lap) {
+  return lap.type === 'flying' ? lap.invalidReason !== 'length' : Boolean(lap.isTimedPitLap);
+}
+
 /** Only a whole flying lap that nobody excluded counts. */
 export function isValidLap(lap) {
   return lap.type === 'flying' && !lap.invalidReason && !lap.isExcluded;

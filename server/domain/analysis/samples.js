@@ -9,19 +9,19 @@ const POSITION_NOISE_M = 10;
 const LOW_RATE_INTERVAL_MS = 210;
 const MIN_MOVING_SPEED_KPH = 5;
 const SAMPLES_PER_STEP = 8192;
-const SURVEY_SAMPLE_COUNT = 2001;
+const MAX_STATISTIC_SAMPLE_COUNT = 2001;
 
-export const OPTIONAL_CHANNELS = ['rpm', 'brake', 'throttle', 'gear'];
+const OPTIONAL_CHANNELS = ['rpm', 'brake', 'throttle', 'gear'];
 
 /** Returns `getValue(index)` for evenly spread indexes below `count`, for a cheap statistic. */
-export function surveyValues(count, getValue) {
-  const length = Math.min(count, SURVEY_SAMPLE_COUNT);
+export function sampleEvenly(count, getValue) {
+  const length = Math.min(count, MAX_STATISTIC_SAMPLE_COUNT);
   return Array.from({ length }, (_, index) => getValue(Math.floor((index * count) / length)));
 }
 
 function createMedianProjection({ lat, lon }) {
   const [latitude, longitude] = [lat, lon].map((values) =>
-    getMedian(surveyValues(values.length, (index) => values[index])),
+    getMedian(sampleEvenly(values.length, (index) => values[index])),
   );
   return createProjection(latitude, longitude);
 }
@@ -88,19 +88,19 @@ export function* prepareSamples({ samples: columns }) {
   const projection = columns.lat ? createMedianProjection(columns) : null;
   const path = projection?.toPath({ latitude: columns.lat, longitude: columns.lon });
   const indexes = yield* selectIndexes(columns, path);
-  const pick = (values) => pickValues(values, indexes);
+  const pickSelected = (values) => pickValues(values, indexes);
 
-  const timeMs = pick(columns.t);
-  const intervalsMs = surveyValues(timeMs.length - 1, (index) => timeMs[index + 1] - timeMs[index]);
+  const timeMs = pickSelected(columns.t);
+  const intervalsMs = sampleEvenly(timeMs.length - 1, (index) => timeMs[index + 1] - timeMs[index]);
   const intervalMs = getMedian(intervalsMs);
   const samples = {
     timeMs,
-    speedKph: pick(columns.speed),
-    latitude: pick(columns.lat),
-    longitude: pick(columns.lon),
-    x: pick(path?.x),
-    y: pick(path?.y),
-    ...Object.fromEntries(OPTIONAL_CHANNELS.map((name) => [name, pick(columns[name])])),
+    speedKph: pickSelected(columns.speed),
+    latitude: pickSelected(columns.lat),
+    longitude: pickSelected(columns.lon),
+    x: pickSelected(path?.x),
+    y: pickSelected(path?.y),
+    ...Object.fromEntries(OPTIONAL_CHANNELS.map((name) => [name, pickSelected(columns[name])])),
     projection,
     intervalMs,
     isLowRate: intervalMs > LOW_RATE_INTERVAL_MS,

@@ -23,7 +23,7 @@ export function extractTrace(samples, { startMs, endMs }) {
   const startIndex = findBoundaryIndex(samples, startMs);
   const endIndex = findBoundaryIndex(samples, endMs);
 
-  function extract(values, ArrayType = Float32Array, origin = 0) {
+  function extractChannel(values, ArrayType = Float32Array, origin = 0) {
     if (!values) {
       return null;
     }
@@ -36,19 +36,19 @@ export function extractTrace(samples, { startMs, endMs }) {
     return result;
   }
 
-  const timeMs = extract(samples.timeMs, Float32Array, startMs);
+  const timeMs = extractChannel(samples.timeMs, Float32Array, startMs);
   timeMs[0] = Math.max(0, timeMs[0]);
   timeMs[innerCount + 1] = Math.min(endMs - startMs, timeMs[innerCount + 1]);
   const startM = interpolateAtIndex(samples.distanceM, startIndex);
   return {
     timeMs,
-    distanceM: extract(samples.distanceM, Float32Array, startM),
-    speedKph: extract(samples.speedKph),
-    latitude: extract(samples.latitude, Float64Array),
-    longitude: extract(samples.longitude, Float64Array),
-    rpm: extract(samples.rpm),
-    brake: extract(samples.brake),
-    throttle: extract(samples.throttle),
-    gear: extract(samples.gear)?.map(Math.round) ?? null,
+    distanceM: extractChannel(samples.distanceM, Float32Array, startM),
+    speedKph: extractChannel(samples.speedKph),
+    latitude: extractChannel(samples.latitude, Float64Array),
+    longitude: extractChannel(samples.longitude, Float64Array),
+    rpm: extractChannel(samples.rpm),
+    brake: extractChannel(samples.brake),
+    throttle: extractChannel(samples.throttle),
+    gear: extractChannel(samples.gear)?.map(Math.round) ?? null,
   };
 }

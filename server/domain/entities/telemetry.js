@@ -34,6 +34,7 @@ const telemetryFile = defineEntity({
 
 // Only the parse job creates laps. `sessionId` is the run that a lap counts for, and `startMs` is
 // measured from its file's `startedAt`. `traceKey` is null for a lap without samples.
+// `isTimedPitLap` marks an in lap or an out lap that runs from line to line.
 const lap = defineEntity({
   name: 'lap',
   table: 'laps',
@@ -45,6 +46,7 @@ const lap = defineEntity({
     type: 'flying',
     startMs: 0,
     timeMs: 0,
+    isTimedPitLap: false,
     invalidReason: null,
     maxSpeedKph: null,
     profile: null,
@@ -55,7 +57,8 @@ const lap = defineEntity({
   permissions: { update: 'track:write' },
   listDependencies: ({ record }) => [{ entity: 'session', id: record.sessionId }],
   validate({ record, nextRecord, context }) {
-    const [from, to] = [record, nextRecord].map((r) => context.getRecord('session', r.sessionId));
+    const from = context.getRecord('session', record.sessionId);
+    const to = context.getRecord('session', nextRecord.sessionId);
     if (from && to && from.eventId !== to.eventId) {
       throw new DomainError('invalid', `session ${to.id} is not part of event ${from.eventId}`);
     }

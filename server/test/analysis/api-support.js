@@ -8,7 +8,7 @@ export async function createSessionWithLaps(owner, options) {
   const session = await owner.createRecord('session', { ...SESSION, eventId: event.id });
   const logFile = simulateLogFile({ lapCount: 3, sampleRateHz: 5, weakCorner: 7, ...options });
   const { laps } = await uploadTelemetry(owner, session.id, logFile);
-  return { sessionId: session.id, laps, layoutId: laps[1].layoutId };
+  return { eventId: event.id, sessionId: session.id, laps, layoutId: laps[1].layoutId };
 }
 
 export function waitForAnalysis(client, sessionId, status = 'ready') {

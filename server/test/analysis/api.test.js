@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { simulateLogFile } from '../../dev/simulator/index.js';
+import { uploadTelemetry } from '../../dev/upload-telemetry.js';
+import { SESSION } from '../support/records.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { createSessionWithLaps, waitForAnalysis } from './api-support.js';
 
@@ -40,6 +43,29 @@ test('excluding all laps but one empties the summary', async () => {
   await owner.updateRecord('lap', laps[2].id, { isExcluded: true });
 
   assert.ok(await owner.waitForRecord('analysis', sessionId, ({ summary }) => summary === ''));
+});
+
+test('the laps of a deleted run return to the summary of their file’s session', async () => {
+  const { owner, eventId, sessionId, laps } = await createTeamWithSession();
+  const run = await owner.createRecord('session', { ...SESSION, eventId });
+  await owner.updateRecord('lap', laps[1].id, { sessionId: run.id });
+  await owner.updateRecord('lap', laps[2].id, { sessionId: run.id });
+  await owner.waitForRecord('analysis', sessionId, ({ summary }) => summary === '');
+
+  await owner.deleteRecord('session', run.id);
+
+  const hasFindings = ({ summary }) => summary.startsWith('Turn 7 costs');
+  assert.ok(await owner.waitForRecord('analysis', sessionId, hasFindings));
+});
+
+test('the summary numbers the laps of a second file after those of the first', async () => {
+  const { owner, sessionId } = await createTeamWithSession();
+  const fasterRun = { lapCount: 2, pace: 0.97, startedAt: '2027-05-15T07:30:00Z' };
+
+  await uploadTelemetry(owner, sessionId, simulateLogFile(fasterRun));
+
+  const hasSecondFileLap = ({ summary }) => /lap [78]\b/.test(summary);
+  assert.ok(await owner.waitForRecord('analysis', sessionId, hasSecondFileLap));
 });
 
 test('a renamed corner reaches the summary', async () => {

@@ -32,7 +32,7 @@ for (const startM of [0, 930]) {
   });
 
   test(`with the line at ${startM} m, the corner deltas add up to the lap time difference`, () => {
-    const deltasMs = compareCorners(movedLayout, firstLap, secondLap).map((c) => c.deltaMs);
+    const deltasMs = compareCorners(movedLayout, firstLap, secondLap).map(({ deltaMs }) => deltaMs);
 
     assert.equal(getSum(deltasMs), firstLap.timeMs - secondLap.timeMs);
   });

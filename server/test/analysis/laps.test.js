@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { analyzeLog, calculateConsistency, findBestLap } from '@outlap/domain/analysis';
+import { analyzeLog, calculateConsistency, findBestLap, isTimedLap } from '@outlap/domain/analysis';
 import fc from 'fast-check';
 import { simulateLog } from '../../dev/simulator/index.js';
 import { analyzeWith, assertNear, createCircleLog, listFlyingLaps, mapColumns } from './support.js';
@@ -99,6 +99,20 @@ test('a passage of the pit lane makes an in lap and an out lap', () => {
   const { laps } = analyzeWith(createCircleLog({ durationMs: 175_000, getSpeedMps }));
 
   assert.deepEqual(listTypes(laps), ['flying', 'in', 'out', 'flying']);
+});
+
+test('a lap that crosses the line in the pit lane is a timed lap', () => {
+  const getSpeedMps = (_timeMs, distanceM) => (distanceM > 2960 ? 8 : 25);
+
+  const { laps } = analyzeWith(createCircleLog({ durationMs: 145_000, getSpeedMps }));
+
+  assert.deepEqual(listTypes(laps.filter(isTimedLap)), ['flying', 'flying', 'in']);
+});
+
+test('the partial laps at both ends of a log are not timed laps', () => {
+  const { laps } = analyzeWith(simulateLog({ lapCount: 2 }));
+
+  assert.deepEqual(laps.map(isTimedLap), [false, true, true, false]);
 });
 
 test('a stop in the middle of a lap leaves its neighbors flying', () => {

@@ -136,3 +136,24 @@ test('laps from a gate are timed at the moved start line', () => {
 
   assertNear(movedLaps[2].profile.startM, 300, 1);
 });
+
+test('laps shifted by GPS drift still follow the layout of a small track', () => {
+  const { samples, gate, lapTimesMs } = simulateLog({ lapCount: 3, sampleRateHz: 25 });
+  const [, ...fullSizeLaps] = analyzeWith({ samples, gate, statedLaps: [] }).laps;
+  const statedLaps = lapTimesMs.map((timeMs, index) => {
+    const { startMs } = fullSizeLaps[index];
+    return { startMs, endMs: startMs + timeMs, type: null };
+  });
+  // A sixteenth of the circuit is 200 m long, and 0.00003 degrees on both axes are 4 m.
+  const createSmallLog = (driftDeg) =>
+    mapColumns({ samples, statedLaps }, (values, name) =>
+      name in gate
+        ? values.map((degrees) => gate[name] + (degrees - gate[name]) / 16 + driftDeg)
+        : values,
+    );
+  const smallLayout = analyzeWith(createSmallLog(0)).layout;
+
+  const result = analyzeWith(createSmallLog(0.00003), [smallLayout]);
+
+  assert.equal(result.layout, smallLayout);
+});

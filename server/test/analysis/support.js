@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { analyzeLog, createProjection, runSteps } from '@outlap/domain/analysis';
 import { simulateLog } from '../../dev/simulator/index.js';
 
-export const CIRCLE_LENGTH_M = 1000;
+const CIRCLE_LENGTH_M = 1000;
 const CIRCLE_RADIUS_M = CIRCLE_LENGTH_M / (2 * Math.PI);
 
 export const analyzeWith = (log, layouts = []) => runSteps(analyzeLog(log, { layouts }));

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { writeRaceChronoV1Csv } from '../../dev/logger-files/csv-writers.js';
+import { writeRaceChronoV1Csv, writeRaceStudio2Csv } from '../../dev/logger-files/csv-writers.js';
 import {
   createCircleRecording,
   DIALECTS,
@@ -8,7 +8,13 @@ import {
   writeLoggerFile,
 } from '../../dev/logger-files/index.js';
 import { getCirclePosition } from '../../dev/logger-files/recording.js';
-import { analyzeBytes, listStatedTimesMs, parseBytes, parseLines } from './support.js';
+import {
+  analyzeBytes,
+  listFlyingTimesMs,
+  listStatedTimesMs,
+  parseBytes,
+  parseLines,
+} from './support.js';
 
 const recording = createCircleRecording();
 const midnightRecording = createCircleRecording({ startedAt: '2027-05-15T23:59:30Z' });
@@ -70,6 +76,43 @@ for (const dialect of ['xrk', 'vbox', 'nmea', 'gpx', 'raceChronoCsv', 'raceBoxCs
     assert.equal(new Date(startedAtMs).toISOString(), '2027-05-15T07:00:00.000Z');
   });
 }
+
+describe('Race Studio 2 CSV', () => {
+  const log = parseLines(writeRaceStudio2Csv(recording));
+
+  test('gives the laps of its one cell of markers', () => {
+    assert.deepEqual(listStatedTimesMs(log), THREE_LAPS);
+  });
+
+  test('gives no sample for its row of channel numbers', () => {
+    assert.deepEqual([log.samples.t.length, log.samples.speed[0]], [1051, 72]);
+  });
+
+  test('names the track and the driver', () => {
+    assert.deepEqual([log.trackName, log.driverName], ['Lakeside', 'Luca Dorn']);
+  });
+});
+
+describe('MoTeC CSV with GPS', () => {
+  const { layout, laps } = analyzeBytes(writeLoggerFile('motecCsv', recording, { hasGps: true }));
+
+  test('gives the laps of its markers', () =>
+    assert.deepEqual(listFlyingTimesMs(laps), THREE_LAPS));
+
+  test('gives a layout', () => assert.equal(Math.round(layout.lengthM), 600));
+});
+
+describe('NMEA with GGA sentences only', () => {
+  const { log, laps } = analyzeBytes(writeLoggerFile('nmea', recording, { sentenceType: 'GGA' }));
+
+  test('derives the speed', () => assert.equal(Math.round(log.samples.speed[500]), 72));
+
+  test('gives a 30 s flying lap', () => {
+    assert.equal(Math.round(listFlyingTimesMs(laps)[0] / 10), 3000);
+  });
+
+  test('states no start time', () => assert.equal(log.startedAtMs, null));
+});
 
 describe('VBO gates', () => {
   const center = getCirclePosition(10_000);

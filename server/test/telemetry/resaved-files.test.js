@@ -10,7 +10,7 @@ const CSV_DIALECTS = Object.keys(LINE_WRITERS).filter(
   (dialect) => dialect.endsWith('Csv') && dialect !== 'alfanoCsv',
 );
 
-function resave(lines, { delimiter = ',', convertCell = (cell) => cell, isPadded = false }) {
+function resaveLines(lines, { delimiter = ',', convertCell = (cell) => cell, isPadded = false }) {
   const rows = Papa.parse(lines.join('\n'), { delimiter: ',' }).data;
   const width = isPadded ? Math.max(...rows.map((cells) => cells.length)) + 2 : 0;
   const padRow = (cells) => [...cells, ...Array(Math.max(0, width - cells.length)).fill('')];
@@ -19,20 +19,25 @@ function resave(lines, { delimiter = ',', convertCell = (cell) => cell, isPadded
 
 const toDecimalComma = (cell) => cell.replace(/^(-?\d+)\.(\d+)$/, '$1,$2');
 const toGrouped = (cell) => cell.replace(/^(\d)(\d{3})$/, '$1,$2');
+const toFullWidth = (text) =>
+  text.replace(/\d/g, (digit) => String.fromCharCode(0xff10 + Number(digit)));
 const joinLines = (lines) => lines.join('\n');
 
 const VARIANTS = {
   'semicolons and decimal commas': (lines) =>
-    joinLines(resave(lines, { delimiter: ';', convertCell: toDecimalComma })),
-  'quoted decimal commas': (lines) => joinLines(resave(lines, { convertCell: toDecimalComma })),
-  'digit grouping': (lines) => joinLines(resave(lines, { convertCell: toGrouped })),
+    joinLines(resaveLines(lines, { delimiter: ';', convertCell: toDecimalComma })),
+  'quoted decimal commas': (lines) =>
+    joinLines(resaveLines(lines, { convertCell: toDecimalComma })),
+  'digit grouping': (lines) => joinLines(resaveLines(lines, { convertCell: toGrouped })),
   'typographic minus signs': (lines) => joinLines(lines).replace(/-(122\.)/g, '−$1'),
-  tabs: (lines) => joinLines(resave(lines, { delimiter: '\t' })),
-  'padded rows': (lines) => joinLines(resave(lines, { isPadded: true })),
+  tabs: (lines) => joinLines(resaveLines(lines, { delimiter: '\t' })),
+  'padded rows': (lines) => joinLines(resaveLines(lines, { isPadded: true })),
   'upper case': (lines) => joinLines(lines).toUpperCase(),
   'title rows': (lines) => joinLines(['Round 3, practice 2', '', ...lines]),
   'empty rows': (lines) => lines.join('\n\n'),
   'carriage returns': (lines) => lines.join('\r'),
+  'full-width digits': (lines) =>
+    joinLines([...lines.slice(0, -500), ...lines.slice(-500).map(toFullWidth)]),
   'a byte-order mark': (lines) => `\ufeff${joinLines(lines)}`,
   'UTF-16': (lines) => Buffer.from(`\ufeff${joinLines(lines)}`, 'utf16le'),
 };
@@ -58,7 +63,7 @@ for (const dialect of [...CSV_DIALECTS, 'raceCapture']) {
 }
 
 function parseWithCells(dialect, convertCell) {
-  return parseLines(resave(LINE_WRITERS[dialect](recording), { convertCell }));
+  return parseLines(resaveLines(LINE_WRITERS[dialect](recording), { convertCell }));
 }
 
 test('Harry’s times that lost their hours give the same laps', () => {
@@ -66,6 +71,56 @@ test('Harry’s times that lost their hours give the same laps', () => {
     cell.replace(/^\d\d:(\d\d:\d\d\.\d)\d+$/, '$1'),
   );
   assert.deepEqual(listStatedTimesMs(log), [30_000, 30_000, 30_000]);
+});
+
+function parseThrottle(formatThrottle) {
+  const rows = recording.rows.map(({ t, lat, lon, throttle }) =>
+    [t / 1000, lat, lon, formatThrottle(throttle)].join(),
+  );
+  return parseLines(['time,lat,lon,throttle', ...rows]).samples.throttle;
+}
+
+const THROTTLE_FORMATS = {
+  'a percent sign': (percent) => `${percent}%`,
+  'a unit after a no-break space': (percent) => `${percent}.0\u00a0%`,
+  'full-width digits': (percent) => toFullWidth(String(percent)),
+};
+
+for (const [description, formatThrottle] of Object.entries(THROTTLE_FORMATS)) {
+  test(`a channel whose cells have ${description} keeps its values`, () => {
+    assert.deepEqual([...parseThrottle(formatThrottle).slice(9, 11)], [0, 100]);
+  });
+}
+
+test('a channel of a switch’s states gives 0 and 1', () => {
+  const throttle = parseThrottle((percent) => (percent > 0 ? 'ON' : 'OFF'));
+  assert.deepEqual([...throttle.slice(9, 11)], [0, 1]);
+});
+
+test('a channel of numbers that cannot be read is named', () => {
+  assert.throws(() => parseThrottle((percent) => `${percent} of 100`), {
+    code: 'unreadable_value',
+    details: { column: 'throttle', value: '0 of 100' },
+  });
+});
+
+test('a column of words is not a channel', () => {
+  assert.equal(
+    parseThrottle(() => 'linear map'),
+    null,
+  );
+});
+
+test('UTF-16 needs no TextDecoder for it, which the phone lacks', (context) => {
+  const text = joinLines(LINE_WRITERS.genericCsv(recording));
+  const utf8Decoder = new TextDecoder();
+  context.mock.method(globalThis, 'TextDecoder', function createUtf8Decoder() {
+    return utf8Decoder;
+  });
+
+  const { samples } = parseBytes(Buffer.from(`\ufeff${text}`, 'utf16le').swap16());
+
+  assert.equal(samples.t.length, 1051);
 });
 
 test('an emptied lap number does not split its lap', () => {
@@ -103,8 +158,10 @@ test('positions rounded to three decimals are refused', () => {
 });
 
 test('positions that lost their decimal mark are refused', () => {
-  const mangle = (cell) => cell.replace(/\.(\d{7})$/, '$1');
-  assert.throws(() => parseWithCells('genericCsv', mangle), { code: 'invalid_positions' });
+  const removeDecimalMark = (cell) => cell.replace(/\.(\d{7})$/, '$1');
+  assert.throws(() => parseWithCells('genericCsv', removeDecimalMark), {
+    code: 'invalid_positions',
+  });
 });
 
 test('an unreadable column is named with an example', () => {

@@ -7,7 +7,7 @@ import { formatDeltaSec } from '../../utils/analysisFormat';
 import { joinParts } from '../../utils/format';
 import { DistanceCharts } from '../charts/DistanceCharts';
 import { Badge, Card, Column, Divider, Row, Text } from '../common';
-import { createPedalPanel, createSpeedPanel, hasSeries } from './lapPanels';
+import { applyLapColors, createPedalPanel, createSpeedPanel, hasSeries } from './lapPanels';
 
 const SPEED_CLASS_LABELS = { slow: 'Slow', medium: 'Medium', fast: 'Fast' };
 const VALUE_STYLE = { width: '30%' };
@@ -56,26 +56,31 @@ function PassTable({ corner, hasBrakePoints }) {
 
 /** Draws the best pass through the corner over a typical one. */
 function PassCharts({ layout, corner, cursor }) {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const units = useUnits();
   const { zone, bestPassLap: bestLap, typicalPassLap: typicalLap } = corner;
   const [bestTrace, typicalTrace] = useLapTraces([bestLap, typicalLap]).traces;
 
   const corners = useMemo(() => [corner], [corner]);
   const panels = useMemo(() => {
-    const laps = [
-      { lap: bestLap, trace: bestTrace, label: 'best pass', color: colors.best },
-      { lap: typicalLap, trace: typicalTrace, label: 'typical pass', color: colors.primary },
-    ].filter(({ lap }) => lap);
+    const laps = applyLapColors(
+      [
+        { lap: bestLap, trace: bestTrace, label: 'best pass' },
+        { lap: typicalLap, trace: typicalTrace, label: 'typical pass' },
+      ],
+      theme,
+    );
     const pedalPanels = ['brake', 'throttle'].map((name) =>
       createPedalPanel({ layout }, laps, name),
     );
     return [createSpeedPanel({ layout }, laps, units), ...pedalPanels].filter(hasSeries);
-  }, [layout, bestLap, bestTrace, typicalLap, typicalTrace, colors, units]);
+  }, [layout, bestLap, bestTrace, typicalLap, typicalTrace, theme, units]);
 
   return (
     <DistanceCharts
-      {...{ panels, corners, cursor }}
+      panels={panels}
+      corners={corners}
+      cursor={cursor}
       startM={Math.min(zone.startM, corner.startM)}
       endM={Math.max(zone.endM, corner.endM)}
     />

@@ -16,7 +16,10 @@ export function CornerTable({ corners, selectedId, onSelect }) {
   const styles = useStyles();
   const units = useUnits();
   const getSymbol = (quantity) => getUnit(quantity, units).symbol;
-  const headings = [...COLUMNS.map((c) => [c.title, getSymbol(c.quantity)]), ['Lost', 's']];
+  const headings = [
+    ...COLUMNS.map(({ title, quantity }) => [title, getSymbol(quantity)]),
+    ['Lost', 's'],
+  ];
 
   const tones = listDeltaTones(corners.map((corner) => corner.timeLostMs));
 

@@ -17,13 +17,13 @@ const NEXT_STYLE = { position: 'absolute', right: 0, bottom: 0 };
 function CornerBrowser({ sessionId, layout, corners, header, cornerNumber, onSelectNumber }) {
   const navigation = useNavigation();
   const scrollRef = useRef(null);
-  const corner = corners[cornerNumber - 1] ?? findMinBy(corners, (c) => -c.timeLostMs);
+  const corner = corners[cornerNumber - 1] ?? findMinBy(corners, ({ timeLostMs }) => -timeLostMs);
   const cursor = useCursor(corner.apexM);
   const deltasMs = useMemo(() => corners.map(({ timeLostMs }) => timeLostMs), [corners]);
   const zones = useMemo(() => corners.map(({ zone }) => zone), [corners]);
   useEffect(() => cursor.moveTo(corner.apexM), [cursor, corner.apexM]);
 
-  const stepBy = (step) =>
+  const selectNeighbor = (step) =>
     onSelectNumber(corners.at((corner.number - 1 + step) % corners.length).number);
 
   function selectFromTable({ number }) {
@@ -36,7 +36,10 @@ function CornerBrowser({ sessionId, layout, corners, header, cornerNumber, onSel
       {header}
       <Card style={{ paddingTop: SPACING.sm }}>
         <TimeLostMap
-          {...{ layout, deltasMs, zones, cursor }}
+          layout={layout}
+          deltasMs={deltasMs}
+          zones={zones}
+          cursor={cursor}
           height={170}
           selectedCornerId={corner.id}
           onSelectCorner={({ number }) => onSelectNumber(number)}
@@ -45,18 +48,20 @@ function CornerBrowser({ sessionId, layout, corners, header, cornerNumber, onSel
         <IconButton
           label="Previous corner"
           icon="chevron-back"
-          onPress={() => stepBy(-1)}
+          onPress={() => selectNeighbor(-1)}
           style={PREVIOUS_STYLE}
         />
         <IconButton
           label="Next corner"
           icon="chevron-forward"
-          onPress={() => stepBy(1)}
+          onPress={() => selectNeighbor(1)}
           style={NEXT_STYLE}
         />
       </Card>
       <CornerCard
-        {...{ layout, corner, cursor }}
+        layout={layout}
+        corner={corner}
+        cursor={cursor}
         tone={listDeltaTones(deltasMs)[corner.number - 1]}
         hasBrakePoints={corner.bestPassLap.profile.brakePointsM !== null}
       />

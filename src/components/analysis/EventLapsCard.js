@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { findMinBy } from '@outlap/domain/analysis';
+import { findMinBy, isTimedLap } from '@outlap/domain/analysis';
 import { Fragment } from 'react';
 import { getSessionName } from '../../config/labels';
 import { SPACING } from '../../theme';
@@ -11,16 +11,28 @@ import {
   joinParts,
 } from '../../utils/format';
 import { TrackOutline } from '../charts/TrackOutline';
-import { Badge, Card, CarNumber, Column, Divider, IconCircle, ListRow, Row, Text } from '../common';
+import {
+  Badge,
+  Card,
+  CarNumber,
+  Column,
+  Divider,
+  Icon,
+  IconCircle,
+  ListRow,
+  Row,
+  Text,
+} from '../common';
+import { sortEntries } from './sessionEntries';
 
 const OUTLINE_SIZE = 52;
 
 function SessionResult({ entry: { bestLap, laps }, eventBestLap }) {
   if (!bestLap) {
     return laps.length > 0 ? (
-      <Badge label="No timed lap" />
+      <Badge label="No lap counts" />
     ) : (
-      <Badge label="Add data" icon="cloud-upload-outline" tone="primary" />
+      <Badge label="Add data" icon="add" tone="primary" />
     );
   }
   const isFastest = bestLap === eventBestLap;
@@ -36,16 +48,57 @@ function SessionResult({ entry: { bestLap, laps }, eventBestLap }) {
   );
 }
 
-/** One event with the best lap of each of its `entries` (see selectSessionEntries). */
-export function EventLapsCard({ event, entries }) {
-  const navigation = useNavigation();
-  const layout = entries.find((entry) => entry.layout)?.layout;
-  const getEventBestLap = (entry) =>
-    findMinBy(
-      entries.filter((other) => other.bestLap && other.layout === entry.layout),
-      (other) => other.bestLap.timeMs,
-    )?.bestLap;
+/** Only laps of one layout compare, so `layout` limits the search. */
+function findFastestLap(entries, layout) {
+  const bestLaps = entries
+    .filter((entry) => entry.bestLap && entry.layout === layout)
+    .map((entry) => entry.bestLap);
+  return findMinBy(bestLaps, (lap) => lap.timeMs);
+}
 
+function SessionRows({ entries }) {
+  const navigation = useNavigation();
+  return sortEntries(entries).map((entry) => {
+    const lapCount = entry.laps.filter(isTimedLap).length;
+    return (
+      <Fragment key={entry.session.id}>
+        <Divider />
+        <ListRow
+          leading={entry.car && <CarNumber number={entry.car.number} />}
+          title={getSessionName(entry.session)}
+          subtitle={joinParts(
+            entry.driver?.displayName,
+            lapCount > 0 && formatCount(lapCount, 'lap'),
+          )}
+          trailing={
+            <SessionResult entry={entry} eventBestLap={findFastestLap(entries, entry.layout)} />
+          }
+          onPress={() => navigation.navigate('SessionAnalysis', { sessionId: entry.session.id })}
+        />
+      </Fragment>
+    );
+  });
+}
+
+function CollapsedRow({ entries, layout, onExpand }) {
+  const fastestLap = findFastestLap(entries, layout);
+  return (
+    <>
+      <Divider />
+      <ListRow
+        title={`Show ${formatCount(entries.length, 'session')}`}
+        titleColor="primary"
+        value={fastestLap ? `Best ${formatLapTime(fastestLap.timeMs)}` : 'No lap times'}
+        trailing={<Icon name="chevron-down" size={18} color="textMuted" />}
+        onPress={onExpand}
+      />
+    </>
+  );
+}
+
+/** One event with the best lap of each of its `entries` (see selectSessionEntries), or of them all. */
+export function EventLapsCard({ event, entries, isExpanded, onExpand }) {
+  const layout = entries.find((entry) => entry.layout)?.layout;
   return (
     <Card isFlush style={{ paddingHorizontal: SPACING.lg }}>
       <Row gap="md" style={{ paddingVertical: SPACING.md }}>
@@ -63,21 +116,11 @@ export function EventLapsCard({ event, entries }) {
           <IconCircle name="flag-outline" tone="neutral" size={44} />
         )}
       </Row>
-      {entries.map((entry) => (
-        <Fragment key={entry.session.id}>
-          <Divider />
-          <ListRow
-            leading={entry.car && <CarNumber number={entry.car.number} />}
-            title={getSessionName(entry.session)}
-            subtitle={joinParts(
-              entry.driver?.displayName,
-              entry.laps.length > 0 && formatCount(entry.laps.length, 'lap'),
-            )}
-            trailing={<SessionResult entry={entry} eventBestLap={getEventBestLap(entry)} />}
-            onPress={() => navigation.navigate('SessionAnalysis', { sessionId: entry.session.id })}
-          />
-        </Fragment>
-      ))}
+      {isExpanded ? (
+        <SessionRows entries={entries} />
+      ) : (
+        <CollapsedRow entries={entries} layout={layout} onExpand={onExpand} />
+      )}
     </Card>
   );
 }

@@ -9,6 +9,8 @@ import { Button, Card, Icon, Notice, Row, Skeleton, Text, Touchable } from '../c
 import { SpeedMap, TimeLostMap } from './ColoredMaps';
 import { LapPicker } from './LapPicker';
 import {
+  applyLapColors,
+  createGearPanel,
   createLapDeltaPanel,
   createPedalPanel,
   createRpmPanel,
@@ -16,33 +18,33 @@ import {
   hasSeries,
 } from './lapPanels';
 
-const MAP_HEIGHT = 170;
+const MAP_HEIGHT = 156;
 const LINK_HIT_SLOP = 13;
 const NO_CORNERS = [];
 
 function ComparisonMap({ layout, reference, compared, ...props }) {
-  const [showsSpeed, setShowsSpeed] = useState(false);
+  const [isSpeedShown, setIsSpeedShown] = useState(false);
   const deltasMs = useMemo(
     () => compareCorners(layout, compared?.lap, reference.lap).map((corner) => corner.deltaMs),
     [layout, compared, reference],
   );
   const accessory = deltasMs.length > 0 && (
     <Touchable
-      label={showsSpeed ? 'Color the map by time lost' : 'Color the map by speed'}
+      label={isSpeedShown ? 'Color the map by time lost' : 'Color the map by speed'}
       hitSlop={LINK_HIT_SLOP}
-      onPress={() => setShowsSpeed(!showsSpeed)}
+      onPress={() => setIsSpeedShown(!isSpeedShown)}
     >
       <Row gap="xs">
         <Icon name="swap-horizontal" size={15} color="primary" />
         <Text variant="secondaryStrong" color="primary">
-          {showsSpeed ? 'Time lost' : 'Speed'}
+          {isSpeedShown ? 'Time lost' : 'Speed'}
         </Text>
       </Row>
     </Touchable>
   );
   const mapProps = { ...props, layout, accessory, height: MAP_HEIGHT };
 
-  return accessory && !showsSpeed ? (
+  return accessory && !isSpeedShown ? (
     <TimeLostMap deltasMs={deltasMs} {...mapProps} />
   ) : (
     <SpeedMap lap={reference.lap} {...mapProps} />
@@ -52,7 +54,7 @@ function ComparisonMap({ layout, reference, compared, ...props }) {
 /** Takes the result of useLapSelection, and draws its two laps on a map and in charts. */
 export function LapComparisonCard({ layout: sessionLayout, selection, initialCursorM }) {
   const { choices, reference, compared, selectReference, selectCompared } = selection;
-  const { colors } = useTheme();
+  const theme = useTheme();
   const units = useUnits();
   const cursor = useCursor(initialCursorM);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -63,16 +65,19 @@ export function LapComparisonCard({ layout: sessionLayout, selection, initialCur
 
   const [mainPanels, extraPanels] = useMemo(() => {
     const track = { layout, lengthM };
-    const laps = [
-      { ...reference, trace: referenceTrace, color: colors.best },
-      compared && { ...compared, trace: comparedTrace, color: colors.primary },
-    ].filter(Boolean);
+    const laps = applyLapColors(
+      [
+        { ...reference, trace: referenceTrace },
+        { ...compared, trace: comparedTrace },
+      ],
+      theme,
+    );
     const pedalPanels = ['throttle', 'brake'].map((name) => createPedalPanel(track, laps, name));
     return [
       [createSpeedPanel(track, laps, units), createLapDeltaPanel(track, laps)].filter(hasSeries),
-      [...pedalPanels, createRpmPanel(track, laps)].filter(hasSeries),
+      [...pedalPanels, createRpmPanel(track, laps), createGearPanel(track, laps)].filter(hasSeries),
     ];
-  }, [layout, lengthM, reference, referenceTrace, compared, comparedTrace, colors, units]);
+  }, [layout, lengthM, reference, referenceTrace, compared, comparedTrace, theme, units]);
 
   const expandButton = extraPanels.length > 0 && (
     <Button
@@ -89,7 +94,10 @@ export function LapComparisonCard({ layout: sessionLayout, selection, initialCur
     <Card style={{ gap: SPACING.xs, paddingTop: SPACING.sm }}>
       {layout && (
         <ComparisonMap
-          {...{ layout, reference, compared, cursor }}
+          layout={layout}
+          reference={reference}
+          compared={compared}
+          cursor={cursor}
           onSelectCorner={(corner) => cursor.moveTo(corner.apexM)}
         />
       )}

@@ -4,6 +4,7 @@ import {
   findBestLap,
   getBestSectorTimesMs,
   getSectorTimesMs,
+  isTimedLap,
   listCorners,
   listRepresentativeLaps,
   listSectors,
@@ -15,9 +16,9 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useRecord } from '../../hooks/useRecords';
 import { updateLaps } from '../../store/thunks/laps';
 import { SPACING, useTheme } from '../../theme';
-import { formatLapTime } from '../../utils/format';
+import { formatCount, formatLapTime } from '../../utils/format';
 import { LapTimeChart } from '../charts/LapTimeChart';
-import { Card, Column, ListBody, Row, SectionLabel, StatTile, Text } from '../common';
+import { Card, Column, Icon, ListBody, Row, SectionLabel, StatTile, Text } from '../common';
 import { LapRow, SectorTimes } from './LapRow';
 
 const MIN_CHART_LAP_COUNT = 3;
@@ -45,10 +46,21 @@ function describeSectors(layout) {
     .join(' · ');
 }
 
-/** Each file numbers its own laps. */
 function FileLabel({ fileId }) {
+  const file = useRecord('telemetryFile', fileId);
   return (
-    <SectionLabel icon="document-outline" label={useRecord('telemetryFile', fileId)?.fileName} />
+    <Row gap="xs">
+      <Icon name="document-outline" size={15} color="textMuted" />
+      <Text
+        variant="secondary"
+        color="textMuted"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={{ flex: 1 }}
+      >
+        {file?.fileName}
+      </Text>
+    </Row>
   );
 }
 
@@ -139,7 +151,7 @@ export function LapsTab({ layout, laps, header, selection, onCompare }) {
         <>
           {header}
           <PaceSummary laps={laps} bestLap={bestLap} />
-          {!hasSeveralFiles && <SectionLabel label="All laps" />}
+          <SectionLabel label={formatCount(laps.filter(isTimedLap).length, 'timed lap')} />
         </>
       }
       ItemSeparatorComponent={renderSeparator}
@@ -149,14 +161,18 @@ export function LapsTab({ layout, laps, header, selection, onCompare }) {
             <FileLabel fileId={lap.telemetryFileId} />
           )}
           <LapRow
-            {...{ lap, bestLap, bestTimesMs }}
+            lap={lap}
+            bestLap={bestLap}
+            bestTimesMs={bestTimesMs}
             sectorTimesMs={getSectorTimesMs(layout, lap)}
             onPress={openLap}
           />
         </Column>
       )}
       ListFooterComponent={
-        bestTimesMs?.length > 1 ? <IdealLapCard {...{ layout, laps, bestTimesMs }} /> : null
+        bestTimesMs?.length > 1 ? (
+          <IdealLapCard layout={layout} laps={laps} bestTimesMs={bestTimesMs} />
+        ) : null
       }
     />
   );

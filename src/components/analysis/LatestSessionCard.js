@@ -4,20 +4,23 @@ import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { getSessionName } from '../../config/labels';
 import { useUnits } from '../../hooks/useUnits';
-import { selectSessionFindings } from '../../store/selectors/analysis';
+import { selectSessionBestLap, selectSessionFindings } from '../../store/selectors/analysis';
 import { createUseStyles, RADII, SPACING } from '../../theme';
 import { formatLapTime, joinParts } from '../../utils/format';
 import { TrackOutline } from '../charts/TrackOutline';
 import { Column, Row, Text, Touchable } from '../common';
+import { getEntrySubtitle } from './sessionEntries';
 
 const MIN_WIDE_WIDTH = 360;
 
 /** The best lap of one entry of selectSessionEntries, and the corner with most to gain. */
-export function LatestSessionCard({ entry: { session, car, driver, bestLap, layout } }) {
+export function LatestSessionCard({ entry }) {
+  const { session, layout } = entry;
   const styles = useStyles();
   const navigation = useNavigation();
   const units = useUnits();
   const isNarrow = useWindowDimensions().width < MIN_WIDE_WIDTH;
+  const bestLap = useSelector((state) => selectSessionBestLap(state, session.id));
   const [finding] = useSelector((state) => selectSessionFindings(state, session.id));
 
   return (
@@ -34,7 +37,7 @@ export function LatestSessionCard({ entry: { session, car, driver, bestLap, layo
             {formatLapTime(bestLap.timeMs)}
           </Text>
           <Text variant="secondaryStrong" color="onAction" numberOfLines={1}>
-            {joinParts(car && `No. ${car.number}`, driver?.displayName, `Lap ${bestLap.number}`)}
+            {joinParts(getEntrySubtitle(entry), `Lap ${bestLap.number}`)}
           </Text>
         </Column>
         {layout && <TrackOutline layout={layout} size={isNarrow ? 52 : 72} color="onAction" />}

@@ -44,6 +44,9 @@ export function OverviewTab({ sessionId, layout, laps, corners, selection, onOpe
   return (
     <>
       <BestLapTiles layout={layout} laps={laps} />
+      {corners.length > 0 && (
+        <SummaryCard sessionId={sessionId} laps={laps} onOpenCorner={onOpenCorner} />
+      )}
       {!layout && <NoLayoutNotice laps={laps} />}
       {selection.reference ? (
         <LapComparisonCard
@@ -54,9 +57,6 @@ export function OverviewTab({ sessionId, layout, laps, corners, selection, onOpe
         />
       ) : (
         <TracePreview laps={laps} />
-      )}
-      {corners.length > 0 && (
-        <SummaryCard sessionId={sessionId} laps={laps} onOpenCorner={onOpenCorner} />
       )}
       <ListGroup>
         <ListRow
@@ -75,7 +75,7 @@ export function OverviewTab({ sessionId, layout, laps, corners, selection, onOpe
         )}
         <ListRow
           icon="document-attach-outline"
-          title="Logger files"
+          title="Logger data"
           subtitle="Add a file, or divide laps among runs"
           onPress={() => navigation.navigate('TelemetryUpload', { sessionId })}
         />

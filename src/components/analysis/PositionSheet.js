@@ -2,6 +2,7 @@ import { clamp } from '@outlap/domain/analysis';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useAction } from '../../hooks/useAction';
 import { createUseStyles, MIN_TOUCH_SIZE, RADII, useTheme } from '../../theme';
 import { createScrubGesture } from '../charts/chartGestures';
 import { TrackMap } from '../charts/TrackMap';
@@ -42,13 +43,16 @@ export function PositionSheet({
   max,
   formatValue,
   confirmLabel,
-  isSaving,
-  onConfirm,
+  onSave,
   onClose,
 }) {
   const { colors } = useTheme();
   const [value, setValue] = useState(initialValue);
   const [segments] = useState(() => (highlight ? [{ ...highlight, color: colors.primary }] : []));
+  const [savePosition, isSaving] = useAction(async () => {
+    await onSave(value);
+    onClose();
+  });
   const control = { value, min, max, onChange: setValue };
 
   return (
@@ -57,12 +61,7 @@ export function PositionSheet({
       title={title}
       onClose={onClose}
       footer={
-        <Button
-          isFlexible
-          label={confirmLabel}
-          isLoading={isSaving}
-          onPress={() => onConfirm(value)}
-        />
+        <Button isFlexible label={confirmLabel} isLoading={isSaving} onPress={savePosition} />
       }
     >
       <Text variant="secondary" color="textMuted">

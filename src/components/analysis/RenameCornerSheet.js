@@ -3,29 +3,28 @@ import { MAX_CORNER_NAME_LENGTH } from '@outlap/domain/analysis';
 import { createTextSchema } from '@outlap/domain/validation';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, FormField, Sheet } from '../common';
+import { FormField, FormSheet } from '../common';
 
 const resolver = zodResolver(z.object({ name: createTextSchema(MAX_CORNER_NAME_LENGTH) }));
 
-export function RenameCornerSheet({ corner, isSaving, onConfirm, onClose }) {
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { name: corner.name } });
-  const submit = handleSubmit(({ name }) => onConfirm(name));
+export function RenameCornerSheet({ corner, onSave, onClose }) {
+  const form = useForm({ resolver, defaultValues: { name: corner.name } });
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       title={`Name Turn ${corner.number}`}
+      noun="name"
+      form={form}
+      onSave={onSave}
       onClose={onClose}
-      footer={<Button isFlexible label="Save name" isLoading={isSaving} onPress={submit} />}
     >
       <FormField
-        control={control}
+        control={form.control}
         name="name"
         label="Corner name"
         placeholder="Hairpin"
         autoCapitalize="words"
         returnKeyType="done"
-        onSubmitEditing={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

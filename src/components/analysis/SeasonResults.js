@@ -26,7 +26,7 @@ import { SetupDiffList } from '../setup/SetupDiffList';
 import { TimeLostMap } from './ColoredMaps';
 import { CornerDeltaBars } from './CornerDeltaBars';
 import { createDeltaPanel } from './lapPanels';
-import { formatEntryDay, getEntrySubtitle, getEntryTitle } from './seasonLabels';
+import { formatEntryDay, getEntrySubtitle, getEntryTitle } from './sessionEntries';
 
 const DELTA_CHART_HEIGHT = 120;
 

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { getSessionName } from '../../config/labels';
 import { formatLapTime, joinParts } from '../../utils/format';
 import { Button, CheckRow, Column, SectionLabel, Sheet } from '../common';
-import { formatEntryDay, getEntrySubtitle } from './seasonLabels';
+import { formatEntryDay, getEntrySubtitle, sortEntries } from './sessionEntries';
 
 /** Picks two or more of a track's `entries`, which it lists by event, the latest first. */
 export function SessionPickerSheet({ entries, initialIds, onConfirm, onClose }) {
   const [ids, setIds] = useState(initialIds);
-  const latestEntries = [...entries].reverse();
+  const latestEntries = sortEntries(entries);
   const events = [...new Set(latestEntries.map((entry) => entry.event))];
   const isFull = ids.length >= MAX_COMPARED_SESSION_COUNT;
 

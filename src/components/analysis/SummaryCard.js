@@ -1,28 +1,25 @@
 import { getFindingsKey, listRepresentativeLaps, writeAdvice } from '@outlap/domain/analysis';
-import { useDispatch, useSelector } from 'react-redux';
-import { WAITING_FOR_CONNECTION } from '../../config/labels';
-import { getErrorMessage } from '../../config/messages';
-import { useAction } from '../../hooks/useAction';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { useRecord } from '../../hooks/useRecords';
 import { useUnits } from '../../hooks/useUnits';
-import { retrySummary } from '../../services/api/analysis';
 import { selectSessionFindings } from '../../store/selectors/analysis';
-import { selectIsOnline } from '../../store/selectors/sync';
-import { callApi } from '../../store/thunks/sessionThunk';
-import { syncNow } from '../../store/thunks/sync';
+import { SPACING } from '../../theme';
 import { formatCornerTitle, formatDeltaSec, listDeltaTones } from '../../utils/analysisFormat';
-import { Badge, Button, Card, Column, Icon, Notice, Row, Text, Touchable } from '../common';
+import { Badge, Card, Column, Icon, Row, SectionLabel, Text, Touchable } from '../common';
+import { SummaryStatus } from './SummaryStatus';
+
+const CARD_STYLE = { gap: SPACING.sm, paddingTop: SPACING.sm };
 
 function FindingRow({ finding, tone, onPress }) {
   const units = useUnits();
-  const timeLostMs = finding.timeLostSec * 1000;
   return (
     <Touchable onPress={onPress} style={{ gap: 2 }}>
       <Row>
-        <Text variant="cardTitle" style={{ flex: 1 }}>
+        <Text variant="cardTitle" numberOfLines={2} style={{ flex: 1 }}>
           {formatCornerTitle({ number: finding.cornerNumber, name: finding.cornerName })}
         </Text>
-        <Badge label={`${formatDeltaSec(timeLostMs)} a lap`} tone={tone} />
+        <Badge label={`${formatDeltaSec(finding.timeLostSec * 1000)} a lap`} tone={tone} />
         <Icon name="chevron-forward" size={16} color="textMuted" />
       </Row>
       <Text>{writeAdvice(finding, units)}</Text>
@@ -30,86 +27,53 @@ function FindingRow({ finding, tone, onPress }) {
   );
 }
 
-/** Says what the server's summary is waiting for. `analysis` is undefined while it is out of date. */
-function SummaryStatus({ sessionId, analysis }) {
-  const dispatch = useDispatch();
-  const isOnline = useSelector(selectIsOnline);
-  const [retry, isRetrying] = useAction(async () => {
-    await dispatch(callApi(retrySummary, sessionId));
-    await dispatch(syncNow());
-  });
-
-  if (analysis?.status === 'ready' || (!analysis && isOnline)) {
-    return null;
-  }
-  if (!isOnline) {
-    return (
-      <Notice
-        tone="warning"
-        icon="cloud-offline-outline"
-        title={WAITING_FOR_CONNECTION}
-        message="This phone worked out the advice above. The team’s summary follows with coverage."
-      />
-    );
-  }
-  if (analysis.status === 'pending') {
-    return <Notice icon="sparkles-outline" title="Writing the AI summary…" />;
-  }
-  return (
-    <Column gap="sm">
-      <Notice
-        tone="warning"
-        title="No AI summary"
-        message={getErrorMessage({ code: analysis.errorCode })}
-      />
-      <Button
-        label="Try again"
-        variant="secondary"
-        isCompact
-        isLoading={isRetrying}
-        onPress={retry}
-      />
-    </Column>
-  );
-}
-
-/** The findings always come from the laps on this phone. Only a model's text is labelled AI. */
+/**
+ * The findings always come from the laps on this phone. The first shows at once, so that the map
+ * fits below it. A model's text is labelled AI, and all findings show beneath it as its evidence.
+ */
 export function SummaryCard({ sessionId, laps, onOpenCorner }) {
+  const [isExpanded, setIsExpanded] = useState(false);
   const findings = useSelector((state) => selectSessionFindings(state, sessionId));
   const record = useRecord('analysis', sessionId);
   const analysis = record?.findingsKey === getFindingsKey(findings) ? record : undefined;
   const tones = listDeltaTones(findings.map((finding) => finding.timeLostSec * 1000));
   const isByModel = analysis?.source === 'model';
+  const isCollapsible = findings.length > 1 && !isByModel;
+  const visibleFindings = isCollapsible && !isExpanded ? findings.slice(0, 1) : findings;
   const emptyMessage =
     listRepresentativeLaps(laps).length < 2
       ? 'It takes two laps at pace to show where the time is.'
       : 'Every corner is within three hundredths of its best on a typical lap.';
 
   return (
-    <Card>
-      <Text role="heading" variant="label" color="textMuted">
-        Driver summary
-      </Text>
+    <Card style={CARD_STYLE}>
+      <SectionLabel
+        label="Driver summary"
+        {...(isCollapsible && {
+          detail: isExpanded ? 'Show less' : `Show top ${findings.length}`,
+          onPressDetail: () => setIsExpanded(!isExpanded),
+        })}
+      />
       {isByModel && (
-        <Column gap="sm">
-          <Row>
-            <Badge label="Written by AI" icon="sparkles" tone="primary" />
-          </Row>
+        <Column gap="sm" align="flex-start">
+          <Badge label="Written by AI" icon="sparkles" tone="primary" />
           <Text>{analysis.summary}</Text>
         </Column>
       )}
-      {findings.map((finding, index) => (
-        <FindingRow
-          tone={tones[index]}
-          key={finding.cornerNumber}
-          finding={finding}
-          onPress={() => onOpenCorner(finding.cornerNumber)}
-        />
-      ))}
       {findings.length === 0 ? (
         <Text color="textMuted">{emptyMessage}</Text>
       ) : (
-        <SummaryStatus sessionId={sessionId} analysis={analysis} />
+        <Column gap="md">
+          {visibleFindings.map((finding, index) => (
+            <FindingRow
+              key={finding.cornerNumber}
+              finding={finding}
+              tone={tones[index]}
+              onPress={() => onOpenCorner(finding.cornerNumber)}
+            />
+          ))}
+          <SummaryStatus sessionId={sessionId} analysis={analysis} />
+        </Column>
       )}
     </Card>
   );

@@ -1,4 +1,5 @@
-// Builds the chart panels of laps. Each lap is `{ lap, trace, label, color }`, the reference first.
+// Builds the chart panels of laps. Each lap is `{ lap, trace, label }`, the reference first, and
+// gets its colors from applyLapColors.
 import {
   getElapsedMs,
   getExtent,
@@ -8,10 +9,20 @@ import {
   isLapOnLayout,
 } from '@outlap/domain/analysis';
 import { formatInteger, getUnit, toDisplayValue } from '@outlap/domain/units';
+import { COMPARED_LAP_STROKES } from '../../theme/chartColors';
 import { formatDeltaSec } from '../../utils/analysisFormat';
 import { formatSigned } from '../../utils/format';
 
 const SMALL_PANEL_HEIGHT = 52;
+const GEAR_LABELS = { '-1': 'R', 0: 'N' };
+
+/** Colors the first of `laps` as the best lap and the second as the compared one, if it exists. */
+export function applyLapColors([reference, compared], { colors, scheme }) {
+  return [
+    { ...reference, color: colors.best },
+    { ...compared, color: colors.primary, strokeColor: COMPARED_LAP_STROKES[scheme] },
+  ].filter(({ lap }) => lap);
+}
 
 /** A lap without a profile is stretched over `lengthM`, since no map aligns it. */
 function createChannelReader({ layout, lengthM }, { lap, trace }, channel) {
@@ -40,20 +51,21 @@ function listSeries(track, laps, channel, createConverter) {
     if (!readValue) {
       return [];
     }
-    const convert = createConverter(entry);
-    const { lap, label, color } = entry;
+    const convertValue = createConverter(entry);
+    const { lap, label, color, strokeColor } = entry;
     return {
       key: lap.id,
       label,
       color,
+      strokeColor,
       isReference: index === 0 && laps.length > 1,
-      getValue: (distanceM) => convert(readValue(distanceM)),
+      getValue: (distanceM) => convertValue(readValue(distanceM)),
     };
   });
 }
 
 export function createSpeedPanel(track, laps, units) {
-  const convert = (speedKph) => toDisplayValue(speedKph, 'speed', units);
+  const convertValue = (speedKph) => toDisplayValue(speedKph, 'speed', units);
   return {
     key: 'speed',
     label: 'Speed',
@@ -61,7 +73,7 @@ export function createSpeedPanel(track, laps, units) {
     minSpan: 10,
     formatTick: String,
     formatValue: (value) => `${Math.round(value)} ${getUnit('speed', units).symbol}`,
-    series: listSeries(track, laps, 'speedKph', () => convert),
+    series: listSeries(track, laps, 'speedKph', () => convertValue),
   };
 }
 
@@ -117,6 +129,18 @@ export function createRpmPanel(track, laps) {
     formatTick: (value) => `${value / 1000}k`,
     formatValue: formatInteger,
     series: listSeries(track, laps, 'rpm', () => (rpm) => rpm),
+  };
+}
+
+export function createGearPanel(track, laps) {
+  return {
+    key: 'gear',
+    label: 'Gear',
+    height: SMALL_PANEL_HEIGHT,
+    minSpan: 3,
+    formatTick: String,
+    formatValue: (gear) => GEAR_LABELS[gear] ?? String(gear),
+    series: listSeries(track, laps, 'gear', () => Math.round),
   };
 }
 

@@ -44,13 +44,13 @@ function Plot({ panel, range, corners, width }) {
         />
       ))}
       <ChartGrid scale={scale} width={width} formatTick={formatTick} />
-      {series.map(({ key, color, isReference }, index) => (
+      {series.map(({ key, color, strokeColor = color, isReference }, index) => (
         <Path
           key={key}
           d={formatPathData(valuesBySeries[index].map(toPoint))}
           fill="none"
-          stroke={color}
-          strokeWidth={isReference ? 2.6 : 1.4}
+          stroke={strokeColor}
+          strokeWidth={isReference ? 2.4 : 1.6}
           strokeLinejoin="round"
         />
       ))}
@@ -84,12 +84,14 @@ function CursorLine({ cursor, range, width }) {
 
 /**
  * One channel over distance. A `panel` is `{ key, label, height, minSpan, fixedValues?, formatTick,
- * formatValue, series }`, and each series is `{ key, label, color, isReference?, getValue(distanceM) }`.
- * The reference is drawn wider, so that it shows where another series covers it.
+ * formatValue, series }`, and each series is `{ key, label, color, strokeColor?, isReference?,
+ * getValue(distanceM) }`. The reference is drawn wider, so that it shows where another series covers it.
  */
 export const ChartPanel = memo(function ChartPanel({ panel, cursor, range, corners, width }) {
   const styles = useStyles();
-  const visibleCorners = corners.filter((c) => c.endM > range.startM && c.startM < range.endM);
+  const visibleCorners = corners.filter(
+    ({ startM, endM }) => endM > range.startM && startM < range.endM,
+  );
   return (
     <View>
       <Row gap="md" style={styles.header}>

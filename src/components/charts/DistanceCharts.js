@@ -105,7 +105,14 @@ export function DistanceCharts({ panels, corners, cursor, startM = 0, endM, acce
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={{ gap: SPACING.sm }}>
           {panels.map((panel) => (
-            <ChartPanel key={panel.key} {...{ panel, cursor, range, corners, width }} />
+            <ChartPanel
+              key={panel.key}
+              panel={panel}
+              cursor={cursor}
+              range={range}
+              corners={corners}
+              width={width}
+            />
           ))}
           {corners.length > 0 && <CornerAxis corners={corners} range={range} width={width} />}
         </View>

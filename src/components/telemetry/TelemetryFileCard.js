@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { isTimedLap } from '@outlap/domain/analysis';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { DIALECT_LABELS } from '../../config/loggerFormats';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
-import { selectFileLaps } from '../../store/selectors/laps';
+import { selectFileLaps, selectSessionLaps } from '../../store/selectors/laps';
 import { selectFileImport } from '../../store/selectors/telemetryFiles';
 import { removeTelemetryFile, retryParse } from '../../store/thunks/telemetryFiles';
 import { pauseUpload, resumeUpload } from '../../store/thunks/uploads';
@@ -45,12 +46,13 @@ function chooseTransferAction({ file, upload, stage }, hasSessionLaps) {
     : null;
 }
 
-export function TelemetryFileCard({ fileId, sessionId, hasSessionLaps, timezone }) {
+export function TelemetryFileCard({ fileId, sessionId, timezone }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { askConfirmation } = useDialogs();
   const fileImport = useSelector((state) => selectFileImport(state, fileId), shallowEqual);
   const laps = useSelector((state) => selectFileLaps(state, fileId));
+  const sessionLaps = useSelector((state) => selectSessionLaps(state, sessionId));
   const [runThunk, isRunning] = useAction((thunk) => dispatch(thunk));
   const [removeFile] = useAction(async () => {
     if (await askConfirmation(describeRemoval(fileImport.file, laps))) {
@@ -63,10 +65,10 @@ export function TelemetryFileCard({ fileId, sessionId, hasSessionLaps, timezone 
 
   const { file, result, stage } = fileImport;
   const badge = getStageBadge(stage);
-  const timedLaps = laps.filter((lap) => lap.type === 'flying');
-  const ownLaps = timedLaps.filter((lap) => lap.sessionId === sessionId);
+  const timedLaps = laps.filter(isTimedLap);
+  const ownLaps = sessionLaps.filter((lap) => lap.telemetryFileId === fileId && isTimedLap(lap));
   const notice = describeImportNotice(fileImport, timedLaps.length > 0);
-  const action = chooseTransferAction(fileImport, hasSessionLaps);
+  const action = chooseTransferAction(fileImport, sessionLaps.length > 0);
   const isDivisible = laps.length > 1;
   const isSettled = ['ready', 'failed', 'duplicate'].includes(stage);
 

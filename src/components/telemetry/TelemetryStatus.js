@@ -1,15 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { selectFileImport, selectSessionFiles } from '../../store/selectors/telemetryFiles';
+import { selectOpenImport } from '../../store/selectors/telemetryFiles';
 import { Notice } from '../common';
 import { getStageBadge } from './importStatus';
-
-/** Returns the import of the session's newest file that has not ended well. */
-function selectOpenImport(state, sessionId) {
-  return selectSessionFiles(state, sessionId)
-    .map((file) => selectFileImport(state, file.id))
-    .find(({ stage }) => stage !== 'ready' && stage !== 'duplicate');
-}
 
 function describeImport({ file, upload, result, error, stage, localFraction }) {
   const { label, icon, tone } = getStageBadge(stage);

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { EventLapsCard } from '../../components/analysis/EventLapsCard';
 import { LatestSessionCard } from '../../components/analysis/LatestSessionCard';
+import { sortEntries } from '../../components/analysis/sessionEntries';
 import {
   ChipTabs,
   EmptyState,
@@ -17,31 +18,31 @@ import { compareCars } from '../../store/selectors/timetable';
 
 const ALL_CARS = 'all';
 
-/** Groups `entries` by event, with the latest event and the latest session first. */
+/** Groups `entries`, which are earliest first, by event. The latest event comes first. */
 function groupByEvent(entries) {
-  const sortedEntries = [...entries].sort(
-    (a, b) =>
-      Date.parse(b.session.gridTime) - Date.parse(a.session.gridTime) || compareCars(a.car, b.car),
-  );
-  return [...new Set(sortedEntries.map((entry) => entry.event))].map((event) => ({
-    id: event.id,
-    event,
-    entries: sortedEntries.filter((entry) => entry.event === event),
-  }));
+  const groupsByEvent = new Map();
+  for (const entry of [...entries].reverse()) {
+    const { event } = entry;
+    const group = groupsByEvent.get(event) ?? { id: event.id, event, entries: [] };
+    group.entries.push(entry);
+    groupsByEvent.set(event, group);
+  }
+  return [...groupsByEvent.values()];
 }
 
-/** A driver sees their own run of the latest event. */
+/** Returns the latest entry with a lap time. A driver gets their own, if its event has one. */
 function findLatestEntry(groups, memberId) {
   const isTimed = (entry) => entry.bestLap;
   const entries =
     groups.find((group) => group.entries.some(isTimed))?.entries.filter(isTimed) ?? [];
-  return entries.find((entry) => entry.driver?.id === memberId) ?? entries[0];
+  return entries.find((entry) => entry.driver?.id === memberId) ?? sortEntries(entries)[0];
 }
 
 export function AnalysisScreen({ navigation }) {
   const now = new Date(useNow(60_000)).toISOString();
   const member = useSignedInMember();
   const [selectedCarId, setSelectedCarId] = useState(ALL_CARS);
+  const [expandedEventIds, setExpandedEventIds] = useState([]);
   const hasTracks = useSelector((state) => selectTracks(state).length > 0);
   const entries = useSelector(selectSessionEntries).filter(
     ({ session, laps }) => laps.length > 0 || session.gridTime <= now,
@@ -73,6 +74,15 @@ export function AnalysisScreen({ navigation }) {
     </>
   );
 
+  const renderGroup = ({ item: { id, event, entries: eventEntries }, index }) => (
+    <EventLapsCard
+      event={event}
+      entries={eventEntries}
+      isExpanded={index === 0 || event === latestEntry?.event || expandedEventIds.includes(id)}
+      onExpand={() => setExpandedEventIds([...expandedEventIds, id])}
+    />
+  );
+
   return (
     <Screen
       title="Analysis"
@@ -85,7 +95,7 @@ export function AnalysisScreen({ navigation }) {
       <ListBody
         data={groups}
         header={header || undefined}
-        renderItem={({ item }) => <EventLapsCard event={item.event} entries={item.entries} />}
+        renderItem={renderGroup}
         emptyState={
           <EmptyState
             icon="analytics-outline"

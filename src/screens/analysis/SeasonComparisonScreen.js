@@ -1,4 +1,5 @@
 import { hasTierFeature } from '@outlap/domain/tiers';
+import { formatQuantity } from '@outlap/domain/units';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { SeasonResults } from '../../components/analysis/SeasonResults';
@@ -7,17 +8,25 @@ import { ChipTabs, EmptyState, FirstSyncGate, Screen, ScrollBody } from '../../c
 import { getErrorMessage } from '../../config/messages';
 import { usePermission, useTeam } from '../../hooks/useMember';
 import { useSeasonComparison } from '../../hooks/useSeasonComparison';
+import { useUnits } from '../../hooks/useUnits';
 import { selectTracks } from '../../store/selectors/analysisEntries';
+import { joinParts } from '../../utils/format';
 
 const DEFAULT_SESSION_COUNT = 4;
 
-const getTrackName = (track) => track.entries.at(-1).event.track;
+/** Two layouts of one venue differ by their length. */
+function getTrackLabel({ name, layout }, tracks, units) {
+  const isNameShared = tracks.some((other) => other.name === name && other.layout !== layout);
+  return joinParts(name, isNameShared && formatQuantity(layout.lengthM, 'distance', units));
+}
 
-/** The latest sessions of the anchor's car up to it, or else the track's latest sessions. */
+/** The anchor and the latest other sessions of its car, or else those of any car. */
 function listDefaultIds(entries, anchorId) {
   const anchor = entries.find(({ session }) => session.id === anchorId) ?? entries.at(-1);
   const carEntries = entries.filter((entry) => entry.car === anchor.car);
-  const otherEntries = (carEntries.length > 1 ? carEntries : entries).filter((e) => e !== anchor);
+  const otherEntries = (carEntries.length > 1 ? carEntries : entries).filter(
+    (entry) => entry !== anchor,
+  );
   return [...otherEntries.slice(1 - DEFAULT_SESSION_COUNT), anchor].map(
     ({ session }) => session.id,
   );
@@ -89,6 +98,7 @@ export function SeasonComparisonScreen({ route, navigation }) {
   const tier = useTeam()?.tier;
   const isIncluded = hasTierFeature(tier, 'seasonComparison');
   const tracks = useSelector(selectTracks);
+  const units = useUnits();
   const [layoutId, setLayoutId] = useState(null);
   const track =
     tracks.find(({ layout }) => layout.id === layoutId) ??
@@ -96,7 +106,7 @@ export function SeasonComparisonScreen({ route, navigation }) {
     tracks[0];
   const trackOptions = tracks.map((entry) => ({
     value: entry.layout.id,
-    label: getTrackName(entry),
+    label: getTrackLabel(entry, tracks, units),
   }));
 
   function renderContent() {
@@ -104,13 +114,25 @@ export function SeasonComparisonScreen({ route, navigation }) {
       return <UpgradePrompt tier={tier} navigation={navigation} />;
     }
     if (track?.entries.length > 1) {
-      return <TrackComparison key={track.layout.id} {...{ track, anchorId, navigation }} />;
+      return (
+        <TrackComparison
+          key={track.layout.id}
+          track={track}
+          anchorId={anchorId}
+          navigation={navigation}
+        />
+      );
     }
     return (
       <EmptyState
         icon="git-compare-outline"
         title="Nothing to compare yet"
         message="It takes two sessions with GPS laps at the same track. Add the logger file of another session."
+        action={{
+          label: 'Go to sessions',
+          variant: 'secondary',
+          onPress: () => navigation.navigate('Analysis'),
+        }}
       />
     );
   }
@@ -118,7 +140,7 @@ export function SeasonComparisonScreen({ route, navigation }) {
   return (
     <Screen
       title="Season comparison"
-      subtitle={track && getTrackName(track)}
+      subtitle={track?.name}
       toolbar={
         isIncluded &&
         tracks.length > 1 && (

@@ -2,14 +2,9 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { CornersTab } from '../../components/analysis/CornersTab';
 import { LapsTab } from '../../components/analysis/LapsTab';
+import { NoLapsState } from '../../components/analysis/NoLapsState';
 import { OverviewTab } from '../../components/analysis/OverviewTab';
-import {
-  ChipTabs,
-  EmptyState,
-  MissingRecordScreen,
-  Screen,
-  ScrollBody,
-} from '../../components/common';
+import { ChipTabs, MissingRecordScreen, Screen, ScrollBody } from '../../components/common';
 import { SessionDebriefPanel } from '../../components/debrief/SessionDebriefPanel';
 import { SessionVideoPanel } from '../../components/media/SessionVideoPanel';
 import { TelemetryStatus } from '../../components/telemetry/TelemetryStatus';
@@ -46,10 +41,9 @@ function SessionAnalysis({ session, tab, navigation }) {
     icon,
     onPress: () => navigation.navigate(routeName, params),
   });
-  const uploadLink = createLink('Upload data', 'cloud-upload-outline', 'TelemetryUpload');
   const openMenu = () =>
     showMenu(getSessionName(session), [
-      uploadLink,
+      createLink('Logger data', 'document-attach-outline', 'TelemetryUpload'),
       car && createLink('Setup sheet', 'construct-outline', 'SetupSheet', { sheetId: sessionId }),
       createLink('Gearing optimizer', 'speedometer-outline', 'Gearing'),
       layout && createLink('Season comparison', 'git-compare-outline', 'SeasonComparison'),
@@ -84,12 +78,7 @@ function SessionAnalysis({ session, tab, navigation }) {
       return (
         <ScrollBody isRefreshable>
           {header}
-          <EmptyState
-            icon="analytics-outline"
-            title="No laps yet"
-            message="Add the logger file to see lap times, corners and where the time is. It works without coverage."
-            action={uploadLink}
-          />
+          <NoLapsState sessionId={sessionId} />
         </ScrollBody>
       );
     }
@@ -123,7 +112,7 @@ export function SessionAnalysisScreen({ route: { params }, navigation }) {
   const session = useRecord('session', params.sessionId);
   const tab = TABS.find(({ value }) => value === params.tab)?.value ?? 'overview';
   return session ? (
-    <SessionAnalysis key={session.id} {...{ session, tab, navigation }} />
+    <SessionAnalysis key={session.id} session={session} tab={tab} navigation={navigation} />
   ) : (
     <MissingRecordScreen title="Session analysis" noun="session" />
   );

@@ -1,5 +1,4 @@
-import { MAX_TELEMETRY_FILE_BYTES } from '@outlap/domain/telemetry';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import {
   Button,
   EmptyState,
@@ -13,50 +12,14 @@ import {
 import { TelemetryFileCard } from '../../components/telemetry/TelemetryFileCard';
 import { getSessionName } from '../../config/labels';
 import { SUPPORTED_LOGGERS } from '../../config/loggerFormats';
-import { useAction } from '../../hooks/useAction';
-import { useAdapters } from '../../hooks/useAdapters';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useAddLoggerFiles } from '../../hooks/useAddLoggerFiles';
 import { useRecord } from '../../hooks/useRecords';
 import { selectSessionLaps } from '../../store/selectors/laps';
 import { selectSessionFiles } from '../../store/selectors/telemetryFiles';
-import { addTelemetryFile } from '../../store/thunks/telemetryFiles';
-import { formatBytes, joinParts } from '../../utils/format';
+import { joinParts } from '../../utils/format';
 import { formatCarLabel } from '../../utils/scheduleFormat';
 
 const TITLE = 'Logger data';
-
-const isTooLarge = (file) => file.sizeBytes > MAX_TELEMETRY_FILE_BYTES;
-const isEmpty = (file) => file.sizeBytes === 0;
-
-function describeRefusedFile(file) {
-  return isEmpty(file)
-    ? `${file.name} is empty. Download it from the logger again.`
-    : `${file.name} is over the ${formatBytes(MAX_TELEMETRY_FILE_BYTES)} limit. Export one session at a time, or fewer channels.`;
-}
-
-/** Returns `[addFiles, isAdding]`. One refused file does not stop the others. */
-function useAddFiles(sessionId) {
-  const dispatch = useDispatch();
-  const { pickers } = useAdapters();
-  const { showDialog } = useDialogs();
-
-  return useAction(async () => {
-    const files = await pickers.pickDocuments({ isMultiple: true });
-    const refusedFiles = files.filter((file) => isTooLarge(file) || isEmpty(file));
-    for (const file of files.filter((pickedFile) => !refusedFiles.includes(pickedFile))) {
-      await dispatch(addTelemetryFile(sessionId, file));
-    }
-    if (refusedFiles.length > 0) {
-      showDialog({
-        title: refusedFiles.length > 1 ? 'These files can’t be added' : 'This file can’t be added',
-        message: refusedFiles.map(describeRefusedFile).join('\n\n'),
-        icon: 'alert-circle-outline',
-        tone: 'danger',
-        cancelLabel: 'OK',
-      });
-    }
-  });
-}
 
 export function TelemetryUploadScreen({ navigation, route }) {
   const { sessionId } = route.params;
@@ -65,7 +28,7 @@ export function TelemetryUploadScreen({ navigation, route }) {
   const event = useRecord('event', session?.eventId);
   const files = useSelector((state) => selectSessionFiles(state, sessionId));
   const hasLaps = useSelector((state) => selectSessionLaps(state, sessionId).length > 0);
-  const [addFiles, isAdding] = useAddFiles(sessionId);
+  const [addFiles, isAdding] = useAddLoggerFiles(sessionId);
   if (!session) {
     return <MissingRecordScreen title={TITLE} noun="session" />;
   }
@@ -109,7 +72,6 @@ export function TelemetryUploadScreen({ navigation, route }) {
             key={id}
             fileId={id}
             sessionId={sessionId}
-            hasSessionLaps={hasLaps}
             timezone={event?.timezone}
           />
         ))}

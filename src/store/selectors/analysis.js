@@ -38,6 +38,13 @@ export function selectSessionBestLap(state, sessionId) {
   return getBestLap(selectSessionLaps(state, sessionId));
 }
 
+/** Returns the best lap of each of the event's sessions that has one. Compare it shallowly. */
+export function selectEventBestLaps(state, eventId) {
+  return sortSessions(selectRecordsWhere(state, 'session', 'eventId', eventId))
+    .map((session) => selectSessionBestLap(state, session.id))
+    .filter(Boolean);
+}
+
 /** Is empty without a valid lap on a layout. */
 export function selectSessionCorners(state, sessionId) {
   return getCorners(selectSessionLayout(state, sessionId), selectSessionLaps(state, sessionId));

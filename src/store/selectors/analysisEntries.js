@@ -7,7 +7,10 @@ import { selectSortedSessions } from './timetable';
 const indexById = (records) => new Map(records.map((record) => [record.id, record]));
 const createRecordsSelector = (entity) => (state) => selectRecords(state, entity);
 
-/** Returns `{ session, event, car, driver, laps, bestLap, layout }` per session, earliest first. */
+/**
+ * Returns `{ session, event, car, driver, laps, bestLap, layout }` per session, earliest first. The
+ * laps are unordered and keep the numbers of their files.
+ */
 export const selectSessionEntries = createSelector(
   [
     selectSortedSessions,
@@ -38,14 +41,19 @@ export const selectSessionEntries = createSelector(
   },
 );
 
-/** Returns `{ layout, entries }` per layout with a valid lap, the most recently driven first. */
+/** Returns `{ layout, name, entries }` per layout with a valid lap, the most recently driven first. */
 export const selectTracks = createSelector([selectSessionEntries], (allEntries) => {
-  const entries = allEntries.filter(({ layout, laps }) =>
+  const timedEntries = allEntries.filter(({ layout, laps }) =>
     findBestLap(laps.filter((lap) => isLapOnLayout(layout, lap))),
   );
-  const layouts = new Set(entries.map((entry) => entry.layout).reverse());
-  return [...layouts].map((layout) => ({
-    layout,
-    entries: entries.filter((entry) => entry.layout === layout),
-  }));
+  const layouts = new Set(timedEntries.map((entry) => entry.layout).reverse());
+  return [...layouts].map((layout) => {
+    const entries = timedEntries.filter((entry) => entry.layout === layout);
+    return { layout, name: entries.at(-1).event.track, entries };
+  });
 });
+
+/** Returns the track name of the latest event on the layout, or undefined. */
+export function selectLayoutTrackName(state, layoutId) {
+  return selectTracks(state).find(({ layout }) => layout.id === layoutId)?.name;
+}

@@ -1,3 +1,4 @@
+import { numberSessionLaps } from '@outlap/domain/analysis';
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectRecord, selectRecords, selectRecordsWhere } from './records';
@@ -5,7 +6,7 @@ import { selectRecord, selectRecords, selectRecordsWhere } from './records';
 const LOCAL_RESULT_PREFIX = 'telemetry/';
 const NO_LAPS = [];
 
-const keepEqualResult = {
+const SHALLOW_RESULT_OPTIONS = {
   memoize: lruMemoize,
   memoizeOptions: { resultEqualityCheck: shallowEqual },
 };
@@ -25,7 +26,7 @@ export const selectLocalResults = createSelector(
     Object.keys(values)
       .filter((name) => name.startsWith(LOCAL_RESULT_PREFIX))
       .map((name) => values[name]),
-  keepEqualResult,
+  SHALLOW_RESULT_OPTIONS,
 );
 
 /** Is true once the server's result for the file has arrived in full, or the file is gone. */
@@ -48,22 +49,22 @@ const returnOrphanedLaps = weakMapMemoize((result, fileSessionId, ...deletedIds)
 
 const listRunIds = weakMapMemoize(({ laps }) => [...new Set(laps.map((lap) => lap.sessionId))]);
 
-function getShownResult(state, result) {
+function getVisibleResult(state, result) {
   const deletedIds = listRunIds(result).filter((id) => !selectRecord(state, 'session', id));
   const { sessionId } = selectRecord(state, 'telemetryFile', result.id);
   return returnOrphanedLaps(result, sessionId, ...deletedIds);
 }
 
-const selectShownResults = lruMemoize(
+const selectVisibleResults = lruMemoize(
   (state) =>
     selectLocalResults(state)
       .filter(({ id, status }) => status === 'ready' && !selectIsLocalResultReplaced(state, id))
-      .map((result) => getShownResult(state, result)),
+      .map((result) => getVisibleResult(state, result)),
   { resultEqualityCheck: shallowEqual },
 );
 
 /** Returns the layouts that only this phone knows. */
-export const selectLocalLayouts = createSelector([selectShownResults], (results) => {
+export const selectLocalLayouts = createSelector([selectVisibleResults], (results) => {
   const layouts = results.map((result) => result.layout).filter(Boolean);
   return [...new Map(layouts.map((layout) => [layout.id, layout])).values()];
 });
@@ -81,23 +82,20 @@ function mergeLaps(serverLaps, results, isIncluded) {
 
 /** Returns every lap in arbitrary order. The phone's own have `isLocal`. */
 export const selectLaps = createSelector(
-  [(state) => selectRecords(state, 'lap'), selectShownResults],
+  [(state) => selectRecords(state, 'lap'), selectVisibleResults],
   (serverLaps, results) => mergeLaps(serverLaps, results, () => true),
 );
 
-/** Files are ordered by their recording time, or else by when they were added. */
-function sortLaps(laps, files, results) {
-  const fileIds = [...new Set(laps.map((lap) => lap.telemetryFileId))];
-  const getSortKey = (fileId) => {
-    const file = files.find(({ id }) => id === fileId);
-    const startedAt = file?.startedAt ?? results.find(({ id }) => id === fileId)?.startedAt;
-    return `${startedAt ?? file?.createdAt}${fileId}`;
-  };
-  if (fileIds.length > 1) {
-    fileIds.sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1));
+const renumberLap = weakMapMemoize((lap, number) =>
+  lap.number === number ? lap : { ...lap, number },
+);
+
+function orderLaps(laps, files, results) {
+  function getFile(fileId) {
+    const [file, result] = [files, results].map((list) => list.find(({ id }) => id === fileId));
+    return { createdAt: file?.createdAt, startedAt: file?.startedAt ?? result?.startedAt };
   }
-  const getFileIndex = (lap) => fileIds.indexOf(lap.telemetryFileId);
-  return [...laps].sort((a, b) => getFileIndex(a) - getFileIndex(b) || a.number - b.number);
+  return numberSessionLaps(laps, getFile).map(({ lap, number }) => renumberLap(lap, number));
 }
 
 // Equal contents give the same array, so a change to another session recomputes nothing for this.
@@ -106,26 +104,29 @@ const getLapSelector = weakMapMemoize((sessionId) =>
     [
       (state) => selectRecordsWhere(state, 'lap', 'sessionId', sessionId),
       (state) => selectRecords(state, 'telemetryFile'),
-      selectShownResults,
+      selectVisibleResults,
     ],
     (serverLaps, files, results) => {
       const laps = mergeLaps(serverLaps, results, (lap) => lap.sessionId === sessionId);
-      return laps.length === 0 ? NO_LAPS : sortLaps(laps, files, results);
+      return laps.length === 0 ? NO_LAPS : orderLaps(laps, files, results);
     },
-    keepEqualResult,
+    SHALLOW_RESULT_OPTIONS,
   ),
 );
 
-/** Returns the session's laps in driving order: the server's, or this phone's until they arrive. */
+/**
+ * Returns the session's laps in driving order, numbered through all of its files: the server's, or
+ * this phone's until they arrive.
+ */
 export function selectSessionLaps(state, sessionId) {
   return sessionId ? getLapSelector(sessionId)(state) : NO_LAPS;
 }
 
-/** Returns one file's laps in driving order, whichever runs they count for. */
+/** Returns one file's laps in driving order, with the file's own numbers, whichever their runs. */
 export const selectFileLaps = createSelector(
   [
     (state, fileId) => selectRecordsWhere(state, 'lap', 'telemetryFileId', fileId),
-    (state, fileId) => selectShownResults(state).find(({ id }) => id === fileId),
+    (state, fileId) => selectVisibleResults(state).find(({ id }) => id === fileId),
   ],
   (serverLaps, result) => result?.laps ?? [...serverLaps].sort((a, b) => a.number - b.number),
 );

@@ -66,3 +66,10 @@ export function selectFileImport(state, fileId) {
     localFraction: progress?.fileId === fileId ? progress.fraction : undefined,
   };
 }
+
+/** Returns the import of the session's newest file that is in progress or has failed. */
+export function selectOpenImport(state, sessionId) {
+  return selectSessionFiles(state, sessionId)
+    .map((file) => selectFileImport(state, file.id))
+    .find(({ stage }) => stage !== 'ready' && stage !== 'duplicate');
+}

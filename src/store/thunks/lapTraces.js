@@ -2,8 +2,7 @@ import { isValidLap } from '@outlap/domain/analysis';
 import { decodeTrace, encodeTrace } from '@outlap/domain/telemetry';
 import { isTransientError } from '../../services/api/httpClient';
 import { fetchLapTrace } from '../../services/api/telemetry';
-import { selectSessionLaps } from '../selectors/laps';
-import { selectRecords } from '../selectors/records';
+import { selectSessionEntries } from '../selectors/analysisEntries';
 import { createSessionThunk } from './sessionThunk';
 
 const MAX_DECODED_TRACE_COUNT = 40;
@@ -51,11 +50,12 @@ export const loadLapTrace = createSessionThunk((scope, lap) => {
 
 /** Lists the laps of the last few days, and the best lap of earlier sessions at the same tracks. */
 function listLapsToPrefetch(state, nowMs) {
-  const sessions = [...selectRecords(state, 'session')]
-    .sort((a, b) => b.gridTime.localeCompare(a.gridTime))
-    .map((session) => ({
+  const sessions = selectSessionEntries(state)
+    .filter(({ laps }) => laps.length > 0)
+    .reverse()
+    .map(({ session, laps }) => ({
       isRecent: nowMs - Date.parse(session.gridTime) < RECENT_SESSION_MS,
-      laps: selectSessionLaps(state, session.id)
+      laps: laps
         .filter((lap) => lap.traceKey && !lap.isLocal)
         .sort((a, b) => isValidLap(b) - isValidLap(a) || a.timeMs - b.timeMs),
     }));
@@ -84,14 +84,14 @@ async function prefetchTrace(scope, lap) {
 /** Caches the traces that the team is likely to open without coverage. It stops when offline. */
 export const prefetchLapTraces = createSessionThunk((scope) => {
   const { tasks, getState, adapters } = scope;
-  async function prefetch() {
+  async function prefetchAll() {
     for (const lap of listLapsToPrefetch(getState(), adapters.clock.now())) {
       await prefetchTrace(scope, lap);
     }
   }
   // A failure only means that a trace loads later, on demand.
   tasks.tracePrefetch = Promise.resolve(tasks.tracePrefetch)
-    .then(prefetch)
+    .then(prefetchAll)
     .catch(() => {});
   return tasks.tracePrefetch;
 });

@@ -6,7 +6,9 @@ import { buildLog } from '../trace/build-log.js';
 import { appendNumber, createNumberList, getNumbers } from '../trace/number-list.js';
 import { KPH_PER_UNIT } from '../trace/speed.js';
 
-const [DOLLAR, ASTERISK, COMMA, POINT, SPACE, ZERO] = Array.from('$*,. 0', (c) => c.charCodeAt(0));
+const [DOLLAR, ASTERISK, COMMA, POINT, SPACE, ZERO] = Array.from('$*,. 0', (mark) =>
+  mark.charCodeAt(0),
+);
 const [ACTIVE, SOUTH, WEST] = Array.from('ASW', (character) => character.charCodeAt(0));
 const getTypeCode = (first, second, third) => (first << 16) | (second << 8) | third;
 const [RMC, GGA] = ['RMC', 'GGA'].map((type) =>

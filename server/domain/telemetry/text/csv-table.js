@@ -31,7 +31,7 @@ const MAX_SUBHEADER_COUNT = 3;
 
 export function splitCsvLine(line, separator) {
   const [cells = []] = Papa.parse(line, { delimiter: separator, newline: '\n' }).data;
-  return cells.map((cell) => cell.trim());
+  return cells.map((cell) => cell.normalize('NFKC').trim());
 }
 
 export function chooseSeparator(lines) {
@@ -46,12 +46,12 @@ const isNumeric = (cell) => /^[+-]?[.,]?\d[\d.,\s]*(e[+-]?\d+)?$/i.test(cell);
 const isComment = (cells) => cells[0]?.startsWith('#');
 const describeColumns = (cells) => cells.map((cell, index) => describeColumn(cell, index));
 
-function namesPositions(cells) {
+function hasPositionColumns(cells) {
   const columns = describeColumns(cells);
   return findColumn(columns, COLUMN_NAMES.latitude) && findColumn(columns, COLUMN_NAMES.longitude);
 }
 
-function namesVehicleChannels(cells) {
+function hasVehicleColumns(cells) {
   const columns = describeColumns(cells);
   const hasChannel = findColumn(columns, COLUMN_NAMES.speed) || columns.some(findChannelRole);
   // A preamble row has a key and a value, and then an empty cell or none.
@@ -72,11 +72,12 @@ function findHeader({ headLines }, isHeader) {
   return undefined;
 }
 
-export const hasPositionHeader = (textFile) => Boolean(findHeader(textFile, namesPositions));
+export const hasPositionHeader = (textFile) => Boolean(findHeader(textFile, hasPositionColumns));
 
 /** Returns the file's table (see table.js), with the rows above its header as `preambleRows`. */
 export function openCsvTable(textFile) {
-  const header = findHeader(textFile, namesPositions) ?? findHeader(textFile, namesVehicleChannels);
+  const header =
+    findHeader(textFile, hasPositionColumns) ?? findHeader(textFile, hasVehicleColumns);
   if (!header) {
     throw new DomainError('missing_column', 'no row names a position, speed or rpm column', {
       column: 'position or speed',

@@ -11,6 +11,10 @@ const MAX_EXACT_DIGIT_COUNT = 15;
 const POWERS_OF_TEN = Float64Array.from({ length: MAX_EXPONENT + 1 }, (_, index) => 10 ** index);
 
 const DECIMAL_NUMBER = /^[+-]?\d+([.,])(\d+)(e[+-]?\d+)?$/i;
+const PLAIN_NUMBERS = {
+  '.': /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d\d?)?$/i,
+  ',': /^[+-]?(\d+,?\d*|,\d+)(e[+-]?\d\d?)?$/i,
+};
 const GROUPED_NUMBERS = {
   '.': /^([+-]?[1-9]\d{0,2}(?:\W{1,3}\d{3})+?)(?:\.(\d+))?$/,
   ',': /^([+-]?[1-9]\d{0,2}(?:\W{1,3}\d{3})+?)(?:,(\d+))?$/,
@@ -95,6 +99,13 @@ export function parseGroupedNumber(text, decimalMark) {
     return NaN;
   }
   return Number(`${groups.replace(/[^\d-]/g, '')}.${fraction}`);
+}
+
+/** Returns the number in a cell's text, with or without digit grouping, or NaN. */
+export function parseCellNumber(text, decimalMark) {
+  return PLAIN_NUMBERS[decimalMark].test(text)
+    ? Number(text.replace(',', '.'))
+    : parseGroupedNumber(text, decimalMark);
 }
 
 /** Returns the number in a header cell, which may have either decimal mark, or NaN. */

@@ -4,10 +4,15 @@ import { DomainError } from '../../errors/index.js';
 import { listRoleCandidates, normalizeName } from '../trace/channel-roles.js';
 import { getMedian } from '../trace/number-list.js';
 import { findSpeedFactor } from '../trace/speed.js';
-import { chooseDecimalMark } from './numbers.js';
+import { chooseDecimalMark, parseCellNumber } from './numbers.js';
 import { readColumns } from './read-columns.js';
 
 export const SAMPLE_ROW_COUNT = 40;
+
+const CHANNEL_UNIT = /\s*(%|bar|psi|[km]pa|rpm|mm|deg|°)$/i;
+const CHANNEL_VALUES_BY_WORD = new Map(
+  Object.entries({ off: 0, on: 1, false: 0, true: 1, no: 0, yes: 1, r: -1, n: 0 }),
+);
 
 // Within each list, the earlier pattern is preferred.
 export const COLUMN_NAMES = {
@@ -31,7 +36,7 @@ export const COLUMN_NAMES = {
 /** Splits a label such as `Speed (m/s) *obd` into its name, unit and source. */
 export function describeColumn(label, index, { unit = '', source = '' } = {}) {
   const [nameAndUnit, labelSource = source] = label.split('*');
-  const [name, labelUnit = unit] = nameAndUnit.split(/[([（]/);
+  const [name, labelUnit = unit] = nameAndUnit.split(/[([]/);
   return {
     index,
     label: label.trim().slice(0, 40),
@@ -73,7 +78,11 @@ export function createTable(textFile, { separator, headerLineCount, columns, sam
   return { textFile, layout, columns, sampleRows };
 }
 
-const parseGear = (text) => (/^n$/i.test(text) ? 0 : NaN);
+/** Reads a channel's cell that holds a unit, a switch's state or a gear's letter. */
+function parseChannelText(text, decimalMark) {
+  const wordValue = CHANNEL_VALUES_BY_WORD.get(text.toLowerCase());
+  return wordValue ?? parseCellNumber(text.replace(CHANNEL_UNIT, ''), decimalMark);
+}
 
 /**
  * Reads the positions, the speed and the channels of `table`, as the rows that buildLog takes,
@@ -95,7 +104,7 @@ export function* readTraceColumns(table, extraColumns, onComment) {
   const channelColumns = listRoleCandidates(columns).map((column) => ({
     ...column,
     ArrayType: Float32Array,
-    parseText: column.role === 'gear' ? parseGear : null,
+    parseText: parseChannelText,
   }));
 
   const allColumns = [...channelColumns, ...namedColumns.map(([, column]) => column)];

@@ -1,10 +1,11 @@
 import { DomainError } from '../../errors/index.js';
-import { concatenateBytes, readChunks } from '../byte-source.js';
+import { concatenateBytes, createDataView, readChunks } from '../byte-source.js';
 
 export const LINE_FEED = 0x0a;
 export const CARRIAGE_RETURN = 0x0d;
 
 const MAX_LINE_BYTES = 1024 * 1024;
+const NON_ASCII = /[\x80-\xff]/;
 const ENCODINGS_BY_MARK = [
   { mark: [0xef, 0xbb, 0xbf], encoding: 'utf-8' },
   { mark: [0xff, 0xfe], encoding: 'utf-16le' },
@@ -12,14 +13,23 @@ const ENCODINGS_BY_MARK = [
   { mark: [], encoding: 'utf-8' },
 ];
 
+/** The phone's TextDecoder reads UTF-8 only. */
+function decodeUtf16(bytes, isLittleEndian) {
+  const view = createDataView(bytes);
+  return Array.from({ length: bytes.length >> 1 }, (_, index) =>
+    String.fromCharCode(view.getUint16(2 * index, isLittleEndian)),
+  ).join('');
+}
+
 function* readUtf8Chunks(source) {
   const firstBytes = source.readRange(0, 3);
   const { mark, encoding } = ENCODINGS_BY_MARK.find((entry) =>
     entry.mark.every((byte, index) => firstBytes[index] === byte),
   );
-  const decoder = encoding === 'utf-8' ? null : new TextDecoder(encoding);
   for (const chunk of readChunks(source, { startOffset: mark.length })) {
-    yield decoder ? new TextEncoder().encode(decoder.decode(chunk, { stream: true })) : chunk;
+    yield encoding === 'utf-8'
+      ? chunk
+      : new TextEncoder().encode(decodeUtf16(chunk, encoding === 'utf-16le'));
   }
 }
 
@@ -65,4 +75,14 @@ export function readAscii(bytes, start, end) {
     text += String.fromCharCode(bytes[offset]);
   }
   return text;
+}
+
+/** Returns a cell's trimmed text, with full-width digits and typographic minus signs as ASCII. */
+export function readCellText(bytes, start, end) {
+  const text = readAscii(bytes, start, end);
+  if (!NON_ASCII.test(text)) {
+    return text.trim();
+  }
+  const decodedText = new TextDecoder().decode(bytes.subarray(start, end));
+  return decodedText.normalize('NFKC').replace('\u2212', '-').trim();
 }

@@ -12,10 +12,10 @@ export function assertLapCount(lapCount) {
 
 /**
  * Returns the laps between changes of a lap number column. Lap 0 and NaN lie outside the timed laps.
- * The file's first and last stretch are incomplete, so neither is a timed lap.
+ * The file's first and last segment are incomplete, so neither is a timed lap.
  */
 export function listLapsByNumber(times, lapNumbers) {
-  const stretches = [];
+  const segments = [];
   let currentNumber = NaN;
   for (let index = 0; index < times.length; index += 1) {
     const number = lapNumbers[index] || 0;
@@ -23,16 +23,16 @@ export function listLapsByNumber(times, lapNumbers) {
       continue;
     }
     // A lap that resumes after cells without a value is still one lap.
-    if (currentNumber === 0 && stretches[stretches.length - 2]?.number === number) {
-      stretches.pop();
+    if (currentNumber === 0 && segments[segments.length - 2]?.number === number) {
+      segments.pop();
     } else {
-      assertLapCount(stretches.length);
-      stretches.push({ number, startMs: times[index] });
+      assertLapCount(segments.length);
+      segments.push({ number, startMs: times[index] });
     }
     currentNumber = number;
   }
-  return stretches
-    .map((stretch, index) => ({ ...stretch, endMs: stretches[index + 1]?.startMs }))
+  return segments
+    .map((segment, index) => ({ ...segment, endMs: segments[index + 1]?.startMs }))
     .slice(1, -1)
     .filter(({ number }) => number > 0);
 }
@@ -54,7 +54,7 @@ function positionChain(chain) {
 
 /**
  * Positions laps whose `durationMs` is exact but whose end is only known to precede `reportedAtMs`,
- * the next sample. Consecutive laps are joined, and the promptest report fixes them all.
+ * the next sample. Consecutive laps are joined, and the report with the least delay fixes them all.
  */
 export function positionReportedLaps(reports) {
   const chains = [];

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { compareSeason, findLayoutId } from '@outlap/domain/analysis';
+import { compareSeason, findLayoutId, numberSessionLaps } from '@outlap/domain/analysis';
 import { DomainError } from '@outlap/domain/errors';
 import { assertTierFeature } from '@outlap/domain/tiers';
 import {
@@ -10,7 +10,7 @@ import {
   updateRecord,
 } from '../sync/record-queries.js';
 import { runAsMember } from '../teams/membership.js';
-import { selectLayoutSessionIds, selectSessionLaps } from './queries.js';
+import { selectLayoutSessions, selectSessionLaps } from './queries.js';
 
 export const SUMMARY_QUEUE = 'analysis-summary';
 
@@ -19,7 +19,7 @@ export function listLayouts(transaction) {
 }
 
 /** Stores a new layout from analyzeLog, and returns its ID. */
-export async function insertLayout(transaction, { layout }) {
+export async function insertLayout(transaction, layout) {
   return (await insertRecord(transaction, 'trackLayout', { ...layout, id: randomUUID() })).id;
 }
 
@@ -29,16 +29,25 @@ export function findLayout(transaction, laps) {
   return layoutId ? selectRecord(transaction, 'trackLayout', layoutId) : undefined;
 }
 
-/** Call this in the transaction that changes a session's laps. */
-export function requestSummary({ jobQueue }, transaction, sessionId) {
-  return jobQueue.enqueue(transaction, SUMMARY_QUEUE, { teamId: transaction.teamId, sessionId });
+/** Returns the session's laps in driving order, with the numbers that the phone shows. */
+export async function listNumberedLaps(transaction, sessionId) {
+  const laps = await selectSessionLaps(transaction, [sessionId]);
+  const fileIds = [...new Set(laps.map((lap) => lap.telemetryFileId))];
+  const files = await selectRecordsByIds(transaction, 'telemetryFile', fileIds);
+  const getFile = (fileId) => files.find(({ id }) => id === fileId);
+  return numberSessionLaps(laps, getFile).map(({ lap, number }) => ({ ...lap, number }));
 }
 
-/** Call this in the transaction that changes a layout's corners or its start line. */
-export async function requestLayoutSummaries(context, transaction, layoutId) {
-  for (const sessionId of await selectLayoutSessionIds(transaction, layoutId)) {
-    await requestSummary(context, transaction, sessionId);
+/** Queues a summary for each distinct `sessionId` of `rows`, in the transaction that changes laps. */
+export async function requestSummaries({ jobQueue }, transaction, rows) {
+  for (const sessionId of new Set(rows.map((row) => row.sessionId))) {
+    await jobQueue.enqueue(transaction, SUMMARY_QUEUE, { teamId: transaction.teamId, sessionId });
   }
+}
+
+/** Call this in the transaction that changes a layout's corners. */
+export async function requestLayoutSummaries(context, transaction, layoutId) {
+  await requestSummaries(context, transaction, await selectLayoutSessions(transaction, layoutId));
 }
 
 /** Asks the model again for a summary that failed. Any other summary stays as it is. */
@@ -54,7 +63,7 @@ export function retrySummary(context, member, sessionId) {
         status: 'pending',
         errorCode: null,
       });
-      await requestSummary(context, transaction, sessionId);
+      await requestSummaries(context, transaction, [analysis]);
     }
   });
 }

@@ -6,8 +6,7 @@ import {
 } from '@outlap/domain/analysis';
 import { insertRecord, selectRecord, updateRecord } from '../sync/record-queries.js';
 import { requestModelSummary } from './model-client.js';
-import { selectSessionLaps } from './queries.js';
-import { findLayout, SUMMARY_QUEUE } from './service.js';
+import { findLayout, listNumberedLaps, SUMMARY_QUEUE } from './service.js';
 
 const CORNER_FIELDS = ['id', 'number', 'minSpeedKph', 'exitSpeedKph', 'brakeM', 'timeLostMs'];
 
@@ -19,7 +18,7 @@ async function storeRuleSummary({ config }, transaction, sessionId) {
   if (!(await selectRecord(transaction, 'session', sessionId))) {
     return null;
   }
-  const laps = await selectSessionLaps(transaction, [sessionId]);
+  const laps = await listNumberedLaps(transaction, sessionId);
   const corners = summarizeCorners(await findLayout(transaction, laps), laps);
   const findings = extractFindings(corners);
   const findingsKey = getFindingsKey(findings);

@@ -5,7 +5,7 @@ import {
   findDuplicateFile,
   matchLaps,
 } from '@outlap/domain/telemetry';
-import { insertLayout, listLayouts, requestSummary } from '../analysis/service.js';
+import { insertLayout, listLayouts, requestSummaries } from '../analysis/service.js';
 import { selectRecord, updateRecord } from '../sync/record-queries.js';
 import { PARSER_THREAD_COUNT } from './parser-pool.js';
 import * as queries from './queries.js';
@@ -26,7 +26,7 @@ export async function storeFailure(transaction, fileId, failure) {
   }
 }
 
-/** Is true when a twin of the new layout may exist by now, or the matched one's line has moved. */
+/** Is true when a duplicate of the new layout may exist by now, or the matched one's line has moved. */
 async function isResultOutdated(transaction, { layout, isNewLayout }, usedLayouts) {
   if (isNewLayout) {
     return (await listLayouts(transaction)).length > usedLayouts.length;
@@ -57,7 +57,7 @@ function createLapRecords(file, laps, previousLaps) {
 }
 
 async function storeLaps(context, transaction, file, { fileValues, layout, isNewLayout, laps }) {
-  const layoutId = isNewLayout ? await insertLayout(transaction, { layout }) : (layout?.id ?? null);
+  const layoutId = isNewLayout ? await insertLayout(transaction, layout) : (layout?.id ?? null);
   const previousLaps = await queries.selectFileLaps(transaction, file.id);
   const lapRecords = createLapRecords(file, laps, previousLaps).map((lap) => ({
     ...lap,
@@ -66,9 +66,7 @@ async function storeLaps(context, transaction, file, { fileValues, layout, isNew
   await queries.replaceFileLaps(transaction, file.id, lapRecords);
   const readyFile = { ...file, ...fileValues, layoutId, status: 'ready' };
   await updateRecord(transaction, 'telemetryFile', readyFile);
-  for (const sessionId of new Set([...previousLaps, ...lapRecords].map((lap) => lap.sessionId))) {
-    await requestSummary(context, transaction, sessionId);
-  }
+  await requestSummaries(context, transaction, [...previousLaps, ...lapRecords]);
 }
 
 /** Returns `stored`, `deleted`, or `outdated` when the file must be analyzed again. */

@@ -13,6 +13,19 @@ export function selectSessionLapFiles(transaction, sessionId) {
   );
 }
 
+/** Returns the other sessions that share a file with the session, by owning it or by its laps. */
+export function selectFileSharingSessions(transaction, sessionId) {
+  return transaction.query(
+    `WITH files AS (
+       SELECT DISTINCT telemetry_file_id AS id FROM laps WHERE team_id = $1 AND session_id = $2)
+     SELECT session_id FROM laps JOIN files ON files.id = telemetry_file_id
+     WHERE team_id = $1 AND session_id <> $2
+     UNION SELECT session_id FROM telemetry_files JOIN files USING (id)
+     WHERE team_id = $1 AND session_id <> $2`,
+    [transaction.teamId, sessionId],
+  );
+}
+
 export function selectFilesByFingerprint(transaction, fingerprint) {
   return transaction.query(
     `SELECT id, session_id, file_name, status, fingerprint FROM telemetry_files
@@ -36,16 +49,16 @@ export async function replaceFileLaps(transaction, fileId, laps) {
   );
   await transaction.query(
     `INSERT INTO laps (team_id, telemetry_file_id, id, session_id, layout_id, is_excluded, number,
-       type, start_ms, time_ms, invalid_reason, max_speed_kph, profile, trace_key)
+       type, start_ms, time_ms, is_timed_pit_lap, invalid_reason, max_speed_kph, profile, trace_key)
      SELECT $1, $2, lap.* FROM jsonb_to_recordset($3) AS lap (id uuid, "sessionId" uuid,
        "layoutId" uuid, "isExcluded" boolean, number integer, type text, "startMs" numeric,
-       "timeMs" numeric, "invalidReason" text, "maxSpeedKph" double precision, profile jsonb,
-       "traceKey" text)
+       "timeMs" numeric, "isTimedPitLap" boolean, "invalidReason" text,
+       "maxSpeedKph" double precision, profile jsonb, "traceKey" text)
      ON CONFLICT (team_id, id) DO UPDATE SET layout_id = excluded.layout_id,
        number = excluded.number, type = excluded.type, start_ms = excluded.start_ms,
-       time_ms = excluded.time_ms, invalid_reason = excluded.invalid_reason,
-       max_speed_kph = excluded.max_speed_kph, profile = excluded.profile,
-       trace_key = excluded.trace_key`,
+       time_ms = excluded.time_ms, is_timed_pit_lap = excluded.is_timed_pit_lap,
+       invalid_reason = excluded.invalid_reason, max_speed_kph = excluded.max_speed_kph,
+       profile = excluded.profile, trace_key = excluded.trace_key`,
     [transaction.teamId, fileId, JSON.stringify(laps)],
   );
 }
@@ -54,6 +67,18 @@ export async function replaceFileLaps(transaction, fileId, laps) {
 export function selectDeletedFiles(database) {
   return database.query(
     `SELECT team_id, id FROM record_revisions WHERE entity = 'telemetryFile' AND is_deleted`,
+  );
+}
+
+/** Returns the files of every team whose layout changed after their upload, with their traces. */
+export function selectFilesOfChangedLayouts(database) {
+  return database.query(
+    `SELECT files.team_id, files.id, ARRAY(
+       SELECT trace_key FROM laps WHERE team_id = files.team_id AND telemetry_file_id = files.id
+     ) AS trace_keys
+     FROM telemetry_files AS files
+     JOIN track_layouts AS layouts ON layouts.team_id = files.team_id AND layouts.id = layout_id
+     WHERE layouts.updated_at > files.created_at`,
   );
 }
 

@@ -1,15 +1,17 @@
-import { requestLayoutSummaries, requestSummary } from '../analysis/service.js';
+import { requestLayoutSummaries, requestSummaries } from '../analysis/service.js';
 import { cancelUpload } from '../uploads/service.js';
-import { selectFileLaps, selectLayoutFiles } from './queries.js';
+import { selectFileLaps, selectFileSharingSessions, selectLayoutFiles } from './queries.js';
 import { enqueueParse } from './service.js';
 import { REMOVAL_QUEUE } from './storage-jobs.js';
 
-// A new upload goes before a season's worth of files that are only cut again.
-const RECUT_JOB_OPTIONS = { priority: -1 };
+// A new upload has priority over the files that a moved start line sends to the parser again.
+const REPARSE_JOB_OPTIONS = { priority: -1 };
 
-async function requestSummaries(context, transaction, laps) {
-  for (const sessionId of new Set(laps.map((lap) => lap.sessionId))) {
-    await requestSummary(context, transaction, sessionId);
+/** The laps of a deleted run pass to another session of their file (see reassign_divided_laps). */
+async function refreshSharingSessions(context, transaction, { record, nextRecord }) {
+  if (!nextRecord) {
+    const rows = await selectFileSharingSessions(transaction, record.id);
+    await requestSummaries(context, transaction, rows);
   }
 }
 
@@ -27,7 +29,7 @@ async function releaseDeletedFile(context, transaction, { record, nextRecord }) 
 async function applyLayoutEdit(context, transaction, { record, nextRecord }) {
   if (nextRecord.startM !== record.startM) {
     for (const file of await selectLayoutFiles(transaction, record.id)) {
-      await enqueueParse(context, transaction, file.id, RECUT_JOB_OPTIONS);
+      await enqueueParse(context, transaction, file.id, REPARSE_JOB_OPTIONS);
     }
   } else {
     await requestLayoutSummaries(context, transaction, record.id);
@@ -35,6 +37,7 @@ async function applyLayoutEdit(context, transaction, { record, nextRecord }) {
 }
 
 export const syncHandlers = {
+  session: { beforeWrite: refreshSharingSessions },
   telemetryFile: { beforeWrite: releaseDeletedFile },
   lap: {
     afterWrite: (context, transaction, { record, nextRecord }) =>

@@ -5,7 +5,9 @@ import { DomainError } from '../../../errors/index.js';
 import { concatenateBytes, createDataView } from '../../byte-source.js';
 
 const [OPEN_ANGLE, CLOSE_ANGLE, OPEN_PAREN, CLOSE_PAREN] = [0x3c, 0x3e, 0x28, 0x29];
-const [TAGGED, SINGLE, GROUP, BURST, EXPANSION] = Array.from('hSGMc', (c) => c.charCodeAt(0));
+const [TAGGED, SINGLE, GROUP, BURST, EXPANSION] = Array.from('hSGMc', (letter) =>
+  letter.charCodeAt(0),
+);
 const HEADER_BYTES = 12;
 const FOOTER_BYTES = 8;
 const MAX_MESSAGE_BYTES = 1024 * 1024;
