@@ -9,7 +9,7 @@ import { updateLaps } from '../../src/store/thunks/laps';
 import { loadLapTrace, prefetchLapTraces } from '../../src/store/thunks/lapTraces';
 import { readQueuedFiles, releaseReplacedResults } from '../../src/store/thunks/localTelemetry';
 import { addTelemetryFile, removeTelemetryFile } from '../../src/store/thunks/telemetryFiles';
-import { runUploads } from '../../src/store/thunks/uploads';
+import { cancelUpload, runUploads } from '../../src/store/thunks/uploads';
 import {
   createLoggerFile,
   createTelemetryWorld,
@@ -211,6 +211,15 @@ test('removing a queued file removes its laps and its copy', async () => {
   await phone.device.dispatch(removeTelemetryFile(fileId));
 
   expect([phone.listLaps(), phone.device.adapters.storage.files.size]).toEqual([[], 0]);
+});
+
+test('cancelling a file’s upload removes its record', async () => {
+  const phone = await startOfflinePhone();
+  const fileId = await phone.addFile();
+
+  await phone.device.dispatch(cancelUpload(phone.getImport(fileId).upload.id));
+
+  expect(phone.getImport(fileId)).toBeUndefined();
 });
 
 test('a teammate’s recent laps have their traces without coverage', async () => {

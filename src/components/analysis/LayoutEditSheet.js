@@ -1,9 +1,16 @@
-import { MIN_CORNER_LENGTH_M, normalizeDistanceM } from '@outlap/domain/analysis';
+import {
+  MAX_CORNER_NAME_LENGTH,
+  MIN_CORNER_LENGTH_M,
+  normalizeDistanceM,
+} from '@outlap/domain/analysis';
 import { formatQuantity } from '@outlap/domain/units';
+import { createTextSchema } from '@outlap/domain/validation';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useUnits } from '../../hooks/useUnits';
+import { RenameSheet } from '../common';
 import { PositionSheet } from './PositionSheet';
-import { RenameCornerSheet } from './RenameCornerSheet';
+
+const cornerNameSchema = createTextSchema(MAX_CORNER_NAME_LENGTH);
 
 export const getCornerLengthM = (corner) => Math.floor(corner.endM - corner.startM);
 
@@ -58,7 +65,17 @@ export function LayoutEditSheet({ edit: { type, corner }, layout, onSave, onClos
   const saveCorner = (values) => onSave({ cornerEdit: { type, cornerId: corner.id, ...values } });
 
   if (type === 'rename') {
-    return <RenameCornerSheet corner={corner} onSave={saveCorner} onClose={onClose} />;
+    return (
+      <RenameSheet
+        title={`Name Turn ${corner.number}`}
+        label="Corner name"
+        placeholder="Hairpin"
+        initialName={corner.name}
+        schema={cornerNameSchema}
+        onSave={(name) => saveCorner({ name })}
+        onClose={onClose}
+      />
+    );
   }
   if (type === 'split') {
     return (

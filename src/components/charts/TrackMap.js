@@ -4,6 +4,7 @@ import {
   listCorners,
   listLinePoints,
 } from '@outlap/domain/analysis';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
@@ -18,7 +19,8 @@ const MAX_LARGE_MARKER_COUNT = 12;
 const NO_ITEMS = [];
 
 /** Without a layout, the map is fitted to `paths`. Returns null when there is nothing to draw. */
-function createGeometry(layout, paths, box) {
+function createGeometry(layout, paths, width, height) {
+  const box = { width, height };
   const positions = paths.flatMap((path) => path.points);
   if (!layout && positions.length === 0) {
     return null;
@@ -44,6 +46,9 @@ function createGeometry(layout, paths, box) {
     markerPoints: arrangeMarkers(apexes, { ...box, trackPoints, size: markerSize }),
   };
 }
+
+// Several screens draw one layout at one size, and arranging its markers takes milliseconds.
+const getGeometry = weakMapMemoize(createGeometry);
 
 /** Joins all strokes of one color, so that a map has a few native views and not hundreds. */
 function groupStrokes({ layout, segments, paths }, { projection, toScreen }) {
@@ -80,6 +85,7 @@ function StartLine({ pose: { x, y, angleDeg } }) {
  * - `segments`: `[{ startM, endM, color }]` along the layout
  * - `paths`: `[{ points: [{ latitude, longitude }], color }]`, which need no layout
  * - `cursorM` marks a distance. A `cursor` from useCursor moves without rendering the map.
+ * - `renderOverlay(toMapPoint)` draws over the track. `toMapPoint` takes `{ latitude, longitude }`.
  */
 export const TrackMap = memo(function TrackMap({
   layout,
@@ -90,15 +96,12 @@ export const TrackMap = memo(function TrackMap({
   onSelectCorner,
   cursor,
   cursorM = null,
+  renderOverlay,
   accessibilityLabel = 'Track map',
 }) {
   const { colors } = useTheme();
   const [width, handleLayout] = useMeasuredWidth();
-  const fittedPaths = layout ? NO_ITEMS : paths;
-  const geometry = useMemo(
-    () => createGeometry(layout, fittedPaths, { width, height }),
-    [layout, fittedPaths, width, height],
-  );
+  const geometry = getGeometry(layout, layout ? NO_ITEMS : paths, width, height);
   const strokes = useMemo(
     () => (geometry ? groupStrokes({ layout, segments, paths }, geometry) : []),
     [layout, segments, paths, geometry],
@@ -106,7 +109,7 @@ export const TrackMap = memo(function TrackMap({
   if (!geometry) {
     return null;
   }
-  const { toScreen, trackData, corners, markerPoints, markerSize } = geometry;
+  const { projection, toScreen, trackData, corners, markerPoints, markerSize } = geometry;
 
   return (
     <View onLayout={handleLayout} style={{ height }}>
@@ -121,6 +124,7 @@ export const TrackMap = memo(function TrackMap({
           {layout && <StartLine pose={getScreenPose(layout, 0, toScreen)} />}
         </Svg>
       </View>
+      {renderOverlay?.((position) => toScreen(projection.toPoint(position)))}
       {corners.map((corner, index) => (
         <CornerMarker
           key={corner.id}

@@ -1,22 +1,17 @@
 import { listLinePoints } from '@outlap/domain/analysis';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import { createViewport, formatPathData } from './mapGeometry';
 
 const STROKE_WIDTH = 2;
-const pathDataByLine = new WeakMap();
 
-function getPathData(layout, size) {
-  const pathDataBySize = pathDataByLine.get(layout.line) ?? {};
-  if (!pathDataBySize[size]) {
-    const points = listLinePoints(layout, -layout.startM, layout.lengthM - layout.startM);
-    const toScreen = createViewport(points, { width: size, height: size, padding: STROKE_WIDTH });
-    pathDataBySize[size] = formatPathData(points.map(toScreen));
-    pathDataByLine.set(layout.line, pathDataBySize);
-  }
-  return pathDataBySize[size];
-}
+const getPathData = weakMapMemoize((layout, size) => {
+  const points = listLinePoints(layout, -layout.startM, layout.lengthM - layout.startM);
+  const toScreen = createViewport(points, { width: size, height: size, padding: STROKE_WIDTH });
+  return formatPathData(points.map(toScreen));
+});
 
 /** A layout as a square icon. `color` is a key of the theme's colors. */
 export const TrackOutline = memo(function TrackOutline({ layout, size = 48, color = 'text' }) {

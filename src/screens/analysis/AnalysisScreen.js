@@ -103,7 +103,7 @@ export function AnalysisScreen({ navigation }) {
             message="Each session appears here once it has started. Add its logger file to see lap times, corners and where the time is."
             action={{
               label: 'Go to events',
-              variant: 'secondary',
+              variant: 'tinted',
               onPress: () => navigation.navigate('Events'),
             }}
           />

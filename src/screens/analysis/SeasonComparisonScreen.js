@@ -130,7 +130,7 @@ export function SeasonComparisonScreen({ route, navigation }) {
         message="It takes two sessions with GPS laps at the same track. Add the logger file of another session."
         action={{
           label: 'Go to sessions',
-          variant: 'secondary',
+          variant: 'tinted',
           onPress: () => navigation.navigate('Analysis'),
         }}
       />

@@ -9,7 +9,7 @@ export const selectTelemetryUploads = createSelector([selectUploads], (uploads) 
   uploads.filter((upload) => upload.kind === 'telemetry'),
 );
 
-export const selectFileUpload = (state, fileId) =>
+const selectFileUpload = (state, fileId) =>
   selectTelemetryUploads(state).find((upload) => upload.recordId === fileId);
 
 /** Returns the files that were added to the session or give it laps, the newest first. */

@@ -1,9 +1,8 @@
 import { retryTelemetryFile } from '../../services/api/telemetry';
-import { selectFileUpload } from '../selectors/telemetryFiles';
 import { createRecord, deleteRecord } from './edits';
 import { createSessionThunk } from './sessionThunk';
 import { syncNow } from './sync';
-import { cancelUpload, enqueueUpload } from './uploads';
+import { deleteRecordWithUploads, enqueueUpload } from './uploads';
 
 /** Queues a picked file for the session. A file over the size limit is refused before any copy. */
 export const addTelemetryFile = createSessionThunk(async ({ dispatch }, sessionId, file) => {
@@ -19,13 +18,7 @@ export const addTelemetryFile = createSessionThunk(async ({ dispatch }, sessionI
 });
 
 /** Deletes the file with its laps, and stops its upload. */
-export const removeTelemetryFile = createSessionThunk(async ({ dispatch, getState }, fileId) => {
-  const upload = selectFileUpload(getState(), fileId);
-  if (upload) {
-    await dispatch(cancelUpload(upload.id));
-  }
-  await dispatch(deleteRecord('telemetryFile', fileId));
-});
+export const removeTelemetryFile = (fileId) => deleteRecordWithUploads('telemetryFile', fileId);
 
 export const retryParse = createSessionThunk(async ({ api, dispatch }, fileId) => {
   await retryTelemetryFile(api, fileId);
