@@ -4,7 +4,6 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { MEDIA_FAILURE_MESSAGES } from '@outlap/domain/media';
 import { createFfmpeg } from '../src/features/media/pipeline/ffmpeg.js';
-import { processFile } from '../src/features/media/pipeline/process-file.js';
 
 const USAGE = 'Usage: process-media.js INPUT OUTPUT [--logo FILE] [--trim-silence] [--split]';
 
@@ -35,7 +34,12 @@ async function readArguments() {
 
 try {
   const options = await readArguments();
-  console.log(JSON.stringify(await processFile(await createFfmpeg(), options)));
+  // The pipeline's modules load while ffmpeg starts.
+  const [ffmpeg, { processFile }] = await Promise.all([
+    createFfmpeg(),
+    import('../src/features/media/pipeline/process-file.js'),
+  ]);
+  console.log(JSON.stringify(await processFile(ffmpeg, options)));
 } catch (error) {
   console.error(MEDIA_FAILURE_MESSAGES[error.code] ?? error.message);
   process.exitCode = 1;

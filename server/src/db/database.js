@@ -16,10 +16,14 @@ function createLockSql(teamId) {
 }
 
 function createTransaction(client, teamId) {
+  let commitPromise;
   return {
     ...createQueryable(client),
     teamId,
     client,
+
+    /** Runs after the callback. A callback may instead send it together with its last query. */
+    commit: () => (commitPromise ??= client.query('COMMIT')),
 
     /** Takes a team's lock inside a system transaction, which may then write its synced tables. */
     async lockTeam(lockedTeamId) {
@@ -59,6 +63,8 @@ export function createDatabase({ config, logger }) {
     max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: typeParsers,
+    // Queries that a transaction awaits together share one round trip.
+    pipeline: true,
   });
   // A lost connection emits `error`, which would end the process. Its queries reject on their own.
   pool.on('connect', (client) =>
@@ -71,8 +77,9 @@ export function createDatabase({ config, logger }) {
     let rollbackError;
     try {
       const beginResults = await client.query(beginSql);
-      const result = await callback(createTransaction(client, teamId), beginResults);
-      await client.query('COMMIT');
+      const transaction = createTransaction(client, teamId);
+      const result = await callback(transaction, beginResults);
+      await transaction.commit();
       return result;
     } catch (error) {
       await client.query('ROLLBACK').catch((cause) => (rollbackError = cause));

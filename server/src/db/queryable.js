@@ -11,13 +11,18 @@ typeParsers.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).t
 typeParsers.setTypeParser(builtins.INT8, Number);
 typeParsers.setTypeParser(builtins.NUMERIC, Number);
 
-const statementNames = new Map();
+function memoize(compute) {
+  const results = new Map();
+  return (key) => results.get(key) ?? results.set(key, compute(key, results.size)).get(key);
+}
 
-function getStatementName(text) {
-  if (!statementNames.has(text)) {
-    statementNames.set(text, `statement_${statementNames.size}`);
-  }
-  return statementNames.get(text);
+const getStatementName = memoize((_text, index) => `statement_${index}`);
+const getRowKey = memoize(toCamelCase);
+
+function createRowObject(keys, row) {
+  const object = {};
+  keys.forEach((key, index) => (object[key] = row[index]));
+  return object;
 }
 
 /** Wraps a pg pool or client. Statements are prepared, and rows have camelCase keys. */
@@ -25,8 +30,8 @@ export function createQueryable(connection) {
   async function query(text, values = []) {
     const name = getStatementName(text);
     const { fields, rows } = await connection.query({ name, text, values, rowMode: 'array' });
-    const keys = fields.map((field) => toCamelCase(field.name));
-    return rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])));
+    const keys = fields.map((field) => getRowKey(field.name));
+    return rows.map((row) => createRowObject(keys, row));
   }
 
   return { query, queryOne: async (text, values) => (await query(text, values))[0] };

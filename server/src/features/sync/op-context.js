@@ -1,7 +1,23 @@
 import { getEntity } from '@outlap/domain/entities';
 import { describeOp, listLinkedRecords } from '@outlap/domain/sync';
 import { TIER_LIMITS } from '@outlap/domain/tiers';
+import { idSchema } from '@outlap/domain/validation';
 import { selectRecords, selectRecordState } from './record-queries.js';
+
+/** Returns whether an op that is not yet validated has a known entity and a well-formed ID. */
+export function namesRecord({ entity, entityId }) {
+  return Boolean(getEntity(entity)) && idSchema.safeParse(entityId).success;
+}
+
+/** Returns the first `cachedStates` of a batch: the state of each record that one of `ops` names. */
+export async function loadTargetStates(transaction, ops) {
+  const opsByKey = new Map(ops.filter(namesRecord).map((op) => [op.entity + op.entityId, op]));
+  const entries = [...opsByKey].map(async ([key, { entity, entityId }]) => [
+    key,
+    await selectRecordState(transaction, entity, entityId),
+  ]);
+  return new Map(await Promise.all(entries));
+}
 
 /**
  * Loads every record that the domain rules read for `op`, and returns their context. `cachedStates`

@@ -1,10 +1,9 @@
-import { getEntity, projectRecord } from '@outlap/domain/entities';
+import { projectRecord } from '@outlap/domain/entities';
 import { DomainError } from '@outlap/domain/errors';
 import { applyOp, evaluateOp, parseOp } from '@outlap/domain/sync';
-import { idSchema } from '@outlap/domain/validation';
 import { translateDatabaseError } from '../../http/errors.js';
-import { runAsMember } from '../teams/membership.js';
-import { loadOpContext } from './op-context.js';
+import { reloadMember } from '../teams/membership.js';
+import { loadOpContext, loadTargetStates, namesRecord } from './op-context.js';
 import { insertOpOutcomes, selectOpOutcomes } from './queries.js';
 import { selectRecord } from './record-queries.js';
 import { storeWrites, UnisolatedWriteError } from './writes.js';
@@ -50,7 +49,7 @@ async function attemptOp(batch, op) {
 
 /** Returns the op's record as it is now, if the caller's role may see it. */
 async function getVisibleRecord({ transaction, member }, op, loadedRecord) {
-  if (!getEntity(op.entity) || !idSchema.safeParse(op.entityId).success) {
+  if (!namesRecord(op)) {
     return undefined;
   }
   const record = loadedRecord ?? (await selectRecord(transaction, op.entity, op.entityId));
@@ -58,9 +57,7 @@ async function getVisibleRecord({ transaction, member }, op, loadedRecord) {
 }
 
 async function runBatch(batch, ops) {
-  const { transaction, member } = batch;
-  const opIds = ops.map((op) => op.id);
-  const storedOutcomes = await selectOpOutcomes(transaction, member.id, opIds);
+  const { transaction, member, storedOutcomes } = batch;
   const newOutcomes = new Map();
   const results = [];
   let conflict;
@@ -85,16 +82,27 @@ async function runBatch(batch, ops) {
     results.push({ id: op.id, status, error, version: producedVersions[0]?.version, record });
   }
 
-  await insertOpOutcomes(transaction, member.id, newOutcomes);
+  await Promise.all([insertOpOutcomes(transaction, member.id, newOutcomes), transaction.commit()]);
   return { results, conflict };
+}
+
+/** The team's other writers wait for each round trip, so these reads share one. */
+async function loadBatchState(transaction, signedInMember, ops) {
+  const opIds = ops.map((op) => op.id);
+  const [member, storedOutcomes, cachedStates] = await Promise.all([
+    reloadMember(transaction, signedInMember),
+    selectOpOutcomes(transaction, signedInMember.id, opIds),
+    loadTargetStates(transaction, ops),
+  ]);
+  return { member, storedOutcomes, cachedStates, ownVersionsByKey: new Map() };
 }
 
 /** Applies `ops` in order, up to the first conflict. A repeated op ID returns its first outcome. */
 export async function pushOps(context, signedInMember, ops) {
   const runInTransaction = (usesSavepoints) =>
-    runAsMember(context, signedInMember, 'account:use', (transaction, member) => {
-      const batchState = { ownVersionsByKey: new Map(), cachedStates: new Map() };
-      return runBatch({ context, transaction, member, usesSavepoints, ...batchState }, ops);
+    context.database.runInTeamTransaction(signedInMember.teamId, async (transaction) => {
+      const batchState = await loadBatchState(transaction, signedInMember, ops);
+      return runBatch({ context, transaction, usesSavepoints, ...batchState }, ops);
     });
 
   // A savepoint per op doubles the round trips, and a write is rarely refused this late.

@@ -1,5 +1,6 @@
 // Lookahead gives the superfast preset the quality per byte of slower presets at a third of the time.
-const LOOKAHEAD_PARAMETERS = ['mbtree=1', 'rc-lookahead=10'];
+// At this preset, B-frames and weighted prediction take a quarter of the time and save no bytes.
+const FAST_PARAMETERS = ['mbtree=1', 'rc-lookahead=10', 'bframes=0', 'weightp=0'];
 
 /**
  * Encoder settings by the purpose of a render. `maxBitsPerPixel` bounds the size of noisy footage.
@@ -7,8 +8,8 @@ const LOOKAHEAD_PARAMETERS = ['mbtree=1', 'rc-lookahead=10'];
  */
 export const PROFILES = {
   output: {
-    crf: 21,
-    x264Parameters: LOOKAHEAD_PARAMETERS,
+    crf: 22,
+    x264Parameters: FAST_PARAMETERS,
     maxBitsPerPixel: 0.2,
     audioBitRate: 128_000,
     allowsRemux: true,
@@ -16,7 +17,7 @@ export const PROFILES = {
   // Frequent keyframes make scrubbing quick.
   proxy: {
     crf: 26,
-    x264Parameters: LOOKAHEAD_PARAMETERS,
+    x264Parameters: FAST_PARAMETERS,
     maxBitsPerPixel: 0.1,
     audioBitRate: 96_000,
     gopSec: 2,
@@ -27,7 +28,7 @@ export const PROFILES = {
   // Social networks refuse edit lists, without which B-frames would delay the picture.
   rendition: {
     crf: 21,
-    x264Parameters: [...LOOKAHEAD_PARAMETERS, 'bframes=0', 'scenecut=0'],
+    x264Parameters: [...FAST_PARAMETERS, 'scenecut=0'],
     maxBitsPerPixel: 0.2,
     maxBitRate: 20_000_000,
     audioBitRate: 128_000,

@@ -142,6 +142,9 @@ export function createRenderPlan({ probes, source }, recipe) {
       frame,
       fit,
       logoRectangle: watermark && calculateLogoRectangle(frame, watermark),
+      // In the plan, so that a render whose segments span a server upgrade can still be joined.
+      crf: profile.crf,
+      x264Parameters: profile.x264Parameters,
       maxBitRate: calculateMaxBitRate({ profile, frame, frameRate, durationMs, maxBytes }),
     }),
   };

@@ -7,8 +7,9 @@ import { countFrames } from './render-plan.js';
 
 export const OVERLAY_FILE_NAME = 'overlay.png';
 
-// Undecodable frames come out frozen. MPEG-TS is exempt, because each seek in it starts with some.
-const MAX_DECODE_ERROR_RATE = 0.2;
+// Undecodable frames come out frozen, as in a player. More than a brief glitch fails the render.
+const MAX_UNDECODABLE_SEC = 2;
+const MAX_UNDECODABLE_RATIO = 0.2;
 
 export function getSegmentFileName(partIndex, segmentIndex) {
   return `segment-${partIndex}-${segmentIndex}.mp4`;
@@ -32,6 +33,13 @@ function getDecodeStartSec({ video }, ranges, frameRate) {
   const lastFrame = Math.floor(convertMsToFrames(video.lastFrameSec * 1000, frameRate));
   const startFrame = Math.max(0, Math.min(ranges[0].startFrame, lastFrame - 1));
   return convertFramesToMs(startFrame, frameRate) / 1000;
+}
+
+/** Each seek in MPEG-TS starts with undecodable frames, which lie inside the seek margin. */
+function calculateMaxErrorRate({ container, seekMarginSec }, durationSec) {
+  const undecodableSec = Math.min(MAX_UNDECODABLE_SEC, durationSec * MAX_UNDECODABLE_RATIO);
+  const marginSec = container === 'mpegts' ? seekMarginSec : 0;
+  return (undecodableSec + marginSec) / (durationSec + marginSec);
 }
 
 function createFilterGraph(ffmpeg, { plan, probe, ranges, startSec }) {
@@ -62,8 +70,8 @@ function createFilterGraph(ffmpeg, { plan, probe, ranges, startSec }) {
 }
 
 /** All segments share these settings, which lets them be joined without another encode. */
-function createEncoderArguments({ purpose, frameRate, maxBitRate }) {
-  const { crf, x264Parameters, gopSec } = PROFILES[purpose];
+function createEncoderArguments({ purpose, frameRate, crf, x264Parameters, maxBitRate }) {
+  const { gopSec } = PROFILES[purpose];
   return [
     ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', crf],
     ...['-x264-params', ['stitchable=1', ...x264Parameters].join(':')],
@@ -78,10 +86,11 @@ function createSegmentArguments(ffmpeg, { plan, files, workspace }, { fileIndex,
   const { path, probe } = files[fileIndex];
   const startSec = getDecodeStartSec(probe, ranges, plan.frameRate);
   const seekSec = startSec - probe.seekMarginSec;
+  const endSec = convertFramesToMs(ranges.at(-1).endFrame, plan.frameRate) / 1000;
   const overlayPath = workspace.resolvePath(OVERLAY_FILE_NAME);
   return [
     '-copyts',
-    ...(probe.container === 'mpegts' ? [] : ['-max_error_rate', MAX_DECODE_ERROR_RATE]),
+    ...['-max_error_rate', calculateMaxErrorRate(probe, endSec - startSec)],
     // A new filter graph after a change of resolution would count its frames from the start again.
     ...(probe.video.hasDisplayMatrix || probe.video.isInterlaced ? [] : ['-reinit_filter', 0]),
     ...(seekSec > 0 ? ['-noaccurate_seek', '-ss', seekSec.toFixed(6)] : []),
