@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Avatar, ListGroup, ListRow, SectionLabel } from '../src/components/common';
-import { describePosition } from '../src/components/team/roles';
+import { describeRole } from '../src/components/team/roles';
 import { useAdapters } from '../src/hooks/useAdapters';
 
 const RETRY_INTERVAL_MS = 2000;
@@ -33,7 +33,7 @@ export function DemoSignIn({ onSignIn }) {
               key={email}
               leading={<Avatar name={displayName} />}
               title={displayName}
-              subtitle={describePosition({ role, jobTitle })}
+              subtitle={describeRole({ role, jobTitle })}
               onPress={() => onSignIn({ email, password })}
             />
           ))}

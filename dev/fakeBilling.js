@@ -10,7 +10,7 @@ const TIMEOUT_MS = 1500;
 export function createFakeBilling(behavior) {
   let tier = TIERS.includes(behavior) ? behavior : 'free';
 
-  async function placeOrder(orderedTier) {
+  async function submitOrder(orderedTier) {
     if (behavior === 'refuse') {
       throw new DomainError('purchase_refused', 'the fake Billing refuses every order');
     }
@@ -22,5 +22,5 @@ export function createFakeBilling(behavior) {
     return tier;
   }
 
-  return { getTier: async () => tier, purchase: placeOrder, restore: () => placeOrder(tier) };
+  return { getTier: async () => tier, purchase: submitOrder, restore: () => submitOrder(tier) };
 }

@@ -58,9 +58,11 @@ export function createApiClient(baseUrl, credentials) {
     for (let start = 0; start < ops.length; start += OPS_PER_REQUEST) {
       const batch = ops.slice(start, start + OPS_PER_REQUEST);
       const { results } = await call('POST', '/sync/ops', { ops: batch });
-      const rejected = results.find((result) => result.error);
-      if (rejected) {
-        throw new Error(`op ${rejected.id} was rejected: ${JSON.stringify(rejected.error)}`);
+      const rejectedResult = results.find((result) => result.error);
+      if (rejectedResult) {
+        throw new Error(
+          `op ${rejectedResult.id} was rejected: ${JSON.stringify(rejectedResult.error)}`,
+        );
       }
       records.push(...results.map((result) => result.record));
     }
@@ -81,7 +83,9 @@ export function createApiClient(baseUrl, credentials) {
 
   async function listRecords(entity) {
     const { changes } = await pullChanges();
-    return changes.filter((c) => c.entity === entity && !c.deleted).map((c) => c.record);
+    return changes
+      .filter((change) => change.entity === entity && !change.deleted)
+      .map((change) => change.record);
   }
 
   const getRecord = async (entity, id) =>

@@ -21,24 +21,24 @@ const MIN_BCRYPT_COST = 4;
  */
 const STAND_IN_FACTORIES = [createMailStandIn, createNetworkStandIns];
 
-/** Starts the real server with stand-ins for everything that is not on this machine. */
+/** Starts the real server with stand-ins for the mail server and the social networks. */
 export async function startDevServer({ environment, overrides, middleware = [], ...appOptions }) {
   const publicUrl = environment.PUBLIC_URL ?? `http://localhost:${environment.PORT}`;
   const standIns = await Promise.all(
     STAND_IN_FACTORIES.map((create) => create({ publicUrl, clock: overrides?.clock })),
   );
-  const collect = (key) => Object.assign({}, ...standIns.map((standIn) => standIn[key]));
+  const mergeStandIns = (key) => Object.assign({}, ...standIns.map((standIn) => standIn[key]));
 
   const config = createConfig({
     SECRET_KEY: DEV_SECRET_KEY,
     PUBLIC_URL: publicUrl,
-    ...collect('environment'),
+    ...mergeStandIns('environment'),
     ...environment,
   });
   await prepareDatabase(config.databaseUrl);
   const server = await startServer(config, {
     ...appOptions,
-    overrides: { ...collect('overrides'), ...overrides },
+    overrides: { ...mergeStandIns('overrides'), ...overrides },
     middleware: [
       cors({ maxAge: 600 }),
       ...standIns.flatMap(({ router }) => router ?? []),
@@ -52,7 +52,7 @@ export async function startDevServer({ environment, overrides, middleware = [], 
   }
 
   const url = `http://localhost:${config.port}`;
-  return { ...server, url, controls: collect('controls'), stop };
+  return { ...server, url, controls: mergeStandIns('controls'), stop };
 }
 
 export async function findFreePort() {

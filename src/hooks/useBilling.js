@@ -14,12 +14,12 @@ export function useBilling() {
   const { data, reload } = useApiQuery(fetchTier, syncedTier);
 
   // An order that timed out may still have been placed, so the tier is read again either way.
-  const placeOrder = (sendOrder) =>
+  const submitOrder = (sendOrder) =>
     dispatch(callApiAndSync((api) => sendOrder(createBilling(api)))).finally(reload);
 
   return {
     tier: data ?? syncedTier,
-    purchaseTier: (tier) => placeOrder((billing) => billing.purchase(tier)),
-    restoreTier: () => placeOrder((billing) => billing.restore()),
+    purchaseTier: (tier) => submitOrder((billing) => billing.purchase(tier)),
+    restoreTier: () => submitOrder((billing) => billing.restore()),
   };
 }

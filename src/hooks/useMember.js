@@ -1,10 +1,15 @@
 import { hasPermission } from '@outlap/domain/access';
 import { useSelector } from 'react-redux';
-import { selectSignedInMember, selectTeam } from '../store/selectors/records';
+import { selectRecord, selectSignedInMember, selectTeam } from '../store/selectors/records';
 
-/** Returns `{ id, teamId, role }`. The name and job title are in the `member` record. */
+/** Returns `{ id, teamId, role }`. useOwnMember has the name and job title. */
 export function useSignedInMember() {
   return useSelector(selectSignedInMember);
+}
+
+/** Returns the signed-in member's record, or undefined until the first pull has arrived. */
+export function useOwnMember() {
+  return useSelector((state) => selectRecord(state, 'member', state.auth.member?.id));
 }
 
 export function usePermission(permission) {

@@ -1,5 +1,10 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -43,17 +48,25 @@ export function RootNavigator() {
     [linkPrefixes, member, launchPath],
   );
 
-  // The launch link waits for a sign-in, and opens for that first member only.
+  // The launch link opens once: before sign-in if a signed-out route matches it, else after it.
+  const navigationRef = useNavigationContainerRef();
   const [isLaunchLinkUsed, setIsLaunchLinkUsed] = useState(false);
   const homeRoute = member ? listVisibleTabs(member)[0] : authRoutes[0];
+
+  function handleReady() {
+    if (member || navigationRef.getCurrentRoute().name !== homeRoute.name) {
+      setIsLaunchLinkUsed(true);
+    }
+  }
 
   // The key drops every screen of the previous member.
   return (
     <NavigationContainer
       key={member?.id}
+      ref={navigationRef}
       linking={linking}
       initialState={isLaunchLinkUsed ? { routes: [{ name: homeRoute.name }] } : undefined}
-      onReady={() => member && setIsLaunchLinkUsed(true)}
+      onReady={handleReady}
       theme={createNavigationTheme(theme)}
       documentTitle={DOCUMENT_TITLE}
     >

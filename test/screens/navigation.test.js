@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { expectText, findButton, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 async function listTabLabels() {
@@ -23,7 +24,23 @@ test('a sponsor has two tabs', async () => {
 test('a link to a route that the role may not open shows Access denied', async () => {
   await renderApp({ role: 'sponsor', path: 'cars' });
 
-  expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+  await expectText('Access denied');
+});
+
+test('an open sheet does not cover the screen that a reminder opens', async () => {
+  const notifications = {
+    getLaunchPath: () => undefined,
+    addOpenListener: jest.fn(() => () => {}),
+    replaceReminders: async () => {},
+  };
+  await renderApp({ path: 'team', adapters: { notifications } });
+  await pressButton('Rename team');
+  await findButton('Save name');
+  const [openPath] = notifications.addOpenListener.mock.lastCall;
+
+  await act(async () => openPath('/cars'));
+
+  expect(screen.queryByText('Save name', { includeHiddenElements: true })).toBeNull();
 });
 
 test('a reminder that starts the app opens its path', async () => {

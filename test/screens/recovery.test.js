@@ -1,25 +1,43 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { CAR } from '../../server/test/support/records';
 import { createRecord } from '../../src/store/thunks/edits';
+import { expectText, findButton, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
-test('a screen that throws offers recovery and keeps the queue', async () => {
+/** Opens Passkeys, which throws while the returned mock `isSupported` does. */
+async function renderFailingScreen() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const isSupported = jest.fn(() => {
     throw new Error('render failure');
   });
-  const { device, user } = await renderApp({
+  const app = await renderApp({
     path: 'profile/passkeys',
     adapters: { passkeys: { isSupported } },
   });
-  const retryButton = await screen.findByRole('button', { name: 'Try again' });
-  device.adapters.setIsOnline(false);
-  await device.dispatch(createRecord('car', CAR));
+  await expectText('This screen ran into a problem');
+  return { ...app, isSupported };
+}
+
+test('a screen that threw opens on retry, with the queue intact', async () => {
+  const { device, isSupported } = await renderFailingScreen();
+  await act(() => {
+    device.adapters.setIsOnline(false);
+    return device.dispatch(createRecord('car', CAR));
+  });
   isSupported.mockReturnValue(false);
 
-  await user.press(retryButton);
+  await pressButton('Try again');
 
-  expect(await screen.findByRole('button', { name: 'Sync status: Offline · 1' })).toBeOnTheScreen();
+  await expectText('Passkeys');
+  expect(await findButton('Sync status: Offline · 1')).toBeOnTheScreen();
+});
+
+test('the user can leave a screen that keeps throwing', async () => {
+  await renderFailingScreen();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Events' })).toBeOnTheScreen();
 });
 
 test('an unavailable keystore offers a retry', async () => {
@@ -27,5 +45,5 @@ test('an unavailable keystore offers a retry', async () => {
 
   await renderApp({ role: null, adapters: { secureStore } });
 
-  expect(await screen.findByText('Outlap can’t open its data')).toBeOnTheScreen();
+  await expectText('Outlap can’t open its data');
 });

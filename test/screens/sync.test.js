@@ -1,20 +1,19 @@
 import { ENTITIES } from '@outlap/domain/entities';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { EVENT } from '../../server/test/support/records';
+import { CAR, EVENT, SESSION } from '../../server/test/support/records';
 import { ENTITY_NOUNS } from '../../src/config/editLabels';
 import { syncFailed } from '../../src/store/slices/syncSlice';
-import { updateRecord } from '../../src/store/thunks/edits';
+import { createRecord, updateRecord } from '../../src/store/thunks/edits';
 import { openSession } from '../../src/store/thunks/session';
+import { expectText, pressButton } from '../support/interactions';
 import { createFakeWorld, renderApp } from '../support/renderApp';
-
-const pressButton = async (user, name) => user.press(await screen.findByRole('button', { name }));
 
 /** Opens Sync offline, with one queued edit of an event. */
 async function renderWithQueuedEdit(payload) {
   const world = createFakeWorld();
   const event = world.seed('event', EVENT);
   const app = await renderApp({ world, path: 'sync' });
-  await screen.findByText('Everything is synced');
+  await expectText('Everything is synced');
   await act(async () => {
     app.device.adapters.setIsOnline(false);
     await app.device.dispatch(updateRecord('event', event.id, payload));
@@ -31,20 +30,36 @@ test('every entity that users can edit has a noun', () => {
 });
 
 test('Sync does not claim to be synced before the first pull of a launch has ended', async () => {
-  const { api, device, user } = await renderApp({ role: null });
-  await screen.findByText('Create an account');
+  const { api, device } = await renderApp({ role: null });
+  await expectText('Create an account');
   api.addRoute('GET', '/sync', () => new Promise(() => {}));
   await act(() => device.dispatch(openSession(api.addMember(api.createTeam(), { role: 'owner' }))));
 
-  await pressButton(user, 'Sync status: Pending');
+  await pressButton('Sync status: Pending');
 
-  expect(await screen.findByText('Syncing')).toBeOnTheScreen();
+  await expectText('Syncing');
 });
 
 test('a waiting edit shows its attempts', async () => {
   await renderWithQueuedEdit({ hotel: 'Seeblick' });
 
-  expect(await screen.findByText(/\d attempts?$/)).toBeOnTheScreen();
+  await expectText(/\d attempts?$/);
+});
+
+test('the waiting answers of a debrief share one card, in the user’s words', async () => {
+  const world = createFakeWorld();
+  const [car, event] = [world.seed('car', CAR), world.seed('event', EVENT)];
+  const { id } = world.seed('session', { ...SESSION, eventId: event.id, carId: car.id });
+  const { device } = await renderApp({ world, path: 'sync' });
+
+  await act(async () => {
+    device.adapters.setIsOnline(false);
+    await device.dispatch(createRecord('debrief', { sessionId: id, trackTemperatureC: 31 }, id));
+    await device.dispatch(updateRecord('debrief', id, { limitation: 'topSpeed' }));
+  });
+
+  await expectText('Practice · No. 27');
+  await expectText('Track temperature: 31 °C · Biggest limitation: Top speed');
 });
 
 test('an edit of a deleted record stays, with the reason and its content', async () => {
@@ -53,39 +68,39 @@ test('an edit of a deleted record stays, with the reason and its content', async
 
   await reconnect();
 
-  expect(await screen.findByText('A teammate deleted this.')).toBeOnTheScreen();
+  await expectText('A teammate deleted this.');
   expect(screen.getByText('Seeblick')).toBeOnTheScreen();
 });
 
 test('a refused edit is discarded only after a question', async () => {
-  const { team, event, reconnect, user } = await renderWithQueuedEdit({ hotel: 'Seeblick' });
+  const { team, event, reconnect } = await renderWithQueuedEdit({ hotel: 'Seeblick' });
   team.writeRecord('event', event.id, null);
   await reconnect();
 
-  await pressButton(user, 'Discard');
-  await pressButton(user, 'Discard edit');
+  await pressButton('Discard');
+  await pressButton('Discard edit');
 
-  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+  await expectText('Everything is synced');
 });
 
 test('a refused edit can be fixed and sent again', async () => {
-  const { team, seed, event, reconnect, user } = await renderWithQueuedEdit({
+  const { team, seed, event, reconnect } = await renderWithQueuedEdit({
     endDate: '2027-05-14',
   });
   seed('event', { id: event.id, startDate: '2027-05-15' });
   await reconnect();
 
-  await pressButton(user, 'Fix');
-  await pressButton(user, /^End date/);
-  act(() => screen.UNSAFE_getByType('DateTimePicker').props.onChange('2027-05-17'));
-  await pressButton(user, 'Save and retry');
+  await pressButton('Fix');
+  await pressButton(/^End date/);
+  await act(() => screen.UNSAFE_getByType('DateTimePicker').props.onChange('2027-05-17'));
+  await pressButton('Save and retry');
 
   await waitFor(() => expect(team.getRecord('event', event.id).endDate).toBe('2027-05-17'));
 });
 
 test('a pin mismatch is shown in its own words', async () => {
   const { device, api } = await renderApp({ path: 'sync' });
-  await screen.findByText('Everything is synced');
+  await expectText('Everything is synced');
   api.addRoute('GET', '/sync', () => new Promise(() => {}));
 
   act(() => void device.dispatch(syncFailed('insecure_connection')));

@@ -21,6 +21,10 @@ test('signed-out screens', async ({ openApp }) => {
   await captureWhenVisible(page, 'Everything between two sessions', 'accounts/sign-in');
   await signInThroughScreens(page, { email: 'mara@example.com', password: 'wrong password' });
   await captureWhenVisible(page, 'don’t match', 'accounts/sign-in-refused');
+  await setOffline(page, true);
+  await getButton(page, 'Sign in').click();
+  await captureWhenVisible(page, 'Can’t reach the server', 'accounts/sign-in-offline');
+  await setOffline(page, false);
 
   await getButton(page, 'Create an account').click();
   await captureWhenVisible(page, 'Create your account', 'accounts/sign-up');
@@ -54,6 +58,11 @@ test('team screens', async ({ demo, openApp }) => {
     'Apex 27 Racing',
     'accounts/team-member',
   );
+  await captureWhenVisible(
+    await openApp(demo.users.admin, '/team/subscription'),
+    'Only the owner',
+    'accounts/subscription-admin',
+  );
 });
 
 test('a new team with long names', async ({ createOwner, openApp }) => {
@@ -66,8 +75,19 @@ test('a new team with long names', async ({ createOwner, openApp }) => {
   await captureWhenVisible(page, 'First steps', 'accounts/first-steps');
   await openPath(page, '/team');
   await captureWhenVisible(page, LONG_TEAM_NAME, 'accounts/team-long-names');
+  await setOffline(page, true);
+  await getButton(page, 'Rename team').click();
+  await getInput(page, 'Team name').fill(`${LONG_TEAM_NAME} GT`);
+  await captureScreen(page, 'accounts/rename-team');
+  await getButton(page, 'Save name').click();
+  await captureWhenVisible(page, 'Waiting to sync', 'accounts/team-pending');
+  await setOffline(page, false);
+  await openPath(page, '/team/members');
+  await captureWhenVisible(page, LONG_NAME, 'accounts/members-long-names');
   await openPath(page, '/profile');
   await captureWhenVisible(page, owner.email, 'accounts/profile-long-names');
+  await getButton(page, 'Delete my data').click();
+  await captureWhenVisible(page, 'The team needs an owner', 'accounts/delete-data-owner');
   await openPath(page, '/team/invites');
   await captureWhenVisible(page, 'No open invites', 'accounts/invites-empty');
   await setOffline(page, true);
@@ -92,8 +112,13 @@ test('profile screens', async ({ createOwner, openApp }) => {
   });
   const page = await openApp(engineer, '/profile');
   await captureWhenVisible(page, engineer.email, 'accounts/profile');
+  await getButton(page, /^Units/).click();
+  await captureWhenVisible(page, 'Spring rate', 'accounts/units');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Delete my data').scrollIntoViewIfNeeded();
   await captureScreen(page, 'accounts/profile-end');
+  await getButton(page, 'Delete my data').click();
+  await captureWhenVisible(page, 'Delete your data?', 'accounts/delete-data');
   await openPath(page, '/profile/password');
   await captureWhenVisible(page, 'Current password', 'accounts/password');
   await openPath(page, '/profile/add-team');

@@ -8,7 +8,7 @@ const DEFAULT_LIFETIME_SEC = 3600;
 /** Signs expiring file URLs. Native players are not pinned, so they never get the bearer token. */
 export function createFileSigner({ config, clock }) {
   const signingKey = deriveKey(config, 'file-urls');
-  const sign = (text) => createHmac('sha256', signingKey).update(text).digest('base64url');
+  const signText = (text) => createHmac('sha256', signingKey).update(text).digest('base64url');
 
   return {
     /**
@@ -18,13 +18,13 @@ export function createFileSigner({ config, clock }) {
     createSignedPath(key, lifetimeSec = DEFAULT_LIFETIME_SEC) {
       const expiresAtSec = (Math.floor(clock.now() / 1000 / lifetimeSec) + 2) * lifetimeSec;
       const claim = `${Buffer.from(key).toString('base64url')}.${expiresAtSec}`;
-      return `/files/${claim}.${sign(claim)}/${encodeURIComponent(path.basename(key))}`;
+      return `/files/${claim}.${signText(claim)}/${encodeURIComponent(path.basename(key))}`;
     },
 
     /** Returns the storage key that `token` names. */
     verifyToken(token) {
       const [encodedKey, expiresAtSec, signature = ''] = token.split('.');
-      const expected = Buffer.from(sign(`${encodedKey}.${expiresAtSec}`));
+      const expected = Buffer.from(signText(`${encodedKey}.${expiresAtSec}`));
       const actual = Buffer.from(signature);
       const isAuthentic = actual.length === expected.length && timingSafeEqual(actual, expected);
       if (!isAuthentic || Number(expiresAtSec) * 1000 < clock.now()) {

@@ -120,8 +120,8 @@ describe('in the demo team', () => {
 
   test('deleting the team removes its rows, jobs and files, and nothing of another team', async () => {
     const { teamId } = users.owner.member;
-    const neighbor = await server.createOwner();
-    const asset = await createReadyAsset(neighbor, await createPhoto(), {
+    const otherOwner = await server.createOwner();
+    const asset = await createReadyAsset(otherOwner, await createPhoto(), {
       name: 'Podium',
       kind: 'image',
     });
@@ -136,7 +136,7 @@ describe('in the demo team', () => {
       remainingLines.filter((line) => !line.includes('erase-team-remains')),
       [],
     );
-    const { assets } = await neighbor.call('POST', '/media/urls', { assetIds: [asset.id] });
+    const { assets } = await otherOwner.call('POST', '/media/urls', { assetIds: [asset.id] });
     assert.equal((await server.request('GET', assets[0].outputUrl)).status, 200);
   });
 });

@@ -7,7 +7,7 @@ const server = setUpTestServer();
 afterEach(() => server.clock.reset());
 
 const signIn = (email, password) => server.request('POST', '/auth/login', { email, password });
-const refresh = (refreshToken) => server.request('POST', '/auth/refresh', { refreshToken });
+const refreshTokens = (refreshToken) => server.request('POST', '/auth/refresh', { refreshToken });
 
 async function failSignIns(email, attemptCount) {
   for (let attempt = 0; attempt < attemptCount; attempt += 1) {
@@ -82,17 +82,17 @@ test('an access token expires after 15 minutes', async () => {
 
 test('a refresh token works again when its response was lost', async () => {
   const owner = await server.createOwner();
-  await refresh(owner.refreshToken);
+  await refreshTokens(owner.refreshToken);
 
-  assert.equal((await refresh(owner.refreshToken)).status, 200);
+  assert.equal((await refreshTokens(owner.refreshToken)).status, 200);
 });
 
 test('a refresh token stops working once a successor has been used', async () => {
   const owner = await server.createOwner();
-  const successor = (await refresh(owner.refreshToken)).body.refreshToken;
-  await refresh(successor);
+  const successor = (await refreshTokens(owner.refreshToken)).body.refreshToken;
+  await refreshTokens(successor);
 
-  assert.equal((await refresh(owner.refreshToken)).status, 401);
+  assert.equal((await refreshTokens(owner.refreshToken)).status, 401);
 });
 
 test('refresh tokens are stored hashed', async () => {

@@ -1,10 +1,19 @@
 import { getErrorMessage } from '../../config/messages';
-import { ChipGroup, FormField, Notice } from '../common';
+import { FormField, Notice, SegmentedControl } from '../common';
 
 const TEAM_MODES = [
   { value: 'create', label: 'Create a team' },
   { value: 'join', label: 'Join with a code' },
 ];
+
+/** Returns the input props whose return key moves on to the field `nextName` of `form`. */
+export function getNextFieldProps(form, nextName) {
+  return {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(nextName),
+  };
+}
 
 export function EmailField(props) {
   return (
@@ -40,6 +49,7 @@ export function NameField(props) {
       name="displayName"
       label="Your name"
       icon="person-outline"
+      autoCapitalize="words"
       autoComplete="name"
       {...props}
     />
@@ -53,10 +63,10 @@ export function CodeField(props) {
 }
 
 /** The choice between a new team and an invite code. `mode` is `create` or `join`. */
-export function TeamChoiceFields({ control, mode, onChangeMode }) {
+export function TeamChoiceFields({ control, mode, onChangeMode, ...inputProps }) {
   return (
     <>
-      <ChipGroup label="Team" options={TEAM_MODES} value={mode} onChange={onChangeMode} />
+      <SegmentedControl label="Team" options={TEAM_MODES} value={mode} onChange={onChangeMode} />
       {mode === 'create' ? (
         <FormField
           key="teamName"
@@ -64,9 +74,17 @@ export function TeamChoiceFields({ control, mode, onChangeMode }) {
           name="teamName"
           label="Team name"
           icon="flag-outline"
+          autoCapitalize="words"
+          {...inputProps}
         />
       ) : (
-        <CodeField key="inviteCode" control={control} name="inviteCode" label="Invite code" />
+        <CodeField
+          key="inviteCode"
+          control={control}
+          name="inviteCode"
+          label="Invite code"
+          {...inputProps}
+        />
       )}
     </>
   );

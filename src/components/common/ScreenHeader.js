@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { useRecord } from '../../hooks/useRecords';
+import { useOwnMember } from '../../hooks/useMember';
 import { createUseStyles, SPACING } from '../../theme';
 import { Avatar } from './Avatar';
 import { IconButton } from './Button';
@@ -12,8 +12,7 @@ import { Touchable } from './Touchable';
 export function RootHeader({ title, accessory }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const memberId = useSelector((state) => state.auth.member?.id);
-  const member = useRecord('member', memberId);
+  const member = useOwnMember();
   return (
     <Row gap="xs" style={[styles.header, styles.rootHeader]}>
       <Text role="heading" variant="title" numberOfLines={1} style={styles.rootTitle}>

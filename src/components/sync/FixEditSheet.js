@@ -1,39 +1,46 @@
-import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { TYPED_FIELD_LABELS } from '../../config/editLabels';
 import { getErrorMessage } from '../../config/messages';
-import { useAction } from '../../hooks/useAction';
 import { retryOp } from '../../store/thunks/edits';
-import { Button, DateTimeField, Notice, Sheet, TextField } from '../common';
-import { getOpTitle, isDateField, listTypedFields } from './describeOp';
+import { DateTimeField, FormField, FormSheet, Notice } from '../common';
+import { getOpTitle, listTypedFields } from './describeOp';
+
+const FIELD_PROPS = {
+  startDate: { component: DateTimeField },
+  endDate: { component: DateTimeField },
+  logistics: { multiline: true },
+  text: { multiline: true },
+  caption: { multiline: true },
+  comment: { multiline: true },
+};
 
 /** Corrects the typed fields of a refused op, and queues it again. */
 export function FixEditSheet({ op, onClose }) {
   const dispatch = useDispatch();
-  const [payload, setPayload] = useState(op.payload);
-  const [sendAgain, isSending] = useAction(() => dispatch(retryOp(op.key, payload)));
+  const fields = listTypedFields(op);
+  const form = useForm({
+    defaultValues: Object.fromEntries(fields.map((field) => [field, op.payload[field]])),
+  });
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       title={getOpTitle(op)}
+      saveLabel="Save and retry"
+      form={form}
+      onSave={(values) => dispatch(retryOp(op.key, { ...op.payload, ...values }))}
       onClose={onClose}
-      footer={
-        <Button isFlexible label="Save and retry" isLoading={isSending} onPress={sendAgain} />
-      }
     >
       <Notice tone="danger" message={getErrorMessage(op.error)} />
-      {listTypedFields(op).map((field) => {
-        const Component = isDateField(field) ? DateTimeField : TextField;
-        return (
-          <Component
-            key={field}
-            label={TYPED_FIELD_LABELS[field]}
-            value={payload[field]}
-            onChange={(value) => setPayload({ ...payload, [field]: value })}
-          />
-        );
-      })}
-    </Sheet>
+      {fields.map((field) => (
+        <FormField
+          key={field}
+          control={form.control}
+          name={field}
+          label={TYPED_FIELD_LABELS[field]}
+          {...FIELD_PROPS[field]}
+        />
+      ))}
+    </FormSheet>
   );
 }

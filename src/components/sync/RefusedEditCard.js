@@ -5,13 +5,12 @@ import { getErrorMessage } from '../../config/messages';
 import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useRecord } from '../../hooks/useRecords';
-import { useSetupFormat } from '../../hooks/useSetupFormat';
 import { discardOp, retryOp } from '../../store/thunks/edits';
 import { formatDateTime, joinParts } from '../../utils/format';
 import { Button, Card, Column, IconButton, Notice, Row, Text } from '../common';
-import { getOpSubject, getOpTitle, listOpContent, listTypedFields } from './describeOp';
+import { formatContentLine, getOpTitle, listTypedFields } from './describeOp';
 import { FixEditSheet } from './FixEditSheet';
+import { useOpDescription } from './useOpDescription';
 
 // Other values cannot change these refusals.
 const UNFIXABLE_CODES = [
@@ -46,17 +45,16 @@ export function RefusedEditCard({ op }) {
   const dispatch = useDispatch();
   const { copyText, showToast } = useAdapters();
   const { askConfirmation } = useDialogs();
-  const subject = getOpSubject(op, useRecord(op.entity, op.entityId));
-  const lines = listOpContent(op, useSetupFormat());
+  const { subject, lines } = useOpDescription(op);
   const [isFixing, setIsFixing] = useState(false);
   const canRetry =
     !ATTESTATION_ENTITIES.includes(op.entity) && !FINAL_CODES.includes(op.error.code);
   const canFix =
     canRetry && !UNFIXABLE_CODES.includes(op.error.code) && listTypedFields(op).length > 0;
 
-  const [sendAgain] = useAction(() => dispatch(retryOp(op.key)));
+  const [retryEdit] = useAction(() => dispatch(retryOp(op.key)));
   const [copyContent] = useAction(async () => {
-    await copyText(lines.map(({ label, text }) => `${label}: ${text}`).join('\n'));
+    await copyText(lines.map(formatContentLine).join('\n'));
     showToast('Copied');
   });
   const [requestDiscard] = useAction(async () => {
@@ -92,7 +90,7 @@ export function RefusedEditCard({ op }) {
       <Row>
         <Button isCompact isFlexible variant="secondary" label="Discard" onPress={requestDiscard} />
         {canRetry && (
-          <Button isCompact isFlexible variant="tinted" label="Retry" onPress={sendAgain} />
+          <Button isCompact isFlexible variant="tinted" label="Retry" onPress={retryEdit} />
         )}
         {canFix && <Button isCompact isFlexible label="Fix" onPress={() => setIsFixing(true)} />}
       </Row>

@@ -16,6 +16,13 @@ const STATUS_LABELS = {
   failed: 'Failed',
 };
 
+const TOGGLE_BUTTONS = {
+  queued: { icon: 'pause', label: 'Pause' },
+  uploading: { icon: 'pause', label: 'Pause' },
+  paused: { icon: 'play', label: 'Resume' },
+  failed: { icon: 'refresh', label: 'Retry' },
+};
+
 export function UploadCard({ upload }) {
   const dispatch = useDispatch();
   const { askConfirmation } = useDialogs();
@@ -35,11 +42,6 @@ export function UploadCard({ upload }) {
     return isConfirmed && dispatch(cancelUpload(id));
   });
 
-  const toggleProps = {
-    paused: { icon: 'play', label: 'Resume' },
-    failed: { icon: 'refresh', label: 'Retry' },
-  }[status] ?? { icon: 'pause', label: 'Pause' };
-
   return (
     <Card stripe={status === 'failed' ? 'danger' : undefined}>
       <Row gap="xs">
@@ -55,7 +57,7 @@ export function UploadCard({ upload }) {
             )}
           </Text>
         </Column>
-        <IconButton {...toggleProps} color="primary" onPress={toggleUpload} />
+        <IconButton {...TOGGLE_BUTTONS[status]} color="primary" onPress={toggleUpload} />
         <IconButton
           icon="close"
           color="textMuted"

@@ -1,46 +1,70 @@
+import { formatQuantity } from '@outlap/domain/units';
 import { CHOSEN_FIELD_LABELS, ENTITY_NOUNS, TYPED_FIELD_LABELS } from '../../config/editLabels';
+import { formatBalance } from '../../utils/debriefFormat';
 import { formatDate, formatDateTime } from '../../utils/format';
 
 const OP_VERBS = { create: 'New', update: 'Changed', delete: 'Deleted' };
 const FIELD_LABELS = { ...TYPED_FIELD_LABELS, ...CHOSEN_FIELD_LABELS };
 
-export const isDateField = (field) => field.endsWith('Date');
+const formatTemperature = (value, { units }) => formatQuantity(value, 'temperature', units);
+const formatTrackTime = (value, { timezone }) => formatDateTime(value, timezone);
+
+const FORMATTERS_BY_FIELD = {
+  startDate: formatDate,
+  endDate: formatDate,
+  gridTime: formatTrackTime,
+  scheduledAt: formatTrackTime,
+  entryBalance: formatBalance,
+  midBalance: formatBalance,
+  exitBalance: formatBalance,
+  airTemperatureC: formatTemperature,
+  trackTemperatureC: formatTemperature,
+  fuelLiters: (value, { units }) => formatQuantity(value, 'volume', units),
+};
 
 export function getOpTitle(op) {
   return `${OP_VERBS[op.op]} ${ENTITY_NOUNS[op.entity]}`;
 }
 
-/** `record` is the op's record as the device knows it, if at all. */
-export function getOpSubject(op, record) {
-  const { name, displayName, title, label, fileName } = { ...record, ...op.payload };
-  return name || displayName || title || label || fileName;
+/** `topSpeed` gives `Top speed`, and true gives `Yes`. */
+function formatChoice(value) {
+  if (typeof value === 'boolean') {
+    return value ? 'Yes' : 'No';
+  }
+  const words = String(value).replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+  return words[0].toUpperCase() + words.slice(1);
 }
 
-function formatFieldValue(field, value) {
-  if (isDateField(field)) {
-    return formatDate(value);
-  }
-  if (field === 'gridTime' || field === 'scheduledAt') {
-    return formatDateTime(value);
-  }
-  const text = String(value);
-  return field in CHOSEN_FIELD_LABELS ? text[0].toUpperCase() + text.slice(1) : text;
+function formatField(field, value, options) {
+  const formatValue =
+    FORMATTERS_BY_FIELD[field] ?? (field in CHOSEN_FIELD_LABELS ? formatChoice : String);
+  return formatValue(value, options);
 }
 
-/** Returns what the user entered, as `{ label, text }` lines. `setupFormat` is useSetupFormat's. */
-export function listOpContent({ entity, payload }, { getLabel, formatValue }) {
+/**
+ * Returns what the user entered, as `{ label, text }` lines. `options` are `units`, `timezone`, and
+ * `setupFormat` from useSetupFormat.
+ */
+export function listOpContent({ op, entity, payload }, options) {
+  // The payload of a create also holds the defaults of the fields that the user left alone.
+  const emptyValues = [undefined, null, '', ...(op === 'create' ? [false] : [])];
   const fieldLines = Object.keys(FIELD_LABELS)
-    .filter((field) => ![undefined, null, ''].includes(payload[field]))
+    .filter((field) => !emptyValues.includes(payload[field]))
     .map((field) => ({
       label: FIELD_LABELS[field],
-      text: formatFieldValue(field, payload[field]),
+      text: formatField(field, payload[field], options),
     }));
+  const { getLabel, formatValue } = options.setupFormat;
   const changes = (entity === 'setupSheet' && payload.changes) || [];
   const changeLines = changes.map(({ path, oldValue, newValue }) => ({
     label: getLabel(path),
     text: `${formatValue(path, oldValue)} → ${formatValue(path, newValue)}`,
   }));
   return [...fieldLines, ...changeLines];
+}
+
+export function formatContentLine({ label, text }) {
+  return `${label}: ${text}`;
 }
 
 export function listTypedFields({ payload }) {

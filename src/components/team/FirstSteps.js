@@ -31,7 +31,7 @@ function listSteps({ carId, hasBaseline, hasEvent, hasLogo, hasInvited }) {
     },
     { title: 'Plan a race weekend', isDone: hasEvent, route: ['EventForm'] },
     { title: 'Upload the team logo', isDone: hasLogo, route: ['WatermarkSettings'] },
-    { title: 'Invite your crew', isDone: hasInvited, route: ['Invites'] },
+    { title: 'Invite your crew', isDone: hasInvited, route: ['Invites', { isCreating: true }] },
   ];
 }
 

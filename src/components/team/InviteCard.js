@@ -3,7 +3,7 @@ import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
 import { formatDay } from '../../utils/format';
 import { Badge, Button, Card, IconButton, Row, Text } from '../common';
-import { describePosition } from './roles';
+import { describeRole } from './roles';
 
 export function InviteCard({ invite, teamName, onRevoke }) {
   const { copyText, sharing, showToast } = useAdapters();
@@ -21,10 +21,7 @@ export function InviteCard({ invite, teamName, onRevoke }) {
   return (
     <Card>
       <Row justify="space-between">
-        <Badge
-          tone={invite.role === 'sponsor' ? 'best' : 'primary'}
-          label={describePosition(invite)}
-        />
+        <Badge tone={invite.role === 'sponsor' ? 'best' : 'primary'} label={describeRole(invite)} />
         <Text variant="secondary" color="textMuted">
           Until {formatDay(invite.expiresAt)}
         </Text>

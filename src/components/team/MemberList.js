@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { useSignedInMember } from '../../hooks/useMember';
 import { useRecordsWhere } from '../../hooks/useRecords';
 import { Avatar, ListGroup, ListRow, RecordSyncBadge, SectionLabel } from '../common';
-import { describePosition } from './roles';
+import { describeRole } from './roles';
 
 const GROUPS = [
   { label: 'Crew', icon: 'construct-outline', isIncluded: ({ role }) => role !== 'sponsor' },
@@ -26,7 +26,7 @@ export function MemberList({ onSelect }) {
       key={member.id}
       leading={<Avatar name={member.displayName} />}
       title={member.id === ownId ? `${member.displayName} (you)` : member.displayName}
-      subtitle={describePosition(member)}
+      subtitle={describeRole(member)}
       badge={<RecordSyncBadge entity="member" id={member.id} />}
       onPress={onSelect && (() => onSelect(member.id))}
     />

@@ -6,8 +6,9 @@ import { usePermission, useSignedInMember } from '../../hooks/useMember';
 import { changeRole, removeMember, transferOwnership } from '../../services/api/team';
 import { updateRecord } from '../../store/thunks/edits';
 import { callApiAndSync } from '../../store/thunks/sync';
-import { Button, ChipGroup, Field, Sheet } from '../common';
-import { JOB_TITLE_OPTIONS, ROLE_DESCRIPTIONS, ROLE_OPTIONS } from './roles';
+import { Button, Sheet } from '../common';
+import { RoleFields } from './RoleFields';
+import { ROLE_DESCRIPTIONS } from './roles';
 
 /** What an owner or admin may do to `member`. */
 export function MemberSheet({ member, onClose }) {
@@ -52,26 +53,12 @@ export function MemberSheet({ member, onClose }) {
 
   return (
     <Sheet isOpen title={name} onClose={onClose}>
-      {canChangeAccess && (
-        <Field label="Role" hint={ROLE_DESCRIPTIONS[member.role]}>
-          <ChipGroup
-            label="Role"
-            options={ROLE_OPTIONS}
-            value={member.role}
-            onChange={requestRoleChange}
-          />
-        </Field>
-      )}
-      {member.role !== 'sponsor' && (
-        <Field label="Job title">
-          <ChipGroup
-            label="Job title"
-            options={JOB_TITLE_OPTIONS}
-            value={member.jobTitle}
-            onChange={saveJobTitle}
-          />
-        </Field>
-      )}
+      <RoleFields
+        role={member.role}
+        jobTitle={member.jobTitle}
+        onChangeRole={canChangeAccess ? requestRoleChange : undefined}
+        onChangeJobTitle={saveJobTitle}
+      />
       {isOwner && canChangeAccess && member.role !== 'sponsor' && (
         <Button
           variant="secondary"

@@ -6,12 +6,12 @@ import { Avatar } from '../common';
 
 const SIZE = 60;
 
-/** The logo stands on a dark ground, because watermarks are usually light. */
+/** The logo stands on a dark background, because watermarks are usually light. */
 export function TeamLogo({ name }) {
   const styles = useStyles();
   const logoUri = useTeamLogo();
   return logoUri ? (
-    <View style={styles.ground}>
+    <View style={styles.frame}>
       <Image
         accessibilityLabel="Team logo"
         source={logoUri}
@@ -25,7 +25,7 @@ export function TeamLogo({ name }) {
 }
 
 const useStyles = createUseStyles((colors) => ({
-  ground: {
+  frame: {
     width: SIZE,
     height: SIZE,
     padding: 5,

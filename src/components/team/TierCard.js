@@ -1,52 +1,75 @@
-import { BYTES_PER_GB, hasTierFeature, TIER_LIMITS } from '@outlap/domain/tiers';
+import { hasTierFeature, TIER_LIMITS } from '@outlap/domain/tiers';
 import { TIER_LABELS } from '../../config/labels';
-import { formatCount } from '../../utils/format';
+import { createUseStyles, SPACING } from '../../theme';
+import { formatBytes, formatCount, joinParts } from '../../utils/format';
 import { Badge, Card, Column, Icon, Row, Text } from '../common';
 
-function listFeatures(tier) {
-  const { cars, events, mediaBytes } = TIER_LIMITS[tier];
-  const describeCount = (limit, noun) =>
-    limit === Infinity ? `Unlimited ${noun}s` : formatCount(limit, noun);
-  const describeFeature = (feature, label) =>
-    hasTierFeature(tier, feature)
-      ? { label }
-      : { label: `No ${label.toLowerCase()}`, isMissing: true };
-  return [
-    { label: describeCount(cars, 'car') },
-    { label: describeCount(events, 'event') },
-    {
-      label:
-        mediaBytes === Infinity ? 'Unlimited media' : `${mediaBytes / BYTES_PER_GB} GB of media`,
-    },
-    describeFeature('scheduledPublishing', 'Scheduled publishing'),
-    describeFeature('seasonComparison', 'Season comparison'),
-  ];
+const FEATURE_LABELS = {
+  scheduledPublishing: 'Scheduled publishing',
+  seasonComparison: 'Season comparison',
+};
+
+function describeLimits({ cars, events, mediaBytes }) {
+  if (cars === Infinity && events === Infinity && mediaBytes === Infinity) {
+    return 'Unlimited cars, events and media';
+  }
+  return joinParts(
+    formatCount(cars, 'car'),
+    events === Infinity ? 'Unlimited events' : formatCount(events, 'event'),
+    `${formatBytes(mediaBytes)} of media`,
+  );
 }
 
-export function TierCard({ tier, isCurrent, children }) {
+function FeatureRow({ label, isIncluded }) {
   return (
-    <Card stripe={isCurrent ? 'success' : undefined}>
-      <Row justify="space-between">
-        <Text role="heading" variant="heading">
+    <Row gap="xs">
+      <Icon
+        name={isIncluded ? 'checkmark' : 'remove'}
+        size={15}
+        color={isIncluded ? 'success' : 'textMuted'}
+      />
+      <Text variant="secondary" color="textMuted" style={{ flex: 1 }}>
+        {isIncluded ? label : `No ${label.toLowerCase()}`}
+      </Text>
+    </Row>
+  );
+}
+
+/** With `onSelect`, the card is a radio button. */
+export function TierCard({ tier, isCurrent, isSelected, onSelect }) {
+  const styles = useStyles();
+  const radioProps = onSelect && {
+    role: 'radio',
+    'aria-checked': isSelected,
+    hasHaptics: true,
+    onPress: onSelect,
+  };
+  return (
+    <Card style={[styles.card, isSelected && styles.selected]} {...radioProps}>
+      <Row>
+        {onSelect && (
+          <Icon
+            name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+            size={22}
+            color={isSelected ? 'primary' : 'textMuted'}
+          />
+        )}
+        <Text variant="heading" style={{ flex: 1 }}>
           {TIER_LABELS[tier]}
         </Text>
         {isCurrent && <Badge tone="success" icon="checkmark" label="Current plan" />}
       </Row>
       <Column gap="xs">
-        {listFeatures(tier).map(({ label, isMissing }) => (
-          <Row key={label}>
-            <Icon
-              name={isMissing ? 'remove' : 'checkmark'}
-              size={17}
-              color={isMissing ? 'textMuted' : 'success'}
-            />
-            <Text color={isMissing ? 'textMuted' : 'text'} style={{ flex: 1 }}>
-              {label}
-            </Text>
-          </Row>
+        <Text variant="secondaryStrong">{describeLimits(TIER_LIMITS[tier])}</Text>
+        {Object.entries(FEATURE_LABELS).map(([feature, label]) => (
+          <FeatureRow key={feature} label={label} isIncluded={hasTierFeature(tier, feature)} />
         ))}
       </Column>
-      {children}
     </Card>
   );
 }
+
+const useStyles = createUseStyles((colors) => ({
+  card: { gap: SPACING.sm, borderWidth: 1.5 },
+  selected: { borderColor: colors.primary },
+}));

@@ -15,6 +15,8 @@ export const JOB_TITLE_OPTIONS = JOB_TITLES.map((value) => ({
   label: JOB_TITLE_LABELS[value],
 }));
 
-export function describePosition({ role, jobTitle }) {
-  return joinParts(ROLE_LABELS[role], jobTitle !== 'none' && JOB_TITLE_LABELS[jobTitle]);
+/** A member who became a sponsor keeps a stored job title, which no longer applies. */
+export function describeRole({ role, jobTitle }) {
+  const hasJobTitle = role !== 'sponsor' && jobTitle !== 'none';
+  return joinParts(ROLE_LABELS[role], hasJobTitle && JOB_TITLE_LABELS[jobTitle]);
 }

@@ -1,13 +1,15 @@
 import { useDispatch } from 'react-redux';
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { MembershipForm } from '../../components/auth/MembershipForm';
+import { MembershipFields } from '../../components/auth/MembershipFields';
 import { Button, Row } from '../../components/common';
 import { useDeleteAccount } from '../../hooks/useDeleteAccount';
+import { useMembershipForm } from '../../hooks/useMembershipForm';
 import { sessionClosed } from '../../store/slices/authSlice';
 
 export function NoTeamScreen() {
   const dispatch = useDispatch();
   const [deleteAccount] = useDeleteAccount();
+  const { fieldProps, buttonProps } = useMembershipForm();
   const footer = (
     <Row justify="space-between" isWrapping>
       <Button variant="link" label="Back to sign-in" onPress={() => dispatch(sessionClosed())} />
@@ -20,7 +22,8 @@ export function NoTeamScreen() {
       subtitle="Your account isn’t in a team right now"
       footer={footer}
     >
-      <MembershipForm />
+      <MembershipFields {...fieldProps} />
+      <Button {...buttonProps} />
     </AuthLayout>
   );
 }

@@ -16,12 +16,12 @@ import { requestResetCode } from '../../services/api/auth';
 import { resetPassword } from '../../store/thunks/auth';
 import { callPublicApi } from '../../store/thunks/sessionThunk';
 
-export function ResetPasswordScreen({ navigation }) {
+export function ResetPasswordScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const [recipient, setRecipient] = useState(null);
   const form = useForm({
     resolver: zodResolver(passwordResetSchema),
-    defaultValues: { email: '', code: '', newPassword: '' },
+    defaultValues: { email: route.params?.email ?? '', code: '', newPassword: '' },
   });
   const { submit, error, isSubmitting } = useSubmit(form);
 

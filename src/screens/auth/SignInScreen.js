@@ -2,7 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { signInSchema } from '@outlap/domain/accounts';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { EmailField, FormError, PasswordField } from '../../components/auth/AccountFields';
+import {
+  EmailField,
+  FormError,
+  getNextFieldProps,
+  PasswordField,
+} from '../../components/auth/AccountFields';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { Button, Notice, Row } from '../../components/common';
 import { getErrorMessage } from '../../config/messages';
@@ -32,7 +37,7 @@ export function SignInScreen({ navigation }) {
         <Button
           variant="link"
           label="Forgot password"
-          onPress={() => navigation.navigate('ResetPassword')}
+          onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
         />
       </Row>
       {SignInExtras && <SignInExtras onSignIn={submitLogin} />}
@@ -42,11 +47,7 @@ export function SignInScreen({ navigation }) {
   return (
     <AuthLayout title="Outlap" subtitle="Everything between two sessions" footer={footer}>
       {signOutReason && <Notice message={getErrorMessage({ code: signOutReason })} />}
-      <EmailField
-        control={form.control}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField control={form.control} {...getNextFieldProps(form, 'password')} />
       <PasswordField
         control={form.control}
         name="password"

@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 import {
   EmailField,
   FormError,
+  getNextFieldProps,
   NameField,
   PasswordField,
   TeamChoiceFields,
@@ -21,8 +22,7 @@ function createSchema(mode, usesPasskey) {
   return usesPasskey ? schema : schema.extend({ password: newPasswordSchema });
 }
 
-export function SignUpScreen({ navigation, route }) {
-  const inviteCode = route.params?.inviteCode ?? '';
+function SignUpForm({ inviteCode }) {
   const dispatch = useDispatch();
   const { passkeys } = useAdapters();
   const [mode, setMode] = useState(inviteCode ? 'join' : 'create');
@@ -35,20 +35,18 @@ export function SignUpScreen({ navigation, route }) {
   const createAccount = usesPasskey ? signInWithPasskey : signUp;
 
   return (
-    <AuthLayout
-      title="Create your account"
-      subtitle="Start a team, or join yours"
-      footer={
-        <Button
-          variant="link"
-          label="I have an account"
-          onPress={() => navigation.popTo('SignIn')}
-        />
-      }
-    >
-      <TeamChoiceFields control={form.control} mode={mode} onChangeMode={setMode} />
-      <NameField control={form.control} />
-      <EmailField control={form.control} />
+    <>
+      <TeamChoiceFields
+        control={form.control}
+        mode={mode}
+        onChangeMode={setMode}
+        {...getNextFieldProps(form, 'displayName')}
+      />
+      <NameField control={form.control} {...getNextFieldProps(form, 'email')} />
+      <EmailField
+        control={form.control}
+        {...(!usesPasskey && getNextFieldProps(form, 'password'))}
+      />
       {!usesPasskey && (
         <PasswordField isNew control={form.control} name="password" label="Password" />
       )}
@@ -61,6 +59,26 @@ export function SignUpScreen({ navigation, route }) {
         isLoading={isSubmitting}
         onPress={form.handleSubmit((account) => submit(() => dispatch(createAccount(account))))}
       />
+    </>
+  );
+}
+
+export function SignUpScreen({ navigation, route }) {
+  const inviteCode = route.params?.inviteCode ?? '';
+  return (
+    <AuthLayout
+      title="Create your account"
+      subtitle="Start a team, or join yours"
+      footer={
+        <Button
+          variant="link"
+          label="I have an account"
+          onPress={() => navigation.popTo('SignIn')}
+        />
+      }
+    >
+      {/* The key applies an invite link that arrives while this screen is open. */}
+      <SignUpForm key={inviteCode} inviteCode={inviteCode} />
     </AuthLayout>
   );
 }

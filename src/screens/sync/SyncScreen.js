@@ -1,62 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  Button,
-  Card,
-  ListBody,
-  Notice,
-  Screen,
-  SectionLabel,
-  Text,
-} from '../../components/common';
+import { Button, ListBody, Screen, SectionLabel } from '../../components/common';
+import { CacheDamageCard } from '../../components/sync/CacheDamageCard';
 import { ConnectionCard } from '../../components/sync/ConnectionCard';
+import { HeldSheetNotice } from '../../components/sync/HeldSheetNotice';
 import { RefusedEditCard } from '../../components/sync/RefusedEditCard';
 import { UploadCard } from '../../components/sync/UploadCard';
 import { WaitingEditCard } from '../../components/sync/WaitingEditCard';
-import { getSessionName } from '../../config/labels';
 import { useAction } from '../../hooks/useAction';
-import { useRecord } from '../../hooks/useRecords';
-import { CACHE_DAMAGE_NAME } from '../../services/cache/loadMemberCache';
+import { getRecordKey } from '../../services/sync/opQueue';
 import { selectCacheDamage, selectQueue, selectUploads } from '../../store/selectors/sync';
-import { saveLocalValue } from '../../store/thunks/localValues';
 import { syncNow } from '../../store/thunks/sync';
-import { formatCount } from '../../utils/format';
-
-function CacheDamageCard({ lostEditCount }) {
-  const dispatch = useDispatch();
-  const [dismissNotice] = useAction(() => dispatch(saveLocalValue(CACHE_DAMAGE_NAME, undefined)));
-  return (
-    <Card stripe={lostEditCount > 0 ? 'danger' : 'warning'}>
-      <Text variant="cardTitle">Some data on this phone couldn’t be read</Text>
-      <Text color="textMuted">
-        {lostEditCount > 0
-          ? `Your team’s data is downloaded again, but ${formatCount(lostEditCount, 'unsent change')} couldn’t be recovered. Check your latest work.`
-          : 'Your team’s data is downloaded again. No saved edit was lost.'}
-      </Text>
-      <Button isCompact variant="secondary" label="Got it" onPress={dismissNotice} />
-    </Card>
-  );
-}
-
-function HeldSheetNotice({ sheetId }) {
-  const navigation = useNavigation();
-  const sheet = useRecord('setupSheet', sheetId);
-  const session = useRecord('session', sheetId);
-  return (
-    <Notice
-      tone="danger"
-      icon="git-merge-outline"
-      title={`${session ? `${getSessionName(session)} setup` : sheet?.name || 'A baseline'} needs merging`}
-      message="A teammate changed the same fields. Choose which values stay."
-      onPress={() => navigation.navigate('SheetMerge', { sheetId })}
-    />
-  );
-}
 
 const createRow = (Component, id, props) => ({ id, Component, props });
 
 function createSection(label, icon, rows) {
   return rows.length > 0 ? [createRow(SectionLabel, label, { label, icon }), ...rows] : [];
+}
+
+/** A debrief queues one op per tap, so waiting ops share one card per record. */
+function groupOpsByRecord(ops) {
+  const opsByRecordKey = {};
+  for (const op of ops) {
+    (opsByRecordKey[getRecordKey(op.entity, op.entityId)] ??= []).push(op);
+  }
+  return Object.entries(opsByRecordKey);
 }
 
 function listRows(ops, uploads, cacheDamage) {
@@ -78,7 +45,9 @@ function listRows(ops, uploads, cacheDamage) {
     ...createSection(
       'Waiting to sync',
       'time-outline',
-      listOps('pending').map((op) => createRow(WaitingEditCard, op.id, { op })),
+      groupOpsByRecord(listOps('pending')).map(([recordKey, recordOps]) =>
+        createRow(WaitingEditCard, recordKey, { ops: recordOps }),
+      ),
     ),
   ];
 }

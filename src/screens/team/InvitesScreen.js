@@ -2,71 +2,28 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import {
   Button,
-  ChipGroup,
   EmptyState,
   ErrorState,
-  Field,
   Screen,
   ScrollBody,
-  Sheet,
   SkeletonCards,
 } from '../../components/common';
-import { HAS_INVITED_NAME } from '../../components/team/FirstSteps';
 import { InviteCard } from '../../components/team/InviteCard';
-import { JOB_TITLE_OPTIONS, ROLE_DESCRIPTIONS, ROLE_OPTIONS } from '../../components/team/roles';
+import { NewInviteSheet } from '../../components/team/NewInviteSheet';
 import { useAction } from '../../hooks/useAction';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useTeam } from '../../hooks/useMember';
-import { createInvite, fetchInvites, revokeInvite } from '../../services/api/team';
-import { saveLocalValue } from '../../store/thunks/localValues';
+import { fetchInvites, revokeInvite } from '../../services/api/team';
 import { callApi } from '../../store/thunks/sessionThunk';
 
-function NewInviteSheet({ onCreated, onClose }) {
-  const dispatch = useDispatch();
-  const [role, setRole] = useState('member');
-  const [jobTitle, setJobTitle] = useState('none');
-  const [submitInvite, isCreating] = useAction(async () => {
-    await dispatch(
-      callApi(createInvite, { role, jobTitle: role === 'sponsor' ? 'none' : jobTitle }),
-    );
-    onCreated();
-    onClose();
-    await dispatch(saveLocalValue(HAS_INVITED_NAME, true));
-  });
-
-  return (
-    <Sheet
-      isOpen
-      title="New invite code"
-      onClose={onClose}
-      footer={
-        <Button isFlexible label="Create code" isLoading={isCreating} onPress={submitInvite} />
-      }
-    >
-      <Field label="Role" hint={ROLE_DESCRIPTIONS[role]}>
-        <ChipGroup label="Role" options={ROLE_OPTIONS} value={role} onChange={setRole} />
-      </Field>
-      {role !== 'sponsor' && (
-        <Field label="Job title">
-          <ChipGroup
-            label="Job title"
-            options={JOB_TITLE_OPTIONS}
-            value={jobTitle}
-            onChange={setJobTitle}
-          />
-        </Field>
-      )}
-    </Sheet>
-  );
-}
-
-export function InvitesScreen() {
+/** With the param `isCreating`, it opens on the sheet for a new code. */
+export function InvitesScreen({ route }) {
   const dispatch = useDispatch();
   const { askConfirmation } = useDialogs();
   const teamName = useTeam()?.name;
   const { data: invites, error, isLoading, reload } = useApiQuery(fetchInvites);
-  const [isCreating, setIsCreating] = useState(false);
+  const [isCreating, setIsCreating] = useState(Boolean(route.params?.isCreating));
 
   const [requestRevocation] = useAction(async (code) => {
     const isConfirmed = await askConfirmation({

@@ -19,7 +19,7 @@ export function MembersScreen({ navigation }) {
           isFlexible
           icon="person-add-outline"
           label="Invite someone"
-          onPress={() => navigation.navigate('Invites')}
+          onPress={() => navigation.navigate('Invites', { isCreating: true })}
         />
       }
     >

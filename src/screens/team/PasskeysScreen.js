@@ -19,6 +19,11 @@ import { addPasskey, fetchPasskeys, removePasskey } from '../../services/api/pas
 import { callApi } from '../../store/thunks/sessionThunk';
 import { formatDate, formatDateTime } from '../../utils/format';
 
+function describePasskey({ createdAt, lastUsedAt }) {
+  const lastUse = lastUsedAt ? `Last used ${formatDateTime(lastUsedAt)}` : 'Not used yet';
+  return `Added ${formatDate(createdAt)}\n${lastUse}`;
+}
+
 export function PasskeysScreen() {
   const dispatch = useDispatch();
   const { askConfirmation } = useDialogs();
@@ -67,18 +72,18 @@ export function PasskeysScreen() {
         )}
         {passkeys?.length > 0 && (
           <ListGroup>
-            {passkeys.map(({ id, createdAt, lastUsedAt }) => (
+            {passkeys.map((passkey) => (
               <ListRow
-                key={id}
+                key={passkey.id}
                 icon="finger-print"
-                title={`Added ${formatDate(createdAt)}`}
-                subtitle={lastUsedAt ? `Last used ${formatDateTime(lastUsedAt)}` : 'Not used yet'}
+                title="Passkey"
+                subtitle={describePasskey(passkey)}
                 trailing={
                   <IconButton
                     icon="trash-outline"
                     color="danger"
                     label="Remove passkey"
-                    onPress={() => requestRemoval(id)}
+                    onPress={() => requestRemoval(passkey.id)}
                   />
                 }
               />

@@ -1,4 +1,5 @@
 import { displayNameSchema } from '@outlap/domain/accounts';
+import { getUnit } from '@outlap/domain/units';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -12,26 +13,30 @@ import {
   ScrollBody,
   SectionLabel,
   SelectSheet,
+  Sheet,
   Text,
 } from '../../components/common';
 import { ReminderSetting } from '../../components/events/ReminderSetting';
 import { UnitSettings } from '../../components/setup/UnitSettings';
-import { AccountExits } from '../../components/team/AccountExits';
+import { AccountActions } from '../../components/team/AccountActions';
 import { MembershipList } from '../../components/team/MembershipList';
 import { JOB_TITLE_OPTIONS } from '../../components/team/roles';
 import { useAction } from '../../hooks/useAction';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { usePermission, useSignedInMember } from '../../hooks/useMember';
-import { useRecord } from '../../hooks/useRecords';
+import { useOwnMember, usePermission } from '../../hooks/useMember';
+import { useUnits } from '../../hooks/useUnits';
 import { fetchAccount } from '../../services/api/account';
 import { updateRecord } from '../../store/thunks/edits';
 import { savePreferences } from '../../store/thunks/preferences';
+import { joinParts } from '../../utils/format';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'Automatic' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ];
+
+const SUMMARIZED_QUANTITIES = ['pressure', 'length', 'mass', 'temperature'];
 
 function SelectRow({ title, icon, tone, options, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -58,6 +63,26 @@ function SelectRow({ title, icon, tone, options, value, onChange }) {
   );
 }
 
+function UnitsRow() {
+  const [isOpen, setIsOpen] = useState(false);
+  const units = useUnits();
+  const symbols = SUMMARIZED_QUANTITIES.map((quantity) => getUnit(quantity, units).symbol);
+  return (
+    <>
+      <ListRow
+        icon="speedometer-outline"
+        tone="success"
+        title="Units"
+        subtitle={joinParts(...symbols)}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title="Units" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <UnitSettings />
+      </Sheet>
+    </>
+  );
+}
+
 function PersonalDetails({ member, email, isCrew }) {
   const dispatch = useDispatch();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -77,12 +102,7 @@ function PersonalDetails({ member, email, isCrew }) {
         <RecordSyncBadge entity="member" id={member.id} />
       </Column>
       <ListGroup>
-        <ListRow
-          icon="person-outline"
-          title="Name"
-          value={member.displayName}
-          onPress={() => setIsRenaming(true)}
-        />
+        <ListRow icon="person-outline" title="Change name" onPress={() => setIsRenaming(true)} />
         {isCrew && (
           <SelectRow
             icon="construct-outline"
@@ -110,7 +130,7 @@ function PersonalDetails({ member, email, isCrew }) {
 
 export function ProfileScreen({ navigation }) {
   const dispatch = useDispatch();
-  const member = useRecord('member', useSignedInMember().id);
+  const member = useOwnMember();
   const isCrew = usePermission('track:read');
   const theme = useSelector((state) => state.preferences.theme);
   const account = useApiQuery(fetchAccount).data;
@@ -129,10 +149,9 @@ export function ProfileScreen({ navigation }) {
             value={theme}
             onChange={(value) => dispatch(savePreferences({ theme: value }))}
           />
+          {isCrew && <UnitsRow />}
           {isCrew && <ReminderSetting />}
         </ListGroup>
-        {isCrew && <SectionLabel icon="speedometer-outline" label="Units" />}
-        {isCrew && <UnitSettings />}
         <SectionLabel icon="people-outline" label="Teams" />
         <MembershipList memberships={account?.memberships} />
         <SectionLabel icon="lock-closed-outline" label="Account" />
@@ -149,7 +168,7 @@ export function ProfileScreen({ navigation }) {
             onPress={() => navigation.navigate('Passkeys')}
           />
         </ListGroup>
-        <AccountExits />
+        <AccountActions />
       </ScrollBody>
     </Screen>
   );

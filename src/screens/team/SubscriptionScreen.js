@@ -1,4 +1,5 @@
 import { TIERS } from '@outlap/domain/tiers';
+import { useState } from 'react';
 import {
   Button,
   FirstSyncGate,
@@ -20,7 +21,11 @@ import { useRecordsWhere } from '../../hooks/useRecords';
 
 const INVOICE_NOTE =
   'No payment is taken in the app. Your order goes to whoever runs your Outlap server, and they invoice you.';
-const DOWNGRADE_NOTE = 'Nothing is deleted. You only can’t add more than the plan includes.';
+const DOWNGRADE_NOTE = 'Nothing is deleted, but you can’t add more than this plan includes.';
+
+function getNextTier(tier) {
+  return TIERS[TIERS.indexOf(tier) + 1] ?? tier;
+}
 
 export function SubscriptionScreen() {
   const { askConfirmation } = useDialogs();
@@ -28,25 +33,36 @@ export function SubscriptionScreen() {
   const isOwner = usePermission('team:own');
   const [owner] = useRecordsWhere('member', 'role', 'owner');
   const { tier, purchaseTier, restoreTier } = useBilling();
-  const isUpgrade = (otherTier) => TIERS.indexOf(otherTier) > TIERS.indexOf(tier);
-  const getOrderLabel = (otherTier) =>
-    `${isUpgrade(otherTier) ? 'Upgrade' : 'Change'} to ${TIER_LABELS[otherTier]}`;
+  const [chosenTier, setChosenTier] = useState();
+  const selectedTier = chosenTier ?? getNextTier(tier);
+  const isUpgrade = TIERS.indexOf(selectedTier) > TIERS.indexOf(tier);
+  const orderLabel = `${isUpgrade ? 'Upgrade' : 'Change'} to ${TIER_LABELS[selectedTier]}`;
 
-  const [placeOrder, isOrdering] = useAction(async (sendOrder) => {
-    showToast(`Your team is on ${TIER_LABELS[await sendOrder()]}`);
+  const [submitOrder, isOrdering] = useAction(async (sendOrder) => {
+    const orderedTier = await sendOrder();
+    setChosenTier(orderedTier);
+    showToast(`Your team is on ${TIER_LABELS[orderedTier]}`);
   });
 
-  async function requestTier(otherTier) {
+  async function confirmOrder() {
     const isConfirmed = await askConfirmation({
-      title: `${getOrderLabel(otherTier)}?`,
-      message: isUpgrade(otherTier) ? INVOICE_NOTE : DOWNGRADE_NOTE,
+      title: `${orderLabel}?`,
+      message: isUpgrade ? INVOICE_NOTE : DOWNGRADE_NOTE,
       confirmLabel: 'Place order',
     });
-    return isConfirmed && placeOrder(() => purchaseTier(otherTier));
+    return isConfirmed && submitOrder(() => purchaseTier(selectedTier));
   }
 
+  const canOrder = isOwner && tier !== undefined && selectedTier !== tier;
   return (
-    <Screen title="Subscription">
+    <Screen
+      title="Subscription"
+      footer={
+        canOrder && (
+          <Button isFlexible label={orderLabel} isLoading={isOrdering} onPress={confirmOrder} />
+        )
+      }
+    >
       <FirstSyncGate>
         <ScrollBody isRefreshable>
           {!isOwner && (
@@ -56,16 +72,13 @@ export function SubscriptionScreen() {
           {tier && <UsageCard tier={tier} />}
           <SectionLabel icon="ribbon-outline" label="Plans" />
           {TIERS.map((cardTier) => (
-            <TierCard key={cardTier} tier={cardTier} isCurrent={cardTier === tier}>
-              {isOwner && cardTier !== tier && (
-                <Button
-                  variant={isUpgrade(cardTier) ? 'primary' : 'secondary'}
-                  label={getOrderLabel(cardTier)}
-                  isLoading={isOrdering}
-                  onPress={() => requestTier(cardTier)}
-                />
-              )}
-            </TierCard>
+            <TierCard
+              key={cardTier}
+              tier={cardTier}
+              isCurrent={cardTier === tier}
+              isSelected={isOwner && cardTier === selectedTier}
+              onSelect={isOwner ? () => setChosenTier(cardTier) : undefined}
+            />
           ))}
           <Text variant="secondary" color="textMuted" align="center">
             {INVOICE_NOTE}
@@ -74,7 +87,7 @@ export function SubscriptionScreen() {
             <Button
               variant="link"
               label="Restore my last order"
-              onPress={() => placeOrder(restoreTier)}
+              onPress={() => submitOrder(restoreTier)}
             />
           )}
         </ScrollBody>

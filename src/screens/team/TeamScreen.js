@@ -18,7 +18,7 @@ import {
   SectionLabel,
   Text,
 } from '../../components/common';
-import { DangerRow, DeleteAccountRow } from '../../components/team/AccountExits';
+import { DangerRow, DeleteAccountRow } from '../../components/team/AccountActions';
 import { MemberList } from '../../components/team/MemberList';
 import { TeamLogo } from '../../components/team/TeamLogo';
 import { TIER_LABELS } from '../../config/labels';
@@ -30,6 +30,9 @@ import { exportTeam } from '../../services/api/team';
 import { updateRecord } from '../../store/thunks/edits';
 import { callApi } from '../../store/thunks/sessionThunk';
 
+// A longer name is set smaller, so that its words fit beside the logo.
+const MAX_HEADING_LENGTH = 20;
+
 function TeamCard({ team, canManage }) {
   const dispatch = useDispatch();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -38,7 +41,9 @@ function TeamCard({ team, canManage }) {
       <Row gap="md">
         <TeamLogo name={team.name} />
         <Column isFlexible gap="xs">
-          <Text variant="heading">{team.name}</Text>
+          <Text variant={team.name.length > MAX_HEADING_LENGTH ? 'cardTitle' : 'heading'}>
+            {team.name}
+          </Text>
           <Row isWrapping>
             <Badge tone="primary" icon="ribbon-outline" label={`${TIER_LABELS[team.tier]} plan`} />
             <RecordSyncBadge entity="team" id={team.id} />
@@ -89,7 +94,6 @@ function ManagerSettings({ tier }) {
   const navigation = useNavigation();
   const isOwner = usePermission('team:own');
   const memberCount = useRecordsWhere('member', 'isActive', true).length;
-  const linkTo = (routeName) => () => navigation.navigate(routeName);
 
   return (
     <>
@@ -99,13 +103,13 @@ function ManagerSettings({ tier }) {
           icon="people-outline"
           title="Members"
           value={String(memberCount)}
-          onPress={linkTo('Members')}
+          onPress={() => navigation.navigate('Members')}
         />
         <ListRow
           icon="ticket-outline"
           tone="success"
           title="Invite codes"
-          onPress={linkTo('Invites')}
+          onPress={() => navigation.navigate('Invites')}
         />
       </ListGroup>
       <SectionLabel icon="megaphone-outline" label="Publishing" />
@@ -114,13 +118,13 @@ function ManagerSettings({ tier }) {
           icon="image-outline"
           tone="best"
           title="Logo and watermark"
-          onPress={linkTo('WatermarkSettings')}
+          onPress={() => navigation.navigate('WatermarkSettings')}
         />
         <ListRow
           icon="share-social-outline"
           tone="warning"
           title="Social accounts"
-          onPress={linkTo('SocialAccounts')}
+          onPress={() => navigation.navigate('SocialAccounts')}
         />
       </ListGroup>
       <SectionLabel icon="shield-checkmark-outline" label="Plan and data" />
@@ -129,12 +133,16 @@ function ManagerSettings({ tier }) {
           icon="ribbon-outline"
           title="Subscription"
           value={TIER_LABELS[tier]}
-          onPress={linkTo('Subscription')}
+          onPress={() => navigation.navigate('Subscription')}
         />
         <ExportRow />
         <DeleteAccountRow />
         {isOwner && (
-          <DangerRow icon="trash-outline" title="Delete team" onPress={linkTo('DeleteTeam')} />
+          <DangerRow
+            icon="trash-outline"
+            title="Delete team"
+            onPress={() => navigation.navigate('DeleteTeam')}
+          />
         )}
       </ListGroup>
     </>

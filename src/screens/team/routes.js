@@ -25,7 +25,12 @@ const profileRoutes = [
   { name: 'Profile', component: ProfileScreen, path: 'profile' },
   { name: 'Password', component: PasswordScreen, path: 'profile/password' },
   { name: 'Passkeys', component: PasskeysScreen, path: 'profile/passkeys' },
-  { name: 'AddTeam', component: AddTeamScreen, path: 'profile/add-team' },
+  // The alias opens an invite link for a user who is already signed in.
+  {
+    name: 'AddTeam',
+    component: AddTeamScreen,
+    path: { path: 'profile/add-team', alias: ['sign-up'] },
+  },
 ].map((route) => ({ ...route, permission: 'account:use' }));
 
 export const teamRoutes = [...settingsRoutes, ...profileRoutes];

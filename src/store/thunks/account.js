@@ -70,16 +70,18 @@ function endMembership(request, argument) {
 export const leaveTeam = () => endMembership(requestDeparture);
 export const deleteTeam = (teamName) => endMembership(requestTeamDeletion, teamName);
 
-/** Resolves to the number of edits and uploads, in all of the account's teams, that are unsent. */
+/** Returns the number of edits, uploads and drafted setup fields that this team has not received. */
+export function selectUnsentCount(state) {
+  return selectSyncCounts(state).unsentCount + selectDraftedFieldCount(state);
+}
+
+/** Resolves to the unsent count of all of the account's teams. */
 export function countUnsentWork() {
   return async (_dispatch, getState, services) => {
     const counts = await Promise.all(
       listLinkedCaches(getState(), services).map(countUnsentEntries),
     );
-    return counts.reduce(
-      (sum, count) => sum + count,
-      selectSyncCounts(getState()).unsentCount + selectDraftedFieldCount(getState()),
-    );
+    return counts.reduce((sum, count) => sum + count, selectUnsentCount(getState()));
   };
 }
 

@@ -11,7 +11,7 @@ import { signIn, signUp } from './service.js';
 import { endSignIn, refreshSignIn } from './sign-ins.js';
 
 /** The narrowest limit comes first, so that one locked-out user uses up nobody else's attempts. */
-function createGuessingLimits() {
+function createBruteForceLimits() {
   return [
     limitFailures(10, (request) => `${getAddressKey(request)} ${getEmailKey(request)}`),
     limitFailures(100, getEmailKey),
@@ -22,11 +22,11 @@ function createGuessingLimits() {
 export function createRouter(context) {
   const router = Router();
 
-  router.post('/auth/signup', createGuessingLimits(), async (request, response) => {
+  router.post('/auth/signup', createBruteForceLimits(), async (request, response) => {
     response.status(201).json(await signUp(context, request.body));
   });
 
-  router.post('/auth/login', createGuessingLimits(), async (request, response) => {
+  router.post('/auth/login', createBruteForceLimits(), async (request, response) => {
     response.json(await signIn(context, request.body));
   });
 
@@ -50,7 +50,7 @@ export function createRouter(context) {
     response.status(204).end();
   });
 
-  router.post('/auth/password-reset', createGuessingLimits(), async (request, response) => {
+  router.post('/auth/password-reset', createBruteForceLimits(), async (request, response) => {
     response.json(await resetPassword(context, request.body));
   });
 

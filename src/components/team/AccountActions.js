@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
+import { useCrew } from '../../hooks/useCrew';
 import { useDeleteAccount } from '../../hooks/useDeleteAccount';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePermission, useTeam } from '../../hooks/useMember';
-import { selectSyncCounts } from '../../store/selectors/sync';
-import { countUnsentWork, leaveTeam, signOut } from '../../store/thunks/account';
+import { countUnsentWork, leaveTeam, selectUnsentCount, signOut } from '../../store/thunks/account';
 import { formatCount } from '../../utils/format';
 import { ListGroup, ListRow } from '../common';
 
@@ -18,17 +19,29 @@ export function DangerRow(props) {
 }
 
 export function DeleteAccountRow() {
+  const navigation = useNavigation();
   const isOwner = usePermission('team:own');
+  const hasTeammates = useCrew().length > 1;
   const { showDialog } = useDialogs();
   const [deleteAccount] = useDeleteAccount();
-  const explainOwnership = () =>
-    showDialog({
+
+  async function explainOwnership() {
+    const routeName = await showDialog({
       title: 'The team needs an owner',
-      message:
-        'Make a teammate the owner under Team, Members, or delete the team. Then you can delete your data.',
+      message: hasTeammates
+        ? 'Make a teammate the owner, or delete the team. Then you can delete your data.'
+        : 'Delete the team first. Then you can delete your data.',
       icon: 'key-outline',
-      cancelLabel: 'OK',
+      actions: [
+        hasTeammates && { label: 'Choose a new owner', value: 'Members' },
+        { label: 'Delete the team', value: 'DeleteTeam', variant: 'danger' },
+      ].filter(Boolean),
     });
+    if (routeName) {
+      navigation.navigate(routeName);
+    }
+  }
+
   return (
     <DangerRow
       icon="person-remove-outline"
@@ -38,12 +51,12 @@ export function DeleteAccountRow() {
   );
 }
 
-export function AccountExits() {
+export function AccountActions() {
   const dispatch = useDispatch();
   const { askConfirmation } = useDialogs();
   const isOwner = usePermission('team:own');
   const teamName = useTeam()?.name;
-  const teamUnsentCount = useSelector((state) => selectSyncCounts(state).unsentCount);
+  const teamUnsentCount = useSelector(selectUnsentCount);
 
   const [requestSignOut] = useAction(async () => {
     const unsentCount = await dispatch(countUnsentWork());
