@@ -12,7 +12,7 @@ function createBytes(length, write) {
   return bytes;
 }
 
-export function createTaggedMessage(tag, payload) {
+function createTaggedMessage(tag, payload) {
   const checksum = payload.reduce((sum, byte) => sum + byte, 0) & 0xffff;
   return createBytes(payload.length + 20, (bytes) => {
     bytes.write(`<h${tag}`);

@@ -3,7 +3,7 @@
 import { DomainError } from '../../errors/index.js';
 import { appendNumber, createNumberList, getNumbers } from '../trace/number-list.js';
 import { parseCellNumber, readNumber } from './numbers.js';
-import { CARRIAGE_RETURN, LINE_FEED, readAscii, readCellText } from './text-file.js';
+import { CARRIAGE_RETURN, LINE_FEED, readCellText } from './text-file.js';
 import { parseClockTime, readIsoTime } from './times.js';
 import { createTokenizer, QUOTE, splitLine } from './tokenizer.js';
 
@@ -81,7 +81,7 @@ function readLines(reader, bytes) {
       reader.skippedLineCount -= 1;
     } else if (bytes[firstByte === QUOTE ? lineStart + 1 : lineStart] === HASH) {
       const commentEnd = Math.min(offset, lineStart + MAX_COMMENT_LENGTH);
-      onComment?.(readAscii(bytes, lineStart, commentEnd), reader.rowCount);
+      onComment?.(readCellText(bytes, lineStart, commentEnd), reader.rowCount);
     } else {
       readRow(reader, bytes);
     }

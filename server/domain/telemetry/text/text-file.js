@@ -69,7 +69,7 @@ export function openTextFile(source) {
 }
 
 /** Decodes a short run of ASCII, for which a TextDecoder call costs more than the work. */
-export function readAscii(bytes, start, end) {
+function readAscii(bytes, start, end) {
   let text = '';
   for (let offset = start; offset < end; offset += 1) {
     text += String.fromCharCode(bytes[offset]);

@@ -56,7 +56,7 @@ export function readIsoTime(bytes, start, end) {
 export const hasTimeZone = (text) => /(Z|UTC|:\d\d(\.\d+)?[+-]\d\d(:?\d\d)?)$/i.test(text);
 
 /** Returns the milliseconds since midnight of `HHMMSS.sss` packed in decimal digits. */
-export function decodePackedTime(value) {
+function decodePackedTime(value) {
   const hours = Math.floor(value / 10_000);
   const minutes = Math.floor(value / 100) % 100;
   return hours * HOUR_MS + minutes * 60_000 + Math.round((value % 100) * 1000);

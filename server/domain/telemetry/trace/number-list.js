@@ -1,7 +1,7 @@
 import { DomainError } from '../../errors/index.js';
 
 /** 66 hours at 25 Hz. It bounds the memory that any file can take. */
-export const MAX_SAMPLE_COUNT = 6_000_000;
+const MAX_SAMPLE_COUNT = 6_000_000;
 const INITIAL_CAPACITY = 4096;
 
 export function assertSampleCount(sampleCount) {
