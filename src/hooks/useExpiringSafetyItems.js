@@ -6,9 +6,9 @@ import { selectExpiringSafetyItems } from '../store/selectors/sheetSafety';
 const WARNING_DAY_COUNT = 90;
 
 /** Returns `{ path, label, date, isExpired }` for an active car's expired and soon expiring items. */
-export function useExpiringSafetyItems(car, now) {
-  const today = moment(now).format('YYYY-MM-DD');
-  const warningDate = moment(now).add(WARNING_DAY_COUNT, 'days').format('YYYY-MM-DD');
+export function useExpiringSafetyItems(car, nowMs) {
+  const today = moment(nowMs).format('YYYY-MM-DD');
+  const warningDate = moment(nowMs).add(WARNING_DAY_COUNT, 'days').format('YYYY-MM-DD');
   const items = useSelector(
     (state) => selectExpiringSafetyItems(state, car.id, warningDate),
     shallowEqual,

@@ -80,7 +80,7 @@ export function formatRunCondition(name, value, units) {
 }
 
 export function formatConditionChange({ name, previousValue, value }, units) {
-  const texts = [previousValue, value].map((each) => formatRunCondition(name, each, units));
+  const texts = [previousValue, value].map((runValue) => formatRunCondition(name, runValue, units));
   return [...new Set(texts)].join(' → ');
 }
 

@@ -1,4 +1,5 @@
-import { selectDebriefCorners, selectRunComparison } from '../../src/store/selectors/debriefs';
+import { selectDebriefCorners } from '../../src/store/selectors/debriefs';
+import { selectRunComparison } from '../../src/store/selectors/runComparison';
 import {
   addNote,
   saveActionItem,

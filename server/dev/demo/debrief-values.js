@@ -20,7 +20,7 @@ export const DEMO_DEBRIEFS = [
     notes: [
       ['driver', null, 'The extra camber keeps the fronts alive. We lose time on the straight.'],
     ],
-    jobs: [
+    actionItems: [
       {
         kind: 'setup',
         text: 'Take some rear wing off',
@@ -45,7 +45,7 @@ export const DEMO_DEBRIEFS = [
     },
     balances: { 3: [0, 0, 1], 5: [0, 0, 2], 7: [0, 0, 2] },
     notes: [['spotter', 5, 'Visibly sliding on exit from lap 8 onward.']],
-    jobs: [
+    actionItems: [
       { kind: 'repair', text: 'Replace the cracked splitter stay', owner: 'admin', isDone: true },
     ],
   },
@@ -70,7 +70,7 @@ export const DEMO_DEBRIEFS = [
       5: { hasWheelspin: true, exitInput: 'onPower' },
     },
     notes: [['driver', 1, 'The inside front locks as soon as I turn in on the brake.']],
-    jobs: [
+    actionItems: [
       {
         kind: 'setup',
         text: 'Move the brake bias rearward',
@@ -122,7 +122,7 @@ export const DEMO_DEBRIEFS = [
         'Braking is fixed. Give me more front in the slow corners and there is half a second in it.',
       ],
     ],
-    jobs: [
+    actionItems: [
       {
         kind: 'setup',
         text: 'Soften the front anti-roll bar',
@@ -148,6 +148,6 @@ export const DEMO_DEBRIEFS = [
     balances: { 5: [0, 0, 2], 7: [1, 0, 2] },
     details: { 7: { hasSnap: true } },
     notes: [['secondDriver', 7, 'It snaps when the inside rear touches the curb.']],
-    jobs: [{ kind: 'repair', text: 'Fix the radio’s push-to-talk button', owner: 'admin' }],
+    actionItems: [{ kind: 'repair', text: 'Fix the radio’s push-to-talk button', owner: 'admin' }],
   },
 ];

@@ -6,7 +6,16 @@ import { createOp } from '../api-client.js';
 import { DEMO_DEBRIEFS } from './debrief-values.js';
 
 async function seedDebrief({ users, cars, events }, { corners, changes }, values) {
-  const { eventKey, carIndex, runIndex, answers, balances, details = {}, notes, jobs } = values;
+  const {
+    eventKey,
+    carIndex,
+    runIndex,
+    answers,
+    balances,
+    details = {},
+    notes,
+    actionItems,
+  } = values;
   const sessions = events[eventKey].sessions.filter(({ carId }) => carId === cars[carIndex].id);
   const session = sessions[runIndex];
   const sessionId = session.id;
@@ -22,13 +31,13 @@ async function seedDebrief({ users, cars, events }, { corners, changes }, values
     return createOp('create', 'cornerRating', getRatingId(sessionId, anchor), payload);
   }
 
-  function createJobOp({ owner, path, isDone = Boolean(path), ...job }) {
+  function createActionItemOp({ owner, path, isDone = Boolean(path), ...item }) {
     const nextSessionId = sessions[runIndex + 1]?.id;
-    const change = changes.find((each) => each.sheetId === nextSessionId && each.path === path);
+    const change = changes.find((other) => other.sheetId === nextSessionId && other.path === path);
     const ownerMemberId = users[owner].member.id;
     const completion = isDone && { isDone, dueSessionId: nextSessionId, setupChangeId: change?.id };
     return createOp('create', 'actionItem', randomUUID(), {
-      ...job,
+      ...item,
       sessionId,
       ownerMemberId,
       ...completion,
@@ -43,7 +52,7 @@ async function seedDebrief({ users, cars, events }, { corners, changes }, values
     }),
     ...Object.entries(balances).map(createRatingOp),
   ]);
-  await users.engineer.applyOps(jobs.map(createJobOp));
+  await users.engineer.applyOps(actionItems.map(createActionItemOp));
   for (const [index, [userKey, number, text]] of notes.entries()) {
     const note = {
       sessionId,

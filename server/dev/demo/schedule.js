@@ -63,8 +63,8 @@ const EVENTS = [
 
 /** Puts the circuit where it is early afternoon now, so that the live event runs in daylight. */
 function chooseTimezone() {
-  const getHourGap = (timezone) => Math.abs(moment.tz(timezone).hour() - ANCHOR_HOUR);
-  return [...TIMEZONES].sort((a, b) => getHourGap(a) - getHourGap(b))[0];
+  const getHourDifference = (timezone) => Math.abs(moment.tz(timezone).hour() - ANCHOR_HOUR);
+  return [...TIMEZONES].sort((a, b) => getHourDifference(a) - getHourDifference(b))[0];
 }
 
 function getAnchorTime(dayOffset, timezone) {

@@ -48,7 +48,7 @@ export function summarizeBalance(corners) {
 }
 
 /**
- * Returns the heaviest complaint as `{ speedClass, phase, tendency, cornerNumbers }`, or undefined
+ * Returns the strongest complaint as `{ speedClass, phase, tendency, cornerNumbers }`, or undefined
  * without one. `speedClass` is `all` when no corner has a class.
  */
 export function findMainComplaint(corners) {

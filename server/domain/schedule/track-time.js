@@ -20,9 +20,7 @@ export function toGridTime(date, time, timezone) {
     throw new DomainError(
       'nonexistent_time',
       `time ${time} does not exist on ${date} in ${timezone}`,
-      {
-        time,
-      },
+      { time },
     );
   }
   return gridMoment.toISOString();

@@ -9,9 +9,9 @@ import { formatCount, formatDateTime, joinParts } from '../../utils/format';
 import { Card, Divider, Icon, RecordSyncBadge, Row, Text } from '../common';
 import { CarHeading } from './CarHeading';
 
-function describeNextSession(state, carId, now) {
+function describeNextSession(state, carId, nowMs) {
   const session = selectCarSessions(state, carId).find(
-    (each) => getSessionStatus(each, now) === 'upcoming',
+    (carSession) => getSessionStatus(carSession, nowMs) === 'upcoming',
   );
   const timezone = selectSessionEvent(state, session?.id)?.timezone;
   return session && joinParts(getSessionName(session), formatDateTime(session.gridTime, timezone));
@@ -41,10 +41,10 @@ function SafetyWarning({ items }) {
   );
 }
 
-export function CarCard({ car, now }) {
+export function CarCard({ car, nowMs }) {
   const navigation = useNavigation();
-  const safetyItems = useExpiringSafetyItems(car, now);
-  const nextSessionText = useSelector((state) => describeNextSession(state, car.id, now));
+  const safetyItems = useExpiringSafetyItems(car, nowMs);
+  const nextSessionText = useSelector((state) => describeNextSession(state, car.id, nowMs));
   const baselineCount = useSelector((state) => selectCarBaselines(state, car.id).length);
   const sessionCount = useSelector((state) => selectCarSessions(state, car.id).length);
 

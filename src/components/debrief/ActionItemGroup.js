@@ -11,7 +11,7 @@ import { ActionItemRow } from './ActionItemRow';
 import { ActionItemSheet } from './ActionItemSheet';
 
 function ChangePicker({ itemId, onClose }) {
-  const save = useInstantSave();
+  const saveEdit = useInstantSave();
   const setupFormat = useSetupFormat();
   const item = useRecord('actionItem', itemId);
   const changes = useSelector(
@@ -29,7 +29,7 @@ function ChangePicker({ itemId, onClose }) {
       title="Which change closed it?"
       options={[...options, { value: null, label: 'None of these' }]}
       value={item?.setupChangeId ?? undefined}
-      onChange={(setupChangeId) => save(updateRecord('actionItem', itemId, { setupChangeId }))}
+      onChange={(setupChangeId) => saveEdit(updateRecord('actionItem', itemId, { setupChangeId }))}
       onClose={onClose}
     />
   );

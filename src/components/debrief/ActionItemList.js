@@ -16,9 +16,9 @@ function describeOrigin({ source, dueSession }, session) {
 
 /** The jobs to do before a session, with those carried over from earlier ones. */
 export function ActionItemList({ sessionId, labelSuffix, isHiddenWhenEmpty = false }) {
-  const now = useNow();
+  const nowMs = useNow();
   const session = useRecord('session', sessionId);
-  const entries = useSelector((state) => selectDueItems(state, sessionId, now), shallowEqual);
+  const entries = useSelector((state) => selectDueItems(state, sessionId, nowMs), shallowEqual);
   if (!session || (isHiddenWhenEmpty && entries.length === 0)) {
     return null;
   }

@@ -28,7 +28,7 @@ function ChangeLink({ change, onPress }) {
 /** Ticking it records it as done for `dueSessionId`, whose sheet offers the changes to link. */
 export function ActionItemRow({ item, detail, dueSessionId, onEdit, onLinkChange }) {
   const styles = useStyles();
-  const save = useInstantSave();
+  const saveEdit = useInstantSave();
   const owner = useRecord('member', item.ownerMemberId);
   const linkedChange = useRecord('setupChange', item.setupChangeId);
   const changes = useSelector((state) => selectChangeLog(state, dueSessionId), shallowEqual);
@@ -36,7 +36,7 @@ export function ActionItemRow({ item, detail, dueSessionId, onEdit, onLinkChange
   const ownerName = item.ownerMemberId && getMemberName(owner);
 
   async function toggleDone() {
-    await save(setActionItemDone(item, !item.isDone, dueSessionId));
+    await saveEdit(setActionItemDone(item, !item.isDone, dueSessionId));
     if (!item.isDone && isLinkable) {
       onLinkChange();
     }

@@ -65,7 +65,7 @@ function PhaseHeader() {
 const describePhases = (describePhase) =>
   PHASES.map((phase) => `${PHASE_LABELS[phase]} ${describePhase(phase) ?? 'not rated'}`).join(', ');
 
-/** The balance by phase and by slow, medium and fast corners, with the heaviest complaint. */
+/** The balance by phase and by slow, medium and fast corners, with the strongest complaint. */
 export function BalanceSummary({ corners }) {
   const rows = summarizeBalance(corners);
   const complaint = findMainComplaint(corners);

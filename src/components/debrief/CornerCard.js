@@ -21,8 +21,9 @@ import {
 } from '../../utils/debriefFormat';
 import { formatCount, joinParts } from '../../utils/format';
 import { Badge, Button, Card, Chip, Column, Divider, Row, Sheet, Text } from '../common';
-import { AnswerScale, Question } from './AnswerScale';
+import { AnswerScale } from './AnswerScale';
 import { NoteSheet } from './NoteSheet';
+import { Question } from './Question';
 
 const BALANCE_OPTIONS = Array.from({ length: 2 * MAX_BALANCE + 1 }, (_, index) => {
   const value = index - MAX_BALANCE;
@@ -118,11 +119,11 @@ function CornerDetailsSheet({ corner: { number, rating }, onAnswer, onClose }) {
 
 /** Rates one corner of selectDebriefCorners. Every tap saves. */
 export function CornerCard({ sessionId, corner }) {
-  const save = useInstantSave();
+  const saveEdit = useInstantSave();
   const [openSheet, setOpenSheet] = useState();
   const closeSheet = () => setOpenSheet();
   const buttonProps = { variant: 'tinted', isCompact: true, isFlexible: true };
-  const saveAnswers = (answers) => save(saveCornerAnswers(sessionId, corner, answers));
+  const saveAnswers = (answers) => saveEdit(saveCornerAnswers(sessionId, corner, answers));
   const details = formatRatingDetails(corner.rating);
 
   return (

@@ -15,7 +15,7 @@ const MAP_HEIGHT = 140;
 const MIN_HEIGHT_FOR_TOP_MAP = 740;
 
 function CornerCountCard({ sessionId }) {
-  const save = useInstantSave();
+  const saveEdit = useInstantSave();
   const cornerCount = useSelector((state) => selectCornerCount(state, sessionId));
   return (
     <Card>
@@ -31,7 +31,7 @@ function CornerCountCard({ sessionId }) {
           value={cornerCount}
           min={1}
           max={MAX_CORNER_COUNT}
-          onChange={(count) => save(saveDebriefAnswers(sessionId, { cornerCount: count }))}
+          onChange={(count) => saveEdit(saveDebriefAnswers(sessionId, { cornerCount: count }))}
         />
       </Row>
     </Card>

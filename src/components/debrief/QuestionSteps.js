@@ -12,7 +12,8 @@ import {
 import { useInstantSave } from '../../hooks/useInstantSave';
 import { useRecord } from '../../hooks/useRecords';
 import { useUnits } from '../../hooks/useUnits';
-import { selectPreviousRunName, selectRunConditions } from '../../store/selectors/debriefs';
+import { selectRunConditions } from '../../store/selectors/debriefs';
+import { selectPreviousRunName } from '../../store/selectors/runComparison';
 import { selectSessionChanges } from '../../store/selectors/setups';
 import { saveDebriefAnswers } from '../../store/thunks/debriefs';
 import { SPACING } from '../../theme';
@@ -21,12 +22,12 @@ import { joinParts } from '../../utils/format';
 import { Card, Column, Divider, ListGroup, ListRow, SectionLabel, Text } from '../common';
 import { SetupDiffRow } from '../setup/SetupDiffList';
 import { RaisedActionItemList } from './ActionItemList';
-import { Question } from './AnswerScale';
 import { RunNotes } from './CornerNotes';
+import { Question } from './Question';
 import { ReadingsSheet } from './ReadingsSheet';
 
 function QuestionCard({ sessionId, questions, children }) {
-  const save = useInstantSave();
+  const saveEdit = useInstantSave();
   const debrief = useRecord('debrief', sessionId);
   return (
     <Card style={{ gap: SPACING.lg }}>
@@ -36,7 +37,7 @@ function QuestionCard({ sessionId, questions, children }) {
           key={question.field}
           question={question}
           answers={debrief}
-          onAnswer={(answers) => save(saveDebriefAnswers(sessionId, answers))}
+          onAnswer={(answers) => saveEdit(saveDebriefAnswers(sessionId, answers))}
         />
       ))}
     </Card>

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { RUN_CONDITION_FIELDS, VERDICT_TONES } from '../../config/debriefLabels';
 import { useRecord } from '../../hooks/useRecords';
 import { useUnits } from '../../hooks/useUnits';
-import { selectPreviousRunName, selectRunComparison } from '../../store/selectors/debriefs';
+import { selectPreviousRunName, selectRunComparison } from '../../store/selectors/runComparison';
 import { formatCornerTitle, formatDeltaSec } from '../../utils/analysisFormat';
 import {
   formatComparisonCaveat,
@@ -72,7 +72,7 @@ function ConditionRow({ condition }) {
   );
 }
 
-function Part({ label, gap = 'sm', children }) {
+function ComparisonSection({ label, gap = 'sm', children }) {
   return (
     <>
       <Divider />
@@ -117,25 +117,25 @@ export function RunComparisonCard({ sessionId }) {
         </Row>
         <LapDelta comparison={comparison} />
         {caveat && <Notice tone="warning" message={caveat} />}
-        <Part label="Setup changes" gap="xs">
+        <ComparisonSection label="Setup changes" gap="xs">
           {changes.map((change) => (
             <SetupDiffRow key={change.path} change={change} />
           ))}
           {changes.length === 0 && <Text color="textMuted">No changes are recorded.</Text>}
-        </Part>
+        </ComparisonSection>
         {largestDeltas.length > 0 && (
-          <Part label="Biggest corner differences">
+          <ComparisonSection label="Biggest corner differences">
             {largestDeltas.map((corner) => (
               <CornerDelta key={corner.id} corner={corner} />
             ))}
-          </Part>
+          </ComparisonSection>
         )}
-        <Part label="Tires, fuel and temperature">
+        <ComparisonSection label="Tires, fuel and temperature">
           {conditions.map((condition) => (
             <ConditionRow key={condition.name} condition={condition} />
           ))}
           {conditions.length === 0 && <Text color="textMuted">Not recorded for either run.</Text>}
-        </Part>
+        </ComparisonSection>
       </Card>
     </>
   );

@@ -10,19 +10,20 @@ import { formatCarLabel } from '../../utils/scheduleFormat';
 import { Column, EmptyState, ListBody, Notice } from '../common';
 import { ActionItemList } from '../debrief/ActionItemList';
 import { SlotCard } from './SlotCard';
-import { useRemoveSessions, useSessionMenu } from './useSessionMenu';
+import { useDeleteSessions } from './useDeleteSessions';
+import { useSessionMenu } from './useSessionMenu';
 
-/** The slots of one `date`, with each car's jobs below its next session. `slots` are the event's. */
-export function DayTimetable({ event, slots, date, now, onAddSession, onDelay }) {
+/** The slots of one `date`, with each car's action items below its next session. `slots` are the event's. */
+export function DayTimetable({ event, slots, date, nowMs, onAddSession, onDelay }) {
   const navigation = useNavigation();
   const { showMenu } = useDialogs();
   const canSchedule = usePermission('schedule:write');
   const cars = useSelector(selectSortedCars);
-  const removeSessions = useRemoveSessions();
+  const requestDeletion = useDeleteSessions();
   const [openSessionMenu, sessionSheet] = useSessionMenu();
 
   const daySlots = slots.filter((slot) => getTrackDate(slot.gridTime, event.timezone) === date);
-  const upcomingSlots = slots.filter((slot) => getSessionStatus(slot, now) === 'upcoming');
+  const upcomingSlots = slots.filter((slot) => getSessionStatus(slot, nowMs) === 'upcoming');
   const nextCarSessions = listFirstSessionPerCar(upcomingSlots.flatMap((slot) => slot.sessions));
   const getCarLabel = (session) =>
     nextCarSessions.length > 1 && formatCarLabel(cars.find(({ id }) => id === session.carId));
@@ -46,14 +47,14 @@ export function DayTimetable({ event, slots, date, now, onAddSession, onDelay })
         label: 'Delete session',
         icon: 'trash-outline',
         isDestructive: true,
-        onPress: () => removeSessions(getSessionName(slot), slot.sessions),
+        onPress: () => requestDeletion(getSessionName(slot), slot.sessions),
       },
     ]);
 
-  function renderJobs(session) {
+  function renderActionItems(session) {
     const isNext = nextCarSessions.includes(session);
     // A run added to a slot that has started is still being prepared.
-    const isBeingPrepared = session.runNumber > 1 && getSessionStatus(session, now) === 'running';
+    const isBeingPrepared = session.runNumber > 1 && getSessionStatus(session, nowMs) === 'running';
     return (
       (isNext || isBeingPrepared) && (
         <ActionItemList
@@ -71,17 +72,17 @@ export function DayTimetable({ event, slots, date, now, onAddSession, onDelay })
       <SlotCard
         slot={slot}
         timezone={event.timezone}
-        now={now}
+        nowMs={nowMs}
         isNext={slot === upcomingSlots[0]}
         onOpenSlotMenu={canSchedule && (() => openSlotMenu(slot))}
         onOpenSessionMenu={openSessionMenu}
       />
-      {slot.sessions.map(renderJobs)}
+      {slot.sessions.map(renderActionItems)}
     </Column>
   );
 
-  const trackTime = formatTime(now, event.timezone);
-  const isPhoneElsewhere = trackTime !== formatTime(now);
+  const trackTime = formatTime(nowMs, event.timezone);
+  const isOtherTimezone = trackTime !== formatTime(nowMs);
 
   return (
     <>
@@ -91,7 +92,7 @@ export function DayTimetable({ event, slots, date, now, onAddSession, onDelay })
         keyExtractor={(slot) => slot.sessions[0].id}
         renderItem={renderSlot}
         header={
-          isPhoneElsewhere && (
+          isOtherTimezone && (
             <Notice
               tone="neutral"
               icon="globe-outline"

@@ -11,22 +11,22 @@ import { Badge, Card, CarNumber, Column, Divider, RecordSyncBadge, Row, Text } f
 
 const STRIPES_BY_STATUS = { live: 'success', upcoming: 'primary', past: 'borderStrong' };
 
-function StatusBadge({ event, status, now }) {
+function StatusBadge({ event, status, nowMs }) {
   if (status === 'live') {
     return <Badge label="Live" icon="radio-button-on" tone="success" />;
   }
-  const dayCount = countDaysBetween(getTrackDate(now, event.timezone), event.startDate);
+  const dayCount = countDaysBetween(getTrackDate(nowMs, event.timezone), event.startDate);
   return (
     status === 'upcoming' && <Badge label={dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`} />
   );
 }
 
-export function EventCard({ event, now }) {
+export function EventCard({ event, nowMs }) {
   const navigation = useNavigation();
   const cars = useSelector((state) => selectEventCars(state, event.id), shallowEqual);
   const slotCount = useSelector((state) => selectEventSlots(state, event.id).length);
   const layout = useSelector((state) => selectVenueLayout(state, event.id));
-  const status = getEventStatus(event, now);
+  const status = getEventStatus(event, nowMs);
 
   return (
     <Card
@@ -36,12 +36,12 @@ export function EventCard({ event, now }) {
     >
       <Row justify="space-between">
         <Text variant="label" color="textMuted">
-          {formatDateRange(event, now)}
+          {formatDateRange(event, nowMs)}
         </Text>
         <RecordSyncBadge
           entity="event"
           id={event.id}
-          fallback={<StatusBadge event={event} status={status} now={now} />}
+          fallback={<StatusBadge event={event} status={status} nowMs={nowMs} />}
         />
       </Row>
       <Row gap="md" style={{ marginBottom: SPACING.xs }}>

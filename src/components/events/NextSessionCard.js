@@ -29,17 +29,17 @@ function describeSetup(state, sessionId) {
   return changeCount === 0 ? 'Setup unchanged' : formatCount(changeCount, 'setup change');
 }
 
-function CarReadiness({ session, now, onPress }) {
+function CarReadiness({ session, nowMs, onPress }) {
   const styles = useStyles();
   const car = useRecord('car', session.carId);
   const setupText = useSelector((state) => describeSetup(state, session.id));
   const safety = SAFETY_BADGES[useSelector((state) => selectSafetyState(state, session.id))];
-  const openItemCount = useSelector((state) => selectOpenItemCount(state, session.id, now));
-  const jobsText = openItemCount > 0 && `${formatCount(openItemCount, 'job')} open`;
+  const openItemCount = useSelector((state) => selectOpenItemCount(state, session.id, nowMs));
+  const openItemText = openItemCount > 0 && `${formatCount(openItemCount, 'job')} open`;
 
   return (
     <Touchable
-      label={joinParts(formatCarLabel(car), setupText, jobsText, safety.label)}
+      label={joinParts(formatCarLabel(car), setupText, openItemText, safety.label)}
       onPress={onPress}
       style={styles.carRow}
     >
@@ -49,13 +49,13 @@ function CarReadiness({ session, now, onPress }) {
           <Text variant="bodyStrong" color="onAction">
             {setupText}
           </Text>
-          {jobsText && (
+          {openItemText && (
             <Text variant="secondary" color="onAction">
-              {jobsText}
+              {openItemText}
             </Text>
           )}
         </Column>
-        <Row gap="xs" style={styles.pill}>
+        <Row gap="xs" style={styles.safetyBadge}>
           <Icon name={safety.icon} size={13} color="onAction" />
           <Text variant="caption" color="onAction">
             {safety.label}
@@ -67,7 +67,7 @@ function CarReadiness({ session, now, onPress }) {
 }
 
 /** Counts down to `slot`. A car's row opens its sheet, and the countdown the member's own or the first. */
-export function NextSessionCard({ slot, now }) {
+export function NextSessionCard({ slot, nowMs }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const member = useSignedInMember();
@@ -79,12 +79,12 @@ export function NextSessionCard({ slot, now }) {
   const mainSession =
     carSessions.find(({ driverMemberId }) => driverMemberId === member?.id) ?? carSessions[0];
   const openSheet = (session) => navigation.navigate('SetupSheet', { sheetId: session.id });
-  const openMain = () =>
+  const openMainSession = () =>
     mainSession
       ? openSheet(mainSession)
       : navigation.navigate('EventDetail', { eventId: event.id });
 
-  const countdown = formatTimeSpan(getStartMs(slot) - now);
+  const countdown = formatTimeSpan(getStartMs(slot) - nowMs);
   const time = formatTime(slot.gridTime, event.timezone);
   const day = formatDay(slot.gridTime, event.timezone);
 
@@ -92,7 +92,7 @@ export function NextSessionCard({ slot, now }) {
     <View style={styles.card}>
       <Touchable
         label={`Next on track: ${getSessionName(slot)} in ${countdown}, at ${time}`}
-        onPress={openMain}
+        onPress={openMainSession}
       >
         <Text variant="label" color="onAction" numberOfLines={2}>
           Next on track · {getSessionName(slot)}
@@ -109,7 +109,7 @@ export function NextSessionCard({ slot, now }) {
               {time}
             </Text>
             <Text variant="secondary" color="onAction">
-              {day === formatDay(now, event.timezone) ? 'track time' : day}
+              {day === formatDay(nowMs, event.timezone) ? 'track time' : day}
             </Text>
           </Column>
         </Row>
@@ -118,7 +118,7 @@ export function NextSessionCard({ slot, now }) {
         <CarReadiness
           key={session.id}
           session={session}
-          now={now}
+          nowMs={nowMs}
           onPress={() => openSheet(session)}
         />
       ))}
@@ -138,7 +138,7 @@ const useStyles = createUseStyles((colors) => ({
   },
   carRow: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 10 },
   carStatus: { flex: 1, rowGap: SPACING.xs, paddingVertical: SPACING.xs },
-  pill: {
+  safetyBadge: {
     paddingHorizontal: 9,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,

@@ -11,7 +11,7 @@ const TASKS = [
   { name: 'debrief', label: 'Debrief', icon: 'chatbox-ellipses-outline' },
 ];
 
-const PROGRESS_LOOKS = {
+const PROGRESS_INDICATORS = {
   open: { color: 'textMuted', description: 'not done' },
   started: { color: 'warning', icon: 'time', description: 'in progress' },
   done: { color: 'success', icon: 'checkmark-circle', description: 'done' },
@@ -41,16 +41,16 @@ export function SessionTasks({ sessionId, sessionLabel }) {
   return (
     <Row justify="space-between" gap="xs" isWrapping style={{ rowGap: 0 }}>
       {TASKS.map(({ name, label, icon }) => {
-        const look = PROGRESS_LOOKS[progress[name]];
+        const indicator = PROGRESS_INDICATORS[progress[name]];
         return (
           <Touchable
             key={name}
-            label={`${label} of ${sessionLabel}: ${look.description}`}
+            label={`${label} of ${sessionLabel}: ${indicator.description}`}
             onPress={() => navigation.navigate(...getTaskRoute(name, sessionId, progress[name]))}
             style={BUTTON_STYLE}
           >
-            <Icon name={look.icon ?? icon} size={16} color={look.color} />
-            <Text variant="secondaryStrong" color={look.color}>
+            <Icon name={indicator.icon ?? icon} size={16} color={indicator.color} />
+            <Text variant="secondaryStrong" color={indicator.color}>
               {label}
             </Text>
           </Touchable>

@@ -9,12 +9,12 @@ import { SessionEntry } from './SessionEntry';
 
 const STRIPES_BY_STATUS = { finished: 'success', running: 'best', upcoming: 'primary' };
 
-function SlotTiming({ slot, status, isNext, now }) {
+function SlotTiming({ slot, status, isNext, nowMs }) {
   if (status === 'running') {
     return <Badge label="On track" icon="radio-button-on" tone="best" />;
   }
   if (isNext) {
-    const countdown = formatTimeSpan(getStartMs(slot) - now);
+    const countdown = formatTimeSpan(getStartMs(slot) - nowMs);
     return <Badge label={`in ${countdown}`} icon="time-outline" tone="warning" />;
   }
   return (
@@ -25,8 +25,8 @@ function SlotTiming({ slot, status, isNext, now }) {
 }
 
 /** A timetable slot with each of its cars. Without `onOpenSlotMenu`, it has no menu button. */
-export function SlotCard({ slot, timezone, now, isNext, onOpenSlotMenu, onOpenSessionMenu }) {
-  const status = getSessionStatus(slot, now);
+export function SlotCard({ slot, timezone, nowMs, isNext, onOpenSlotMenu, onOpenSessionMenu }) {
+  const status = getSessionStatus(slot, nowMs);
   return (
     <Card
       stripe={isNext ? 'warning' : STRIPES_BY_STATUS[status]}
@@ -38,7 +38,7 @@ export function SlotCard({ slot, timezone, now, isNext, onOpenSlotMenu, onOpenSe
           <Text role="heading" variant="cardTitle" style={{ flexShrink: 1 }}>
             {getSessionName(slot)}
           </Text>
-          <SlotTiming slot={slot} status={status} isNext={isNext} now={now} />
+          <SlotTiming slot={slot} status={status} isNext={isNext} nowMs={nowMs} />
         </Row>
         {onOpenSlotMenu && (
           <IconButton

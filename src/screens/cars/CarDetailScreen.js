@@ -1,10 +1,8 @@
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import {
-  BaselineSection,
-  CarSpecCard,
-  ExpiringSafetySection,
-  SetupHistoryCard,
-} from '../../components/cars/CarSections';
+import { BaselineSection } from '../../components/cars/BaselineSection';
+import { CarSpecCard } from '../../components/cars/CarSpecCard';
+import { ExpiringSafetySection } from '../../components/cars/ExpiringSafetySection';
+import { SetupHistoryCard } from '../../components/cars/SetupHistoryCard';
 import {
   ListBody,
   MissingRecordScreen,
@@ -79,7 +77,7 @@ function useCarMenu(car, navigation) {
 }
 
 function CarDetail({ car, navigation }) {
-  const now = useNow();
+  const nowMs = useNow();
   const canEdit = usePermission('schedule:write');
   const openMenu = useCarMenu(car, navigation);
   const sheets = useSelector((state) => selectCarSheets(state, car.id), shallowEqual);
@@ -100,7 +98,7 @@ function CarDetail({ car, navigation }) {
               />
             )}
             <CarSpecCard car={car} />
-            <ExpiringSafetySection car={car} now={now} />
+            <ExpiringSafetySection car={car} nowMs={nowMs} />
             <BaselineSection car={car} />
             <SectionLabel label="Setup history" icon="time-outline" />
             {sessionSheets.length === 0 && (

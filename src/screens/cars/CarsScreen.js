@@ -29,7 +29,7 @@ function listRows(cars) {
 }
 
 export function CarsScreen() {
-  const now = useNow();
+  const nowMs = useNow();
   const cars = useSelector(selectSortedCars);
   const canCreate = usePermission('schedule:write');
   const openCarForm = useOpenCreateForm('car', 'CarForm');
@@ -44,7 +44,7 @@ export function CarsScreen() {
         data={listRows(cars)}
         getItemType={(row) => (row.section ? 'label' : 'car')}
         renderItem={({ item }) =>
-          item.section ? <SectionLabel {...item.section} /> : <CarCard car={item} now={now} />
+          item.section ? <SectionLabel {...item.section} /> : <CarCard car={item} nowMs={nowMs} />
         }
         emptyState={
           <EmptyState

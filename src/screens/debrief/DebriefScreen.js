@@ -3,8 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, ChipTabs, MissingRecordScreen, Screen, ScrollBody } from '../../components/common';
 import { ActionItemSheet } from '../../components/debrief/ActionItemSheet';
 import { CornerStep } from '../../components/debrief/CornerStep';
+import { DebriefSummary } from '../../components/debrief/DebriefSummary';
 import { ConditionsStep, HandlingStep, VerdictStep } from '../../components/debrief/QuestionSteps';
-import { DebriefSummary } from '../../components/debrief/SessionDebriefPanel';
 import { useShareDebrief } from '../../components/debrief/useShareDebrief';
 import { getSessionName } from '../../config/labels';
 import { useAction } from '../../hooks/useAction';
@@ -34,7 +34,7 @@ function Debrief({ session, params, navigation }) {
   const isFinished = Boolean(completedAt);
   const corners = useSelector((state) => selectDebriefCorners(state, sessionId));
   const [shareDebrief, isSharing] = useShareDebrief(sessionId);
-  const [isAddingJob, setIsAddingJob] = useState(false);
+  const [isAddingItem, setIsAddingItem] = useState(false);
   // The step stays when a teammate finishes the debrief while this screen is open.
   const [openedAtMs] = useState(() => clock.now());
   const initialStep = Date.parse(completedAt) <= openedAtMs ? 'summary' : 'conditions';
@@ -108,7 +108,7 @@ function Debrief({ session, params, navigation }) {
             variant="secondary"
             icon="construct-outline"
             label="Add job"
-            onPress={() => setIsAddingJob(true)}
+            onPress={() => setIsAddingItem(true)}
           />
           <Button isFlexible {...getMainAction()} />
         </>
@@ -122,8 +122,8 @@ function Debrief({ session, params, navigation }) {
           onSelectCorner={showCorner}
         />
       </ScrollBody>
-      {isAddingJob && (
-        <ActionItemSheet item={{ sessionId }} onClose={() => setIsAddingJob(false)} />
+      {isAddingItem && (
+        <ActionItemSheet item={{ sessionId }} onClose={() => setIsAddingItem(false)} />
       )}
     </Screen>
   );

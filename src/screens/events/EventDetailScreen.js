@@ -27,7 +27,7 @@ const LOGISTICS_TAB = { value: 'logistics', label: 'Logistics' };
 
 function EventDetail({ event, requestedTab, navigation }) {
   const dispatch = useDispatch();
-  const now = useNow();
+  const nowMs = useNow();
   const { showMenu, askConfirmation } = useDialogs();
   const canSchedule = usePermission('schedule:write');
   const reminders = useReminderMenu();
@@ -37,11 +37,11 @@ function EventDetail({ event, requestedTab, navigation }) {
 
   const { timezone } = event;
   const dates = listEventDates(event, slots);
-  const today = getTrackDate(now, timezone);
+  const today = getTrackDate(nowMs, timezone);
   const date = [requestedTab, today].find((value) => dates.includes(value)) ?? dates[0];
   const isLogistics = requestedTab === LOGISTICS_TAB.value;
   const daySlots = slots.filter((slot) => getTrackDate(slot.gridTime, timezone) === date);
-  const nextSlotOfDay = daySlots.find((slot) => getSessionStatus(slot, now) === 'upcoming');
+  const nextSlotOfDay = daySlots.find((slot) => getSessionStatus(slot, nowMs) === 'upcoming');
   const tabs = [...dates.map((value) => ({ value, label: formatShortDay(value) })), LOGISTICS_TAB];
 
   const editEvent = () => navigation.navigate('EventForm', { eventId: event.id });
@@ -110,7 +110,7 @@ function EventDetail({ event, requestedTab, navigation }) {
           event={event}
           slots={slots}
           date={date}
-          now={now}
+          nowMs={nowMs}
           onAddSession={addSession}
           onDelay={setDelayedSlot}
         />

@@ -91,24 +91,24 @@ function Toolbar({ tab, query, onChangeTab, onChangeQuery }) {
   );
 }
 
-function renderRow(row, now) {
+function renderRow(row, nowMs) {
   if (row.type === 'label') {
     return <SectionLabel label={row.label} icon="calendar-outline" />;
   }
   return row.type === 'event' ? (
-    <EventCard event={row.event} now={now} />
+    <EventCard event={row.event} nowMs={nowMs} />
   ) : (
     <MySessionCard session={row.session} isFinished={row.isFinished} />
   );
 }
 
 export function EventsScreen() {
-  const now = useNow();
+  const nowMs = useNow();
   const canCreate = usePermission('schedule:write');
   const openEventForm = useOpenCreateForm('event', 'EventForm');
   const events = useRecords('event');
   const mySessions = useRecordsWhere('session', 'driverMemberId', useSignedInMember()?.id);
-  const nextSlot = useSelector((state) => selectNextSlot(state, now));
+  const nextSlot = useSelector((state) => selectNextSlot(state, nowMs));
   const [tab, setTab] = useState('upcoming');
   const [query, setQuery] = useState(null);
 
@@ -119,9 +119,11 @@ export function EventsScreen() {
 
   function listRows() {
     if (view === 'search') {
-      return listSearchRows(events, query, now);
+      return listSearchRows(events, query, nowMs);
     }
-    return view === 'mine' ? listSessionRows(mySessions, now) : listEventRows(events, view, now);
+    return view === 'mine'
+      ? listSessionRows(mySessions, nowMs)
+      : listEventRows(events, view, nowMs);
   }
 
   return (
@@ -138,12 +140,12 @@ export function EventsScreen() {
         key={view}
         data={listRows()}
         getItemType={(row) => row.type}
-        renderItem={({ item }) => renderRow(item, now)}
+        renderItem={({ item }) => renderRow(item, nowMs)}
         header={
           view === 'upcoming' &&
           hasEvents && (
             <>
-              {nextSlot && <NextSessionCard slot={nextSlot} now={now} />}
+              {nextSlot && <NextSessionCard slot={nextSlot} nowMs={nowMs} />}
               <FirstSteps />
             </>
           )

@@ -17,9 +17,9 @@ function createSection(label, rows) {
 
 const toEventRow = (event) => ({ id: event.id, type: 'event', event });
 
-function splitEvents(events, now) {
+function splitEvents(events, nowMs) {
   const sortedEvents = [...events].sort(compareStartDates);
-  const isPast = (event) => getEventStatus(event, now) === 'past';
+  const isPast = (event) => getEventStatus(event, nowMs) === 'past';
   return {
     upcoming: sortedEvents.filter((event) => !isPast(event)).map(toEventRow),
     past: sortedEvents.filter(isPast).reverse().map(toEventRow),
@@ -27,28 +27,28 @@ function splitEvents(events, now) {
 }
 
 /** `tab` is `upcoming`, soonest first, or `past`, latest first. */
-export function listEventRows(events, tab, now) {
-  const rows = splitEvents(events, now)[tab];
+export function listEventRows(events, tab, nowMs) {
+  const rows = splitEvents(events, nowMs)[tab];
   return createSection(formatCount(rows.length, 'race weekend'), rows);
 }
 
 /** Finds the events, upcoming and past, whose name, track or year has every word of `query`. */
-export function listSearchRows(events, query, now) {
+export function listSearchRows(events, query, nowMs) {
   const words = normalizeText(query).split(/\s+/);
   const matches = events.filter(({ name, track, startDate }) => {
     const text = normalizeText(`${name} ${track} ${startDate.slice(0, 4)}`);
     return words.every((word) => text.includes(word));
   });
-  const { upcoming, past } = splitEvents(matches, now);
+  const { upcoming, past } = splitEvents(matches, nowMs);
   return [...createSection('Upcoming', upcoming), ...createSection('Past', past)];
 }
 
-export function listSessionRows(sessions, now) {
+export function listSessionRows(sessions, nowMs) {
   const rows = sortSessions(sessions).map((session) => ({
     id: session.id,
     type: 'session',
     session,
-    isFinished: getSessionStatus(session, now) === 'finished',
+    isFinished: getSessionStatus(session, nowMs) === 'finished',
   }));
   return [
     ...createSection(

@@ -3,12 +3,11 @@ import { selectRaisedItems } from './actionItems';
 import {
   selectDebriefCorners,
   selectDebriefLayout,
-  selectPreviousRunName,
-  selectRunComparison,
   selectRunConditions,
   selectRunNotes,
 } from './debriefs';
 import { selectRecord, selectTeam } from './records';
+import { selectPreviousRunName, selectRunComparison } from './runComparison';
 
 /** Gathers everything that the debrief's PDF shows. */
 export function selectDebriefReport(state, sessionId) {

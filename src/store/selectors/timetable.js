@@ -10,15 +10,15 @@ import { formatTime } from '../../utils/format';
 import { formatCarLabel } from '../../utils/scheduleFormat';
 import { selectRecord, selectRecords, selectRecordsWhere } from './records';
 
-const NUMBER_WIDTH = 6;
+const MAX_CAR_NUMBER_LENGTH = 6;
 
 /** Orders by race number, so that 7 comes before 27. */
 export function compareCars(a, b) {
-  const getSortKey = (car) => (car?.number ?? '').padStart(NUMBER_WIDTH, '0');
+  const getSortKey = (car) => (car?.number ?? '').padStart(MAX_CAR_NUMBER_LENGTH, '0');
   return getSortKey(a).localeCompare(getSortKey(b));
 }
 
-const selectEventSessions = (state, eventId) =>
+export const selectEventSessions = (state, eventId) =>
   selectRecordsWhere(state, 'session', 'eventId', eventId);
 
 export const selectSortedCars = createSelector([(state) => selectRecords(state, 'car')], (cars) =>
@@ -57,8 +57,8 @@ export function selectSessionSlot(state, sessionId) {
 
 /** Returns the team's earliest slot that has not started at `nowMs`. */
 export function selectNextSlot(state, nowMs) {
-  const now = new Date(nowMs).toISOString();
-  const session = selectSortedSessions(state).find(({ gridTime }) => gridTime > now);
+  const nowTime = new Date(nowMs).toISOString();
+  const session = selectSortedSessions(state).find(({ gridTime }) => gridTime > nowTime);
   return selectSessionSlot(state, session?.id);
 }
 

@@ -8,8 +8,8 @@ export function selectVenueLayout(state, eventId) {
     return ownLayout;
   }
   const track = selectRecord(state, 'event', eventId)?.track;
-  const visit = [...selectRecordsWhere(state, 'event', 'track', track)]
+  const measuredEvent = [...selectRecordsWhere(state, 'event', 'track', track)]
     .sort((a, b) => b.startDate.localeCompare(a.startDate))
     .find((event) => selectEventLayout(state, event.id));
-  return visit && selectEventLayout(state, visit.id);
+  return measuredEvent && selectEventLayout(state, measuredEvent.id);
 }

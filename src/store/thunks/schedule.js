@@ -1,10 +1,8 @@
 import { moveGridTime, planDelay, planRun } from '@outlap/domain/schedule';
-import { selectRecord, selectRecordsWhere } from '../selectors/records';
+import { selectRecord } from '../selectors/records';
+import { selectEventSessions } from '../selectors/timetable';
 import { createRecord, saveEdits } from './edits';
 import { createSessionThunk } from './sessionThunk';
-
-const selectEventSessions = (state, eventId) =>
-  selectRecordsWhere(state, 'session', 'eventId', eventId);
 
 const toSessionCreate = (payload) => ({ entity: 'session', op: 'create', payload });
 const toSessionUpdate = (entityId, payload) => ({

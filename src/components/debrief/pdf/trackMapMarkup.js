@@ -8,20 +8,20 @@ import {
   getScreenPose,
 } from '../../charts/mapGeometry';
 
-const BOX = { width: 300, height: 150 };
+const MAP_SIZE = { width: 300, height: 150 };
 const MARKER_SIZE = 17;
 
 /** The layout with its start line and corner numbers, as inline SVG. */
 export function renderTrackMap(layout) {
   const points = listLinePoints(layout, -layout.startM, layout.lengthM - layout.startM);
-  const toScreen = createViewport(points, { ...BOX, padding: 22 });
+  const toScreen = createViewport(points, { ...MAP_SIZE, padding: 22 });
   const trackPoints = points.map(toScreen);
   const apexes = listCorners(layout).map(({ apexM }) => getScreenPose(layout, apexM, toScreen));
-  const markers = arrangeMarkers(apexes, { ...BOX, trackPoints, size: MARKER_SIZE });
+  const markers = arrangeMarkers(apexes, { ...MAP_SIZE, trackPoints, size: MARKER_SIZE });
   const start = getScreenPose(layout, 0, toScreen);
 
   return html`<svg
-    viewBox="0 0 ${BOX.width} ${BOX.height}"
+    viewBox="0 0 ${MAP_SIZE.width} ${MAP_SIZE.height}"
     font-size="10"
     font-weight="700"
     text-anchor="middle"
