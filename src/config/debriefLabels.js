@@ -1,4 +1,5 @@
 export const PHASE_LABELS = { entry: 'Entry', mid: 'Mid', exit: 'Exit' };
+export const PHASE_PHRASES = { entry: 'on entry', mid: 'mid-corner', exit: 'on exit' };
 
 export const DRIVER_INPUT_LABELS = {
   braking: 'Braking',
@@ -93,7 +94,7 @@ export const VERDICT_QUESTION = {
 
 export const DECISION_QUESTION = {
   field: 'decision',
-  label: 'For the next run',
+  label: 'The setup, for the next run',
   choices: { keep: 'Keep it', revert: 'Revert it' },
 };
 

@@ -8,6 +8,7 @@ import {
   HANDLING_QUESTIONS,
   LIMITATION_QUESTION,
   PHASE_LABELS,
+  PHASE_PHRASES,
   RUN_CONDITION_FIELDS,
   TENDENCY_LABELS,
   VERDICT_QUESTION,
@@ -17,7 +18,7 @@ import { formatCount, formatDuration, joinParts } from './format';
 
 export const MIN_SIGNIFICANT_DELTA_MS = 50;
 
-const PHASE_PHRASES = { entry: 'on entry', mid: 'mid-corner', exit: 'on exit' };
+const TONES_BY_DELTA_SIGN = { '-1': 'success', 0: 'neutral', 1: 'danger' };
 const ADVICE_BY_SPEED_CLASS = {
   slow: 'In slow corners, that points to mechanical settings.',
   fast: 'In fast corners, that points to aerodynamics.',
@@ -33,6 +34,16 @@ export function getTendency(balance) {
 /** −2 gives `Understeer 2`. */
 export function formatBalance(balance) {
   return [TENDENCY_LABELS[getTendency(balance)], Math.abs(balance)].filter(Boolean).join(' ');
+}
+
+/** Returns `{ label, text, tone }` for an entry of listBalanceChanges. Nearer to neutral is green. */
+export function formatBalanceChange({ corner, phase, previousBalance, balance }) {
+  const magnitudeDelta = Math.abs(balance) - Math.abs(previousBalance);
+  return {
+    label: `Turn ${corner.number} ${PHASE_LABELS[phase].toLowerCase()}`,
+    text: `${formatBalance(previousBalance)} → ${formatBalance(balance)}`,
+    tone: TONES_BY_DELTA_SIGN[Math.sign(magnitudeDelta)],
+  };
 }
 
 /** Describes a corner rating's tags, driver inputs and confidence. */
@@ -71,12 +82,22 @@ export function formatVerdict(debrief) {
   );
 }
 
-export function formatRunCondition(name, value, units) {
+function formatRunCondition(name, value, units) {
   const { quantity, choices } = RUN_CONDITION_FIELDS[name];
   if (value === null) {
     return '–';
   }
   return quantity ? formatQuantity(value, quantity, units) : (choices?.[value] ?? String(value));
+}
+
+/** Returns `{ label, text }` for each of the `names` that `conditions` has a value for. */
+export function listRunConditions(conditions, units, names = Object.keys(conditions)) {
+  return names
+    .filter((name) => conditions[name] !== null)
+    .map((name) => ({
+      label: RUN_CONDITION_FIELDS[name].label,
+      text: formatRunCondition(name, conditions[name], units),
+    }));
 }
 
 export function formatConditionChange({ name, previousValue, value }, units) {
@@ -105,6 +126,15 @@ export function formatComparisonCaveat({ hasOtherDriver, conditions }) {
 export function formatSetupChange({ path, oldValue, newValue }, { getLabel, formatValue }) {
   const oldText = formatValue(path, oldValue, { hasSymbol: newValue === null });
   return `${getLabel(path)}: ${oldText} → ${formatValue(path, newValue)}`;
+}
+
+/** Returns the text of the action item that undoes `changes`, within `maxLength`. */
+export function formatRevertText(changes, setupFormat, maxLength) {
+  const texts = changes.map(({ path, oldValue, newValue }) =>
+    formatSetupChange({ path, oldValue: newValue, newValue: oldValue }, setupFormat),
+  );
+  const text = `Revert ${texts.join(', ')}`;
+  return text.length <= maxLength ? text : `Revert ${formatCount(changes.length, 'setup change')}`;
 }
 
 export const formatDueSession = (session) =>

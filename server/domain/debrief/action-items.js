@@ -1,4 +1,5 @@
 import { compareSessions, getStartMs } from '../schedule/index.js';
+import { MAX_DRIVING_GOAL_COUNT } from './choices.js';
 
 /** A driving goal follows its driver. Any other item follows the car. */
 function isSameSubject(kind, source, session) {
@@ -17,10 +18,48 @@ export function listDueCandidates(kind, source, sortedSessions) {
     .filter((session) => isSameSubject(kind, source, session));
 }
 
+/** Done goals come first, and then the oldest. Every device sorts synced goals alike. */
+function compareGoals({ item: a }, { item: b }) {
+  return (
+    Number(b.isDone) - Number(a.isDone) ||
+    Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
+    (a.id < b.id ? -1 : 1)
+  );
+}
+
+/**
+ * Moves each driving goal beyond a run's limit to the driver's next run with room. The limit applies
+ * on reading, because offline devices and timetable edits can each exceed it with valid ops.
+ */
+function deferExcessGoals(entries, sortedSessions) {
+  const goalCountsBySession = new Map();
+  function reserveGoal(session) {
+    const goalCount = (goalCountsBySession.get(session) ?? 0) + 1;
+    goalCountsBySession.set(session, goalCount);
+    return goalCount <= MAX_DRIVING_GOAL_COUNT;
+  }
+
+  const excessGoals = entries
+    .filter(({ item, dueSession }) => item.kind === 'driving' && dueSession)
+    .sort(compareGoals)
+    .filter(({ dueSession }) => !reserveGoal(dueSession));
+  const deferredSessionsByGoal = new Map(
+    excessGoals.map((goal) => [
+      goal,
+      listDueCandidates('driving', goal.dueSession, sortedSessions).find(reserveGoal),
+    ]),
+  );
+  return entries.map((entry) =>
+    deferredSessionsByGoal.has(entry)
+      ? { ...entry, dueSession: deferredSessionsByGoal.get(entry) }
+      : entry,
+  );
+}
+
 /** Returns `{ item, source, dueSession }` per item. `dueSession` is undefined until one exists. */
 export function scheduleActionItems(items, sortedSessions) {
   const sessionsById = new Map(sortedSessions.map((session) => [session.id, session]));
-  return items
+  const entries = items
     .filter((item) => sessionsById.has(item.sessionId))
     .map((item) => {
       const source = sessionsById.get(item.sessionId);
@@ -29,21 +68,36 @@ export function scheduleActionItems(items, sortedSessions) {
         listDueCandidates(item.kind, source, sortedSessions)[0];
       return { item, source, dueSession };
     });
+  return deferExcessGoals(entries, sortedSessions);
 }
 
-/**
- * Returns whether a scheduled item belongs on the list of `session`. A job that is still open when
- * its session starts carries over to the car's later ones. A driving goal is for one run only.
- */
-export function isDueBefore({ item, dueSession }, session, nowMs) {
-  if (!dueSession || dueSession.id === session.id) {
-    return Boolean(dueSession);
-  }
+/** An item that is still open when its session starts carries over. A driving goal never does. */
+function isCarriedOver({ item, dueSession }, nowMs) {
   return (
+    Boolean(dueSession) &&
     !item.isDone &&
     item.kind !== 'driving' &&
-    isSameSubject(item.kind, dueSession, session) &&
-    compareSessions(dueSession, session) < 0 &&
     getStartMs(dueSession) <= nowMs
+  );
+}
+
+/** Returns whether a scheduled item belongs on the list of `session`. */
+export function isDueBefore(entry, session, nowMs) {
+  const { item, dueSession } = entry;
+  return (
+    dueSession?.id === session.id ||
+    (isCarriedOver(entry, nowMs) &&
+      isSameSubject(item.kind, dueSession, session) &&
+      compareSessions(dueSession, session) < 0)
+  );
+}
+
+/** Returns the session that a scheduled item is due before at `nowMs`, after any carry-over. */
+export function findCurrentDueSession(entry, sortedSessions, nowMs) {
+  if (!isCarriedOver(entry, nowMs)) {
+    return entry.dueSession;
+  }
+  return listDueCandidates(entry.item.kind, entry.dueSession, sortedSessions).find(
+    (session) => getStartMs(session) > nowMs,
   );
 }

@@ -71,3 +71,24 @@ export function findMainComplaint(corners) {
   const { weight, ...complaint } = complaints.sort((a, b) => b.weight - a.weight)[0];
   return weight > 0 ? complaint : undefined;
 }
+
+/**
+ * Returns `{ corner, phase, previousBalance, balance }` for each phase that both runs rated, and
+ * rated differently. The largest change comes first.
+ */
+export function listBalanceChanges(previousCorners, corners) {
+  const getChangeSize = ({ previousBalance, balance }) => Math.abs(balance - previousBalance);
+  return corners
+    .flatMap((corner) => {
+      const previousRating = previousCorners.find(({ number }) => number === corner.number)?.rating;
+      return PHASES.map((phase) => ({
+        corner,
+        phase,
+        previousBalance: previousRating?.[`${phase}Balance`] ?? null,
+        balance: corner.rating[`${phase}Balance`],
+      }));
+    })
+    .filter((change) => change.previousBalance !== null && change.balance !== null)
+    .filter((change) => getChangeSize(change) > 0)
+    .sort((a, b) => getChangeSize(b) - getChangeSize(a));
+}

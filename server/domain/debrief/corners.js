@@ -14,9 +14,13 @@ const compareBy = (getKey) => (a, b) =>
 export const getNoteTime = (note) => note.notedAt ?? note.createdAt;
 export const sortNotes = (notes) => [...notes].sort(compareBy(getNoteTime));
 
-/** Returns the fields that tie a rating or note to `corner`, also after a renumbering. */
-export function getCornerAnchor({ number, latitude, longitude }) {
-  return { corner: number, lat: latitude ?? null, lon: longitude ?? null };
+/** Returns the fields that tie a record to `corner` through a renumbering, or to no corner. */
+export function getCornerAnchor(corner) {
+  return {
+    corner: corner?.number ?? null,
+    lat: corner?.latitude ?? null,
+    lon: corner?.longitude ?? null,
+  };
 }
 
 /** Two phones derive the same ID for the same corner, so their answers merge into one record. */

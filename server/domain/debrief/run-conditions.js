@@ -1,12 +1,14 @@
 import { getFieldValue } from '../setup/index.js';
 
 /** The readings that a debrief can hold, with the sheet field that replaces each once it is filled. */
-export const SHEET_PATHS_BY_READING = {
+const SHEET_PATHS_BY_READING = {
   tireSet: 'tires.setId',
   fuelLiters: 'build.fuelStart',
   airTemperatureC: 'tires.airTemperature',
   trackTemperatureC: 'tires.trackTemperature',
 };
+
+export const READING_NAMES = Object.keys(SHEET_PATHS_BY_READING);
 
 // The differences from which a condition can outweigh a setup change. Any difference counts for the rest.
 const SIGNIFICANT_DIFFERENCES = {
@@ -16,8 +18,10 @@ const SIGNIFICANT_DIFFERENCES = {
   trackTemperatureC: 5,
 };
 
-export const getSheetReading = (sheet, path) =>
-  (sheet && getFieldValue(sheet.sections, path)) ?? null;
+const getSheetReading = (sheet, path) => (sheet && getFieldValue(sheet.sections, path)) ?? null;
+
+export const isReadingOnSheet = (sheet, name) =>
+  getSheetReading(sheet, SHEET_PATHS_BY_READING[name]) !== null;
 
 /** Returns what a run was driven in and on. A value that nobody recorded is null. */
 export function getRunConditions(sheet, debrief) {

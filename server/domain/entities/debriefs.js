@@ -127,7 +127,7 @@ const cornerNote = defineEntity({
     notedAt: dateTimeSchema.nullable(),
   },
   defaults: { corner: null, lat: null, lon: null, clipMarkerId: null, notedAt: null },
-  immutableFields: ['sessionId', 'corner', 'lat', 'lon', 'notedAt'],
+  immutableFields: ['sessionId', 'notedAt'],
   authorField: 'memberId',
   parents: { sessionId: 'session' },
   permissions: { ...CREW_EDITS, delete: 'track:write' },

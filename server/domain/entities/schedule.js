@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import { z } from 'zod';
 import { assertPermission } from '../access/index.js';
 import { DomainError } from '../errors/index.js';
+import { isValidDateRange } from '../schedule/index.js';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -66,7 +67,7 @@ const event = defineEntity({
   permissions: { create: 'schedule:write', update: 'schedule:write', delete: 'schedule:write' },
   tierResource: 'events',
   validate({ nextRecord }) {
-    if (nextRecord && nextRecord.endDate < nextRecord.startDate) {
+    if (nextRecord && !isValidDateRange(nextRecord)) {
       throw new DomainError(
         'invalid_date_range',
         `endDate ${nextRecord.endDate} is before startDate ${nextRecord.startDate}`,

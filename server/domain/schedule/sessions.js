@@ -1,4 +1,4 @@
-import { getTrackDate } from './track-time.js';
+import { getTrackDate, moveGridTime } from './track-time.js';
 
 export const MS_PER_MINUTE = 60_000;
 
@@ -97,4 +97,37 @@ export function planRun(session, eventSessions, driverMemberId) {
     sourceSessionId: id,
     runNumber: Math.max(...runNumbers) + 1,
   };
+}
+
+/** Returns one session payload per entry, `{ carId, driverMemberId }`, or one without a car. */
+export function planSlot(slotValues, entries) {
+  return entries.length > 0 ? entries.map((entry) => ({ ...slotValues, ...entry })) : [slotValues];
+}
+
+/**
+ * Returns the session payloads that repeat the timetable of `sourceEvent` in `targetEvent`. It leaves
+ * out added runs and retired cars, and keeps a slot that has no other entry without a car.
+ */
+export function planTimetableCopy(
+  sessions,
+  { sourceEvent, targetEvent, isCarRetired, isMemberActive },
+) {
+  return groupIntoSlots(sessions).flatMap(
+    ({ type, name, durationMin, gridTime, sessions: slotSessions }) => {
+      const entries = slotSessions
+        .filter(({ sourceSessionId, carId }) => !sourceSessionId && !isCarRetired(carId))
+        .map(({ carId, driverMemberId }) => ({
+          carId,
+          driverMemberId: isMemberActive(driverMemberId) ? driverMemberId : null,
+        }));
+      const slotValues = {
+        eventId: targetEvent.id,
+        type,
+        name,
+        durationMin,
+        gridTime: moveGridTime(gridTime, sourceEvent, targetEvent),
+      };
+      return planSlot(slotValues, entries);
+    },
+  );
 }

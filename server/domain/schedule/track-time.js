@@ -44,6 +44,8 @@ export function listEventDates(event, sessions) {
   return [...new Set([...eventDates, ...sessionDates])].sort();
 }
 
+export const isValidDateRange = ({ startDate, endDate }) => startDate <= endDate;
+
 /** Returns `upcoming`, `live` or `past`, by the date at the track. */
 export function getEventStatus(event, nowMs) {
   const today = getTrackDate(nowMs, event.timezone);

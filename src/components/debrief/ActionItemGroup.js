@@ -5,7 +5,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useSetupFormat } from '../../hooks/useSetupFormat';
 import { selectChangeLog } from '../../store/selectors/setups';
 import { updateRecord } from '../../store/thunks/edits';
-import { formatSetupChange } from '../../utils/debriefFormat';
+import { formatDueSession, formatSetupChange } from '../../utils/debriefFormat';
 import { Icon, ListGroup, ListRow, SectionLabel, SelectSheet } from '../common';
 import { ActionItemRow } from './ActionItemRow';
 import { ActionItemSheet } from './ActionItemSheet';
@@ -35,7 +35,12 @@ function ChangePicker({ itemId, onClose }) {
   );
 }
 
-/** A checklist of `rows`, each `{ item, detail, dueSessionId }`. "Add a job" starts from `newItem`. */
+/** Returns the row of a scheduled item, which names its due session. */
+export function toDueRow({ item, dueSession }) {
+  return { item, detail: `before ${formatDueSession(dueSession)}`, dueSessionId: dueSession?.id };
+}
+
+/** A checklist of `rows`, each `{ item, detail, dueSessionId }`. A `newItem` enables adding. */
 export function ActionItemGroup({ label, rows, newItem }) {
   const [editedItem, setEditedItem] = useState();
   const [linkedItemId, setLinkedItemId] = useState();
@@ -57,13 +62,15 @@ export function ActionItemGroup({ label, rows, newItem }) {
             onLinkChange={() => setLinkedItemId(row.item.id)}
           />
         ))}
-        <ListRow
-          title="Add a job"
-          titleColor="primary"
-          leading={<Icon name="add" size={24} color="primary" />}
-          trailing={null}
-          onPress={() => setEditedItem(newItem)}
-        />
+        {newItem && (
+          <ListRow
+            title="Add a job"
+            titleColor="primary"
+            leading={<Icon name="add" size={24} color="primary" />}
+            trailing={null}
+            onPress={() => setEditedItem(newItem)}
+          />
+        )}
       </ListGroup>
       {editedItem && <ActionItemSheet item={editedItem} onClose={() => setEditedItem()} />}
       {linkedItemId && <ChangePicker itemId={linkedItemId} onClose={() => setLinkedItemId()} />}

@@ -3,9 +3,8 @@ import { getSessionName } from '../../config/labels';
 import { useNow } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecords';
 import { selectDueItems, selectRaisedItems } from '../../store/selectors/actionItems';
-import { formatDueSession } from '../../utils/debriefFormat';
 import { joinParts } from '../../utils/format';
-import { ActionItemGroup } from './ActionItemGroup';
+import { ActionItemGroup, toDueRow } from './ActionItemGroup';
 
 function describeOrigin({ source, dueSession }, session) {
   if (dueSession.id !== session.id) {
@@ -14,8 +13,8 @@ function describeOrigin({ source, dueSession }, session) {
   return source.id === session.id ? undefined : `from ${getSessionName(source)}`;
 }
 
-/** The jobs to do before a session, with those carried over from earlier ones. */
-export function ActionItemList({ sessionId, labelSuffix, isHiddenWhenEmpty = false }) {
+/** The action items to do before a session, with those carried over from earlier ones. */
+export function ActionItemList({ sessionId, labelPrefix, isHiddenWhenEmpty = false }) {
   const nowMs = useNow();
   const session = useRecord('session', sessionId);
   const entries = useSelector((state) => selectDueItems(state, sessionId, nowMs), shallowEqual);
@@ -24,7 +23,7 @@ export function ActionItemList({ sessionId, labelSuffix, isHiddenWhenEmpty = fal
   }
   return (
     <ActionItemGroup
-      label={joinParts(`Before ${getSessionName(session)}`, labelSuffix)}
+      label={joinParts(labelPrefix, `Before ${getSessionName(session)}`)}
       newItem={{ sessionId, dueSessionId: sessionId }}
       rows={entries.map((entry) => ({
         item: entry.item,
@@ -35,18 +34,15 @@ export function ActionItemList({ sessionId, labelSuffix, isHiddenWhenEmpty = fal
   );
 }
 
-/** The jobs that came out of a session's debrief. */
+/** The action items that came out of a session's debrief. */
 export function RaisedActionItemList({ sessionId }) {
-  const entries = useSelector((state) => selectRaisedItems(state, sessionId), shallowEqual);
+  const nowMs = useNow();
+  const entries = useSelector((state) => selectRaisedItems(state, sessionId, nowMs), shallowEqual);
   return (
     <ActionItemGroup
       label="Jobs from this run"
       newItem={{ sessionId }}
-      rows={entries.map(({ item, dueSession }) => ({
-        item,
-        detail: `before ${formatDueSession(dueSession)}`,
-        dueSessionId: dueSession?.id,
-      }))}
+      rows={entries.map(toDueRow)}
     />
   );
 }

@@ -16,7 +16,7 @@ function ChangeLink({ change, onPress }) {
   const setupFormat = useSetupFormat();
   const color = change ? 'warning' : 'primary';
   return (
-    <Touchable onPress={onPress} hitSlop={{ bottom: 6, top: 6 }} style={styles.link}>
+    <Touchable onPress={onPress} style={styles.link}>
       <Icon name="link-outline" size={16} color={color} />
       <Text variant="secondaryStrong" color={color} style={{ flex: 1 }}>
         {change ? formatSetupChange(change, setupFormat) : 'Link the setup change'}
@@ -92,10 +92,11 @@ const useStyles = createUseStyles(() => ({
   },
   done: { textDecorationLine: 'line-through' },
   link: {
-    minHeight: 32,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
+    alignItems: 'center',
     gap: 6,
+    marginTop: -SPACING.sm,
     marginLeft: MIN_TOUCH_SIZE - 6,
-    paddingBottom: SPACING.md,
   },
 }));

@@ -26,7 +26,7 @@ function BalanceCell({ tendency, text, detail }) {
   const tone = TENDENCY_TONES[tendency] ?? 'neutral';
   return (
     <View style={[styles.cell, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Text variant="secondaryStrong" color={tone} align="center">
+      <Text variant="caption" color={tone} align="center">
         {tendency ? [SHORT_TENDENCY_LABELS[tendency], text].filter(Boolean).join(' ') : '–'}
       </Text>
       {detail ? (
@@ -134,7 +134,7 @@ export function CornerBalanceTable({ corners, onSelectCorner }) {
   );
 }
 
-const ROW_LABEL_WIDTH = 58;
+const ROW_LABEL_WIDTH = 54;
 
 const useStyles = createUseStyles(() => ({
   rowLabel: { width: ROW_LABEL_WIDTH, alignSelf: 'center' },

@@ -1,17 +1,12 @@
 import { MAX_BALANCE, PHASES } from '@outlap/domain/debrief';
 import { formatQuantity } from '@outlap/domain/units';
 import { useState } from 'react';
-import {
-  CONFIDENCE_QUESTION,
-  CORNER_TAG_LABELS,
-  DRIVER_INPUT_LABELS,
-  PHASE_LABELS,
-  TENDENCY_TONES,
-} from '../../config/debriefLabels';
+import { useWindowDimensions } from 'react-native';
+import { PHASE_LABELS, TENDENCY_TONES } from '../../config/debriefLabels';
 import { useInstantSave } from '../../hooks/useInstantSave';
 import { useUnits } from '../../hooks/useUnits';
 import { saveCornerAnswers } from '../../store/thunks/debriefs';
-import { SPACING } from '../../theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { formatDeltaSec } from '../../utils/analysisFormat';
 import {
   formatBalance,
@@ -20,21 +15,27 @@ import {
   MIN_SIGNIFICANT_DELTA_MS,
 } from '../../utils/debriefFormat';
 import { formatCount, joinParts } from '../../utils/format';
-import { Badge, Button, Card, Chip, Column, Divider, Row, Sheet, Text } from '../common';
+import { Badge, Button, Card, Column, Row, Text } from '../common';
 import { AnswerScale } from './AnswerScale';
+import { CornerDetailsSheet } from './CornerDetailsSheet';
 import { NoteSheet } from './NoteSheet';
-import { Question } from './Question';
 
 const BALANCE_OPTIONS = Array.from({ length: 2 * MAX_BALANCE + 1 }, (_, index) => {
   const value = index - MAX_BALANCE;
   return { value, label: formatBalance(value), text: value === 0 ? '•' : String(Math.abs(value)) };
 });
 
-const INPUT_QUESTIONS = PHASES.map((phase) => ({
-  field: `${phase}Input`,
-  label: `${PHASE_LABELS[phase]}: I was`,
-  choices: DRIVER_INPUT_LABELS,
-}));
+const SCALE_WIDTH = BALANCE_OPTIONS.length * MIN_TOUCH_SIZE;
+// The narrowest window in which a card with its margins has room for the scale.
+const MIN_INSET_WINDOW_WIDTH = SCALE_WIDTH + 4 * SPACING.lg;
+
+const EDGE_TO_EDGE_STYLE = {
+  marginHorizontal: -SPACING.lg,
+  paddingHorizontal: SPACING.sm,
+  borderLeftWidth: 0,
+  borderRightWidth: 0,
+  borderRadius: 0,
+};
 
 function CornerHeading({ corner: { number, name, stats, notes } }) {
   const units = useUnits();
@@ -91,35 +92,10 @@ function BalanceRow({ phase, balance, onChange }) {
   );
 }
 
-function CornerDetailsSheet({ corner: { number, rating }, onAnswer, onClose }) {
-  return (
-    <Sheet
-      isOpen
-      title={`More on Turn ${number}`}
-      onClose={onClose}
-      footer={<Button isFlexible label="Done" onPress={onClose} />}
-    >
-      <Row isWrapping style={{ rowGap: 0 }}>
-        {Object.entries(CORNER_TAG_LABELS).map(([tag, label]) => (
-          <Chip
-            key={tag}
-            role="checkbox"
-            label={label}
-            isSelected={rating[tag]}
-            onPress={() => onAnswer({ [tag]: !rating[tag] })}
-          />
-        ))}
-      </Row>
-      {[...INPUT_QUESTIONS, CONFIDENCE_QUESTION].map((question) => (
-        <Question key={question.field} question={question} answers={rating} onAnswer={onAnswer} />
-      ))}
-    </Sheet>
-  );
-}
-
 /** Rates one corner of selectDebriefCorners. Every tap saves. */
 export function CornerCard({ sessionId, corner }) {
   const saveEdit = useInstantSave();
+  const isNarrow = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
   const [openSheet, setOpenSheet] = useState();
   const closeSheet = () => setOpenSheet();
   const buttonProps = { variant: 'tinted', isCompact: true, isFlexible: true };
@@ -127,9 +103,8 @@ export function CornerCard({ sessionId, corner }) {
   const details = formatRatingDetails(corner.rating);
 
   return (
-    <Card style={{ gap: SPACING.sm }}>
+    <Card style={[{ gap: SPACING.sm }, isNarrow && EDGE_TO_EDGE_STYLE]}>
       <CornerHeading corner={corner} />
-      <Divider />
       <Row justify="space-between">
         <Text variant="label" color="textMuted">
           ← Understeer

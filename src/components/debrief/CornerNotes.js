@@ -5,8 +5,8 @@ import { Button, Column } from '../common';
 import { NoteCard } from './NoteCard';
 import { NoteSheet } from './NoteSheet';
 
-/** `entries` are `{ note, corner? }`. A new note goes on `corner`, or on the run without one. */
-function NoteList({ sessionId, entries, corner, addLabel }) {
+/** `entries` are `{ note, corner? }`. A new note starts on `corner`, or on the whole run. */
+function NoteList({ sessionId, entries, corner, hasAddButton = true }) {
   const [editedEntry, setEditedEntry] = useState();
   return (
     <Column gap="md">
@@ -18,12 +18,12 @@ function NoteList({ sessionId, entries, corner, addLabel }) {
           onEdit={() => setEditedEntry(entry)}
         />
       ))}
-      {addLabel && (
+      {hasAddButton && (
         <Button
           isCompact
           variant="tinted"
           icon="chatbubble-ellipses-outline"
-          label={addLabel}
+          label="Add a note"
           onPress={() => setEditedEntry({ corner })}
         />
       )}
@@ -37,7 +37,7 @@ function NoteList({ sessionId, entries, corner, addLabel }) {
 const listCornerEntries = (corner) => corner.notes.map((note) => ({ note, corner }));
 
 /** The crew's notes on the corner with the number `corner`. */
-export function CornerNotes({ sessionId, corner: cornerNumber, hasAddButton = true }) {
+export function CornerNotes({ sessionId, corner: cornerNumber, hasAddButton }) {
   const corners = useSelector((state) => selectDebriefCorners(state, sessionId));
   const corner = corners.find(({ number }) => number === cornerNumber);
   return (
@@ -46,7 +46,7 @@ export function CornerNotes({ sessionId, corner: cornerNumber, hasAddButton = tr
         sessionId={sessionId}
         corner={corner}
         entries={listCornerEntries(corner)}
-        addLabel={hasAddButton && 'Add a note'}
+        hasAddButton={hasAddButton}
       />
     )
   );
@@ -60,5 +60,5 @@ export function RunNotes({ sessionId, hasCornerNotes = false }) {
     ...runNotes.map((note) => ({ note })),
     ...(hasCornerNotes ? corners.flatMap(listCornerEntries) : []),
   ];
-  return <NoteList sessionId={sessionId} entries={entries} addLabel="Add a note on the run" />;
+  return <NoteList sessionId={sessionId} entries={entries} />;
 }

@@ -1,33 +1,36 @@
+import { READING_NAMES } from '@outlap/domain/debrief';
 import { useSelector } from 'react-redux';
 import { useRecord } from '../../hooks/useRecords';
-import { selectDebriefCorners } from '../../store/selectors/debriefs';
-import { listAnswers } from '../../utils/debriefFormat';
-import { Card, Column, Row, SectionLabel, Text } from '../common';
+import { useUnits } from '../../hooks/useUnits';
+import { selectDebriefCorners, selectRunConditions } from '../../store/selectors/debriefs';
+import { selectRunComparison } from '../../store/selectors/runComparison';
+import { formatVerdict, listAnswers, listRunConditions } from '../../utils/debriefFormat';
+import { Card, SectionLabel } from '../common';
 import { RaisedActionItemList } from './ActionItemList';
+import { AnswerGrid } from './AnswerGrid';
 import { BalanceSummary, CornerBalanceTable } from './BalanceTables';
 import { RunNotes } from './CornerNotes';
 import { RunComparisonCard } from './RunComparisonCard';
 
-function AnswerGrid({ answers }) {
-  return (
-    <Card>
-      <Row isWrapping align="flex-start" style={{ rowGap: 12, columnGap: 0 }}>
-        {answers.map(({ label, text }) => (
-          <Column key={label} accessible style={{ width: '50%', paddingRight: 8 }}>
-            <Text variant="secondary" color="textMuted">
-              {label}
-            </Text>
-            <Text variant="cardTitle">{text}</Text>
-          </Column>
-        ))}
-      </Row>
-    </Card>
-  );
+/** A car's first run has no comparison to show its verdict and readings, so they join the answers. */
+function useAnswers(sessionId) {
+  const units = useUnits();
+  const debrief = useRecord('debrief', sessionId);
+  const conditions = useSelector((state) => selectRunConditions(state, sessionId));
+  const isFirstRun = useSelector((state) => !selectRunComparison(state, sessionId));
+  if (!isFirstRun || !debrief) {
+    return listAnswers(debrief);
+  }
+  return [
+    { label: 'Verdict', text: formatVerdict(debrief) },
+    ...listAnswers(debrief),
+    ...listRunConditions(conditions, units, READING_NAMES),
+  ].filter(({ text }) => text);
 }
 
 /** Everything that a session's debrief holds. `onSelectCorner` receives a number. */
 export function DebriefSummary({ sessionId, onSelectCorner }) {
-  const answers = listAnswers(useRecord('debrief', sessionId));
+  const answers = useAnswers(sessionId);
   const corners = useSelector((state) => selectDebriefCorners(state, sessionId));
   const ratedCorners = corners.filter((corner) => corner.isRated);
 
@@ -37,13 +40,16 @@ export function DebriefSummary({ sessionId, onSelectCorner }) {
       {answers.length > 0 && (
         <>
           <SectionLabel label="From the driver" icon="person-outline" />
-          <AnswerGrid answers={answers} />
+          <Card>
+            <AnswerGrid answers={answers} />
+          </Card>
         </>
       )}
       {ratedCorners.length > 0 && (
         <>
           <SectionLabel label="Balance" icon="swap-horizontal-outline" />
           <BalanceSummary corners={corners} />
+          <SectionLabel label="Corner by corner" icon="analytics-outline" />
           <CornerBalanceTable
             corners={ratedCorners}
             onSelectCorner={({ number }) => onSelectCorner(number)}

@@ -8,6 +8,7 @@ import { usePermission, useSignedInMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { selectSessionEvent } from '../../store/selectors/timetable';
 import { deleteRecord } from '../../store/thunks/edits';
+import { MIN_TOUCH_SIZE } from '../../theme';
 import { formatClipMarker } from '../../utils/debriefFormat';
 import { formatTime, joinParts } from '../../utils/format';
 import {
@@ -23,12 +24,18 @@ import {
 } from '../common';
 
 const BUTTON_STYLE = { marginVertical: -8, marginRight: -12 };
+const CLIP_LINK_STYLE = {
+  minHeight: MIN_TOUCH_SIZE,
+  flexDirection: 'row',
+  alignItems: 'center',
+  marginVertical: -8,
+};
 
 function ClipLink({ marker }) {
   const navigation = useNavigation();
   const openClip = () => navigation.navigate('ClipMarker', { markerId: marker.id });
   return (
-    <Touchable hitSlop={10} onPress={openClip} style={{ flexDirection: 'row' }}>
+    <Touchable onPress={openClip} style={CLIP_LINK_STYLE}>
       <Badge icon="play" tone="primary" label={formatClipMarker(marker)} />
     </Touchable>
   );

@@ -1,39 +1,67 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { getCornerAnchor } from '@outlap/domain/debrief';
 import { getEntity } from '@outlap/domain/entities';
-import { useForm } from 'react-hook-form';
-import { useDispatch } from 'react-redux';
+import { useForm, useWatch } from 'react-hook-form';
+import { useDispatch, useSelector } from 'react-redux';
+import { useAdapters } from '../../hooks/useAdapters';
 import { useRecordsWhere } from '../../hooks/useRecords';
+import { selectDebriefCorners } from '../../store/selectors/debriefs';
 import { addNote } from '../../store/thunks/debriefs';
 import { deleteRecord, updateRecord } from '../../store/thunks/edits';
+import { formatCornerTitle } from '../../utils/analysisFormat';
 import { formatClipMarker } from '../../utils/debriefFormat';
 import { pickDirtyValues } from '../../utils/formValues';
 import { FormField, FormSheet, SelectField } from '../common';
 
-const formSchema = getEntity('cornerNote').createSchema.pick({ text: true, clipMarkerId: true });
+const formSchema = getEntity('cornerNote').createSchema.pick({
+  text: true,
+  corner: true,
+  clipMarkerId: true,
+});
 
-/** Edits `note`, or writes a new one on `corner`. Without a corner, it is on the whole run. */
-export function NoteSheet({ sessionId, corner, note, onClose }) {
+/** Edits `note`, or writes a new one. `corner` is the initial choice; without it, the whole run. */
+export function NoteSheet({ sessionId, corner: initialCorner, note, onClose }) {
   const dispatch = useDispatch();
+  const { showToast } = useAdapters();
+  const corners = useSelector((state) => selectDebriefCorners(state, sessionId));
   const markers = useRecordsWhere('clipMarker', 'sessionId', sessionId);
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: note ?? { text: '', clipMarkerId: null },
+    defaultValues: {
+      text: note?.text ?? '',
+      corner: initialCorner?.number ?? null,
+      clipMarkerId: markers.find(({ id }) => id === note?.clipMarkerId)?.id ?? null,
+    },
   });
+  const { control } = form;
   const { isDirty, dirtyFields } = form.formState;
+  const cornerNumber = useWatch({ control, name: 'corner' });
+  const corner = corners.find(({ number }) => number === cornerNumber);
+  const title = corner ? `Note on Turn ${corner.number}` : 'Note on the run';
+
+  const cornerOptions = corners.map((option) => ({
+    value: option.number,
+    label: formatCornerTitle(option),
+  }));
   const clipOptions = [...markers]
     .sort((a, b) => a.inMs - b.inMs)
     .map((marker) => ({ value: marker.id, label: formatClipMarker(marker) }));
 
-  function saveNote(values) {
-    return note
-      ? isDirty &&
-          dispatch(updateRecord('cornerNote', note.id, pickDirtyValues(values, dirtyFields)))
-      : dispatch(addNote(sessionId, corner, values));
+  async function saveNote(values) {
+    if (!note) {
+      await dispatch(addNote(sessionId, corner, values));
+      showToast(`${title} saved`);
+    } else if (isDirty) {
+      const anchor = dirtyFields.corner && getCornerAnchor(corner);
+      await dispatch(
+        updateRecord('cornerNote', note.id, { ...pickDirtyValues(values, dirtyFields), ...anchor }),
+      );
+    }
   }
 
   return (
     <FormSheet
-      title={corner ? `Note on Turn ${corner.number}` : 'Note on the run'}
+      title={title}
       noun="note"
       form={form}
       onSave={saveNote}
@@ -41,15 +69,22 @@ export function NoteSheet({ sessionId, corner, note, onClose }) {
       onClose={onClose}
     >
       <FormField
+        control={control}
+        name="corner"
+        component={SelectField}
+        label="Where"
+        options={[{ value: null, label: 'The whole run' }, ...cornerOptions]}
+      />
+      <FormField
         multiline
-        control={form.control}
+        control={control}
         name="text"
         label="Note"
         placeholder="What did you feel or see?"
       />
       {clipOptions.length > 0 && (
         <FormField
-          control={form.control}
+          control={control}
           name="clipMarkerId"
           component={SelectField}
           label="Clip"

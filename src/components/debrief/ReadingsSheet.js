@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getSheetReading, SHEET_PATHS_BY_READING } from '@outlap/domain/debrief';
+import { isReadingOnSheet, READING_NAMES } from '@outlap/domain/debrief';
 import { getEntity } from '@outlap/domain/entities';
 import { getUnit, parseDecimal, toDisplayValue, toStoredValue } from '@outlap/domain/units';
 import { useForm } from 'react-hook-form';
@@ -15,13 +15,15 @@ import { pickDirtyValues } from '../../utils/formValues';
 import { FormField, FormSheet, Row } from '../common';
 
 const { shape } = getEntity('debrief').createSchema;
-const READING_NAMES = Object.keys(SHEET_PATHS_BY_READING);
 const FIELD_ROWS = [
   ['tireSet', 'fuelLiters'],
   ['airTemperatureC', 'trackTemperatureC'],
 ];
-// iOS has no minus sign on its number pads.
-const SIGNED_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
+const KEYBOARDS_BY_QUANTITY = {
+  volume: 'decimal-pad',
+  // iOS has no minus sign on its number pads.
+  temperature: Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' }),
+};
 
 const mapReadings = (getValue) =>
   Object.fromEntries(
@@ -65,7 +67,7 @@ export function ReadingsSheet({ sessionId, onClose }) {
 
   function renderField(name) {
     const { quantity, shortLabel: label } = RUN_CONDITION_FIELDS[name];
-    const isFromSheet = getSheetReading(sheet, SHEET_PATHS_BY_READING[name]) !== null;
+    const isFromSheet = isReadingOnSheet(sheet, name);
     return (
       <FormField
         key={name}
@@ -73,7 +75,7 @@ export function ReadingsSheet({ sessionId, onClose }) {
         control={form.control}
         name={name}
         label={quantity ? `${label} (${getUnit(quantity, units).symbol})` : label}
-        keyboardType={quantity && SIGNED_KEYBOARD}
+        keyboardType={KEYBOARDS_BY_QUANTITY[quantity]}
         readOnly={isFromSheet}
         hint={isFromSheet && 'From the setup sheet'}
       />

@@ -3,9 +3,14 @@ import { useSelector } from 'react-redux';
 import { RUN_CONDITION_FIELDS, VERDICT_TONES } from '../../config/debriefLabels';
 import { useRecord } from '../../hooks/useRecords';
 import { useUnits } from '../../hooks/useUnits';
-import { selectPreviousRunName, selectRunComparison } from '../../store/selectors/runComparison';
+import {
+  selectBalanceChanges,
+  selectPreviousRunName,
+  selectRunComparison,
+} from '../../store/selectors/runComparison';
 import { formatCornerTitle, formatDeltaSec } from '../../utils/analysisFormat';
 import {
+  formatBalanceChange,
   formatComparisonCaveat,
   formatConditionChange,
   formatMissingLaps,
@@ -17,6 +22,7 @@ import { Badge, Card, Column, Divider, Icon, Notice, Row, SectionLabel, Text } f
 import { SetupDiffRow } from '../setup/SetupDiffList';
 
 const LISTED_CORNER_COUNT = 3;
+const LISTED_BALANCE_CHANGE_COUNT = 5;
 
 function LapDelta({ comparison }) {
   const { lapDeltaMs, bestLap, previousBestLap } = comparison;
@@ -47,6 +53,18 @@ function CornerDelta({ corner }) {
         </Text>
       </Column>
       <Badge label={formatDeltaSec(corner.deltaMs)} tone={getDeltaTone(corner.deltaMs)} />
+    </Row>
+  );
+}
+
+function BalanceChangeRow({ change }) {
+  const { label, text, tone } = formatBalanceChange(change);
+  return (
+    <Row accessible isWrapping justify="space-between" style={{ rowGap: 0 }}>
+      <Text variant="bodyStrong">{label}</Text>
+      <Text variant="secondaryStrong" color={tone}>
+        {text}
+      </Text>
     </Row>
   );
 }
@@ -90,6 +108,7 @@ function ComparisonSection({ label, gap = 'sm', children }) {
 export function RunComparisonCard({ sessionId }) {
   const comparison = useSelector((state) => selectRunComparison(state, sessionId));
   const previousRunName = useSelector((state) => selectPreviousRunName(state, sessionId));
+  const balanceChanges = useSelector((state) => selectBalanceChanges(state, sessionId));
   const debrief = useRecord('debrief', sessionId);
   if (!comparison) {
     return null;
@@ -123,6 +142,13 @@ export function RunComparisonCard({ sessionId }) {
           ))}
           {changes.length === 0 && <Text color="textMuted">No changes are recorded.</Text>}
         </ComparisonSection>
+        {balanceChanges.length > 0 && (
+          <ComparisonSection label="Biggest balance changes">
+            {balanceChanges.slice(0, LISTED_BALANCE_CHANGE_COUNT).map((change) => (
+              <BalanceChangeRow key={`${change.corner.number}/${change.phase}`} change={change} />
+            ))}
+          </ComparisonSection>
+        )}
         {largestDeltas.length > 0 && (
           <ComparisonSection label="Biggest corner differences">
             {largestDeltas.map((corner) => (

@@ -11,13 +11,13 @@ import { renderDebriefDocument } from './pdf/debriefDocument';
 /** Returns `[shareDebrief, isSharing]`. The PDF is made on the phone, so it works offline. */
 export function useShareDebrief(sessionId) {
   const store = useStore();
-  const { sharing } = useAdapters();
+  const { clock, sharing } = useAdapters();
   const units = useUnits();
   const setupFormat = useSetupFormat();
   const logoUri = useTeamLogo();
 
   return useAction(() => {
-    const report = selectDebriefReport(store.getState(), sessionId);
+    const report = selectDebriefReport(store.getState(), sessionId, clock.now());
     const nameParts = ['Debrief', report.car?.number, getSessionName(report.session)];
     return sharing.sharePdf({
       html: String(renderDebriefDocument({ ...report, units, setupFormat, logoUri })),

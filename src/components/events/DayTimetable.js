@@ -1,10 +1,17 @@
-import { getSessionStatus, getTrackDate, listFirstSessionPerCar } from '@outlap/domain/schedule';
+import {
+  getEventStatus,
+  getSessionStatus,
+  getTrackDate,
+  listFirstSessionPerCar,
+} from '@outlap/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { getSessionName } from '../../config/labels';
 import { useDialogs } from '../../hooks/useDialogs';
 import { usePermission } from '../../hooks/useMember';
 import { selectSortedCars } from '../../store/selectors/timetable';
+import { SPACING } from '../../theme';
 import { formatTime } from '../../utils/format';
 import { formatCarLabel } from '../../utils/scheduleFormat';
 import { Column, EmptyState, ListBody, Notice } from '../common';
@@ -16,6 +23,7 @@ import { useSessionMenu } from './useSessionMenu';
 /** The slots of one `date`, with each car's action items below its next session. `slots` are the event's. */
 export function DayTimetable({ event, slots, date, nowMs, onAddSession, onDelay }) {
   const navigation = useNavigation();
+  const listRef = useRef(null);
   const { showMenu } = useDialogs();
   const canSchedule = usePermission('schedule:write');
   const cars = useSelector(selectSortedCars);
@@ -60,7 +68,7 @@ export function DayTimetable({ event, slots, date, nowMs, onAddSession, onDelay 
         <ActionItemList
           key={session.id}
           sessionId={session.id}
-          labelSuffix={getCarLabel(session)}
+          labelPrefix={getCarLabel(session)}
           isHiddenWhenEmpty={!isNext}
         />
       )
@@ -82,17 +90,29 @@ export function DayTimetable({ event, slots, date, nowMs, onAddSession, onDelay 
   );
 
   const trackTime = formatTime(nowMs, event.timezone);
-  const isOtherTimezone = trackTime !== formatTime(nowMs);
+  const hasTimezoneNotice =
+    trackTime !== formatTime(nowMs) && getEventStatus(event, nowMs) !== 'past';
+
+  /** Today's list opens on the latest slot that has started, with the next one below it. */
+  function scrollToCurrentSlot() {
+    const index =
+      daySlots.filter((slot) => getSessionStatus(slot, nowMs) !== 'upcoming').length - 1;
+    if (index > 0 && date === getTrackDate(nowMs, event.timezone)) {
+      listRef.current?.scrollToIndex({ index, viewOffset: -SPACING.md, animated: false });
+    }
+  }
 
   return (
     <>
       <ListBody
         key={date}
+        ref={listRef}
+        onLoad={scrollToCurrentSlot}
         data={daySlots}
         keyExtractor={(slot) => slot.sessions[0].id}
         renderItem={renderSlot}
         header={
-          isOtherTimezone && (
+          hasTimezoneNotice && (
             <Notice
               tone="neutral"
               icon="globe-outline"

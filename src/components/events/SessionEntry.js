@@ -9,7 +9,7 @@ import { selectChangeCount } from '../../store/selectors/setups';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { formatCount, formatLapTime, joinParts } from '../../utils/format';
 import { formatCarLabel } from '../../utils/scheduleFormat';
-import { Badge, CarNumber, Column, Icon, RecordSyncBadge, Text, Touchable } from '../common';
+import { Badge, CarNumber, Column, Icon, RecordSyncBadge, Row, Text, Touchable } from '../common';
 import { SessionTasks } from './SessionTasks';
 
 const ROW_STYLE = {
@@ -64,14 +64,18 @@ export function SessionEntry({ session, onOpenMenu }) {
       >
         {car ? <CarNumber number={car.number} /> : <Badge label="No car" tone="warning" />}
         <Column isFlexible align="flex-start">
-          <Text
-            variant="bodyStrong"
-            color={driver ? 'text' : 'textMuted'}
-            numberOfLines={1}
-            style={{ maxWidth: '100%' }}
-          >
-            {driverName}
-          </Text>
+          <Row style={{ alignSelf: 'stretch' }}>
+            <Text
+              variant="bodyStrong"
+              color={driver ? 'text' : 'textMuted'}
+              numberOfLines={1}
+              style={{ flex: 1 }}
+            >
+              {driverName}
+            </Text>
+            <BestLap sessionId={session.id} />
+            <Icon name="chevron-down" size={16} color="textMuted" />
+          </Row>
           {detail ? (
             <Text variant="secondary" color="textMuted">
               {detail}
@@ -79,8 +83,6 @@ export function SessionEntry({ session, onOpenMenu }) {
           ) : null}
           <RecordSyncBadge entity="session" id={session.id} />
         </Column>
-        <BestLap sessionId={session.id} />
-        <Icon name="chevron-down" size={16} color="textMuted" />
       </Touchable>
       <SessionTasks sessionId={session.id} sessionLabel={sessionLabel} />
     </Column>

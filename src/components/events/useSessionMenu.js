@@ -8,8 +8,23 @@ import { joinParts } from '../../utils/format';
 import { formatCarLabel } from '../../utils/scheduleFormat';
 import { Sheet } from '../common';
 import { ActionItemList } from '../debrief/ActionItemList';
+import { NoteSheet } from '../debrief/NoteSheet';
 import { AssignmentSheet } from './AssignmentSheet';
 import { useDeleteSessions } from './useDeleteSessions';
+
+function SessionSheet({ kind, session, name, onClose }) {
+  if (kind === 'note') {
+    return <NoteSheet sessionId={session.id} onClose={onClose} />;
+  }
+  if (kind === 'actionItems') {
+    return (
+      <Sheet isOpen title={name} onClose={onClose}>
+        <ActionItemList sessionId={session.id} />
+      </Sheet>
+    );
+  }
+  return <AssignmentSheet kind={kind} session={session} onClose={onClose} />;
+}
 
 /** Returns `[openMenu(session), sheetElement]` for one car's run. Render the element. */
 export function useSessionMenu() {
@@ -26,6 +41,7 @@ export function useSessionMenu() {
     const name = joinParts(getSessionName(session), formatCarLabel(car));
     const showSheet = (kind) => () => setOpenSheet({ kind, session, name });
     showMenu(name, [
+      { label: 'Add a note', icon: 'chatbubble-ellipses-outline', onPress: showSheet('note') },
       (canSchedule || isAddedRun) && {
         label: 'Assign driver',
         icon: 'person-outline',
@@ -52,14 +68,5 @@ export function useSessionMenu() {
     ]);
   }
 
-  const closeSheet = () => setOpenSheet();
-  const sheetElement =
-    openSheet?.kind === 'actionItems' ? (
-      <Sheet isOpen title={openSheet.name} onClose={closeSheet}>
-        <ActionItemList sessionId={openSheet.session.id} />
-      </Sheet>
-    ) : (
-      openSheet && <AssignmentSheet {...openSheet} onClose={closeSheet} />
-    );
-  return [openMenu, sheetElement];
+  return [openMenu, openSheet && <SessionSheet {...openSheet} onClose={() => setOpenSheet()} />];
 }

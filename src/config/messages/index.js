@@ -1,6 +1,5 @@
 import { accountMessages } from './account';
 import { analysisMessages } from './analysis';
-import { debriefMessages } from './debrief';
 import { generalMessages } from './general';
 import { mediaMessages } from './media';
 import { networkMessages } from './networks';
@@ -15,7 +14,6 @@ const MESSAGES_BY_CODE = {
   ...scheduleMessages,
   ...setupMessages,
   ...analysisMessages,
-  ...debriefMessages,
   ...mediaMessages,
   ...networkMessages,
   ...publishingMessages,

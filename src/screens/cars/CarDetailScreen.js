@@ -1,5 +1,6 @@
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { BaselineSection } from '../../components/cars/BaselineSection';
+import { CarActionItemSection } from '../../components/cars/CarActionItemSection';
 import { CarSpecCard } from '../../components/cars/CarSpecCard';
 import { ExpiringSafetySection } from '../../components/cars/ExpiringSafetySection';
 import { SetupHistoryCard } from '../../components/cars/SetupHistoryCard';
@@ -100,6 +101,7 @@ function CarDetail({ car, navigation }) {
             <CarSpecCard car={car} />
             <ExpiringSafetySection car={car} nowMs={nowMs} />
             <BaselineSection car={car} />
+            <CarActionItemSection car={car} nowMs={nowMs} />
             <SectionLabel label="Setup history" icon="time-outline" />
             {sessionSheets.length === 0 && (
               <Text color="textMuted">

@@ -1,11 +1,14 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, ChipTabs, MissingRecordScreen, Screen, ScrollBody } from '../../components/common';
 import { ActionItemSheet } from '../../components/debrief/ActionItemSheet';
+import { ConditionsStep } from '../../components/debrief/ConditionsStep';
 import { CornerStep } from '../../components/debrief/CornerStep';
 import { DebriefSummary } from '../../components/debrief/DebriefSummary';
-import { ConditionsStep, HandlingStep, VerdictStep } from '../../components/debrief/QuestionSteps';
+import { HandlingStep } from '../../components/debrief/HandlingStep';
+import { NoteSheet } from '../../components/debrief/NoteSheet';
 import { useShareDebrief } from '../../components/debrief/useShareDebrief';
+import { VerdictStep } from '../../components/debrief/VerdictStep';
 import { getSessionName } from '../../config/labels';
 import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -27,14 +30,17 @@ const STEPS = [
 function Debrief({ session, params, navigation }) {
   const sessionId = session.id;
   const dispatch = useDispatch();
+  const bodyRef = useRef(null);
   const { clock, showToast } = useAdapters();
   const { showMenu } = useDialogs();
   const car = useRecord('car', session.carId);
+  const driver = useRecord('member', session.driverMemberId);
   const completedAt = useRecord('debrief', sessionId)?.completedAt;
   const isFinished = Boolean(completedAt);
   const corners = useSelector((state) => selectDebriefCorners(state, sessionId));
   const [shareDebrief, isSharing] = useShareDebrief(sessionId);
-  const [isAddingItem, setIsAddingItem] = useState(false);
+  const [openSheet, setOpenSheet] = useState();
+  const closeSheet = () => setOpenSheet();
   // The step stays when a teammate finishes the debrief while this screen is open.
   const [openedAtMs] = useState(() => clock.now());
   const initialStep = Date.parse(completedAt) <= openedAtMs ? 'summary' : 'conditions';
@@ -45,7 +51,10 @@ function Debrief({ session, params, navigation }) {
   const nextCorner = step.value === 'corners' && corners[corners.indexOf(corner) + 1];
   const showStep = (value) => navigation.setParams({ step: value });
   const showCorner = useCallback(
-    (cornerNumber) => navigation.setParams({ step: 'corners', cornerNumber }),
+    (cornerNumber) => {
+      navigation.setParams({ step: 'corners', cornerNumber });
+      bodyRef.current?.scrollTo({ y: 0 });
+    },
     [navigation],
   );
 
@@ -78,6 +87,11 @@ function Debrief({ session, params, navigation }) {
 
   const openMenu = () =>
     showMenu('Debrief', [
+      {
+        label: 'Add a note',
+        icon: 'chatbubble-ellipses-outline',
+        onPress: () => setOpenSheet('note'),
+      },
       { label: 'Share as PDF', icon: 'share-outline', onPress: shareDebrief },
       session.carId && {
         label: 'Open the setup sheet',
@@ -92,13 +106,13 @@ function Debrief({ session, params, navigation }) {
     ]);
 
   const ratedCount = corners.filter(({ isRated }) => isRated).length;
-  const progress =
-    step.value === 'corners' ? `${ratedCount} of ${corners.length} corners` : formatCarLabel(car);
+  const detail =
+    step.value === 'corners' ? `${ratedCount} of ${corners.length} corners` : driver?.displayName;
 
   return (
     <Screen
-      title="Debrief"
-      subtitle={joinParts(getSessionName(session), progress)}
+      title={joinParts('Debrief', formatCarLabel(car))}
+      subtitle={joinParts(getSessionName(session), detail)}
       onOpenMenu={openMenu}
       toolbar={<ChipTabs options={STEPS} value={step.value} onChange={showStep} />}
       footer={
@@ -108,13 +122,13 @@ function Debrief({ session, params, navigation }) {
             variant="secondary"
             icon="construct-outline"
             label="Add job"
-            onPress={() => setIsAddingItem(true)}
+            onPress={() => setOpenSheet('actionItem')}
           />
           <Button isFlexible {...getMainAction()} />
         </>
       }
     >
-      <ScrollBody key={step.value}>
+      <ScrollBody key={step.value} ref={bodyRef} isRefreshable>
         <step.component
           sessionId={sessionId}
           corners={corners}
@@ -122,8 +136,13 @@ function Debrief({ session, params, navigation }) {
           onSelectCorner={showCorner}
         />
       </ScrollBody>
-      {isAddingItem && (
-        <ActionItemSheet item={{ sessionId }} onClose={() => setIsAddingItem(false)} />
+      {openSheet === 'actionItem' && <ActionItemSheet item={{ sessionId }} onClose={closeSheet} />}
+      {openSheet === 'note' && (
+        <NoteSheet
+          sessionId={sessionId}
+          corner={step.value === 'corners' ? corner : undefined}
+          onClose={closeSheet}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { getEntity } from '@outlap/domain/entities';
-import { addDays, countDaysBetween, getTrackDate } from '@outlap/domain/schedule';
+import { addDays, countDaysBetween, getTrackDate, isValidDateRange } from '@outlap/domain/schedule';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { Button, MissingRecordScreen, Notice, Screen, ScrollBody } from '../../components/common';
@@ -19,7 +19,7 @@ import { getPhoneTimezone } from '../../utils/scheduleFormat';
 const DAYS_PER_WEEK = 7;
 const { createSchema, defaults } = getEntity('event');
 
-const formSchema = createSchema.refine(({ startDate, endDate }) => endDate >= startDate, {
+const formSchema = createSchema.refine(isValidDateRange, {
   path: ['endDate'],
   error: getErrorMessage({ code: 'invalid_date_range' }),
 });

@@ -63,12 +63,14 @@ function listDraftSessions({ schema, formValues, event, slot }) {
   }));
 }
 
-function SessionForm({ title, event, slot, date, navigation }) {
+function SessionForm({ title, event, slot, requestedDate, navigation }) {
   const dispatch = useDispatch();
   const { timezone } = event;
   const slots = useSelector((state) => selectEventSlots(state, event.id));
   const activeCars = useSelector(selectSortedCars).filter((car) => !car.isRetired);
   const cars = activeCars.filter((car) => !slot?.sessions.some(({ carId }) => carId === car.id));
+  const dates = listEventDates(event, slots);
+  const date = dates.includes(requestedDate) ? requestedDate : event.startDate;
   const schema = createSessionFormSchema(timezone);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
@@ -122,12 +124,7 @@ function SessionForm({ title, event, slot, date, navigation }) {
           />
         </Field>
         <FormField control={control} name="name" label="Name" placeholder={defaultName} />
-        <FormField
-          control={control}
-          name="date"
-          component={DayField}
-          dates={listEventDates(event, slots)}
-        />
+        <FormField control={control} name="date" component={DayField} dates={dates} />
         <FormField
           control={control}
           name="time"
@@ -171,13 +168,12 @@ export function SessionFormScreen({ route, navigation }) {
   if (!event || (sessionId && !slot)) {
     return <MissingRecordScreen title={title} noun={event ? 'session' : 'event'} />;
   }
-  const dates = listEventDates(event, []);
   return (
     <SessionForm
       title={title}
       event={event}
       slot={slot}
-      date={dates.includes(date) ? date : event.startDate}
+      requestedDate={date}
       navigation={navigation}
     />
   );

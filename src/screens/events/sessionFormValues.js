@@ -7,6 +7,7 @@ import { formatTime } from '../../utils/format';
 import { createNumberInputSchema } from '../../utils/formValues';
 
 const FIRST_GRID_TIME = '09:00';
+const LAST_GRID_TIME = '23:55';
 const DEFAULT_GAP_MIN = 60;
 const DEFAULT_DURATION_MIN = 30;
 
@@ -44,12 +45,17 @@ export function getSlotFormValues({ type, name, gridTime, durationMin }, timezon
   };
 }
 
+function getTimeAfter(slot, timezone) {
+  const startMs = getEndMs(slot) + DEFAULT_GAP_MIN * MS_PER_MINUTE;
+  const isSameDay = getTrackDate(startMs, timezone) === getTrackDate(slot.gridTime, timezone);
+  return isSameDay ? formatTime(startMs, timezone) : LAST_GRID_TIME;
+}
+
 /** A new slot follows the last one of its day, with the cars and drivers of the event's last slot. */
 export function getNewSlotFormValues({ slots, cars, date, timezone }) {
   const lastSlotOfDay = slots
     .filter((slot) => getTrackDate(slot.gridTime, timezone) === date)
     .pop();
-  const nextStartMs = lastSlotOfDay && getEndMs(lastSlotOfDay) + DEFAULT_GAP_MIN * MS_PER_MINUTE;
   const lastSessions = slots.at(-1)?.sessions ?? [];
   const entries = cars.flatMap((car) => {
     const session = lastSessions.find(({ carId }) => carId === car.id);
@@ -60,7 +66,7 @@ export function getNewSlotFormValues({ slots, cars, date, timezone }) {
     type: 'practice',
     name: '',
     date,
-    time: nextStartMs ? formatTime(nextStartMs, timezone) : FIRST_GRID_TIME,
+    time: lastSlotOfDay ? getTimeAfter(lastSlotOfDay, timezone) : FIRST_GRID_TIME,
     durationMin: String(DEFAULT_DURATION_MIN),
     entries,
   };
@@ -68,7 +74,9 @@ export function getNewSlotFormValues({ slots, cars, date, timezone }) {
 
 /** Numbers practices from the first, and other types from the second: `Practice 1`, `Race 2`. */
 export function suggestSlotName(type, slots) {
-  const slotNumber = slots.filter((slot) => slot.type === type).length + 1;
+  const slotsOfType = slots.filter((slot) => slot.type === type);
+  const usedNumbers = slotsOfType.map(({ name }) => Number(name.match(/ (\d\d?)$/)?.[1] ?? 0));
+  const slotNumber = Math.max(slotsOfType.length, ...usedNumbers) + 1;
   const isNumbered = type === 'practice' || slotNumber > 1;
   return isNumbered ? `${SESSION_TYPE_LABELS[type]} ${slotNumber}` : SESSION_TYPE_LABELS[type];
 }

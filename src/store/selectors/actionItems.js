@@ -1,4 +1,10 @@
-import { ACTION_KINDS, isDueBefore, scheduleActionItems } from '@outlap/domain/debrief';
+import {
+  ACTION_KINDS,
+  findCurrentDueSession,
+  isDueBefore,
+  scheduleActionItems,
+} from '@outlap/domain/debrief';
+import { getStartMs } from '@outlap/domain/schedule';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRecord, selectRecords } from './records';
 import { selectSortedSessions } from './timetable';
@@ -11,7 +17,7 @@ function compareItems(a, b) {
 }
 
 /** Returns `{ item, source, dueSession }` for every action item of the team. */
-export const selectScheduledItems = createSelector(
+const selectScheduledItems = createSelector(
   [(state) => selectRecords(state, 'actionItem'), selectSortedSessions],
   (items, sessions) => scheduleActionItems([...items].sort(compareItems), sessions),
 );
@@ -28,9 +34,48 @@ export function selectOpenItemCount(state, sessionId, nowMs) {
   return selectDueItems(state, sessionId, nowMs).filter(({ item }) => !item.isDone).length;
 }
 
-/** Returns the scheduled items that a session raised for later, as a new array. */
-export function selectRaisedItems(state, sessionId) {
+/** Counts the driving goals of a run, without the item `excludedItemId`. */
+export function selectDrivingGoalCount(state, sessionId, excludedItemId) {
   return selectScheduledItems(state).filter(
+    ({ item, dueSession }) =>
+      item.kind === 'driving' && item.id !== excludedItemId && dueSession?.id === sessionId,
+  ).length;
+}
+
+/** Returns the scheduled items, each with the session that it is due before at `nowMs`. */
+const selectCurrentItems = createSelector(
+  [selectScheduledItems, selectSortedSessions, (_state, nowMs) => nowMs],
+  (entries, sessions, nowMs) =>
+    entries.map((entry) => {
+      const dueSession = findCurrentDueSession(entry, sessions, nowMs);
+      return dueSession === entry.dueSession ? entry : { ...entry, dueSession };
+    }),
+);
+
+/** Returns the current items that a session raised for later, as a new array. */
+export function selectRaisedItems(state, sessionId, nowMs) {
+  return selectCurrentItems(state, nowMs).filter(
     ({ item }) => item.sessionId === sessionId && item.dueSessionId !== sessionId,
+  );
+}
+
+const getDueMs = ({ dueSession }) =>
+  dueSession ? getStartMs(dueSession) : Number.MAX_SAFE_INTEGER;
+
+/** Returns the current items whose session has not started, soonest first, as a new array. */
+function selectUpcomingItems(state, nowMs) {
+  return selectCurrentItems(state, nowMs)
+    .filter((entry) => getDueMs(entry) > nowMs)
+    .sort((a, b) => getDueMs(a) - getDueMs(b));
+}
+
+export function selectMemberItems(state, memberId, nowMs) {
+  return selectUpcomingItems(state, nowMs).filter(({ item }) => item.ownerMemberId === memberId);
+}
+
+export function selectCarItems(state, carId, nowMs) {
+  return selectUpcomingItems(state, nowMs).filter(
+    ({ item, source, dueSession }) =>
+      item.kind !== 'driving' && (dueSession ?? source).carId === carId,
   );
 }

@@ -7,10 +7,10 @@ import {
   selectRunNotes,
 } from './debriefs';
 import { selectRecord, selectTeam } from './records';
-import { selectPreviousRunName, selectRunComparison } from './runComparison';
+import { selectBalanceChanges, selectPreviousRunName, selectRunComparison } from './runComparison';
 
 /** Gathers everything that the debrief's PDF shows. */
-export function selectDebriefReport(state, sessionId) {
+export function selectDebriefReport(state, sessionId, nowMs) {
   const session = selectRecord(state, 'session', sessionId);
   const corners = selectDebriefCorners(state, sessionId);
   const findMemberName = (id) => id && getMemberName(selectRecord(state, 'member', id));
@@ -31,12 +31,13 @@ export function selectDebriefReport(state, sessionId) {
     corners,
     conditions: selectRunConditions(state, sessionId),
     comparison: selectRunComparison(state, sessionId),
+    balanceChanges: selectBalanceChanges(state, sessionId),
     previousRunName: selectPreviousRunName(state, sessionId),
     notes: [
       ...selectRunNotes(state, sessionId).map((note) => toNoteEntry(note)),
       ...corners.flatMap((corner) => corner.notes.map((note) => toNoteEntry(note, corner))),
     ],
-    actionItems: selectRaisedItems(state, sessionId).map(({ item, dueSession }) => ({
+    actionItems: selectRaisedItems(state, sessionId, nowMs).map(({ item, dueSession }) => ({
       item,
       dueSession,
       ownerName: findMemberName(item.ownerMemberId),

@@ -1,9 +1,9 @@
 import { compareCorners } from '@outlap/domain/analysis';
-import { compareRunConditions } from '@outlap/domain/debrief';
+import { compareRunConditions, listBalanceChanges } from '@outlap/domain/debrief';
 import { createSelector } from '@reduxjs/toolkit';
 import { getSessionName } from '../../config/labels';
 import { selectSessionBestLap, selectSessionLayout } from './analysis';
-import { selectRunConditions } from './debriefs';
+import { selectDebriefCorners, selectDebriefLayout, selectRunConditions } from './debriefs';
 import { selectRecord } from './records';
 import {
   selectPreviousSession,
@@ -30,7 +30,7 @@ function selectPreviousRunId(state, sessionId) {
   return (previousSheet ?? selectPreviousSession(state, sessionId))?.id;
 }
 
-/** Laps compare within one layout. Without GPS, they compare within one event. */
+/** Runs compare within one layout. Without GPS, they compare within one event. */
 function isSameTrack(run, previousRun) {
   return run.layout && previousRun.layout
     ? run.layout.id === previousRun.layout.id
@@ -70,6 +70,23 @@ export const selectRunComparison = createSelector(
       conditions: compareRunConditions(previousRun.conditions, run.conditions),
     };
   },
+);
+
+function selectComparableCorners(state, sessionId) {
+  const previousRunId = selectPreviousRunId(state, sessionId);
+  const getRun = (id) => ({
+    session: selectSession(state, id),
+    layout: selectDebriefLayout(state, id),
+  });
+  return previousRunId && isSameTrack(getRun(sessionId), getRun(previousRunId))
+    ? selectDebriefCorners(state, previousRunId)
+    : undefined;
+}
+
+/** Returns listBalanceChanges against the car's previous run, if that was on the same track. */
+export const selectBalanceChanges = createSelector(
+  [selectComparableCorners, selectDebriefCorners],
+  (previousCorners, corners) => listBalanceChanges(previousCorners ?? [], corners),
 );
 
 /** Names the previous run, with its event when that is another one. */

@@ -1,7 +1,10 @@
 import {
+  getEndMs,
   getSlotId,
+  getStartMs,
   groupIntoSlots,
   listDoubleBookings,
+  MS_PER_MINUTE,
   sortSessions,
 } from '@outlap/domain/schedule';
 import { createSelector } from '@reduxjs/toolkit';
@@ -11,6 +14,7 @@ import { formatCarLabel } from '../../utils/scheduleFormat';
 import { selectRecord, selectRecords, selectRecordsWhere } from './records';
 
 const MAX_CAR_NUMBER_LENGTH = 6;
+const RECENT_SLOT_WINDOW_MS = 4 * 60 * MS_PER_MINUTE;
 
 /** Orders by race number, so that 7 comes before 27. */
 export function compareCars(a, b) {
@@ -55,11 +59,27 @@ export function selectSessionSlot(state, sessionId) {
   );
 }
 
+const selectAdjacentSessions = createSelector(
+  [selectSortedSessions, (_state, nowMs) => nowMs],
+  (sessions, nowMs) => ({
+    next: sessions.find((session) => getStartMs(session) > nowMs),
+    recent: sessions
+      .filter(
+        (session) =>
+          getStartMs(session) <= nowMs && nowMs < getEndMs(session) + RECENT_SLOT_WINDOW_MS,
+      )
+      .pop(),
+  }),
+);
+
 /** Returns the team's earliest slot that has not started at `nowMs`. */
 export function selectNextSlot(state, nowMs) {
-  const nowTime = new Date(nowMs).toISOString();
-  const session = selectSortedSessions(state).find(({ gridTime }) => gridTime > nowTime);
-  return selectSessionSlot(state, session?.id);
+  return selectSessionSlot(state, selectAdjacentSessions(state, nowMs).next?.id);
+}
+
+/** Returns the team's latest slot that has started, until four hours after its end. */
+export function selectRecentSlot(state, nowMs) {
+  return selectSessionSlot(state, selectAdjacentSessions(state, nowMs).recent?.id);
 }
 
 function describeDoubleBooking(state, session, { field, session: other }) {

@@ -1,4 +1,10 @@
-import { moveGridTime, planDelay, planRun } from '@outlap/domain/schedule';
+import {
+  moveGridTime,
+  planDelay,
+  planRun,
+  planSlot,
+  planTimetableCopy,
+} from '@outlap/domain/schedule';
 import { selectRecord } from '../selectors/records';
 import { selectEventSessions } from '../selectors/timetable';
 import { createRecord, saveEdits } from './edits';
@@ -28,43 +34,29 @@ export const updateEvent = createSessionThunk(
   },
 );
 
-/** Creates an event with the timetable of `sourceEvent`, without added runs. Resolves to its ID. */
+/** Creates an event with the timetable of `sourceEvent`. Resolves to its ID. */
 export const duplicateEvent = createSessionThunk(
   async ({ dispatch, getState, adapters }, sourceEvent, values) => {
     const state = getState();
     const eventId = adapters.createId();
-    const copySession = ({ type, name, durationMin, gridTime, carId, driverMemberId }) => ({
-      eventId,
-      type,
-      name,
-      durationMin,
-      gridTime: moveGridTime(gridTime, sourceEvent, values),
-      carId,
-      driverMemberId: selectRecord(state, 'member', driverMemberId)?.isActive
-        ? driverMemberId
-        : null,
+    const sessions = planTimetableCopy(selectEventSessions(state, sourceEvent.id), {
+      sourceEvent,
+      targetEvent: { ...values, id: eventId },
+      isCarRetired: (carId) => selectRecord(state, 'car', carId)?.isRetired,
+      isMemberActive: (memberId) => selectRecord(state, 'member', memberId)?.isActive,
     });
-    const sessions = selectEventSessions(state, sourceEvent.id).filter(
-      (session) =>
-        !session.sourceSessionId && !selectRecord(state, 'car', session.carId)?.isRetired,
-    );
     await dispatch(
       saveEdits([
         { entity: 'event', op: 'create', entityId: eventId, payload: values },
-        ...sessions.map(copySession).map(toSessionCreate),
+        ...sessions.map(toSessionCreate),
       ]),
     );
     return eventId;
   },
 );
 
-/** Creates one session per entry, `{ carId, driverMemberId }`, or one without a car for none. */
 export function createSlot(slotValues, entries) {
-  const payloads = (entries.length > 0 ? entries : [{}]).map((entry) => ({
-    ...slotValues,
-    ...entry,
-  }));
-  return saveEdits(payloads.map(toSessionCreate));
+  return saveEdits(planSlot(slotValues, entries).map(toSessionCreate));
 }
 
 /** Writes `changedValues` to the slot's sessions and adds `entries`, filling carless sessions first. */

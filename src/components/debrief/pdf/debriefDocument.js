@@ -13,6 +13,7 @@ import { getSessionName } from '../../../config/labels';
 import { formatCornerTitle, formatDeltaSec } from '../../../utils/analysisFormat';
 import {
   formatBalance,
+  formatBalanceChange,
   formatComparisonCaveat,
   formatComplaint,
   formatConditionChange,
@@ -20,12 +21,12 @@ import {
   formatMissingLaps,
   formatPhaseSummary,
   formatRatingDetails,
-  formatRunCondition,
   formatSetupChange,
   formatVerdict,
+  getDeltaTone,
   getTendency,
   listAnswers,
-  getDeltaTone,
+  listRunConditions,
 } from '../../../utils/debriefFormat';
 import { formatDate, formatLapTime, formatTime, joinParts } from '../../../utils/format';
 import { html } from '../../../utils/html';
@@ -85,7 +86,14 @@ function renderLapDelta(comparison) {
   </div>`;
 }
 
-function renderComparison({ comparison, previousRunName, debrief, units, setupFormat }) {
+function renderComparison({
+  comparison,
+  balanceChanges,
+  previousRunName,
+  debrief,
+  units,
+  setupFormat,
+}) {
   const caveat = formatComparisonCaveat(comparison);
   const changeRows = comparison.changes.map(
     (change) =>
@@ -93,6 +101,9 @@ function renderComparison({ comparison, previousRunName, debrief, units, setupFo
         <td>${formatSetupChange(change, setupFormat)}</td>
       </tr>`,
   );
+  const balanceRows = balanceChanges
+    .map(formatBalanceChange)
+    .map(({ label, text, tone }) => renderPair(label, text, tone));
   const conditionRows = comparison.conditions.map((condition) =>
     renderPair(
       RUN_CONDITION_FIELDS[condition.name].label,
@@ -107,6 +118,7 @@ function renderComparison({ comparison, previousRunName, debrief, units, setupFo
       ${renderLapDelta(comparison)}
       <p>Driver’s verdict: <b>${formatVerdict(debrief) || 'None yet'}</b></p>
       ${renderTable('Setup changes', changeRows) || html`<p>No setup changes are recorded.</p>`}
+      ${renderTable('Balance changes', balanceRows)}
     </div>
     <div>
       ${renderTable('Tires, fuel and temperature', conditionRows)}
@@ -117,11 +129,9 @@ function renderComparison({ comparison, previousRunName, debrief, units, setupFo
 
 function renderFirstRun({ conditions, debrief, units }) {
   const verdict = formatVerdict(debrief);
-  const rows = Object.entries(conditions)
-    .filter(([, value]) => value !== null)
-    .map(([name, value]) =>
-      renderPair(RUN_CONDITION_FIELDS[name].label, formatRunCondition(name, value, units)),
-    );
+  const rows = listRunConditions(conditions, units).map(({ label, text }) =>
+    renderPair(label, text),
+  );
   return [
     verdict && html`<p>Driver’s verdict on the setup: <b>${verdict}</b></p>`,
     renderTable('Tires, fuel and temperature', rows),

@@ -1,0 +1,68 @@
+import { getEntity } from '@outlap/domain/entities';
+import { useDispatch, useSelector } from 'react-redux';
+import { DECISION_QUESTION, VERDICT_QUESTION } from '../../config/debriefLabels';
+import { useAction } from '../../hooks/useAction';
+import { useRecord, useRecordsWhere } from '../../hooks/useRecords';
+import { useSetupFormat } from '../../hooks/useSetupFormat';
+import { selectPreviousRunName } from '../../store/selectors/runComparison';
+import { selectSessionChanges } from '../../store/selectors/setups';
+import { createRecord } from '../../store/thunks/edits';
+import { formatRevertText } from '../../utils/debriefFormat';
+import { Button, Column, Divider, SectionLabel, Text } from '../common';
+import { SetupDiffRow } from '../setup/SetupDiffList';
+import { RaisedActionItemList } from './ActionItemList';
+import { RunNotes } from './CornerNotes';
+import { QuestionCard } from './QuestionCard';
+
+const MAX_ITEM_TEXT_LENGTH = getEntity('actionItem').createSchema.shape.text.maxLength;
+
+/** Turns the decision to revert `changes` into an action item, unless the run already has it. */
+function RevertButton({ sessionId, changes }) {
+  const dispatch = useDispatch();
+  const text = formatRevertText(changes, useSetupFormat(), MAX_ITEM_TEXT_LENGTH);
+  const hasItem = useRecordsWhere('actionItem', 'sessionId', sessionId).some(
+    (item) => item.text === text,
+  );
+  const [addItem] = useAction(() =>
+    dispatch(createRecord('actionItem', { sessionId, kind: 'setup', text })),
+  );
+  return (
+    !hasItem && (
+      <Button
+        variant="tinted"
+        icon="arrow-undo-outline"
+        label="Add a job to revert it"
+        onPress={addItem}
+      />
+    )
+  );
+}
+
+/** Shows what was changed but no lap times, which would sway the verdict. */
+export function VerdictStep({ sessionId }) {
+  const changes = useSelector((state) => selectSessionChanges(state, sessionId));
+  const previousRunName = useSelector((state) => selectPreviousRunName(state, sessionId));
+  const shouldRevert = useRecord('debrief', sessionId)?.decision === 'revert';
+  const title = previousRunName ? `Changed since ${previousRunName}` : 'Changed for this run';
+
+  return (
+    <>
+      <QuestionCard sessionId={sessionId} questions={[VERDICT_QUESTION, DECISION_QUESTION]}>
+        <Column gap="xs">
+          <Text variant="cardTitle">{title}</Text>
+          {changes.map((change) => (
+            <SetupDiffRow key={change.path} change={change} />
+          ))}
+          {changes.length === 0 && <Text color="textMuted">No setup changes are recorded.</Text>}
+        </Column>
+        <Divider />
+      </QuestionCard>
+      {shouldRevert && changes.length > 0 && (
+        <RevertButton sessionId={sessionId} changes={changes} />
+      )}
+      <RaisedActionItemList sessionId={sessionId} />
+      <SectionLabel label="Notes" icon="chatbubble-outline" />
+      <RunNotes sessionId={sessionId} />
+    </>
+  );
+}
