@@ -1,5 +1,12 @@
 import { CAR, createWeekend, EVENT, SESSION } from '../../server/test/support/records.js';
-import { expect, getButton, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
+import {
+  expect,
+  getButton,
+  getVisibleText,
+  openPath,
+  setOffline,
+  test,
+} from '../browser/fixtures.mjs';
 
 test('a phone in Los Angeles schedules a daylight-saving weekend in track time', async ({
   createOwner,
@@ -83,4 +90,43 @@ test('a job from an offline debrief reaches the crew’s list for the next sessi
 
   const crewPage = await openApp(owner, `/events/${event.id}?tab=2099-05-15`);
   await expect(crewPage.getByRole('checkbox', { name: 'Bleed the rear brakes' })).toBeVisible();
+});
+
+for (const width of [320, 360, 375]) {
+  test(`every balance cell is 44 points wide on a screen of ${width}`, async ({
+    createOwner,
+    openApp,
+  }) => {
+    const owner = await createOwner();
+    const { session } = await createWeekend(owner);
+    const page = await openApp(owner, `/sessions/${session.id}/debrief?step=corners`, {
+      viewport: { width, height: 568 },
+    });
+    const cells = page.getByRole('radio', { name: /^Entry: / });
+    await expect(cells).toHaveCount(7);
+
+    const cellWidths = await cells.evaluateAll((elements) =>
+      elements.map(({ offsetWidth }) => offsetWidth),
+    );
+
+    expect(Math.min(...cellWidths)).toBeGreaterThanOrEqual(44);
+  });
+}
+
+test('today’s timetable opens on the latest session that has started', async ({
+  createOwner,
+  openApp,
+}) => {
+  const owner = await createOwner();
+  const event = await owner.createRecord('event', EVENT);
+  for (const hour of [10, 11, 12, 13, 14, 15, 16, 17]) {
+    const session = { ...SESSION, name: `Heat ${hour}`, gridTime: `2027-05-15T${hour}:00:00Z` };
+    await owner.createRecord('session', { ...session, eventId: event.id });
+  }
+  const page = await openApp(owner);
+  await page.clock.setSystemTime('2027-05-15T15:40:00Z');
+
+  await openPath(page, `/events/${event.id}`);
+
+  await expect(getVisibleText(page, 'Heat 15', { exact: true })).toBeInViewport();
 });

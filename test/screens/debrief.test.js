@@ -1,7 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createAnalysisWorld } from '../support/analysisWorld';
+import {
+  chooseMenuItem,
+  expectText,
+  fillInput,
+  findButton,
+  pressButton,
+  pressControl,
+} from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createScheduleWorld, LUNCH_CLOCK } from '../support/scheduleWorld';
+import { createScheduleWorld, FIXED_CLOCK } from '../support/scheduleWorld';
 
 async function renderDebrief({
   world = createScheduleWorld(),
@@ -13,11 +21,9 @@ async function renderDebrief({
     world,
     credentials: world.driver,
     path: `sessions/${session.id}/debrief?${query}`,
-    adapters: { clock: LUNCH_CLOCK, sharing: { sharePdf } },
+    adapters: { clock: FIXED_CLOCK, sharing: { sharePdf } },
   });
-  const tap = async (name, role = 'button') =>
-    app.user.press(await screen.findByRole(role, { name }));
-  return { ...app, tap, sharePdf };
+  return { ...app, sharePdf };
 }
 
 function createChangedWorld() {
@@ -32,29 +38,29 @@ function createChangedWorld() {
 }
 
 test('a corner is rated without telemetry', async () => {
-  const { tap } = await renderDebrief({ query: 'cornerNumber=3' });
+  await renderDebrief({ query: 'cornerNumber=3' });
 
-  await tap('Mid: Understeer 2', 'radio');
+  await pressControl('radio', 'Mid: Understeer 2');
 
-  expect(await screen.findByText('Practice · 1 of 10 corners')).toBeOnTheScreen();
+  await expectText('Practice · 1 of 10 corners');
 });
 
 test('a second tap clears an answer', async () => {
-  const { tap, device, practice } = await renderDebrief();
-  await tap('Surface: Damp', 'radio');
+  const { device, practice } = await renderDebrief();
+  await pressControl('radio', 'Surface: Damp');
   await screen.findByRole('radio', { name: 'Surface: Damp', checked: true });
 
-  await tap('Surface: Damp', 'radio');
+  await pressControl('radio', 'Surface: Damp');
 
   await waitFor(() => expect(device.getRecord('debrief', practice.id).trackCondition).toBeNull());
 });
 
 test('a reading accepts a decimal comma and a minus sign', async () => {
-  const { tap, user, device, practice } = await renderDebrief();
+  const { device, practice } = await renderDebrief();
 
-  await tap(/Tires, fuel and temperature/);
-  await user.paste(await screen.findByLabelText('Air (°C)'), '-1,5');
-  await tap('Save readings');
+  await pressButton(/Tires, fuel and temperature/);
+  await fillInput('Air (°C)', '-1,5');
+  await pressButton('Save readings');
 
   await waitFor(() =>
     expect(device.getRecord('debrief', practice.id)).toMatchObject({
@@ -65,34 +71,86 @@ test('a reading accepts a decimal comma and a minus sign', async () => {
 });
 
 test('a corner note shows its author', async () => {
-  const { tap, user } = await renderDebrief({ query: 'cornerNumber=3' });
+  await renderDebrief({ query: 'cornerNumber=3' });
 
-  await tap('Add note');
-  await user.paste(await screen.findByLabelText('Note'), 'Front washes out');
-  await tap('Save note');
+  await pressButton('Add note');
+  await fillInput('Note', 'Front washes out');
+  await pressButton('Save note');
 
-  expect(await screen.findByText('Luca Dorn')).toBeOnTheScreen();
+  await expectText('Luca Dorn');
+});
+
+test('a note moves to another corner', async () => {
+  const world = createScheduleWorld();
+  const note = world.seed('cornerNote', {
+    sessionId: world.practice.id,
+    corner: 3,
+    text: 'Early apex',
+    memberId: world.driver.member.id,
+  });
+  const { device } = await renderDebrief({ world, query: 'cornerNumber=3' });
+
+  await pressButton('Edit note');
+  await pressButton('Where: Turn 3');
+  await pressControl('radio', 'Turn 4');
+  await pressButton('Save note');
+
+  await waitFor(() => expect(device.getRecord('cornerNote', note.id).corner).toBe(4));
 });
 
 test('a closed note keeps its text when the user keeps editing', async () => {
-  const { tap, user } = await renderDebrief({ query: 'cornerNumber=3' });
-  await tap('Add note');
-  await user.paste(await screen.findByLabelText('Note'), 'Front washes out');
+  await renderDebrief({ query: 'cornerNumber=3' });
+  await pressButton('Add note');
+  await fillInput('Note', 'Front washes out');
 
-  await tap('Close');
-  await tap('Keep editing');
+  await pressButton('Close');
+  await pressButton('Keep editing');
 
   expect(await screen.findByDisplayValue('Front washes out')).toBeOnTheScreen();
 });
 
 test('a new job is due before the car’s next session', async () => {
-  const { tap, user } = await renderDebrief({ query: 'step=verdict' });
+  await renderDebrief({ query: 'step=verdict' });
 
-  await tap('Add job');
-  await user.paste(await screen.findByLabelText('What needs doing'), 'Soften the bar');
-  await tap('Save job');
+  await pressButton('Add job');
+  await fillInput('What needs doing', 'Soften the bar');
+  await pressButton('Save job');
 
-  expect(await screen.findByText('Setup · before Qualifying')).toBeOnTheScreen();
+  await expectText('Setup · before Qualifying');
+});
+
+test('a fourth driving goal warns that it moves to a later run', async () => {
+  const world = createScheduleWorld();
+  for (const text of ['Brake later', 'Use the curb', 'Short-shift']) {
+    world.seed('actionItem', { sessionId: world.practice.id, kind: 'driving', text });
+  }
+  await renderDebrief({ world });
+
+  await pressButton('Add job');
+  await pressControl('radio', 'Driving');
+
+  await expectText(/^Qualifying already has 3 driving goals/);
+});
+
+test('the driver stops being the owner when a goal becomes a repair', async () => {
+  await renderDebrief();
+  await pressButton('Add job');
+  await pressControl('radio', 'Driving');
+  await findButton('Owner: Luca Dorn');
+
+  await pressControl('radio', 'Repair');
+
+  expect(await findButton('Owner: Anyone')).toBeOnTheScreen();
+});
+
+test('the decision to revert becomes a job that names the old values', async () => {
+  const world = createChangedWorld();
+  await renderDebrief({ world, session: world.qualifying, query: 'step=verdict' });
+
+  await pressControl('radio', /Revert it$/);
+  await pressButton('Add a job to revert it');
+
+  await expectText(/^Revert .*Front anti-roll bar: 3 → 5/);
 });
 
 test('ticking a setup job links the change that closed it', async () => {
@@ -108,10 +166,10 @@ test('ticking a setup job links the change that closed it', async () => {
     oldValue: 5,
     newValue: 3,
   });
-  const { tap, device } = await renderDebrief({ world, query: 'step=verdict' });
+  const { device } = await renderDebrief({ world, query: 'step=verdict' });
 
-  await tap('Soften the bar', 'checkbox');
-  await tap(/5 → 3/, 'radio');
+  await pressControl('checkbox', 'Soften the bar');
+  await pressControl('radio', /5 → 3/);
 
   await waitFor(() =>
     expect(device.getRecord('actionItem', item.id)).toMatchObject({
@@ -121,18 +179,43 @@ test('ticking a setup job links the change that closed it', async () => {
   );
 });
 
-test('finishing shows the verdict beside the change and what else differed', async () => {
+test('finishing shows the verdict on the summary', async () => {
   const world = createChangedWorld();
-  const { tap } = await renderDebrief({ world, session: world.qualifying, query: 'step=verdict' });
+  await renderDebrief({ world, session: world.qualifying, query: 'step=verdict' });
 
-  await tap('The car felt: Better', 'radio');
-  await tap('Finish');
+  await pressControl('radio', 'The car felt: Better');
+  await pressButton('Finish');
 
-  expect(
-    await screen.findByText('Also different: fuel. That can outweigh a setup change.'),
-  ).toBeOnTheScreen();
+  await expectText('Against Practice');
   expect(screen.getByText('Better')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/from 5 to 3/)).toBeOnTheScreen();
+});
+
+test('the summary of a car’s first run shows its verdict', async () => {
+  const world = createScheduleWorld();
+  const { id } = world.practice;
+  world.seed('debrief', { id, sessionId: id, verdict: 'worse' });
+
+  await renderDebrief({ world, query: 'step=summary' });
+
+  await expectText('Worse');
+});
+
+test('the summary names what else differed from the previous run', async () => {
+  const world = createChangedWorld();
+
+  await renderDebrief({ world, session: world.qualifying, query: 'step=summary' });
+
+  await expectText('Also different: fuel. That can outweigh a setup change.');
+});
+
+test('the summary shows how the balance changed since the previous run', async () => {
+  const world = createChangedWorld();
+  world.seed('cornerRating', { sessionId: world.practice.id, corner: 3, midBalance: -2 });
+  world.seed('cornerRating', { sessionId: world.qualifying.id, corner: 3, midBalance: 0 });
+
+  await renderDebrief({ world, session: world.qualifying, query: 'step=summary' });
+
+  await expectText('Understeer 2 → Neutral');
 });
 
 test('the PDF shows a note’s markup as text', async () => {
@@ -143,10 +226,9 @@ test('the PDF shows a note’s markup as text', async () => {
     text: '<b>Loose</b>',
     memberId: world.driver.member.id,
   });
-  const { tap, sharePdf } = await renderDebrief({ world });
+  const { sharePdf } = await renderDebrief({ world });
 
-  await tap('More actions');
-  await tap('Share as PDF');
+  await chooseMenuItem('Share as PDF');
 
   await waitFor(() =>
     expect(sharePdf).toHaveBeenCalledWith({
@@ -170,14 +252,14 @@ function renderMeasuredDebrief(query) {
 test('with telemetry, the summary shows the time gained and where', async () => {
   await renderMeasuredDebrief('step=summary');
 
-  expect(await screen.findByText(/^−0\.[6-9]\d\d s$/)).toBeOnTheScreen();
+  await expectText(/^−0\.[6-9]\d\d s$/);
   expect(screen.getAllByText(/^Min speed \+/)).toHaveLength(3);
 });
 
 test('with telemetry, a rating stores the position of its corner', async () => {
-  const { tap, device } = await renderMeasuredDebrief('cornerNumber=5');
+  const { device } = await renderMeasuredDebrief('cornerNumber=5');
 
-  await tap('Exit: Oversteer 1', 'radio');
+  await pressControl('radio', 'Exit: Oversteer 1');
 
   await waitFor(() =>
     expect(device.listRecords('cornerRating')).toMatchObject([
@@ -187,10 +269,9 @@ test('with telemetry, a rating stores the position of its corner', async () => {
 });
 
 test('with telemetry, the PDF has the track map and each corner’s delta', async () => {
-  const { tap, sharePdf } = await renderMeasuredDebrief();
+  const { sharePdf } = await renderMeasuredDebrief();
 
-  await tap('More actions');
-  await tap('Share as PDF');
+  await chooseMenuItem('Share as PDF');
 
   await waitFor(() => expect(sharePdf).toHaveBeenCalled());
   expect(sharePdf.mock.calls[0][0].html).toMatch(/<svg[^]*To last run[^]*Turn 9/);

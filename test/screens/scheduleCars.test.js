@@ -1,27 +1,32 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  chooseMenuItem,
+  expectText,
+  fillInput,
+  findButton,
+  pressButton,
+} from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createScheduleWorld, LUNCH_CLOCK } from '../support/scheduleWorld';
-
-const tap = async (user, name) => user.press(await screen.findByRole('button', { name }));
+import { createScheduleWorld, FIXED_CLOCK } from '../support/scheduleWorld';
 
 async function renderCarForm() {
   const app = await renderApp({ path: 'car-form' });
-  await app.user.paste(await screen.findByLabelText('Number'), '7');
-  await app.user.paste(screen.getByLabelText('Name'), 'Club racer');
+  await fillInput('Number', '7');
+  await fillInput('Name', 'Club racer');
   return app;
 }
 
 function renderCar(world) {
-  return renderApp({ world, path: `cars/${world.car.id}`, adapters: { clock: LUNCH_CLOCK } });
+  return renderApp({ world, path: `cars/${world.car.id}`, adapters: { clock: FIXED_CLOCK } });
 }
 
-test('a make is picked from the catalog and a model typed by hand', async () => {
-  const { user, device } = await renderCarForm();
+test('a build spec mixes catalog picks and typed names', async () => {
+  const { device } = await renderCarForm();
 
-  await tap(user, 'Pick make from the catalog');
+  await pressButton('Pick make from the catalog');
   fireEvent(screen.getByLabelText('Make catalog'), 'valueChange', 'Mazda');
-  await user.paste(screen.getByLabelText('Model'), 'Home-built special');
-  await tap(user, 'Save car');
+  await fillInput('Model', 'Home-built special');
+  await pressButton('Save car');
 
   await waitFor(() =>
     expect(device.listRecords('car')).toMatchObject([
@@ -31,21 +36,21 @@ test('a make is picked from the catalog and a model typed by hand', async () => 
 });
 
 test('a year that is not a number shows its error', async () => {
-  const { user } = await renderCarForm();
+  await renderCarForm();
 
-  await user.paste(screen.getByLabelText('Year'), '20x4');
-  await tap(user, 'Save car');
+  await fillInput('Year', '20x4');
+  await pressButton('Save car');
 
-  expect(await screen.findByText('Enter a year such as 2024')).toBeOnTheScreen();
+  await expectText('Enter a year such as 2024');
 });
 
 test('a teammate’s edit during the form survives the save', async () => {
   const world = createScheduleWorld();
-  const { user, device } = await renderApp({ world, path: `car-form?carId=${world.car.id}` });
-  await user.paste(await screen.findByLabelText('Name'), 'Spare car');
+  const { device } = await renderApp({ world, path: `car-form?carId=${world.car.id}` });
+  await fillInput('Name', 'Spare car');
   world.seed('car', { id: world.car.id, chassisId: 'GT4-0227' });
 
-  await tap(user, 'Save car');
+  await pressButton('Save car');
   await waitFor(() => expect(device.getRecord('car', world.car.id).name).toBe('Spare car'));
   await act(device.sync);
 
@@ -59,29 +64,51 @@ test('the list warns of an expired safety item', async () => {
   const world = createScheduleWorld();
   world.seedSheet(world.practice, { safety: { harnessExpiry: '2027-04-30' } });
 
-  await renderApp({ world, path: 'cars', adapters: { clock: LUNCH_CLOCK } });
+  await renderApp({ world, path: 'cars', adapters: { clock: FIXED_CLOCK } });
 
-  expect(await screen.findByText('Harness expired')).toBeOnTheScreen();
+  await expectText('Harness expired');
 });
 
 test('a retired car keeps its setup history', async () => {
   const world = createScheduleWorld();
   world.seedSheet(world.practice, {});
-  const { user } = await renderCar(world);
+  await renderCar(world);
 
-  await tap(user, 'More actions');
-  await tap(user, 'Retire car');
-  await tap(user, 'Retire car');
+  await chooseMenuItem('Retire car');
+  await pressButton('Retire car');
 
-  expect(await screen.findByText('This car is retired. Its history stays here.')).toBeOnTheScreen();
+  await expectText('This car is retired. Its history stays here.');
   expect(screen.getByText('Sat 15 May · Round 3')).toBeOnTheScreen();
 });
 
 test('a car with sessions offers no delete', async () => {
-  const { user } = await renderCar(createScheduleWorld());
+  await renderCar(createScheduleWorld());
 
-  await tap(user, 'More actions');
+  await pressButton('More actions');
 
-  await screen.findByRole('button', { name: 'Retire car' });
+  await findButton('Retire car');
   expect(screen.queryByRole('button', { name: 'Delete car' })).toBeNull();
+});
+
+test('a car lists a job whose next session is not scheduled yet', async () => {
+  const world = createScheduleWorld();
+  world.seed('actionItem', {
+    sessionId: world.qualifying.id,
+    kind: 'repair',
+    text: 'New splitter',
+  });
+
+  await renderCar(world);
+
+  await expectText('Repair · before the next session');
+});
+
+test('a job added on a car is due before its next session', async () => {
+  await renderCar(createScheduleWorld());
+
+  await pressButton(/Add a job/);
+  await fillInput('What needs doing', 'Bleed the brakes');
+  await pressButton('Save job');
+
+  await expectText('Setup · before Qualifying');
 });

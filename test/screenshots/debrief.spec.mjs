@@ -1,51 +1,108 @@
 import { readFile } from 'node:fs/promises';
-import { createWeekend } from '../../server/test/support/records.js';
-import { expect, getButton, getVisibleText, test } from '../browser/fixtures.mjs';
-import { captureScreen } from '../browser/screenshots.mjs';
+import { createWeekend, SESSION } from '../../server/test/support/records.js';
+import {
+  expect,
+  getButton,
+  getInput,
+  getVisibleText,
+  openPath,
+  setOffline,
+  test,
+} from '../browser/fixtures.mjs';
+import { captureScreen, captureWhenVisible } from '../browser/screenshots.mjs';
 
-async function captureText(page, text, name) {
-  await getVisibleText(page, text).first().scrollIntoViewIfNeeded();
-  await captureScreen(page, `debrief/${name}`);
-}
+const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+const chooseOption = (page, name) => page.getByRole('radio', { name }).click();
+const scrollToText = (page, text) => getVisibleText(page, text).first().scrollIntoViewIfNeeded();
 
 function getSecondPracticePath({ events, cars }) {
   const sessions = events.live.sessions.filter(({ carId }) => carId === cars[0].id);
   return `/sessions/${sessions[1].id}/debrief`;
 }
 
-test('a finished debrief', async ({ demo, openApp }) => {
+test('the summary of a finished debrief', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.driver, getSecondPracticePath(demo));
-  await captureText(page, 'Did the change work?', 'summary');
-  await captureText(page, 'Understeer mid-corner', 'summary-balance');
-  await captureText(page, 'Brake 15 m later', 'summary-jobs');
-  await page.getByRole('button', { name: /^Turn 3/ }).click();
-  await captureText(page, 'Entry', 'corner');
+  await captureWhenVisible(page, 'Did the change work?', 'debrief/summary');
+  for (const [text, name] of [
+    ['Biggest corner differences', 'debrief/summary-changes'],
+    ['Understeer mid-corner', 'debrief/summary-balance'],
+    ['Brake 15 m later', 'debrief/summary-jobs'],
+  ]) {
+    await scrollToText(page, text);
+    await captureScreen(page, name);
+  }
+});
+
+test('the steps of a finished debrief', async ({ demo, openApp }) => {
+  const page = await openApp(demo.users.driver, `${getSecondPracticePath(demo)}?cornerNumber=3`);
+  await captureWhenVisible(page, 'Entry', 'debrief/corner');
   await getButton(page, 'Details').click();
-  await captureText(page, 'More on Turn 3', 'corner-detail');
+  await captureWhenVisible(page, 'More on Turn 3', 'debrief/corner-detail');
   await getButton(page, 'Done').click();
-  await captureText(page, 'misses the apex', 'corner-notes');
-  await page.getByRole('tab', { name: 'Track', exact: true }).click();
-  await captureText(page, 'Grip', 'conditions');
-  await page.getByRole('tab', { name: 'Car', exact: true }).click();
-  await captureText(page, 'Confidence', 'handling');
-  await page.getByRole('tab', { name: 'Verdict', exact: true }).click();
-  await captureText(page, 'The car felt', 'verdict');
-  await getButton(page, 'Add job').click();
-  await captureText(page, 'New job', 'job');
+  await scrollToText(page, 'misses the apex');
+  await captureScreen(page, 'debrief/corner-notes');
+  await openTab(page, 'Track');
+  await captureWhenVisible(page, 'Grip', 'debrief/conditions');
+  await openTab(page, 'Car');
+  await captureWhenVisible(page, 'Confidence', 'debrief/handling');
+  await openTab(page, 'Verdict');
+  await captureWhenVisible(page, 'The car felt', 'debrief/verdict');
+});
+
+test('a verdict to revert, offline', async ({ demo, openApp }) => {
+  const page = await openApp(demo.users.driver, `${getSecondPracticePath(demo)}?step=verdict`);
+  await expect(getVisibleText(page, 'Changed since Practice 1')).toBeVisible();
+  // Offline, the edits never reach the demo team that the other tests share.
+  await setOffline(page, true);
+  await chooseOption(page, 'Revert it');
+  await scrollToText(page, 'Add a job to revert it');
+  await captureScreen(page, 'debrief/verdict-revert');
+  await getButton(page, 'Add a job to revert it').click();
+  await scrollToText(page, 'Waiting to sync');
+  await captureScreen(page, 'debrief/job-pending');
 });
 
 test('a debrief without telemetry', async ({ createOwner, openApp }) => {
-  const owner = await createOwner();
+  const owner = await createOwner({ displayName: 'Maximiliane von Hohenberg-Castellanos' });
   const { session } = await createWeekend(owner);
-  const page = await openApp(owner, `/sessions/${session.id}/debrief`);
+  const page = await openApp(owner, `/sessions/${session.id}/debrief?step=summary`);
+  await captureWhenVisible(page, 'Jobs from this run', 'debrief/summary-empty');
+  await setOffline(page, true);
+  await openTab(page, 'Track');
   await getVisibleText(page, 'Tires, fuel and temperature').click();
-  await captureText(page, 'Save readings', 'readings');
-  await getButton(page, 'Close').click();
-  await page.getByRole('tab', { name: 'Corners', exact: true }).click();
-  await page.getByRole('radio', { name: 'Mid: Oversteer 2', exact: true }).click();
-  await captureText(page, '1 of 10 corners', 'corner-numbered');
+  await getInput(page, 'Air (°C)').fill('190');
+  await getButton(page, 'Save readings').click();
+  await captureWhenVisible(page, 'This is too high', 'debrief/readings');
+  await getInput(page, 'Air (°C)').fill('19');
+  await getButton(page, 'Save readings').click();
+  await openTab(page, 'Corners');
+  await chooseOption(page, 'Mid: Oversteer 2');
+  await captureWhenVisible(page, '1 of 10 corners', 'debrief/corner-numbered');
   await getButton(page, 'Add note').click();
-  await captureText(page, 'Save note', 'note');
+  await getInput(page, 'Note').fill('The rear steps out over the bump, just before the apex.');
+  await captureScreen(page, 'debrief/note');
+  await getButton(page, 'Save note').click();
+  await scrollToText(page, 'Waiting to sync');
+  await captureScreen(page, 'debrief/note-pending');
+});
+
+test('a fourth driving goal, and a deleted session', async ({ createOwner, openApp }) => {
+  const owner = await createOwner();
+  const { event, car, session } = await createWeekend(owner);
+  const qualifying = { ...SESSION, type: 'qualifying', gridTime: '2027-05-15T12:10:00Z' };
+  await owner.createRecord('session', { ...qualifying, eventId: event.id, carId: car.id });
+  for (const text of ['Brake later', 'Use the curb', 'Short-shift']) {
+    await owner.createRecord('actionItem', { sessionId: session.id, kind: 'driving', text });
+  }
+  const path = `/sessions/${session.id}/debrief`;
+  const page = await openApp(owner, path);
+  await getButton(page, 'Add job').click();
+  await captureWhenVisible(page, 'New job', 'debrief/job');
+  await chooseOption(page, 'Driving');
+  await captureWhenVisible(page, 'already has 3', 'debrief/job-goal-limit');
+  await owner.deleteRecord('session', session.id);
+  await openPath(page, path);
+  await captureWhenVisible(page, 'isn’t here', 'debrief/deleted');
 });
 
 test('the PDF', async ({ demo, openApp }) => {

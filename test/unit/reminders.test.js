@@ -1,24 +1,24 @@
 import { startReminderScheduler } from '../../src/store/reminderScheduler';
 import { signOut } from '../../src/store/thunks/account';
 import { savePreferences } from '../../src/store/thunks/preferences';
-import { createScheduleWorld, LUNCH_CLOCK } from '../support/scheduleWorld';
+import { createScheduleWorld, FIXED_CLOCK } from '../support/scheduleWorld';
 import { startDevice } from '../support/testDevice';
 
-async function startRemindedDevice(reminderLeadMin = 15) {
+async function startDeviceWithReminders() {
   const world = createScheduleWorld();
   const device = await startDevice({
     credentials: world.driver,
     httpAdapter: world.api.httpAdapter,
-    clock: LUNCH_CLOCK,
+    clock: FIXED_CLOCK,
   });
   await device.sync();
-  await device.dispatch(savePreferences({ reminderLeadMin }));
+  await device.dispatch(savePreferences({ reminderLeadMin: 15 }));
   const stopScheduler = startReminderScheduler(device, device.adapters);
   return { ...world, device, stopScheduler, notifications: device.adapters.notifications };
 }
 
 test('a reminder names the session, its track time and its car', async () => {
-  const { notifications, event } = await startRemindedDevice();
+  const { notifications, event } = await startDeviceWithReminders();
 
   expect(notifications.reminders).toEqual([
     {
@@ -31,7 +31,7 @@ test('a reminder names the session, its track time and its car', async () => {
 });
 
 test('a reminder follows a delay that arrives by sync', async () => {
-  const { device, notifications, seed, qualifying } = await startRemindedDevice();
+  const { device, notifications, seed, qualifying } = await startDeviceWithReminders();
 
   seed('session', { id: qualifying.id, gridTime: '2027-05-15T12:40:00.000Z' });
   await device.sync();
@@ -42,7 +42,7 @@ test('a reminder follows a delay that arrives by sync', async () => {
 });
 
 test('turning reminders off cancels them', async () => {
-  const { device, notifications } = await startRemindedDevice();
+  const { device, notifications } = await startDeviceWithReminders();
 
   await device.dispatch(savePreferences({ reminderLeadMin: null }));
 
@@ -50,7 +50,7 @@ test('turning reminders off cancels them', async () => {
 });
 
 test('signing out cancels the reminders', async () => {
-  const { device, notifications } = await startRemindedDevice();
+  const { device, notifications } = await startDeviceWithReminders();
 
   await device.dispatch(signOut());
 
@@ -58,7 +58,7 @@ test('signing out cancels the reminders', async () => {
 });
 
 test('closing the app keeps the reminders', async () => {
-  const { stopScheduler, notifications } = await startRemindedDevice();
+  const { stopScheduler, notifications } = await startDeviceWithReminders();
 
   stopScheduler();
 

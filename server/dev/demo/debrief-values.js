@@ -1,7 +1,7 @@
 const DRY_DAY = { trackCondition: 'dry', wind: 'calm' };
 
 // `runIndex` counts a car's sessions within the event. `balances` are entry, mid and exit by corner
-// number. A note is `[user, corner number, text]`, and a job's `path` is the field that closed it.
+// number. A note is `[user, corner number, text]`, and an action item's `path` is the field that closed it.
 export const DEMO_DEBRIEFS = [
   {
     eventKey: 'past',
@@ -148,6 +148,8 @@ export const DEMO_DEBRIEFS = [
     balances: { 5: [0, 0, 2], 7: [1, 0, 2] },
     details: { 7: { hasSnap: true } },
     notes: [['secondDriver', 7, 'It snaps when the inside rear touches the curb.']],
-    actionItems: [{ kind: 'repair', text: 'Fix the radio’s push-to-talk button', owner: 'admin' }],
+    actionItems: [
+      { kind: 'repair', text: 'Fix the radio’s push-to-talk button', owner: 'spotter' },
+    ],
   },
 ];

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isDueBefore, scheduleActionItems } from '@outlap/domain/debrief';
+import { findCurrentDueSession, isDueBefore, scheduleActionItems } from '@outlap/domain/debrief';
 
 const SESSIONS = [
   ['practice', '09:00', '27', 'luca'],
@@ -50,4 +50,49 @@ test('a driving goal does not carry over', () => {
 
 test('a job whose due session was deleted is due before the next one', () => {
   assert.deepEqual(listSessionIds({ dueSessionId: 'deleted' }, '09:40'), ['qualifying']);
+});
+
+test('a job that stayed open through two sessions is due before the next one to start', () => {
+  const item = { sessionId: 'practice', dueSessionId: 'practice', kind: 'repair' };
+  const [entry] = scheduleActionItems([item], SESSIONS);
+
+  const session = findCurrentDueSession(entry, SESSIONS, Date.parse('2027-05-15T11:01Z'));
+
+  assert.equal(session.id, 'race');
+});
+
+/** Returns the due session's ID per goal. The goals are raised in practice, a minute apart. */
+function listGoalSessionIds(goals) {
+  const items = goals.map((values, index) => ({
+    id: `goal${index}`,
+    sessionId: 'practice',
+    kind: 'driving',
+    isDone: false,
+    createdAt: `2027-05-15T09:4${index}:00.000Z`,
+    ...values,
+  }));
+  return scheduleActionItems(items, SESSIONS).map(({ dueSession }) => dueSession?.id);
+}
+
+test('a fourth driving goal moves to the driver’s next run', () => {
+  assert.deepEqual(listGoalSessionIds([{}, {}, {}, {}]), [
+    'otherCar',
+    'otherCar',
+    'otherCar',
+    'race',
+  ]);
+});
+
+test('a done driving goal stays with its run', () => {
+  const sessionIds = listGoalSessionIds([{}, {}, {}, { isDone: true }]);
+
+  assert.deepEqual(sessionIds, ['otherCar', 'otherCar', 'race', 'otherCar']);
+});
+
+test('a deferred driving goal displaces none of a later run’s own', () => {
+  const raceGoal = { dueSessionId: 'race' };
+
+  const sessionIds = listGoalSessionIds([{}, {}, {}, {}, raceGoal, raceGoal, raceGoal]);
+
+  assert.deepEqual(sessionIds.slice(3), [undefined, 'race', 'race', 'race']);
 });

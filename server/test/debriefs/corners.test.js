@@ -1,13 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { analyzeLog, listCorners, runSteps } from '@outlap/domain/analysis';
-import {
-  findMainComplaint,
-  getCornerAnchor,
-  getRatingId,
-  listDebriefCorners,
-  summarizeBalance,
-} from '@outlap/domain/debrief';
+import { getCornerAnchor, getRatingId, listDebriefCorners } from '@outlap/domain/debrief';
 import { getEntity } from '@outlap/domain/entities';
 import { simulateLog } from '../../dev/simulator/index.js';
 
@@ -62,47 +56,4 @@ test('corners that had the same number at different positions get different rati
   const ids = [50.1, 50.2].map((lat) => getRatingId('session', { corner: 3, lat, lon: 7 }));
 
   assert.notEqual(ids[0], ids[1]);
-});
-
-function createRatedCorners(...entries) {
-  return entries.map(([speedClass, midBalance], index) => ({
-    number: index + 1,
-    speedClass,
-    rating: createRating({ midBalance }),
-  }));
-}
-
-test('strong understeer and strong oversteer are mixed, never neutral', () => {
-  const [allCorners] = summarizeBalance(createRatedCorners(['slow', -3], ['fast', 3]));
-
-  assert.deepEqual(allCorners.mid, { tendency: 'mixed', severity: 3, cornerCount: 2 });
-});
-
-test('the summary separates slow corners from fast ones', () => {
-  const rows = summarizeBalance(
-    createRatedCorners(['slow', -2], ['slow', -1], ['slow', 0], ['fast', 1]),
-  );
-
-  assert.deepEqual(
-    rows.slice(1).map(({ speedClass, mid }) => [speedClass, mid.tendency, mid.severity]),
-    [
-      ['slow', 'understeer', 1.5],
-      ['fast', 'oversteer', 1],
-    ],
-  );
-});
-
-test('the main complaint is the heaviest of one speed class and phase', () => {
-  const complaint = findMainComplaint(createRatedCorners(['slow', -2], ['fast', 3], ['slow', -2]));
-
-  assert.deepEqual(complaint, {
-    speedClass: 'slow',
-    phase: 'mid',
-    tendency: 'understeer',
-    cornerNumbers: [1, 3],
-  });
-});
-
-test('a neutral car has no complaint', () => {
-  assert.equal(findMainComplaint(createRatedCorners(['slow', 0], ['fast', null])), undefined);
 });

@@ -3,7 +3,9 @@ import { test } from 'node:test';
 import { compareRunConditions, getRunConditions } from '@outlap/domain/debrief';
 
 function listSignificantNames(previousDebrief, debrief) {
-  const conditions = [previousDebrief, debrief].map((each) => getRunConditions(undefined, each));
+  const conditions = [previousDebrief, debrief].map((values) =>
+    getRunConditions(undefined, values),
+  );
   return compareRunConditions(...conditions)
     .filter(({ isSignificant }) => isSignificant)
     .map(({ name }) => name);
@@ -17,13 +19,12 @@ test('the sheet’s reading replaces the debrief’s', () => {
   assert.deepEqual([conditions.fuelLiters, conditions.airTemperatureC], [0, 18]);
 });
 
-test('10 L of fuel is significant and 4 °C of air is not', () => {
-  const names = listSignificantNames(
-    { fuelLiters: 50, airTemperatureC: 18 },
-    { fuelLiters: 40, airTemperatureC: 22 },
-  );
+test('a difference of 10 L of fuel is significant', () => {
+  assert.deepEqual(listSignificantNames({ fuelLiters: 50 }, { fuelLiters: 40 }), ['fuelLiters']);
+});
 
-  assert.deepEqual(names, ['fuelLiters']);
+test('a difference of 4 °C in the air is not significant', () => {
+  assert.deepEqual(listSignificantNames({ airTemperatureC: 18 }, { airTemperatureC: 22 }), []);
 });
 
 test('another tire set is significant', () => {

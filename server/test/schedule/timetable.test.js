@@ -6,6 +6,7 @@ import {
   planDelay,
   planReminders,
   planRun,
+  planTimetableCopy,
   sortSessions,
 } from '@outlap/domain/schedule';
 
@@ -122,6 +123,35 @@ test('an added run takes the next number of its own car', () => {
   ];
 
   assert.equal(planRun(sessions[0], sessions, null).runNumber, 3);
+});
+
+/** Copies `sessions` to the next week. The car `retired` and the member `former` are gone. */
+function listCopiedEntries(sessions) {
+  return planTimetableCopy(sessions, {
+    sourceEvent: { startDate: '2027-05-15', timezone: 'UTC' },
+    targetEvent: { id: 'copy', startDate: '2027-05-22', timezone: 'UTC' },
+    isCarRetired: (carId) => carId === 'retired',
+    isMemberActive: (memberId) => memberId !== 'former',
+  }).map(({ carId, driverMemberId }) => [carId, driverMemberId]);
+}
+
+test('a copied timetable leaves out added runs', () => {
+  const entry = { carId: '27', driverMemberId: 'luca' };
+  const run = createSession('b', '09:00', { ...entry, sourceSessionId: 'a', runNumber: 2 });
+
+  assert.deepEqual(listCopiedEntries([createSession('a', '09:00', entry), run]), [['27', 'luca']]);
+});
+
+test('a copied timetable keeps the slot of a retired car, without the car', () => {
+  const session = createSession('a', '09:00', { carId: 'retired', driverMemberId: 'luca' });
+
+  assert.deepEqual(listCopiedEntries([session]), [[undefined, undefined]]);
+});
+
+test('a copied timetable leaves out a driver who left the team', () => {
+  const session = createSession('a', '09:00', { carId: '27', driverMemberId: 'former' });
+
+  assert.deepEqual(listCopiedEntries([session]), [['27', null]]);
 });
 
 function listReminderTimes(sessions, member, now = '06:00') {

@@ -12,7 +12,7 @@ import { selectSortedSessions } from '../../store/selectors/timetable';
 import { createRecord, deleteRecord, updateRecord } from '../../store/thunks/edits';
 import { formatDateTime, joinParts } from '../../utils/format';
 import { pickDirtyValues, toOptions } from '../../utils/formValues';
-import { Avatar, ChipGroup, FormField, FormSheet, Notice, SelectField } from '../common';
+import { Avatar, FormField, FormSheet, Notice, SegmentedControl, SelectField } from '../common';
 
 const MAX_DUE_OPTION_COUNT = 8;
 const { createSchema, defaults } = getEntity('actionItem');
@@ -124,7 +124,7 @@ export function ActionItemSheet({ item, onClose }) {
       onDelete={item.id && (() => dispatch(deleteRecord('actionItem', item.id)))}
       onClose={onClose}
     >
-      <ChipGroup
+      <SegmentedControl
         label="Kind"
         options={toOptions(ACTION_KIND_LABELS)}
         value={kind}

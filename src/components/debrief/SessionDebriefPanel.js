@@ -53,7 +53,7 @@ export function SessionDebriefPanel({ sessionId }) {
         {!prompt && (
           <Button
             isFlexible
-            variant="secondary"
+            variant="tinted"
             icon="pencil-outline"
             label="Edit debrief"
             onPress={() => openDebrief({ step: 'conditions' })}
@@ -61,7 +61,7 @@ export function SessionDebriefPanel({ sessionId }) {
         )}
         <Button
           isFlexible
-          variant="secondary"
+          variant="tinted"
           icon="share-outline"
           label="Share as PDF"
           isLoading={isSharing}

@@ -5,7 +5,6 @@ import { useDispatch } from 'react-redux';
 import { CatalogField } from '../../components/cars/CatalogField';
 import {
   Button,
-  ChipGroup,
   Column,
   FormField,
   MissingRecordScreen,
@@ -13,6 +12,7 @@ import {
   Screen,
   ScrollBody,
   SectionLabel,
+  SegmentedControl,
 } from '../../components/common';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -50,7 +50,7 @@ function BuildSpecFields({ control, setValue }) {
       <FormField
         control={control}
         name="vehicleType"
-        component={ChipGroup}
+        component={SegmentedControl}
         label="Vehicle type"
         options={VEHICLE_TYPE_OPTIONS}
       />

@@ -51,7 +51,7 @@ function EventDetail({ event, requestedTab, navigation }) {
     const isConfirmed = await askConfirmation({
       title: `Delete ${event.name}?`,
       message:
-        'Its sessions are deleted with their setup sheets, data and debriefs, for the whole team. Videos and photos stay.',
+        'Its sessions are deleted with their setup sheets, data, debriefs and jobs, for the whole team. Videos and photos stay.',
       confirmLabel: 'Delete event',
       isDestructive: true,
     });

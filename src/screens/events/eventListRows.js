@@ -1,15 +1,9 @@
 import { getEventStatus, getSessionStatus, sortSessions } from '@outlap/domain/schedule';
 import { formatCount } from '../../utils/format';
+import { matchesSearch } from '../../utils/search';
 
 const compareStartDates = (a, b) =>
   a.startDate.localeCompare(b.startDate) || a.name.localeCompare(b.name);
-
-/** Drops letter case and accents, so that `nurburg` finds `Nürburgring`. */
-const normalizeText = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 function createSection(label, rows) {
   return rows.length > 0 ? [{ id: label, type: 'label', label }, ...rows] : [];
@@ -34,11 +28,9 @@ export function listEventRows(events, tab, nowMs) {
 
 /** Finds the events, upcoming and past, whose name, track or year has every word of `query`. */
 export function listSearchRows(events, query, nowMs) {
-  const words = normalizeText(query).split(/\s+/);
-  const matches = events.filter(({ name, track, startDate }) => {
-    const text = normalizeText(`${name} ${track} ${startDate.slice(0, 4)}`);
-    return words.every((word) => text.includes(word));
-  });
+  const matches = events.filter(({ name, track, startDate }) =>
+    matchesSearch(`${name} ${track} ${startDate.slice(0, 4)}`, query),
+  );
   const { upcoming, past } = splitEvents(matches, nowMs);
   return [...createSection('Upcoming', upcoming), ...createSection('Past', past)];
 }

@@ -1,0 +1,171 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  chooseMenuItem,
+  expectText,
+  fillInput,
+  findButton,
+  pressButton,
+  pressControl,
+} from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { createScheduleWorld, FIXED_CLOCK } from '../support/scheduleWorld';
+
+const adapters = { clock: FIXED_CLOCK };
+
+function renderEvent({ world = createScheduleWorld(), role, query = '' } = {}) {
+  return renderApp({ world, role, adapters, path: `events/${world.event.id}?${query}` });
+}
+
+function renderEventForm() {
+  const world = createScheduleWorld();
+  return renderApp({ world, adapters, path: `event-form?eventId=${world.event.id}` });
+}
+
+/** Answers the open date or time picker. The form validates asynchronously afterwards. */
+function pickValue(label, value) {
+  const picker = screen.UNSAFE_getByProps({ label, colorScheme: 'light' });
+  return act(async () => fireEvent(picker, 'change', value));
+}
+
+test('an end date before the start date shows its error', async () => {
+  await renderEventForm();
+
+  await pressButton(/^End date/);
+  await pickValue('End date', '2027-05-13');
+  await pressButton('Save event');
+
+  await expectText('The end date must be on or after the start date.');
+});
+
+test('a name of 81 characters shows its error', async () => {
+  await renderEventForm();
+
+  await fillInput('Name', 'x'.repeat(81));
+  await pressButton('Save event');
+
+  await expectText('Use at most 80 characters');
+});
+
+test('moving an event can move its sessions with it', async () => {
+  const { device, practice } = await renderEventForm();
+
+  await pressButton(/^Start date/);
+  await pickValue('Start date', '2027-11-05');
+  await pressButton('Save event');
+  await pressButton('Move sessions');
+
+  await waitFor(() =>
+    expect(device.getRecord('session', practice.id).gridTime).toBe('2027-11-06T08:00:00.000Z'),
+  );
+});
+
+test('a duplicate gets the timetable a week later', async () => {
+  const { device, event } = await renderEvent();
+
+  await chooseMenuItem('Duplicate event');
+  await pressButton('Save event');
+
+  const listCopiedTimes = () =>
+    device
+      .listRecords('session')
+      .filter(({ eventId }) => eventId !== event.id)
+      .map(({ gridTime }) => gridTime)
+      .sort();
+  await waitFor(() =>
+    expect(listCopiedTimes()).toEqual(['2027-05-22T07:00:00.000Z', '2027-05-22T12:10:00.000Z']),
+  );
+});
+
+test('one new session is created for each checked car', async () => {
+  const world = createScheduleWorld();
+  world.seed('car', { number: '72', name: 'M4 GT4' });
+  const { device } = await renderEvent({ world });
+
+  await pressButton('Add session');
+  await pressControl('radio', 'Race');
+  await pressControl('checkbox', /M4 GT4/);
+  await pressButton('Save session');
+
+  await waitFor(() =>
+    expect(device.listRecords('session').filter(({ type }) => type === 'race')).toHaveLength(2),
+  );
+});
+
+test('the session form warns of a double-booked car before saving', async () => {
+  await renderEvent();
+
+  await pressButton('Add session');
+  await pressButton(/^Grid time/);
+  await pickValue('Grid time', '14:20');
+
+  await expectText('No. 27 is also in Qualifying at 14:10.');
+});
+
+test('editing a session’s duration changes it for every car of the slot', async () => {
+  const world = createScheduleWorld();
+  const otherCar = world.seed('car', { number: '72', name: 'M4 GT4' });
+  const otherSession = world.seedSession({ carId: otherCar.id, driverMemberId: null });
+  const { device } = await renderEvent({ world });
+
+  await pressButton('Options for Practice');
+  await pressButton(/Edit session/);
+  await fillInput('Duration (min)', '45');
+  await pressButton('Save session');
+
+  const listDurations = () =>
+    [world.practice, otherSession].map(({ id }) => device.getRecord('session', id).durationMin);
+  await waitFor(() => expect(listDurations()).toEqual([45, 45]));
+});
+
+test('a delay moves the sessions that have not started', async () => {
+  await renderEvent();
+
+  await chooseMenuItem('Delay the rest of the day');
+  await pressButton('Delay by 15 min');
+
+  await expectText('in 57 min');
+  expect(screen.getByText('09:00')).toBeOnTheScreen();
+});
+
+test('a member adds a run', async () => {
+  await renderEvent({ role: 'member' });
+
+  await pressButton(/^Options for Practice · No. 27/);
+  await pressButton(/Add run/);
+  await pressControl('radio', /Luca Dorn/);
+
+  await expectText('Run 2');
+});
+
+test('a session shows which of its tasks are done', async () => {
+  const world = createScheduleWorld();
+  world.seedSheet(world.practice, {});
+  world.seed('debrief', { id: world.practice.id, sessionId: world.practice.id });
+
+  await renderEvent({ world });
+
+  expect(await findButton('Setup of Practice · No. 27: done')).toBeOnTheScreen();
+  expect(await findButton('Safety of Practice · No. 27: not done')).toBeOnTheScreen();
+  expect(await findButton('Data of Practice · No. 27: not done')).toBeOnTheScreen();
+  expect(await findButton('Debrief of Practice · No. 27: in progress')).toBeOnTheScreen();
+});
+
+test('a denied notification permission offers the phone’s settings', async () => {
+  const { device } = await renderEvent();
+  device.adapters.notifications.requestPermission = async () => false;
+
+  await chooseMenuItem(/Grid time reminders/);
+  await pressButton('15 min before');
+
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+test('a session added on a day outside the event’s dates starts on that day', async () => {
+  const world = createScheduleWorld();
+  world.seedSession({ gridTime: '2027-05-13T07:00:00.000Z' });
+  await renderEvent({ world, query: 'tab=2027-05-13' });
+
+  await pressButton('Add session');
+
+  expect(await screen.findByRole('radio', { name: 'Thu 13' })).toBeChecked();
+});
