@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, ChipTabs, MissingRecordScreen, Screen, ScrollBody } from '../../components/common';
 import { ActionItemSheet } from '../../components/debrief/ActionItemSheet';
@@ -51,12 +51,13 @@ function Debrief({ session, params, navigation }) {
   const nextCorner = step.value === 'corners' && corners[corners.indexOf(corner) + 1];
   const showStep = (value) => navigation.setParams({ step: value });
   const showCorner = useCallback(
-    (cornerNumber) => {
-      navigation.setParams({ step: 'corners', cornerNumber });
-      bodyRef.current?.scrollTo({ y: 0 });
-    },
+    (cornerNumber) => navigation.setParams({ step: 'corners', cornerNumber }),
     [navigation],
   );
+
+  useEffect(() => {
+    bodyRef.current?.scrollTo({ y: 0 });
+  }, [corner.number]);
 
   const [finishDebrief, isFinishing] = useAction(async () => {
     if (!isFinished) {
