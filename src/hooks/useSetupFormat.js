@@ -10,6 +10,6 @@ export function useSetupFormat(timezone) {
   return {
     getLabel: (path) => getPathLabel(path, teamFields),
     formatValue: (path, value, options) =>
-      formatPathValue(path, value, units, { teamFields, timezone, ...options }),
+      formatPathValue(path, value, units, { teamFields, timezone, emptyText: 'empty', ...options }),
   };
 }

@@ -31,7 +31,7 @@ test('Gearing over-rev', async ({ createOwner, openApp }) => {
   await getInput(page, 'Tire circumference').fill('1.9');
   await getInput(page, 'Rev limit').fill('6,000');
   await getButton(page, 'Done').click();
-  await page.getByText('Edit candidate A').click();
+  await getButton(page, 'Edit A').click();
   await getInput(page, 'Final drive').fill('4.0');
   await getButton(page, 'Done').click();
 

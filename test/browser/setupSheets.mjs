@@ -23,6 +23,16 @@ export async function createWeekendWithCopy(admin, sections) {
   return { ...weekend, sheet: await admin.createRecord('setupSheet', payload, session.id) };
 }
 
+/** A tab's name ends with its number of changes. */
+export function openTab(page, name) {
+  return page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+}
+
+export async function chooseMenuItem(page, name) {
+  await getButton(page, 'More actions').click();
+  await getButton(page, name).click();
+}
+
 /** Shares the open sheet, and prints the page that the browser downloads. */
 export async function downloadSheetPdf(page, path) {
   await getButton(page, 'More actions').click();

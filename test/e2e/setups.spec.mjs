@@ -86,7 +86,7 @@ test('a merge without a conflict completes by itself and says so', async ({
   await expect.poll(() => listChanges(owner)).toEqual(['fl 1.6 → 1.7', 'fr 1.6 → 1.65']);
 });
 
-test('five taps from launch change a pressure for the next session', async ({
+test('four taps from launch change a pressure for the next session', async ({
   createOwner,
   openApp,
 }) => {
@@ -116,6 +116,21 @@ test('the keyboard’s Next key moves around the car', async ({ createOwner, ope
   await getInput(page, 'Cold pressure FR').press('Enter');
 
   await expect(getInput(page, 'Cold pressure RL')).toBeFocused();
+});
+
+test('the tread inputs are 44 points wide on the smallest phone', async ({
+  createOwner,
+  openApp,
+}) => {
+  const owner = await createOwner();
+  const { sheet } = await createWeekendWithCopy(owner);
+  const page = await openApp(owner, `/sheets/${sheet.id}`, {
+    viewport: { width: 320, height: 568 },
+  });
+
+  const { width } = await getInput(page, 'Middle tread FL').boundingBox();
+
+  expect(width).toBeGreaterThanOrEqual(44);
 });
 
 test('a sheet with every field filled prints on one page', async ({ createOwner, openApp }) => {

@@ -1,82 +1,75 @@
 import { getVisibilityId } from '@outlap/domain/setup';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderApp } from '../support/renderApp';
 import {
-  BASELINE_SECTIONS,
-  createSetupWorld,
-  findButton,
-  renderSheet,
-} from '../support/setupWorld';
+  chooseMenuItem,
+  expectText,
+  fillInput,
+  pressButton,
+  pressControl,
+} from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { createSetupWorld, getInput, renderSheet } from '../support/setupWorld';
 
-const CHANGED_SECTIONS = {
-  ...BASELINE_SECTIONS,
-  chassis: { brakeBias: 56, notes: '<script>alert(1)</script>' },
-  tires: { ...BASELINE_SECTIONS.tires, hotPressure: { fl: 2.05 } },
-};
-
-async function chooseMenuItem(name, options) {
-  const app = await renderSheet({ world: createSetupWorld(CHANGED_SECTIONS), ...options });
-  fireEvent.press(screen.getByLabelText('More actions'));
-  fireEvent.press(await screen.findByText(name));
-  return app;
-}
-
-async function getSharedHtml() {
+async function getSharedHtml(valuesByPath) {
   const sharePdf = jest.fn();
-  await chooseMenuItem('Share as PDF', { adapters: { sharing: { sharePdf } } });
+  await renderSheet({ world: createSetupWorld(valuesByPath), adapters: { sharing: { sharePdf } } });
+  await chooseMenuItem('Share as PDF');
   await waitFor(() => expect(sharePdf).toHaveBeenCalled());
   return sharePdf.mock.calls[0][0].html;
 }
 
-test('marking a sheet as a baseline copies its settings without its readings', async () => {
-  const { device } = await chooseMenuItem('Mark as baseline');
-
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Lakeside dry');
-  fireEvent.press(await findButton('Create baseline'));
-
-  await screen.findByText('No. 27 · Baseline');
-  const { sections } = device.listRecords('setupSheet').find(({ name }) => name === 'Lakeside dry');
-  expect([sections.chassis.brakeBias, sections.tires.hotPressure]).toEqual([56, undefined]);
-});
-
-test('a sheet is copied to a session that has none', async () => {
-  const { device, qualifying } = await chooseMenuItem('Copy to another car or session');
-
-  fireEvent.press(await screen.findByText('No. 27 · Qualifying'));
-
-  await waitFor(() =>
-    expect(device.getRecord('setupSheet', qualifying.id)?.sections.chassis.brakeBias).toBe(56),
-  );
-});
-
 test('a comparison lists the fields that differ from the baseline', async () => {
+  await renderSheet({ world: createSetupWorld({ 'chassis.brakeBias': 56 }) });
+
   await chooseMenuItem('Compare with another sheet');
 
   expect(await screen.findByLabelText('Brake bias: from 58 to 56 %')).toBeOnTheScreen();
 });
 
 test('the PDF marks a changed value with its baseline value', async () => {
-  expect(await getSharedHtml()).toMatch(/class="changed">\s*56\s*<small>was 58/);
+  const html = await getSharedHtml({ 'chassis.brakeBias': 56 });
+
+  expect(html).toMatch(/class="changed">\s*56\s*<small>was 58/);
+});
+
+test('the PDF lists a changed time in the event’s timezone', async () => {
+  const html = await getSharedHtml({ 'scales.weighedAt': '2027-05-15T06:00:00.000Z' });
+
+  expect(html).toContain('<b>15 May, 08:00</b>');
 });
 
 test('the PDF prints notes as text', async () => {
-  expect(await getSharedHtml()).not.toContain('<script>');
+  const html = await getSharedHtml({ 'chassis.notes': '<script>alert(1)</script>' });
+
+  expect(html).toContain('&lt;script&gt;');
 });
 
-test('a unit choice changes how the sheet shows a value', async () => {
+test.each(['psi', 'US'])('the unit choice %s shows 1.6 bar as 23.2', async (choice) => {
+  await renderSheet();
+
   await chooseMenuItem('Units');
+  await pressControl('radio', choice);
 
-  fireEvent.press(await screen.findByLabelText('psi'));
+  await waitFor(() => expect(getInput('Cold pressure FL')).toHaveDisplayValue('23.2'));
+});
 
-  await waitFor(() => expect(screen.getByLabelText('Cold pressure FL')).toHaveDisplayValue('23.2'));
+test('a baseline is renamed', async () => {
+  const world = createSetupWorld();
+  await renderApp({ world, path: `sheets/${world.baseline.id}` });
+
+  await chooseMenuItem('Rename');
+  await fillInput('Name', 'Low downforce');
+  await pressButton('Save name');
+
+  await expectText('Low downforce');
 });
 
 test('a team adds a field of its own', async () => {
   const { device } = await renderApp({ world: createSetupWorld(), path: 'setup-fields' });
 
-  fireEvent.press(await findButton('Add a field'));
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Boost');
-  fireEvent.press(await findButton('Save field'));
+  await pressButton('Add a field');
+  await fillInput('Name', 'Boost');
+  await pressButton('Save field');
 
   await waitFor(() =>
     expect(device.listRecords('setupField')).toMatchObject([{ section: 'build', label: 'Boost' }]),
@@ -95,14 +88,22 @@ test('a team hides a field', async () => {
   );
 });
 
-test('a sheet shows the team’s fields and leaves out the hidden ones', async () => {
+test('a sheet shows the team’s own fields', async () => {
   const world = createSetupWorld();
-  const path = 'build.mainJet';
-  world.seed('setupFieldVisibility', { id: getVisibilityId(path), path, isHidden: true });
   world.seed('setupField', { section: 'build', label: 'Boost' });
 
   await renderSheet({ world, section: 'build' });
 
   expect(await screen.findByLabelText('Boost')).toBeOnTheScreen();
+});
+
+test('a sheet leaves out a hidden field', async () => {
+  const world = createSetupWorld();
+  const path = 'build.mainJet';
+  world.seed('setupFieldVisibility', { id: getVisibilityId(path), path, isHidden: true });
+
+  await renderSheet({ world, section: 'build' });
+
+  await screen.findByLabelText('Air restrictor');
   expect(screen.queryByLabelText('Main jet')).toBeNull();
 });

@@ -1,26 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import { getItemStatusPath, listSafetyItems, setFieldValue } from '@outlap/domain/setup';
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from './interactions';
 import { createFakeWorld, renderApp } from './renderApp';
 
-export const BASELINE_SECTIONS = {
+const BASELINE_SECTIONS = {
   build: { engineId: 'E-27' },
   chassis: { brakeBias: 58 },
   gearing: { finalDrive: 4, revLimit: 6000, tireCircumference: 1.9 },
   suspension: { camber: { fl: 3 } },
-  tires: { coldPressure: { fl: 1.6, fr: 1.6 }, targetHotPressure: { fl: 2 } },
+  tires: { compound: 'Medium', coldPressure: { fl: 1.6, fr: 1.6 }, targetHotPressure: { fl: 2 } },
   scales: { cornerWeight: { fl: 310, fr: 300, rl: 345, rr: 325 } },
 };
 
-export function passChecklist(sections) {
-  return listSafetyItems('car').reduce(
-    (current, item) => setFieldValue(current, getItemStatusPath(item), 'pass'),
-    sections,
+/** Returns BASELINE_SECTIONS with `valuesByPath` set. */
+function createSections(valuesByPath) {
+  return Object.entries(valuesByPath).reduce(
+    (sections, [path, value]) => setFieldValue(sections, path, value),
+    BASELINE_SECTIONS,
   );
 }
 
-/** A car with a baseline, a practice whose sheet holds `sections`, and a qualifying without one. */
-export function createSetupWorld(sections = BASELINE_SECTIONS) {
+export const PASSED_CHECKLIST = Object.fromEntries(
+  listSafetyItems('car').map((item) => [getItemStatusPath(item), 'pass']),
+);
+
+/** A car with a baseline, a practice whose sheet also holds `valuesByPath`, and a qualifying. */
+export function createSetupWorld(valuesByPath = {}) {
   const world = createFakeWorld();
   const { api, team, seed } = world;
   const car = seed('car', { number: '27', name: 'Cayman' });
@@ -43,16 +49,22 @@ export function createSetupWorld(sections = BASELINE_SECTIONS) {
     isBaseline: true,
     sections: BASELINE_SECTIONS,
   });
-  seed('setupSheet', {
-    id: practice.id,
-    sessionId: practice.id,
-    carId: car.id,
-    baselineId: baseline.id,
-    baselineName: baseline.name,
-    baselineSections: BASELINE_SECTIONS,
-    sections,
-  });
+  const seedSheet = (session, sheetValues = {}) =>
+    seed('setupSheet', {
+      id: session.id,
+      sessionId: session.id,
+      carId: session.carId,
+      baselineId: baseline.id,
+      baselineName: baseline.name,
+      baselineSections: BASELINE_SECTIONS,
+      sections: createSections(sheetValues),
+    });
+  seedSheet(practice, valuesByPath);
   const teammate = api.addMember(team, { role: 'admin', displayName: 'Tom Okafor' }).member;
+
+  function deleteAsTeammate(entity, entityId) {
+    team.pushOps(teammate, [{ id: randomUUID(), entity, entityId, op: 'delete', payload: {} }]);
+  }
 
   /** Saves one change to the practice's sheet on the server, as the teammate. */
   function saveTeammateChange(path, oldValue, newValue) {
@@ -61,18 +73,29 @@ export function createSetupWorld(sections = BASELINE_SECTIONS) {
     team.pushOps(teammate, [{ ...op, payload }]);
   }
 
-  return { ...world, car, practice, qualifying, baseline, saveTeammateChange };
+  /** Seeds the car's race at an event of April, with a sheet that holds `raceValues`. */
+  function seedEarlierRace(track, raceValues) {
+    const dates = { startDate: '2027-04-03', endDate: '2027-04-04' };
+    const { id: eventId } = seed('event', { ...dates, name: 'Round 1', track, timezone: 'UTC' });
+    const gridTime = '2027-04-04T12:00:00.000Z';
+    const race = { eventId, carId: car.id, type: 'race', gridTime, durationMin: 30 };
+    return seedSheet(seed('session', race), raceValues);
+  }
+
+  const records = { car, event, practice, qualifying, baseline };
+  return { ...world, ...records, seedSheet, seedEarlierRace, deleteAsTeammate, saveTeammateChange };
 }
 
-/** Renders the practice's sheet on `section`. Other options go to renderApp. */
+/** Renders the sheet of `session`, by default the practice, on `section`. Other options go to renderApp. */
 export async function renderSheet({
   world = createSetupWorld(),
+  session = world.practice,
   section = 'tires',
   ...options
 } = {}) {
-  const path = `sheets/${world.practice.id}?section=${section}`;
+  const path = `sheets/${session.id}?section=${section}`;
   const app = await renderApp({ world, path, ...options });
-  await screen.findByText('Practice setup');
+  await screen.findByText(/^\w+ setup$/);
   return app;
 }
 
@@ -83,4 +106,13 @@ export function listLoggedChanges(device) {
     .map(({ path, oldValue, newValue }) => [path, oldValue, newValue]);
 }
 
-export const findButton = (name) => screen.findByRole('button', { name });
+export const getInput = (label) => screen.getByLabelText(label);
+
+/** Syncs `device`, and renders the result. */
+export const syncDevice = (device) => act(() => device.sync());
+
+export async function saveSheet(device) {
+  const toastCount = device.adapters.toasts.length;
+  await pressButton('Save');
+  await waitFor(() => expect(device.adapters.toasts[toastCount]).toMatch(/^Saved/));
+}

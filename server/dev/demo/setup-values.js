@@ -119,17 +119,19 @@ export function createReadingsBefore(runIndex) {
     'tires.heatCycles': runIndex === 0 ? 2 : 0,
     'tires.airTemperature': 16 + 3 * runIndex,
     'tires.trackTemperature': 22 + 5 * runIndex,
-    'build.fuelStart': [55, 50, 22, 95][runIndex],
+    'build.fuelStart': [55, 50, 22, 40][runIndex],
   };
 }
 
 export function createReadingsAfter(runIndex) {
-  const addHeat = (...temperatures) => toWheels(...temperatures.map((value) => value + runIndex));
+  const offsetTemperatures = (...temperatures) =>
+    toWheels(...temperatures.map((value) => value + runIndex));
   return {
     'tires.hotPressure': toWheels(1.94, 1.93, (199 + runIndex) / 100, 1.98),
-    'tires.innerTemperature': addHeat(94, 88, 84, 83),
-    'tires.middleTemperature': addHeat(87, 83, 81, 80),
-    'tires.outerTemperature': addHeat(82, 78, 77, 75),
-    'build.fuelEnd': [21, 17, 6, 9][runIndex],
+    'tires.innerTemperature': offsetTemperatures(94, 88, 84, 83),
+    'tires.middleTemperature': offsetTemperatures(87, 83, 81, 80),
+    'tires.outerTemperature': offsetTemperatures(82, 78, 77, 75),
+    'build.fuelEnd': [35.5, 30, 10, 12.5][runIndex],
+    'safety.padThickness': toPairs(21 - runIndex, 22 - runIndex / 2),
   };
 }

@@ -46,7 +46,10 @@ async function seedSheet({ engineer, admin }, session, source, { runIndex, value
 
   async function saveValues(user, valuesByPath, offsetMin, reason = '') {
     const details = { reason, at: getTime(offsetMin) };
-    const changes = listChanges(sheet.sections, valuesByPath).map((c) => ({ ...c, ...details }));
+    const changes = listChanges(sheet.sections, valuesByPath).map((change) => ({
+      ...change,
+      ...details,
+    }));
     sheet = await user.updateRecord('setupSheet', sheet.id, { changes });
   }
 

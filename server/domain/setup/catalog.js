@@ -174,7 +174,7 @@ export const SETUP_FIELDS = [
     'Weigh-in': [
       defineField('weighedAt', 'Weighed', 'car', WEIGH_IN, { type: 'dateTime' }),
       defineField('includesDriver', 'Driver aboard', 'car', WEIGH_IN, { type: 'boolean' }),
-      defineField('driverWeight', 'Driver with equipment', 'car', defineMass([20, 160]), WEIGH_IN),
+      defineField('driverWeight', 'Driver weight', 'car', defineMass([20, 160]), WEIGH_IN, { hint: 'With equipment' }),
       defineField('fuelVolume', 'Fuel when weighed', 'car', LITERS, WEIGH_IN),
     ],
     'Ballast and targets': [

@@ -8,7 +8,6 @@ import {
 } from '../units/index.js';
 import { describePath } from './fields.js';
 
-const EMPTY_TEXT = '–';
 export const STATUS_LABELS = {
   unchecked: 'Unchecked',
   pass: 'Pass',
@@ -86,10 +85,11 @@ function appendSymbol(text, symbol) {
   return `${text}${/^(|°|\/.*)$/.test(symbol) ? '' : ' '}${symbol}`;
 }
 
-/** Formats any value of `field`. `options` are `{ hasSymbol, timezone }`. */
-export function formatFieldValue(field, value, units, { hasSymbol = true, timezone } = {}) {
+/** Formats any value of `field`. `options` are `{ hasSymbol, timezone, emptyText }`. */
+export function formatFieldValue(field, value, units, options = {}) {
+  const { hasSymbol = true, timezone, emptyText = '–' } = options;
   if (value === null) {
-    return field.type === 'status' ? STATUS_LABELS.unchecked : EMPTY_TEXT;
+    return field.type === 'status' ? STATUS_LABELS.unchecked : emptyText;
   }
   if (typeof value === 'boolean') {
     return value ? 'Yes' : 'No';

@@ -25,14 +25,14 @@ const LEVELS = { minRpm: 3000, revLimit: 6000, levelCount: 3 };
 
 /** Returns speeds that run through `waypointsKph` in steps of 1 km/h. */
 function createRamp(...waypointsKph) {
-  const legs = waypointsKph.slice(1).flatMap((end, index) => {
+  const rampSpeeds = waypointsKph.slice(1).flatMap((end, index) => {
     const start = waypointsKph[index];
     return Array.from(
       { length: Math.abs(end - start) },
       (_, step) => start + Math.sign(end - start) * step,
     );
   });
-  return [...legs, waypointsKph.at(-1)];
+  return [...rampSpeeds, waypointsKph.at(-1)];
 }
 
 /** The samples are 100 ms and 5 m apart. */
@@ -48,7 +48,7 @@ function createLap(speedKph, columns = {}, corners = []) {
   return prepareDrivenLap({ ...trace, ...columns }, corners);
 }
 
-const logRpm = (speeds, overallRatio, tireCircumferenceM = 1.9) =>
+const createRpmColumn = (speeds, overallRatio, tireCircumferenceM = 1.9) =>
   speeds.map((speedKph) => calculateRpm({ speedKph, tireCircumferenceM, overallRatio }));
 
 const createHairpinLap = (columns) =>
@@ -108,13 +108,14 @@ for (const [finalDrive, expectedRpm] of [
   });
 }
 
-test('a hairpin costs three shifts each way and leaves two gears unused', () => {
+test('a hairpin takes three shifts each way', () => {
   const result = simulateGearing(createHairpinLap(), CAR);
 
-  assert.deepEqual(
-    [result.downshiftCount, result.upshiftCount, result.unusedGearNumbers],
-    [3, 3, [1, 2]],
-  );
+  assert.deepEqual([result.downshiftCount, result.upshiftCount], [3, 3]);
+});
+
+test('the gears that a lap never selects are unused', () => {
+  assert.deepEqual(simulateGearing(createHairpinLap(), CAR).unusedGearNumbers, [1, 2]);
 });
 
 test('the logged gear decides the gear at the apex', () => {
@@ -134,7 +135,7 @@ test('without a gear channel, 5600 rpm at 120 km/h is matched to 4th', () => {
 
 test('rpm that mostly fits no gear says nothing about the driver’s gears', () => {
   const speeds = createRamp(126, 120, 140);
-  const rpm = [...logRpm(speeds.slice(0, 7), 4), ...logRpm(speeds.slice(7), 3)];
+  const rpm = [...createRpmColumn(speeds.slice(0, 7), 4), ...createRpmColumn(speeds.slice(7), 3)];
 
   assert.deepEqual(listDriverRatios(createLap(speeds, { rpm }), CAR), [null]);
 });
@@ -151,6 +152,12 @@ test('a launch-only first gear is not used in a slow corner', () => {
   const { unusedGearNumbers } = simulateGearing(lap, CAR, { isFirstGearLaunchOnly: true });
 
   assert.equal(unusedGearNumbers[0], 1);
+});
+
+test('an upshift inside a corner is mistimed', () => {
+  const lap = createLap(createRamp(130, 170), {}, [{ number: 1, startM: 50, endM: 100 }]);
+
+  assert.deepEqual(simulateGearing(lap, CAR).mistimedUpshiftIndexes, [15]);
 });
 
 test('an upshift under a second before braking is mistimed', () => {
@@ -195,7 +202,7 @@ for (const [name, value] of [
 
 test('logged rpm that is off by one factor suggests the true circumference', () => {
   const speeds = createRamp(100, 120);
-  const lap = createLap(speeds, { rpm: logRpm(speeds, 5.4, 2) });
+  const lap = createLap(speeds, { rpm: createRpmColumn(speeds, 5.4, 2) });
 
   assertRounded(inspectLoggedEngine(lap, CAR).correctedCircumferenceM, '2.00');
 });
@@ -204,7 +211,7 @@ test('logged rpm that fits no gear is a mismatch', () => {
   const speeds = createRamp(100, 120);
 
   assert.equal(
-    inspectLoggedEngine(createLap(speeds, { rpm: logRpm(speeds, 3) }), CAR).isMismatch,
+    inspectLoggedEngine(createLap(speeds, { rpm: createRpmColumn(speeds, 3) }), CAR).isMismatch,
     true,
   );
 });
@@ -213,7 +220,7 @@ test('logged rpm held at the limit at top speed is reported', () => {
   const speeds = Array(10).fill(171);
 
   assert.equal(
-    inspectLoggedEngine(createLap(speeds, { rpm: logRpm(speeds, 4) }), CAR).isOnLimiter,
+    inspectLoggedEngine(createLap(speeds, { rpm: createRpmColumn(speeds, 4) }), CAR).isOnLimiter,
     true,
   );
 });

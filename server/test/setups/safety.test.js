@@ -67,12 +67,18 @@ test('a sign-off of content that has changed since is rejected', async () => {
   assert.equal((await signOff()).error.code, 'safety_content_changed');
 });
 
-test('a pressure change neither rejects nor voids a sign-off', async () => {
-  const { owner, saveChanges, signOff } = await createCheckedSheet();
+test('a pressure change before a sign-off does not reject it', async () => {
+  const { saveChanges, signOff } = await createCheckedSheet();
   await saveChanges(createPressureChange(1.6, 1.7));
+
+  assert.equal((await signOff()).status, 'applied');
+});
+
+test('a pressure change after a sign-off does not void it', async () => {
+  const { owner, saveChanges, signOff } = await createCheckedSheet();
   await signOff();
 
-  const sheet = await saveChanges(createPressureChange(1.7, 1.8));
+  const sheet = await saveChanges(createPressureChange(1.6, 1.7));
 
   assert.equal(sheet.safetySignedBy, owner.member.id);
 });

@@ -155,17 +155,16 @@ test('deleting an event deletes its sheets', async () => {
   assert.equal(await owner.getRecord('setupSheet', sheet.id), undefined);
 });
 
-test('a field’s visibility is stored only under the ID of its path', async () => {
-  const owner = await getOwner();
-  const payload = { path: 'suspension.caster', isHidden: true };
+for (const [description, id, expectedStatus] of [
+  ['the ID of its path', getVisibilityId('suspension.caster'), 'applied'],
+  ['another ID', randomUUID(), 'rejected'],
+]) {
+  test(`a field’s visibility under ${description} is ${expectedStatus}`, async () => {
+    const owner = await getOwner();
+    const payload = { path: 'suspension.caster', isHidden: true };
 
-  const results = [
-    await owner.pushOp('create', 'setupFieldVisibility', randomUUID(), payload),
-    await owner.pushOp('create', 'setupFieldVisibility', getVisibilityId(payload.path), payload),
-  ];
+    const result = await owner.pushOp('create', 'setupFieldVisibility', id, payload);
 
-  assert.deepEqual(
-    results.map((result) => result.status),
-    ['rejected', 'applied'],
-  );
-});
+    assert.equal(result.status, expectedStatus);
+  });
+}

@@ -14,25 +14,30 @@ import { selectSheetOption } from '../setup/sheetOptions';
 
 const MAX_LATER_SESSION_COUNT = 8;
 
-/** The car's next session comes first, because this session's sheet is the record of what ran. */
-function selectTargetOptions(state, session, includesBaselines) {
+/**
+ * Lists `preferredId` first, and otherwise the car's next session, because this session's sheet is
+ * the record of what ran.
+ */
+function selectTargetOptions(state, { session, preferredId, includesBaselines }) {
   const carSessions = selectCarSessions(state, session.carId);
   const nextIndex = carSessions.findIndex(({ id }) => id === session.id) + 1;
-  return [
+  const ids = [
+    ...carSessions.filter(({ id }) => id === preferredId),
     ...carSessions.slice(nextIndex, nextIndex + MAX_LATER_SESSION_COUNT),
     session,
     ...(includesBaselines ? selectCarBaselines(state, session.carId) : []),
-  ].map(({ id }) => selectSheetOption(state, id));
+  ].map(({ id }) => id);
+  return [...new Set(ids)].map((id) => selectSheetOption(state, id));
 }
 
 /** Names the sheet and shows the changes before it writes them. Mount it only while it is open. */
-export function ApplyGearingSheet({ session, name, onClose }) {
+export function ApplyGearingSheet({ session, name, preferredId, onClose }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { showToast } = useAdapters();
-  const canManage = usePermission('baseline:write');
+  const includesBaselines = usePermission('baseline:write');
   const options = useSelector(
-    (state) => selectTargetOptions(state, session, canManage),
+    (state) => selectTargetOptions(state, { session, preferredId, includesBaselines }),
     isJsonEqual,
   );
   const [chosenId, setChosenId] = useState(null);
@@ -40,11 +45,17 @@ export function ApplyGearingSheet({ session, name, onClose }) {
   const application = { sessionId: session.id, name, targetId: target.value };
   const changes = useSelector((state) => selectGearingChanges(state, application), isJsonEqual);
 
-  const [apply, isApplying] = useAction(async () => {
+  const [applyGearing, isApplying] = useAction(async () => {
     await dispatch(applyCandidate(application));
     showToast(`Applied to ${target.label}`);
     onClose();
-    navigation.push('SetupSheet', { sheetId: target.value, section: 'gearing' });
+    const params = { sheetId: target.value, section: 'gearing' };
+    const previousRoute = navigation.getState().routes.at(-2);
+    if (previousRoute?.params?.sheetId === target.value) {
+      navigation.popTo('SetupSheet', params);
+    } else {
+      navigation.push('SetupSheet', params);
+    }
   });
 
   return (
@@ -55,10 +66,10 @@ export function ApplyGearingSheet({ session, name, onClose }) {
       footer={
         <Button
           isFlexible
-          label={`Apply to ${target.label}`}
+          label="Apply to this sheet"
           disabled={changes.length === 0}
           isLoading={isApplying}
-          onPress={apply}
+          onPress={applyGearing}
         />
       }
     >

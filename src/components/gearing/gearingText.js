@@ -28,6 +28,7 @@ export const INVALID_INPUTS = {
   },
 };
 
+/** 3.9 gives `3.90`, and 3.857 gives `3.857`. */
 export const formatRatio = (ratio) => formatDecimal(ratio, 3).replace(/0$/, '');
 
 export function formatDrive({ gearing, teeth }) {

@@ -1,9 +1,7 @@
-import { diffSections, getFieldValue, MAX_REASON_LENGTH } from '@outlap/domain/setup';
-import { Fragment, useState } from 'react';
-import { View } from 'react-native';
+import { diffSections, MAX_REASON_LENGTH } from '@outlap/domain/setup';
+import { useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { useRecord } from '../../hooks/useRecords';
-import { useSetupFormat } from '../../hooks/useSetupFormat';
 import { useShowError } from '../../hooks/useShowError';
 import { selectChangeLog, selectPreviousSheet } from '../../store/selectors/setups';
 import {
@@ -13,32 +11,13 @@ import {
   selectUnsavedChanges,
 } from '../../store/selectors/sheetDrafts';
 import { editDraftReason } from '../../store/thunks/sheetDrafts';
-import { formatCount, joinParts } from '../../utils/format';
-import { Badge, Button, ChipTabs, Divider, IconButton, Sheet, Text, TextField } from '../common';
-import { selectChangeAuthorText, selectDifferenceDetail } from './changeDetails';
-import { SetupDiffList, SetupDiffRow } from './SetupDiffList';
+import { formatCount } from '../../utils/format';
+import { Badge, Button, ChipTabs, Sheet, TextField } from '../common';
+import { selectDifferenceDetail } from './changeDetails';
+import { ChangeHistory } from './ChangeHistory';
+import { RevertButton } from './RevertButton';
+import { SetupDiffList } from './SetupDiffList';
 import { SheetEditorProvider, useSheetEditor } from './SheetEditorContext';
-
-const HISTORY_PAGE_SIZE = 40;
-const REVERT_BUTTON_STYLE = { marginRight: -10 };
-
-/** Drafts the change's old value. Saving it logs the revert as a change of its own. */
-function RevertButton({ change: { path, oldValue } }) {
-  const { isEditable, editFields } = useSheetEditor();
-  const { getLabel } = useSetupFormat();
-  return (
-    isEditable && (
-      <IconButton
-        label={`Revert ${getLabel(path)}`}
-        icon="arrow-undo-outline"
-        size={18}
-        color="primary"
-        style={REVERT_BUTTON_STYLE}
-        onPress={() => editFields([{ path, newValue: oldValue }])}
-      />
-    )
-  );
-}
 
 function Differences({ changes, emptyMessage }) {
   const { sheetId, timezone } = useSheetEditor();
@@ -62,46 +41,6 @@ function Differences({ changes, emptyMessage }) {
   );
 }
 
-function HistoryRow({ change, isRevertible }) {
-  const { timezone } = useSheetEditor();
-  const author = useSelector((state) => selectChangeAuthorText(state, change, timezone));
-  return (
-    <SetupDiffRow
-      change={change}
-      timezone={timezone}
-      detail={joinParts(author, change.reason, change.version === 0 && 'Waiting to sync')}
-      action={isRevertible && <RevertButton change={change} />}
-    />
-  );
-}
-
-function History({ changes, sections }) {
-  const [visibleCount, setVisibleCount] = useState(HISTORY_PAGE_SIZE);
-  if (changes.length === 0) {
-    return <Text color="textMuted">Nothing has been changed on this sheet yet.</Text>;
-  }
-  return (
-    <View>
-      {changes.slice(0, visibleCount).map((change, index) => (
-        <Fragment key={change.id}>
-          {index > 0 && <Divider />}
-          <HistoryRow
-            change={change}
-            isRevertible={getFieldValue(sections, change.path) === change.newValue}
-          />
-        </Fragment>
-      ))}
-      {changes.length > visibleCount && (
-        <Button
-          variant="link"
-          label="Show older changes"
-          onPress={() => setVisibleCount(visibleCount + HISTORY_PAGE_SIZE)}
-        />
-      )}
-    </View>
-  );
-}
-
 function ReasonField() {
   const dispatch = useDispatch();
   const showError = useShowError();
@@ -109,8 +48,8 @@ function ReasonField() {
   const reason = useSelector((state) => selectDraft(state, sheetId).reason);
   return (
     <TextField
-      label="Reason for the unsaved changes"
-      placeholder="Optional, such as “understeer in T3”"
+      label="Reason (optional)"
+      placeholder="Why are you changing this?"
       value={reason}
       maxLength={MAX_REASON_LENGTH}
       returnKeyType="done"
@@ -159,7 +98,7 @@ export function ChangesSheet({ onSave, onSharePdf, onClose }) {
     <Sheet
       isOpen
       title="Changes"
-      height="72%"
+      height="82%"
       onClose={onClose}
       accessory={
         <Badge
@@ -185,7 +124,7 @@ export function ChangesSheet({ onSave, onSharePdf, onClose }) {
       <SheetEditorProvider {...editor}>
         {hasDraft && <ReasonField />}
         {isHistory ? (
-          <History changes={view.changes} sections={sections} />
+          <ChangeHistory changes={view.changes} sections={sections} />
         ) : (
           <Differences changes={view.changes} emptyMessage={view.emptyMessage} />
         )}

@@ -6,7 +6,7 @@ import { joinParts } from '../../utils/format';
 import { Card, Column, Icon, Row, Text, Touchable } from '../common';
 import { selectChangeAuthorText } from './changeDetails';
 
-/** Says who set `path` to `value`, when and why. A queued change, of version 0, is the user's own. */
+/** Returns who set `path` to `value`, when and why. A queued change is the user's own. */
 function selectMergeDetail(state, { sheetId, path, value, isQueued, timezone }) {
   const change = selectChangeLog(state, sheetId).find(
     (entry) =>
@@ -60,7 +60,7 @@ export function MergeChoice({ sheetId, field, timezone, choice, onChoose }) {
       <Row isWrapping justify="space-between" gap="xs">
         <Text variant="cardTitle">{label}</Text>
         <Text variant="secondary" color="textMuted" numberOfLines={3}>
-          Before: {base === null ? 'empty' : formatValue(path, base)}
+          Before: {formatValue(path, base)}
         </Text>
       </Row>
       <Column gap="sm">

@@ -45,7 +45,10 @@ function SignOffButton({ sheetId }) {
   );
 }
 
-/** The change count, and Save. On the Safety tab, a complete checklist turns Save into Sign off. */
+/**
+ * The change count, and Save. On the Safety tab, a complete checklist adds Sign off. Save stays
+ * beside it, because one person may check the car and another sign.
+ */
 export function SheetFooter({ section, onSharePdf }) {
   const dispatch = useDispatch();
   const { showToast } = useAdapters();
@@ -65,27 +68,30 @@ export function SheetFooter({ section, onSharePdf }) {
     }
   }, [hasRestoredDraft, showToast]);
 
-  const [save, isSaving] = useAction(async () => {
+  const [saveChanges, isSaving] = useAction(async () => {
     Keyboard.dismiss();
     showToast(`Saved ${formatCount(await dispatch(saveDraft(sheetId)), 'change')}`);
   });
+  const saveProps = { isFlexible: true, label: 'Save', isLoading: isSaving, onPress: saveChanges };
 
   return (
     <>
-      <Button
-        isFlexible
-        variant="secondary"
-        icon="git-compare-outline"
-        label={changeCount > 0 ? formatCount(changeCount, 'change') : 'Changes'}
-        onPress={() => setIsChangesOpen(true)}
-      />
-      {canSignOff && <SignOffButton sheetId={sheetId} />}
-      {isEditable && !canSignOff && (
-        <Button isFlexible label="Save" disabled={!hasDraft} isLoading={isSaving} onPress={save} />
+      {canSignOff && hasDraft ? (
+        <Button {...saveProps} variant="secondary" />
+      ) : (
+        <Button
+          isFlexible
+          variant="secondary"
+          icon="git-compare-outline"
+          label={changeCount > 0 ? formatCount(changeCount, 'change') : 'Changes'}
+          onPress={() => setIsChangesOpen(true)}
+        />
       )}
+      {canSignOff && <SignOffButton sheetId={sheetId} />}
+      {isEditable && !canSignOff && <Button {...saveProps} disabled={!hasDraft} />}
       {isChangesOpen && (
         <ChangesSheet
-          onSave={save}
+          onSave={saveChanges}
           onSharePdf={onSharePdf}
           onClose={() => setIsChangesOpen(false)}
         />

@@ -6,6 +6,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useSetupFormat } from '../../hooks/useSetupFormat';
 import {
   selectHasCarChanged,
+  selectIsSignOffRejected,
   selectSafetyState,
   selectVoidingChanges,
 } from '../../store/selectors/sheetSafety';
@@ -24,9 +25,10 @@ function SyncNotice({ sheetId }) {
     (state) => selectHeldMergeFields(state, sheetId)?.filter((field) => field.isConflict).length,
   );
   const mergeNotice = useSelector((state) => selectLocalValue(state, getMergeNoticeName(sheetId)));
-  const isRefused = useSelector(
+  const isEditRejected = useSelector(
     (state) => selectRecordSyncStatus(state, 'setupSheet', sheetId) === 'rejected',
   );
+  const isSignOffRejected = useSelector((state) => selectIsSignOffRejected(state, sheetId));
   const mergeProps = {
     icon: 'git-merge-outline',
     onPress: () => navigation.navigate('SheetMerge', { sheetId }),
@@ -42,12 +44,12 @@ function SyncNotice({ sheetId }) {
       />
     );
   }
-  if (isRefused) {
+  if (isEditRejected || isSignOffRejected) {
     return (
       <Notice
         tone="danger"
-        title="An edit to this sheet was refused"
-        message="See why, then retry or discard it."
+        title={isEditRejected ? 'An edit to this sheet was refused' : 'Your sign-off was refused'}
+        message="See why, and what to do next."
         onPress={() => navigation.navigate('Sync')}
       />
     );
@@ -118,7 +120,7 @@ function VoidedNotice({ onPress }) {
   );
 }
 
-/** What the user must know before reading the values. `onOpenSafety` makes one notice a link. */
+/** The sheet's sync, car and sign-off notices. `onOpenSafety` makes the last one a link. */
 export function SheetNotices({ onOpenSafety }) {
   const { sheetId, isEditable } = useSheetEditor();
   const hasCarChanged = useSelector((state) => selectHasCarChanged(state, sheetId));

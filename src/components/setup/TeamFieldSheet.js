@@ -56,7 +56,7 @@ export function TeamFieldSheet({ section, record, onClose }) {
       onSave={saveField}
       onClose={onClose}
     >
-      <FormField control={control} name="label" label="Name" placeholder="Third spring" />
+      <FormField control={control} name="label" label="Name" placeholder="Such as Third spring" />
       {!record && (
         <>
           <FormField {...choiceProps} name="type" label="Value" options={TYPE_OPTIONS} />
@@ -72,7 +72,13 @@ export function TeamFieldSheet({ section, record, onClose }) {
       )}
       {isNumber && (
         <>
-          <FormField control={control} name="symbol" label="Unit" autoCapitalize="none" />
+          <FormField
+            control={control}
+            name="symbol"
+            label="Unit (optional)"
+            placeholder="Such as mm"
+            autoCapitalize="none"
+          />
           <FormField {...choiceProps} name="step" label="Step" options={STEP_OPTIONS} />
         </>
       )}

@@ -2,12 +2,10 @@ import { getMemberName } from '../../config/labels';
 import { selectRecord } from '../../store/selectors/records';
 import {
   selectChangeLog,
-  selectEarlierSheets,
+  selectRecentSheets,
   selectSheetTitle,
 } from '../../store/selectors/setups';
 import { formatDay, formatTime, joinParts } from '../../utils/format';
-
-const MAX_SEARCHED_SHEET_COUNT = 12;
 
 /** Returns `Rina Endo · 12:41`, with the day unless the change is from the day of its session. */
 export function selectChangeAuthorText(state, { sheetId, memberId, at }, timezone) {
@@ -18,18 +16,21 @@ export function selectChangeAuthorText(state, { sheetId, memberId, at }, timezon
   return joinParts(getMemberName(selectRecord(state, 'member', memberId)), time);
 }
 
-/** Says who set a difference's new value and why, on this sheet or on one that it descends from. */
+/** Returns a change's author, time and reason, and marks a queued one, whose `version` is 0. */
+export function selectChangeDetail(state, change, timezone) {
+  const author = selectChangeAuthorText(state, change, timezone);
+  return joinParts(author, change.reason, change.version === 0 && 'Waiting to sync');
+}
+
+/** Returns who set a difference's new value and why, on this sheet or on one that it descends from. */
 export function selectDifferenceDetail(state, sheetId, { path, newValue }, timezone) {
-  const earlierSheets = selectEarlierSheets(state, sheetId).slice(0, MAX_SEARCHED_SHEET_COUNT);
-  const change = [sheetId, ...earlierSheets.map((sheet) => sheet.id)]
+  const change = [sheetId, ...selectRecentSheets(state, sheetId).map((sheet) => sheet.id)]
     .flatMap((id) => selectChangeLog(state, id))
     .find((entry) => entry.path === path && entry.newValue === newValue);
   if (!change) {
     return undefined;
   }
-  const origin =
-    change.sheetId === sheetId
-      ? selectChangeAuthorText(state, change, timezone)
-      : `Since ${selectSheetTitle(state, change.sheetId, sheetId)}`;
-  return joinParts(origin, change.reason);
+  return change.sheetId === sheetId
+    ? selectChangeDetail(state, change, timezone)
+    : joinParts(`Since ${selectSheetTitle(state, change.sheetId, sheetId)}`, change.reason);
 }

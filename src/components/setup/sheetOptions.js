@@ -1,11 +1,13 @@
 // Options for SelectSheet and SelectField.
-import { sortSessions } from '@outlap/domain/schedule';
+import { getEndMs, sortSessions } from '@outlap/domain/schedule';
 import { createSelector } from '@reduxjs/toolkit';
 import { getSessionName } from '../../config/labels';
 import { selectRecord, selectRecords } from '../../store/selectors/records';
 import { selectSheet } from '../../store/selectors/setups';
 import { formatDay, joinParts } from '../../utils/format';
 import { formatCarLabel } from '../../utils/scheduleFormat';
+
+export const compareLabels = (a, b) => a.label.localeCompare(b.label);
 
 function createOption({ id, name, session, event, car }) {
   return {
@@ -32,31 +34,50 @@ export const selectSheetOptions = createSelector(
     (entity) => (state) => selectRecords(state, entity),
   ),
   (sheets, sessions, events, cars) => {
-    const findRecord = (records, id) => records.find((record) => record.id === id);
+    const [eventsById, carsById] = [events, cars].map(
+      (records) => new Map(records.map((record) => [record.id, record])),
+    );
     const sheetIds = new Set(sheets.map((sheet) => sheet.id));
     const baselineOptions = sheets
       .filter((sheet) => sheet.isBaseline)
-      .map(({ id, name, carId }) => createOption({ id, name, car: findRecord(cars, carId) }))
-      .sort((a, b) => a.label.localeCompare(b.label));
+      .map(({ id, name, carId }) => createOption({ id, name, car: carsById.get(carId) }))
+      .sort(compareLabels);
     const sessionOptions = sortSessions(sessions.filter(({ id }) => sheetIds.has(id)))
       .reverse()
       .map((session) =>
         createOption({
           id: session.id,
           session,
-          event: findRecord(events, session.eventId),
-          car: findRecord(cars, session.carId),
+          event: eventsById.get(session.eventId),
+          car: carsById.get(session.carId),
         }),
       );
     return [...baselineOptions, ...sessionOptions];
   },
 );
 
-/** Returns the sessions that have a car: those from `time` on, and then the earlier ones. */
-export function selectSessionOptions(state, time) {
-  const sessions = sortSessions(selectRecords(state, 'session').filter((session) => session.carId));
+/**
+ * Returns the sessions that have not ended, then the other active cars (`isCar`) for a new baseline,
+ * and then the ended sessions, latest first.
+ */
+export function selectCopyTargetOptions(state, { sheetId, nowMs, includesBaselines }) {
+  const sessions = sortSessions(
+    selectRecords(state, 'session').filter(({ id, carId }) => carId && id !== sheetId),
+  );
+  const hasEnded = (session) => getEndMs(session) < nowMs;
+  const getSessionOption = ({ id }) => selectSheetOption(state, id);
+  const carOptions = selectRecords(state, 'car')
+    .filter((car) => includesBaselines && !car.isRetired)
+    .filter((car) => car.id !== selectSheet(state, sheetId).carId)
+    .map((car) => ({
+      value: car.id,
+      label: joinParts(formatCarLabel(car), 'New baseline'),
+      subtitle: car.name,
+      isCar: true,
+    }));
   return [
-    ...sessions.filter((session) => session.gridTime >= time),
-    ...sessions.filter((session) => session.gridTime < time).reverse(),
-  ].map(({ id }) => selectSheetOption(state, id));
+    ...sessions.filter((session) => !hasEnded(session)).map(getSessionOption),
+    ...carOptions.sort(compareLabels),
+    ...sessions.filter(hasEnded).reverse().map(getSessionOption),
+  ];
 }

@@ -1,5 +1,6 @@
 import { calculateMaxFinalDrive } from '@outlap/domain/gearing';
 import { formatDecimal, formatInteger, formatQuantity } from '@outlap/domain/units';
+import { useDeferredValue } from 'react';
 import { useStore } from 'react-redux';
 import { EmptyState, ListGroup, ListRow, Notice, Row, StatTile } from '../../components/common';
 import { CandidateList } from '../../components/gearing/CandidateList';
@@ -18,7 +19,7 @@ import { selectVariantId, SHARED_VARIANT } from '../../store/selectors/gearing';
 import { editDraft } from '../../store/thunks/sheetDrafts';
 import { formatLapTime, joinParts } from '../../utils/format';
 
-function CandidateSummary({ study: { layout, drivenLap }, candidate: { result, gearing } }) {
+function CandidateSummary({ simulation: { layout, drivenLap }, candidate: { result, gearing } }) {
   const isOverRev = result.overRevRanges.length > 0;
   return (
     <>
@@ -39,7 +40,7 @@ function CandidateSummary({ study: { layout, drivenLap }, candidate: { result, g
   );
 }
 
-function InputRows({ study: { lap, topSpeedLap, drivenLap }, candidate, onOpenPanel }) {
+function InputRows({ simulation: { lap, topSpeedLap, drivenLap }, candidate, onOpenPanel }) {
   const units = useUnits();
   const { gearRatios, revLimit, tireCircumferenceM } = candidate.gearing;
   const drive = formatDrive(candidate);
@@ -47,7 +48,7 @@ function InputRows({ study: { lap, topSpeedLap, drivenLap }, candidate, onOpenPa
     <ListGroup>
       <ListRow
         icon="cog-outline"
-        title={`Edit candidate ${candidate.name}`}
+        title={`Ratios of ${candidate.name}`}
         subtitle={joinParts(
           drive && `Drive ${drive}`,
           gearRatios.length > 1
@@ -81,9 +82,17 @@ function InputRows({ study: { lap, topSpeedLap, drivenLap }, candidate, onOpenPa
 }
 
 /** The screen's body once the lap has loaded. `onOpenPanel` takes `candidate`, `shared` or `lap`. */
-export function GearingResults({ sessionId, study, candidate, onSelectCandidate, onOpenPanel }) {
+export function GearingResults({
+  sessionId,
+  simulation,
+  candidate,
+  onSelectCandidate,
+  onOpenPanel,
+}) {
   const store = useStore();
-  const { drivenLap, fittedGearing, candidates } = study;
+  const { drivenLap, fittedGearing, candidates } = simulation;
+  // The map is shown first, and the parts below the first screen follow in the background.
+  const hasDetails = useDeferredValue(true, false);
   const invalidInput = INVALID_INPUTS[candidate.invalidInput];
   const simulatedCandidates = candidates.filter(({ result }) => result);
   // Rounding down keeps the stated final drive within the limit.
@@ -105,7 +114,7 @@ export function GearingResults({ sessionId, study, candidate, onSelectCandidate,
           action={{ label: 'Enter the values', onPress: () => onOpenPanel(invalidInput.panel) }}
         />
       ) : (
-        <CandidateSummary study={study} candidate={candidate} />
+        <CandidateSummary simulation={simulation} candidate={candidate} />
       )}
       <CandidateList
         candidates={candidates}
@@ -118,15 +127,15 @@ export function GearingResults({ sessionId, study, candidate, onSelectCandidate,
           message={`With these gears, a final drive up to ${formatDecimal(maxFinalDrive, 2)} stays within the limit. Aim 1 to 3 % under it, for a tow.`}
         />
       )}
-      {fittedGearing && (
+      {hasDetails && fittedGearing && (
         <EngineNotices
           drivenLap={drivenLap}
           fittedGearing={fittedGearing}
           onCorrectCircumference={correctCircumference}
         />
       )}
-      <InputRows study={study} candidate={candidate} onOpenPanel={onOpenPanel} />
-      {simulatedCandidates.length > 0 && (
+      <InputRows simulation={simulation} candidate={candidate} onOpenPanel={onOpenPanel} />
+      {hasDetails && simulatedCandidates.length > 0 && (
         <CandidateTable candidates={simulatedCandidates} selectedName={candidate.name} />
       )}
     </>

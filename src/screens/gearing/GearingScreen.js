@@ -2,7 +2,7 @@ import { CANDIDATE_NAMES } from '@outlap/domain/gearing';
 import { formatInteger, formatQuantity } from '@outlap/domain/units';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
   ChipTabs,
@@ -15,25 +15,30 @@ import {
   SkeletonCards,
 } from '../../components/common';
 import { ApplyGearingSheet } from '../../components/gearing/ApplyGearingSheet';
-import { CandidateSheet, SharedInputsSheet } from '../../components/gearing/GearingInputSheet';
+import { CandidateSheet, SharedInputsSheet } from '../../components/gearing/GearingInputSheets';
 import { formatDrive } from '../../components/gearing/gearingText';
 import { TelemetryStatus } from '../../components/telemetry/TelemetryStatus';
 import { getSessionName } from '../../config/labels';
 import { useAction } from '../../hooks/useAction';
+import { useAddLoggerFiles } from '../../hooks/useAddLoggerFiles';
 import { useRecord } from '../../hooks/useRecords';
 import { useUnits } from '../../hooks/useUnits';
+import { selectGearingSource } from '../../store/selectors/gearing';
+import { selectSheetTitle } from '../../store/selectors/setups';
 import { addCandidate } from '../../store/thunks/gearing';
 import { formatLapTime, joinParts } from '../../utils/format';
 import { GearingResults } from './GearingResults';
-import { useGearingStudy } from './useGearingStudy';
+import { useGearingSimulation } from './useGearingSimulation';
 
 const ADD_TAB = { value: 'add', label: 'Add', icon: 'add' };
 
-function MissingTrace({ sessionId, study: { lap, error, reload } }) {
+function NoLapsState({ sessionId }) {
   const navigation = useNavigation();
-  if (lap) {
-    return error ? <ErrorState error={error} onRetry={reload} /> : <SkeletonCards />;
-  }
+  const [addFiles, isAdding] = useAddLoggerFiles(sessionId);
+  const source = useSelector((state) => selectGearingSource(state, sessionId));
+  const sourceName = useSelector(
+    (state) => source && selectSheetTitle(state, source.id, sessionId),
+  );
   return (
     <>
       <TelemetryStatus sessionId={sessionId} />
@@ -41,16 +46,27 @@ function MissingTrace({ sessionId, study: { lap, error, reload } }) {
         icon="speedometer-outline"
         title="No laps to gear for yet"
         message="Add this session’s logger file to see where each set of ratios would over-rev."
-        action={{
-          label: 'Upload data',
-          onPress: () => navigation.navigate('TelemetryUpload', { sessionId }),
-        }}
+        action={{ label: 'Add logger file', isLoading: isAdding, onPress: addFiles }}
       />
+      {source && (
+        <Button
+          variant="tinted"
+          label={`Use the laps of ${sourceName}`}
+          onPress={() => navigation.setParams({ sessionId: source.id, targetId: sessionId })}
+        />
+      )}
     </>
   );
 }
 
-function LapPicker({ study: { laps, lap }, onChange, onClose }) {
+function MissingTrace({ sessionId, simulation: { lap, error, reload } }) {
+  if (!lap) {
+    return <NoLapsState sessionId={sessionId} />;
+  }
+  return error ? <ErrorState error={error} onRetry={reload} /> : <SkeletonCards />;
+}
+
+function LapPicker({ simulation: { laps, lap }, onChange, onClose }) {
   const units = useUnits();
   const options = laps.map(({ id, number, timeMs, maxSpeedKph }) => ({
     value: id,
@@ -69,13 +85,13 @@ function LapPicker({ study: { laps, lap }, onChange, onClose }) {
   );
 }
 
-function GearingOptimizer({ session }) {
+function GearingOptimizer({ session, targetId }) {
   const dispatch = useDispatch();
   const [lapId, setLapId] = useState(null);
   const [selectedName, setSelectedName] = useState(null);
   const [panel, setPanel] = useState(null);
-  const study = useGearingStudy(session.id, lapId);
-  const { lap, drivenLap, candidates } = study;
+  const simulation = useGearingSimulation(session.id, lapId);
+  const { lap, drivenLap, candidates } = simulation;
   const candidate = candidates.find(({ name }) => name === selectedName) ?? candidates[0];
   const { revLimit } = candidate.gearing;
   const panelProps = { session, onClose: () => setPanel(null) };
@@ -105,14 +121,22 @@ function GearingOptimizer({ session }) {
       )}
       toolbar={drivenLap && <ChipTabs options={tabs} value={candidate.name} onChange={selectTab} />}
       footer={
-        drivenLap &&
-        session.carId && (
-          <Button
-            isFlexible
-            label={`Apply ${candidate.name} to a setup sheet`}
-            disabled={!candidate.result}
-            onPress={() => setPanel('apply')}
-          />
+        drivenLap && (
+          <>
+            <Button
+              isFlexible
+              variant="secondary"
+              icon="pencil"
+              label={`Edit ${candidate.name}`}
+              onPress={() => setPanel('candidate')}
+            />
+            <Button
+              isFlexible
+              label={`Apply ${candidate.name}`}
+              disabled={!candidate.result || !session.carId}
+              onPress={() => setPanel('apply')}
+            />
+          </>
         )
       }
     >
@@ -120,31 +144,34 @@ function GearingOptimizer({ session }) {
         {drivenLap ? (
           <GearingResults
             sessionId={session.id}
-            study={study}
+            simulation={simulation}
             candidate={candidate}
             onSelectCandidate={setSelectedName}
             onOpenPanel={setPanel}
           />
         ) : (
-          <MissingTrace sessionId={session.id} study={study} />
+          <MissingTrace sessionId={session.id} simulation={simulation} />
         )}
       </ScrollBody>
       {panel === 'candidate' && (
         <CandidateSheet {...panelProps} candidate={candidate} isRemovable={candidates.length > 1} />
       )}
       {panel === 'shared' && <SharedInputsSheet {...panelProps} />}
-      {panel === 'apply' && <ApplyGearingSheet {...panelProps} name={candidate.name} />}
+      {panel === 'apply' && (
+        <ApplyGearingSheet {...panelProps} name={candidate.name} preferredId={targetId} />
+      )}
       {panel === 'lap' && lap && (
-        <LapPicker study={study} onChange={setLapId} onClose={panelProps.onClose} />
+        <LapPicker simulation={simulation} onChange={setLapId} onClose={panelProps.onClose} />
       )}
     </Screen>
   );
 }
 
+/** `targetId` names the session whose sheet Apply proposes. */
 export function GearingScreen({ route }) {
   const session = useRecord('session', route.params.sessionId);
   return session ? (
-    <GearingOptimizer key={session.id} session={session} />
+    <GearingOptimizer key={session.id} session={session} targetId={route.params.targetId} />
   ) : (
     <MissingRecordScreen title="Gearing" noun="session" />
   );

@@ -12,12 +12,13 @@ import {
   ScrollBody,
   SelectField,
 } from '../../components/common';
-import { selectSheetOptions } from '../../components/setup/sheetOptions';
+import { compareLabels, selectSheetOptions } from '../../components/setup/sheetOptions';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecord, useRecords } from '../../hooks/useRecords';
 import { createBaseline } from '../../store/thunks/sheets';
 import { joinParts } from '../../utils/format';
+import { formatCarLabel } from '../../utils/scheduleFormat';
 
 const resolver = zodResolver(
   z.object({ name: baselineNameSchema, carId: idSchema, sourceId: idSchema.nullable() }),
@@ -29,12 +30,16 @@ export function NewBaselineScreen({ route, navigation }) {
   const dispatch = useDispatch();
   const cars = useRecords('car');
   const sheetOptions = useSelector(selectSheetOptions);
+  const source = useRecord('setupSheet', sourceId);
+  const sourceEvent = useRecord('event', useRecord('session', sourceId)?.eventId);
+  // A session's setup is named after its track, and another car's baseline keeps its name.
+  const name = sourceEvent?.track ?? (source && source.carId !== carId ? source.name : '');
   const { control, handleSubmit, formState } = useForm({
     resolver,
-    defaultValues: { name: '', carId, sourceId },
+    defaultValues: { name, carId, sourceId },
   });
   const allowLeaving = useLeaveGuard(formState.isDirty);
-  const [create, isCreating] = useAction(async (values) => {
+  const [saveBaseline, isCreating] = useAction(async (values) => {
     const sheetId = await dispatch(createBaseline(values));
     allowLeaving();
     navigation.replace('SetupSheet', { sheetId });
@@ -45,8 +50,8 @@ export function NewBaselineScreen({ route, navigation }) {
   }
   const carOptions = cars
     .filter((car) => !car.isRetired || car.id === carId)
-    .map((car) => ({ value: car.id, label: joinParts(`No. ${car.number}`, car.name) }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .map((car) => ({ value: car.id, label: joinParts(formatCarLabel(car), car.name) }))
+    .sort(compareLabels);
 
   return (
     <Screen
@@ -56,12 +61,17 @@ export function NewBaselineScreen({ route, navigation }) {
           isFlexible
           label="Create baseline"
           isLoading={isCreating}
-          onPress={handleSubmit(create)}
+          onPress={handleSubmit(saveBaseline)}
         />
       }
     >
       <ScrollBody gap="lg">
-        <FormField control={control} name="name" label="Name" placeholder="Dry, high downforce" />
+        <FormField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Such as Dry or Low downforce"
+        />
         <FormField
           control={control}
           name="carId"

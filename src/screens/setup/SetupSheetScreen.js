@@ -1,10 +1,16 @@
-import { SECTION_NAMES } from '@outlap/domain/setup';
+import { baselineNameSchema, SECTION_NAMES } from '@outlap/domain/setup';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { MissingRecordScreen, Screen, ScrollBody, Sheet } from '../../components/common';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  MissingRecordScreen,
+  RenameSheet,
+  Screen,
+  ScrollBody,
+  Sheet,
+} from '../../components/common';
 import { CopySheetPicker } from '../../components/setup/CopySheetPicker';
 import { OpenJobsNotice } from '../../components/setup/OpenJobsNotice';
-import { RenameBaselineSheet } from '../../components/setup/RenameBaselineSheet';
+import { SectionLink } from '../../components/setup/SectionLink';
 import { SafetyChecklist } from '../../components/setup/sections/SafetyChecklist';
 import { SafetyStatus } from '../../components/setup/sections/SafetyStatus';
 import { SectionFields } from '../../components/setup/sections/SectionFields';
@@ -16,7 +22,9 @@ import { UnitSettings } from '../../components/setup/UnitSettings';
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { selectSheetName } from '../../store/selectors/setups';
+import { updateRecord } from '../../store/thunks/edits';
 import { joinParts } from '../../utils/format';
+import { formatCarLabel } from '../../utils/scheduleFormat';
 import { StartSheetScreen } from './StartSheetScreen';
 import { useSheetActions } from './useSheetActions';
 
@@ -24,6 +32,7 @@ import { useSheetActions } from './useSheetActions';
 const DEFAULT_SECTION = 'tires';
 
 function SheetEditor({ sheet, session, section, onSelectSection }) {
+  const dispatch = useDispatch();
   const car = useRecord('car', sheet.carId);
   const event = useRecord('event', session?.eventId);
   const name = useSelector((state) => selectSheetName(state, sheet.id));
@@ -31,7 +40,7 @@ function SheetEditor({ sheet, session, section, onSelectSection }) {
   const [panel, setPanel] = useState(null);
   const title = session ? `${name} setup` : name;
   const origin = sheet.isBaseline ? 'Baseline' : sheet.baselineName && `from ${sheet.baselineName}`;
-  const { openMenu, sharePdf } = useSheetActions(sheet, title, setPanel);
+  const { openMenu, openGearing, sharePdf } = useSheetActions(sheet, title, setPanel);
   const closePanel = () => setPanel(null);
   const isSafety = section === 'safety';
 
@@ -44,7 +53,7 @@ function SheetEditor({ sheet, session, section, onSelectSection }) {
     >
       <Screen
         title={title}
-        subtitle={joinParts(car && `No. ${car.number}`, origin)}
+        subtitle={joinParts(formatCarLabel(car), origin)}
         onOpenMenu={openMenu}
         toolbar={<SectionTabs sheetId={sheet.id} section={section} onChange={onSelectSection} />}
         footer={<SheetFooter section={section} onSharePdf={sharePdf} />}
@@ -54,11 +63,21 @@ function SheetEditor({ sheet, session, section, onSelectSection }) {
           {session && <OpenJobsNotice sessionId={session.id} />}
           {session && isSafety && <SafetyStatus />}
           {session && isSafety && <SafetyChecklist />}
+          <SectionLink section={section} car={car} onOpenGearing={session && openGearing} />
           <SectionFields section={section} hasReadings={!sheet.isBaseline} />
         </ScrollBody>
       </Screen>
       {panel === 'copy' && <CopySheetPicker sheetId={sheet.id} onClose={closePanel} />}
-      {panel === 'rename' && <RenameBaselineSheet sheet={sheet} onClose={closePanel} />}
+      {panel === 'rename' && (
+        <RenameSheet
+          title="Rename baseline"
+          label="Name"
+          initialName={sheet.name}
+          schema={baselineNameSchema}
+          onSave={(newName) => dispatch(updateRecord('setupSheet', sheet.id, { name: newName }))}
+          onClose={closePanel}
+        />
+      )}
       <Sheet title="Units" isOpen={panel === 'units'} onClose={closePanel}>
         <UnitSettings />
       </Sheet>

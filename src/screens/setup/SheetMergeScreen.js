@@ -64,14 +64,14 @@ function HeldMerge({ fields, notice, subtitle, ...sheetProps }) {
   const dispatch = useDispatch();
   const { showToast } = useAdapters();
   const dismissNotice = useDismissNotice(sheetProps.sheetId);
-  // A choice holds the teammate's value that it was made against, and lapses when that changes.
+  // A choice holds the teammate's value that it was made against, and is reset when that changes.
   const [decisions, setDecisions] = useState({});
   const conflicts = fields.filter((field) => field.isConflict);
   const getChoice = ({ path, theirs }) =>
     decisions[path]?.theirs === theirs ? decisions[path].choice : undefined;
-  const openCount = conflicts.filter((field) => !getChoice(field)).length;
+  const unresolvedCount = conflicts.filter((field) => !getChoice(field)).length;
 
-  const [merge, isMerging] = useAction(async () => {
+  const [mergeChanges, isMerging] = useAction(async () => {
     const choices = Object.fromEntries(conflicts.map((field) => [field.path, getChoice(field)]));
     await dispatch(resolveSheetMerge(sheetProps.sheetId, choices));
     showToast('Changes merged');
@@ -86,10 +86,10 @@ function HeldMerge({ fields, notice, subtitle, ...sheetProps }) {
       footer={
         <Button
           isFlexible
-          label={openCount > 0 ? `Choose ${openCount} more` : 'Merge'}
-          disabled={openCount > 0}
+          label={unresolvedCount > 0 ? `Choose ${unresolvedCount} more` : 'Merge'}
+          disabled={unresolvedCount > 0}
           isLoading={isMerging}
-          onPress={merge}
+          onPress={mergeChanges}
         />
       }
     >
@@ -126,12 +126,12 @@ function HeldMerge({ fields, notice, subtitle, ...sheetProps }) {
 }
 
 function CompletedMerge({ notice, subtitle, ...sheetProps }) {
-  const [dismiss] = useAction(useDismissNotice(sheetProps.sheetId));
+  const [dismissNotice] = useAction(useDismissNotice(sheetProps.sheetId));
   return (
     <Screen
       title="Merged changes"
       subtitle={subtitle}
-      footer={<Button isFlexible label="Got it" onPress={dismiss} />}
+      footer={<Button isFlexible label="Got it" onPress={dismissNotice} />}
     >
       <ScrollBody>
         <Notice

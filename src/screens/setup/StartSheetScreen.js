@@ -11,57 +11,16 @@ import {
   ScrollBody,
   SectionLabel,
 } from '../../components/common';
-import { selectSheetOption } from '../../components/setup/sheetOptions';
+import { selectSourceGroups } from '../../components/setup/sheetSources';
 import { getSessionName } from '../../config/labels';
 import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useRecords';
-import { selectRecords } from '../../store/selectors/records';
-import {
-  selectCarBaselines,
-  selectPreviousSheet,
-  selectSheetName,
-} from '../../store/selectors/setups';
 import { startSheet } from '../../store/thunks/sheets';
 import { isJsonEqual } from '../../utils/equality';
-import { formatDay, joinParts } from '../../utils/format';
+import { joinParts } from '../../utils/format';
+import { formatCarLabel } from '../../utils/scheduleFormat';
 
-const EMPTY_OPTION = {
-  value: null,
-  label: 'Empty sheet',
-  subtitle: 'Fill in every value yourself',
-};
-
-/** Returns the sources by group. The first option is the one that a crew normally starts from. */
-function selectSourceGroups(state, session) {
-  const previousSheet = selectPreviousSheet(state, session.id);
-  const baselineOptions = selectCarBaselines(state, session.carId).map(({ id, updatedAt }) => ({
-    value: id,
-    label: selectSheetName(state, id),
-    subtitle: `Updated ${formatDay(updatedAt)}`,
-  }));
-  const otherCarOptions = selectRecords(state, 'setupSheet')
-    .filter((sheet) => sheet.isBaseline && sheet.carId !== session.carId)
-    .map(({ id }) => selectSheetOption(state, id))
-    .sort((a, b) => a.label.localeCompare(b.label));
-
-  return [
-    {
-      label: 'This car’s last session',
-      options: previousSheet
-        ? [
-            {
-              ...selectSheetOption(state, previousSheet.id),
-              label: selectSheetName(state, previousSheet.id),
-            },
-          ]
-        : [],
-    },
-    { label: 'This car’s baselines', options: baselineOptions },
-    { label: 'Other starting points', options: [EMPTY_OPTION, ...otherCarOptions] },
-  ].filter((group) => group.options.length > 0);
-}
-
-/** Stands in for the sheet of a session that has none yet. */
+/** Shown for a session that has no sheet yet. */
 export function StartSheetScreen({ session }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -70,7 +29,7 @@ export function StartSheetScreen({ session }) {
   const [chosenId, setChosenId] = useState(undefined);
   const options = groups.flatMap((group) => group.options);
   const sourceId = (options.find((option) => option.value === chosenId) ?? options[0]).value;
-  const [start, isStarting] = useAction(() => dispatch(startSheet(session, sourceId)));
+  const [createSheet, isStarting] = useAction(() => dispatch(startSheet(session, sourceId)));
   const title = `${getSessionName(session)} setup`;
 
   if (!car) {
@@ -95,8 +54,10 @@ export function StartSheetScreen({ session }) {
   return (
     <Screen
       title={title}
-      subtitle={joinParts(`No. ${car.number}`, car.name)}
-      footer={<Button isFlexible label="Start sheet" isLoading={isStarting} onPress={start} />}
+      subtitle={joinParts(formatCarLabel(car), car.name)}
+      footer={
+        <Button isFlexible label="Start sheet" isLoading={isStarting} onPress={createSheet} />
+      }
     >
       <ScrollBody isRefreshable>
         <Notice

@@ -6,12 +6,13 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { usePermission } from '../../hooks/useMember';
 import { useTeamLogo } from '../../hooks/useTeamLogo';
 import { createSheetPdf } from '../../services/setup/sheetPdf';
+import { selectGearingSource } from '../../store/selectors/gearing';
 import { selectHasDraft } from '../../store/selectors/sheetDrafts';
-import { selectSheetPrintout } from '../../store/selectors/sheetPrintout';
+import { selectSheetPdfData } from '../../store/selectors/sheetPdfData';
 import { deleteRecord } from '../../store/thunks/edits';
 import { discardDraft, saveDraft } from '../../store/thunks/sheetDrafts';
 
-/** Returns the sheet's menu and its PDF action. `openPanel` takes `copy`, `rename` or `units`. */
+/** Returns the sheet's menu and two of its actions. `openPanel` takes `copy`, `rename` or `units`. */
 export function useSheetActions(sheet, title, openPanel) {
   const store = useStore();
   const navigation = useNavigation();
@@ -39,10 +40,21 @@ export function useSheetActions(sheet, title, openPanel) {
 
   const sharePdf = () =>
     runOnSavedSheet(() =>
-      sharing.sharePdf(createSheetPdf(selectSheetPrintout(store.getState(), sheetId), logoUri)),
+      sharing.sharePdf(createSheetPdf(selectSheetPdfData(store.getState(), sheetId), logoUri)),
     );
   const openWithSavedSheet = (routeName, params) => () =>
     runOnSavedSheet(() => navigation.navigate(routeName, params));
+
+  /** Before the session has laps, the optimizer uses an earlier run and applies to this sheet. */
+  const openGearing = () =>
+    runOnSavedSheet(() => {
+      const source = selectGearingSource(store.getState(), sessionId);
+      const isEarlierRun = source && source.id !== sessionId;
+      navigation.navigate(
+        'Gearing',
+        isEarlierRun ? { sessionId: source.id, targetId: sessionId } : { sessionId },
+      );
+    });
 
   const [deleteBaseline] = useAction(async () => {
     const isConfirmed = await askConfirmation({
@@ -78,7 +90,7 @@ export function useSheetActions(sheet, title, openPanel) {
     sessionId && {
       label: 'Gearing optimizer',
       icon: 'speedometer-outline',
-      onPress: openWithSavedSheet('Gearing', { sessionId }),
+      onPress: openGearing,
     },
     { label: 'Units', icon: 'swap-horizontal', onPress: () => openPanel('units') },
     canManage && {
@@ -97,5 +109,5 @@ export function useSheetActions(sheet, title, openPanel) {
       },
   ];
 
-  return { sharePdf, openMenu: () => showMenu(title, menuItems) };
+  return { sharePdf, openGearing, openMenu: () => showMenu(title, menuItems) };
 }

@@ -1,17 +1,24 @@
 // Each candidate is a variant (see sheetDrafts.js) of the sheet that the session ran with. One more
 // variant holds the inputs that all candidates share.
 import { findInvalidGearingInput } from '@outlap/domain/gearing';
-import { getFieldValue, getGearing, SETUP_FIELDS } from '@outlap/domain/setup';
+import { getFieldValue, getGearing, getSprocketTeeth, SETUP_FIELDS } from '@outlap/domain/setup';
+import { selectSessionLaps } from './laps';
 import { selectRecord } from './records';
-import { selectLatestCarSheet, selectSheet } from './setups';
+import { selectCarSessions, selectIsSameTrack, selectLatestCarSheet, selectSheet } from './setups';
 import { selectNewSheet } from './sheetCopies';
-import { createVariantId, selectFieldValue, selectSavedSections } from './sheetDrafts';
+import {
+  createVariantId,
+  selectFieldValue,
+  selectSavedSections,
+  selectUnsavedChanges,
+} from './sheetDrafts';
 
 export const SHARED_VARIANT = 'shared';
 
 const listFields = (pattern) => SETUP_FIELDS.filter((field) => pattern.test(field.path));
 export const SHARED_FIELDS = listFields(/^gearing\.(revLimit|shiftRpm|tireCircumference)$/);
 export const CANDIDATE_FIELDS = listFields(/^gearing\.(final|primary|gearCount|ratios|\w+Teeth)/);
+const SHARED_PATHS = SHARED_FIELDS.map((field) => field.path);
 
 const DEFAULT_SETTINGS = { names: ['A'], isFirstGearLaunchOnly: false };
 
@@ -36,36 +43,46 @@ export function selectCandidateValues(state, sessionId, name) {
   }));
 }
 
-/**
- * Returns `{ candidates: [{ name, gearing, teeth, invalidInput }], fittedGearing }` as a new object.
- * `fittedGearing` is null unless the session's own sheet says what was on the car.
- */
-export function selectGearingInputs(state, sessionId) {
+/** Returns a `getValue(path)` that reads the shared fields from the shared variant. */
+function createSharedReader(state, sessionId, getOtherValue) {
   const sharedId = selectVariantId(state, sessionId, SHARED_VARIANT);
-  const addSharedValues = (getValue) => (path) =>
-    SHARED_FIELDS.some((field) => field.path === path)
-      ? selectFieldValue(state, sharedId, path)
-      : getValue(path);
+  return (path) =>
+    SHARED_PATHS.includes(path) ? selectFieldValue(state, sharedId, path) : getOtherValue(path);
+}
 
-  const candidates = selectGearingSettings(state, sessionId).names.map((name) => {
+/** Returns `{ name, gearing, teeth, invalidInput }` for each candidate, as a new array. */
+export function selectCandidates(state, sessionId) {
+  return selectGearingSettings(state, sessionId).names.map((name) => {
     const variantId = selectVariantId(state, sessionId, name);
-    const getValue = addSharedValues((path) => selectFieldValue(state, variantId, path));
+    const getValue = createSharedReader(state, sessionId, (path) =>
+      selectFieldValue(state, variantId, path),
+    );
     const gearing = getGearing(getValue);
-    const teeth = [getValue('gearing.driveTeeth'), getValue('gearing.drivenTeeth')];
-    return {
-      name,
-      gearing,
-      teeth: teeth.every((count) => count > 0) ? teeth : null,
-      invalidInput: findInvalidGearingInput(gearing),
-    };
+    const teeth = getSprocketTeeth(getValue);
+    return { name, gearing, teeth, invalidInput: findInvalidGearingInput(gearing) };
   });
+}
 
+/** Returns the gearing of the session's own sheet as a new object, or null when it is incomplete. */
+export function selectFittedGearing(state, sessionId) {
   const sections = selectSavedSections(state, sessionId);
-  const fittedGearing = getGearing(addSharedValues((path) => getFieldValue(sections, path)));
-  return {
-    candidates,
-    fittedGearing: findInvalidGearingInput(fittedGearing) ? null : fittedGearing,
-  };
+  const gearing = getGearing(
+    createSharedReader(state, sessionId, (path) => getFieldValue(sections, path)),
+  );
+  return findInvalidGearingInput(gearing) ? null : gearing;
+}
+
+/** Returns the car's latest session at this track, up to `sessionId`, that has a lap trace. */
+export function selectGearingSource(state, sessionId) {
+  const sessions = selectCarSessions(state, selectRecord(state, 'session', sessionId)?.carId);
+  return sessions
+    .slice(0, sessions.findIndex(({ id }) => id === sessionId) + 1)
+    .reverse()
+    .find(
+      ({ id }) =>
+        selectIsSameTrack(state, id, sessionId) &&
+        selectSessionLaps(state, id).some((lap) => lap.traceKey),
+    );
 }
 
 /** Returns the target's sheet, or the payload that starts it from the car's latest sheet. */
@@ -77,10 +94,17 @@ export function selectTargetSheet(state, targetId) {
   );
 }
 
-/** Returns the changes that applying the candidate `name` makes to the sheet `targetId`. */
+/**
+ * Returns the changes that applying the candidate `name` makes to the sheet `targetId`. They include
+ * the shared inputs that the user edited, because the candidate's rating depends on them.
+ */
 export function selectGearingChanges(state, { sessionId, name, targetId }) {
   const sections = selectTargetSheet(state, targetId)?.sections ?? {};
-  return selectCandidateValues(state, sessionId, name)
-    .map((value) => ({ ...value, oldValue: getFieldValue(sections, value.path) }))
+  const sharedId = selectVariantId(state, sessionId, SHARED_VARIANT);
+  return [
+    ...selectCandidateValues(state, sessionId, name),
+    ...selectUnsavedChanges(state, sharedId),
+  ]
+    .map(({ path, newValue }) => ({ path, oldValue: getFieldValue(sections, path), newValue }))
     .filter(({ oldValue, newValue }) => oldValue !== newValue);
 }

@@ -87,6 +87,14 @@ export function selectLatestCarSheet(state, session) {
   return selectPreviousSheet(state, session.id) ?? selectCarBaselines(state, session.carId)[0];
 }
 
+/** Returns whether the events of two sessions have the same track name, ignoring case. */
+export function selectIsSameTrack(state, sessionId, otherSessionId) {
+  const [track, otherTrack] = [sessionId, otherSessionId].map((id) =>
+    selectRecord(state, 'event', selectRecord(state, 'session', id)?.eventId)?.track.toLowerCase(),
+  );
+  return track === otherTrack;
+}
+
 /** Returns a baseline's name, or the name of the sheet's session. */
 export function selectSheetName(state, sheetId) {
   const session = selectRecord(state, 'session', sheetId);

@@ -1,9 +1,9 @@
 import { calculateIdealFinalDrive, CANDIDATE_NAMES } from '@outlap/domain/gearing';
 import {
   getGearingSettingsName,
+  selectCandidates,
   selectCandidateValues,
   selectGearingChanges,
-  selectGearingInputs,
   selectGearingSettings,
   selectTargetSheet,
   selectVariantId,
@@ -30,7 +30,7 @@ function proposeDrive({ gearing, teeth }, candidates, topSpeedKph) {
   const [path, idealValue, step] = teeth
     ? ['gearing.drivenTeeth', Math.round(idealFinalDrive * teeth[0]), 1]
     : ['gearing.finalDrive', idealFinalDrive, FINAL_DRIVE_STEP];
-  const listedValues = candidates.map((listed) => listed.teeth?.[1] ?? listed.gearing.finalDrive);
+  const listedValues = candidates.map((other) => other.teeth?.[1] ?? other.gearing.finalDrive);
   const newValue = CANDIDATE_NAMES.map((_name, index) =>
     Number((idealValue + index * step).toFixed(2)),
   ).find((value) => !listedValues.includes(value));
@@ -42,7 +42,7 @@ export const addCandidate = createSessionThunk(
   async (scope, sessionId, sourceName, topSpeedKph) => {
     const state = scope.getState();
     const { names } = selectGearingSettings(state, sessionId);
-    const { candidates } = selectGearingInputs(state, sessionId);
+    const candidates = selectCandidates(state, sessionId);
     const source = candidates.find((candidate) => candidate.name === sourceName);
     const name = CANDIDATE_NAMES.find((candidateName) => !names.includes(candidateName));
     const canPropose = !source.invalidInput && topSpeedKph > 0;
@@ -59,7 +59,7 @@ export const addCandidate = createSessionThunk(
 export const removeCandidate = createSessionThunk(
   async ({ dispatch, getState }, sessionId, name) => {
     const names = selectGearingSettings(getState(), sessionId).names.filter(
-      (kept) => kept !== name,
+      (otherName) => otherName !== name,
     );
     await dispatch(saveGearingSettings(sessionId, { names }));
     await dispatch(discardDraft(selectVariantId(getState(), sessionId, name)));

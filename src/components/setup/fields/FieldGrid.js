@@ -1,13 +1,16 @@
-import { getFieldSymbol, POSITIONS_BY_SCOPE } from '@outlap/domain/setup';
+import { getFieldSymbol, listLeafPaths, POSITIONS_BY_SCOPE } from '@outlap/domain/setup';
 import { useState } from 'react';
-
 import { useUnits } from '../../../hooks/useUnits';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { joinParts } from '../../../utils/format';
 import { Chip, Column, Row, Text } from '../../common';
-import { useSheetEditor } from '../SheetEditorContext';
+import { useDerivedValue, useSheetEditor } from '../SheetEditorContext';
+import { BooleanTile } from './BooleanTile';
+import { DateTile } from './DateTile';
 import { NumberTile } from './NumberTile';
-import { BooleanTile, DateTile, TextTile, TimestampTile } from './OtherTiles';
+import { TextTile } from './TextTile';
+import { TimestampTile } from './TimestampTile';
+import { useLastReadings } from './useLastReadings';
 
 const TILES_BY_TYPE = {
   number: NumberTile,
@@ -18,7 +21,8 @@ const TILES_BY_TYPE = {
   dateTime: TimestampTile,
 };
 
-const isHalfWidth = (field) => field.scope === 'car' && !['notes', 'date'].includes(field.type);
+const isHalfWidth = (field) =>
+  field.scope === 'car' && !['notes', 'date', 'dateTime'].includes(field.type);
 
 const canShareRow = (a, b) => isHalfWidth(a) && isHalfWidth(b) && !a.gearNumber === !b.gearNumber;
 
@@ -39,7 +43,16 @@ export function PositionGrid({ field, hint = field.hint, Tile = TILES_BY_TYPE[fi
   const positions = POSITIONS_BY_SCOPE[field.scope];
   const rows = [positions.slice(0, 2), positions.slice(2)].filter((row) => row.length > 0);
   const symbol = getFieldSymbol(field, units);
-  const detail = joinParts(symbol === '°' ? 'degrees' : symbol, hint);
+  const { sourceText } = useLastReadings([field]);
+  const hasLastValues = useDerivedValue(
+    (getValue) =>
+      Boolean(sourceText) && listLeafPaths(field).some((path) => getValue(path) === null),
+  );
+  const detail = joinParts(
+    symbol === '°' ? 'degrees' : symbol,
+    hint,
+    hasLastValues && `Last measured in ${sourceText}`,
+  );
 
   return (
     <Column gap="sm">

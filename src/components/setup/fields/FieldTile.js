@@ -1,54 +1,65 @@
 import {
   formatFieldValue,
   getFieldSymbol,
-  getFieldValue,
   getLeafLabel,
   getLeafPath,
   POSITION_LABELS,
 } from '@outlap/domain/setup';
-import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useWindowDimensions, View } from 'react-native';
 import { useUnits } from '../../../hooks/useUnits';
-import { selectReferenceSections } from '../../../store/selectors/sheetDrafts';
 import { createUseStyles, RADII, SPACING } from '../../../theme';
 import { Icon, Row, Text } from '../../common';
 import { useFieldValue, useSheetEditor } from '../SheetEditorContext';
+import { useLastReadings } from './useLastReadings';
 
-/** Returns `was 1.60` for a field that differs from its baseline, and otherwise undefined. */
-export function useChangeText(field, position) {
-  const units = useUnits();
-  const { sheetId, timezone } = useSheetEditor();
-  const path = getLeafPath(field, position);
-  const value = useFieldValue(path);
-  const referenceValue = useSelector((state) =>
-    getFieldValue(selectReferenceSections(state, sheetId), path),
-  );
-  if (field.copy === 'never' || value === referenceValue) {
-    return undefined;
-  }
-  return referenceValue === null
-    ? 'new'
-    : `was ${formatFieldValue(field, referenceValue, units, { hasSymbol: false, timezone })}`;
-}
+// Below this window width, the padding shrinks so that three 44-point inputs fit in half a row.
+const MIN_WIDE_WIDTH = 360;
 
-export function FieldProblem({ problem }) {
+export function ValidationMessage({ validation }) {
+  const styles = useTileStyles();
   return (
-    problem && (
-      <Row gap="xs" align="flex-start" role="alert">
-        <Icon name="alert-circle" size={15} color={problem.tone} />
-        <Text variant="caption" color={problem.tone} style={{ flex: 1 }}>
-          {problem.message}
+    validation && (
+      <Row gap="xs" align="flex-start" role="alert" style={styles.note}>
+        <Icon name="alert-circle" size={15} color={validation.tone} />
+        <Text variant="caption" color={validation.tone} style={{ flex: 1 }}>
+          {validation.message}
         </Text>
       </Row>
     )
   );
 }
 
-/** The frame of one value. It turns amber while `changeText` is set. */
-export function FieldTile({ field, position, changeText, problem, accessory, children }) {
+/** An empty reading's last value. A PositionGrid names the source run once for all its tiles. */
+function LastReadingHint({ field, position }) {
   const styles = useTileStyles();
   const units = useUnits();
-  const changeLabel = changeText && (
+  const { timezone } = useSheetEditor();
+  const path = getLeafPath(field, position);
+  const value = useFieldValue(path);
+  const { getLastValue, sourceText } = useLastReadings([field]);
+  if (value !== null || getLastValue(path) === null) {
+    return null;
+  }
+  const text = formatFieldValue(field, getLastValue(path), units, { hasSymbol: false, timezone });
+  return (
+    <Text
+      aria-label={`${getLeafLabel(field, position)} was ${text} in ${sourceText}`}
+      variant="caption"
+      color="textMuted"
+      numberOfLines={position ? 1 : 3}
+      style={[position ? styles.trailing : styles.note, styles.hint]}
+    >
+      {position ? `last ${text}` : `Last ${text} in ${sourceText}`}
+    </Text>
+  );
+}
+
+/** The frame of one value. It turns amber while `changeText` is set. */
+export function FieldTile({ field, position, changeText, validation, accessory, children }) {
+  const styles = useTileStyles();
+  const units = useUnits();
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_WIDTH;
+  const comparison = changeText ? (
     <Text
       aria-label={`${getLeafLabel(field, position)} changed, ${changeText}`}
       variant="caption"
@@ -58,10 +69,12 @@ export function FieldTile({ field, position, changeText, problem, accessory, chi
     >
       {changeText}
     </Text>
+  ) : (
+    field.copy === 'never' && <LastReadingHint field={field} position={position} />
   );
 
   return (
-    <View style={[styles.tile, changeText && styles.changedTile]}>
+    <View style={[styles.tile, isNarrow && styles.narrowTile, changeText && styles.changedTile]}>
       <Row gap="xs" style={styles.header}>
         <Text
           variant={position ? 'label' : 'secondaryStrong'}
@@ -76,16 +89,16 @@ export function FieldTile({ field, position, changeText, problem, accessory, chi
           </Text>
         )}
         {accessory}
-        {position && changeLabel}
+        {position && comparison}
       </Row>
       {children}
-      {!position && changeLabel}
+      {!position && comparison}
       {!position && !changeText && field.hint && (
         <Text variant="caption" color="textMuted" style={[styles.note, styles.hint]}>
           {field.hint}
         </Text>
       )}
-      <FieldProblem problem={problem} />
+      <ValidationMessage validation={validation} />
     </View>
   );
 }
@@ -101,6 +114,7 @@ export const useTileStyles = createUseStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  narrowTile: { paddingHorizontal: 5, paddingBottom: 5 },
   changedTile: { borderColor: colors.warning, backgroundColor: colors.warningTint },
   header: { minHeight: 22, paddingHorizontal: SPACING.xs },
   label: { flex: 1 },

@@ -2,20 +2,21 @@ import { View } from 'react-native';
 import { createUseStyles, RADII } from '../../../theme';
 import { IconButton, Input, Text, Touchable } from '../../common';
 import { useSheetEditor } from '../SheetEditorContext';
-import { FieldTile, useChangeText, useTileStyles } from './FieldTile';
+import { FieldTile, useTileStyles } from './FieldTile';
+import { useChangeText } from './useChangeText';
 import { useNumberField } from './useNumberField';
 
-// The buttons narrow on a small phone, and these keep their touch area at 44 points.
-const STEP_HIT_SLOP = { left: 7, right: 7 };
+// The buttons narrow on a small phone. These extend their touch area outward to 44 points.
+const STEP_HIT_SLOPS = { Decrease: { left: 10 }, Increase: { right: 10 } };
 const SIGN_HIT_SLOP = { top: 16, bottom: 6, left: 8, right: 8 };
 
-/** A number with steppers. `children` follow the input, and `accessory` the label. */
-export function NumberTile({ field, position, isMirrored, accessory, children }) {
+/** A number with steppers. `children` follow the input. */
+export function NumberTile({ field, position, isMirrored, children }) {
   const styles = useStyles();
   const tileStyles = useTileStyles();
   const { isEditable } = useSheetEditor();
   const changeText = useChangeText(field, position);
-  const { label, problem, stepValue, toggleSign, inputProps } = useNumberField({
+  const { label, validation, stepValue, toggleSign, inputProps } = useNumberField({
     field,
     position,
     isMirrored,
@@ -30,7 +31,7 @@ export function NumberTile({ field, position, isMirrored, accessory, children })
         label={`${verb} ${label}`}
         icon={icon}
         size={20}
-        hitSlop={STEP_HIT_SLOP}
+        hitSlop={STEP_HIT_SLOPS[verb]}
         style={styles.stepButton}
         onPress={() => stepValue(direction)}
       />
@@ -55,8 +56,8 @@ export function NumberTile({ field, position, isMirrored, accessory, children })
       field={field}
       position={position}
       changeText={changeText}
-      problem={problem}
-      accessory={accessory ?? signButton}
+      validation={validation}
+      accessory={signButton}
     >
       <View style={[tileStyles.control, changeText && tileStyles.changedControl]}>
         {renderStepButton('Decrease', 'remove', -1)}
@@ -65,7 +66,8 @@ export function NumberTile({ field, position, isMirrored, accessory, children })
           maxFontSizeMultiplier={1.2}
           style={[
             styles.input,
-            textLength > 4 && styles.longInput,
+            textLength === 5 && styles.mediumInput,
+            textLength > 5 && styles.longInput,
             textLength === 0 && styles.emptyInput,
           ]}
         />
@@ -77,7 +79,7 @@ export function NumberTile({ field, position, isMirrored, accessory, children })
 }
 
 const useStyles = createUseStyles((colors) => ({
-  stepButton: { flexShrink: 1, minWidth: 30 },
+  stepButton: { flexShrink: 1, minWidth: 34 },
   signButton: {
     width: 28,
     height: 22,
@@ -97,6 +99,7 @@ const useStyles = createUseStyles((colors) => ({
     letterSpacing: -0.5,
     fontVariant: ['tabular-nums'],
   },
-  longInput: { fontSize: 17 },
+  mediumInput: { fontSize: 19 },
+  longInput: { fontSize: 16 },
   emptyInput: { fontSize: 15, fontWeight: '400', letterSpacing: 0 },
 }));

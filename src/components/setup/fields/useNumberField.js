@@ -1,6 +1,7 @@
 import {
   formatFieldNumber,
   formatFieldRange,
+  getFieldValue,
   getLeafLabel,
   getLeafPath,
   isOutOfRange,
@@ -17,9 +18,10 @@ import {
   selectFieldValue,
   selectKnownValues,
 } from '../../../store/selectors/sheetDrafts';
+import { selectLastReadingSheet } from '../../../store/selectors/sheetHints';
 import { useFieldValue, useSheetEditor } from '../SheetEditorContext';
 
-function describeProblem(field, { value, invalidText }, units) {
+function validateNumber(field, { value, invalidText }, units) {
   if (invalidText) {
     return { tone: 'danger', message: 'Enter a number' };
   }
@@ -45,11 +47,11 @@ export function useNumberField({ field, position, isMirrored = false, nextPath }
   const value = useFieldValue(path);
   const invalidText = useSelector((state) => selectDraft(state, sheetId).fields[path]?.invalidText);
   // The typed text stays as typed, such as `1,`, while it still stands for the field's value.
-  const [typed, setTyped] = useState(null);
+  const [typedInput, setTypedInput] = useState(null);
 
-  const isTyping = typed !== null && typed.value === value;
+  const isTyping = typedInput !== null && typedInput.value === value;
   const formattedText = typeof value === 'number' ? formatFieldNumber(field, value, units) : '';
-  const text = isTyping ? typed.text : (invalidText ?? formattedText);
+  const text = isTyping ? typedInput.text : (invalidText ?? formattedText);
 
   const listKnownValues = (leafPath) => selectKnownValues(store.getState(), sheetId, leafPath);
 
@@ -66,23 +68,32 @@ export function useNumberField({ field, position, isMirrored = false, nextPath }
     const number = parseFieldNumber(field, nextText, units);
     if (Number.isNaN(number)) {
       editFields([{ path, newValue: value, invalidText: nextText }]);
-      setTyped({ text: nextText, value });
+      setTypedInput({ text: nextText, value });
     } else {
-      setTyped({ text: nextText, value: editValue(number) });
+      setTypedInput({ text: nextText, value: editValue(number) });
     }
   }
 
-  /** An empty field starts from its last or opposite value, and otherwise opens the keyboard. */
+  /** Returns the field's saved or baseline value, its last reading, or the opposite wheel's value. */
+  function findStartValue() {
+    const state = store.getState();
+    const lastSheet = field.copy === 'never' && selectLastReadingSheet(state, sheetId, [field]);
+    return [
+      ...listKnownValues(path),
+      getFieldValue(lastSheet?.sections, path),
+      selectFieldValue(state, sheetId, oppositePath),
+    ].find((knownValue) => knownValue !== null);
+  }
+
+  /** An empty field takes its start value, and without one opens the keyboard. */
   function stepValue(direction) {
-    const oppositeValue = selectFieldValue(store.getState(), sheetId, oppositePath);
-    const startValue = [...listKnownValues(path), oppositeValue].find((known) => known !== null);
-    setTyped(null);
-    if (value !== null) {
-      editValue(stepFieldNumber(field, value, direction, units));
-    } else if (startValue === undefined) {
+    const nextValue =
+      value === null ? findStartValue() : stepFieldNumber(field, value, direction, units);
+    setTypedInput(null);
+    if (nextValue === undefined) {
       focusInput(path);
     } else {
-      editValue(startValue);
+      editValue(nextValue);
     }
   }
 
@@ -106,7 +117,7 @@ export function useNumberField({ field, position, isMirrored = false, nextPath }
     path,
     value,
     label: getLeafLabel(field, position),
-    problem: isTyping ? undefined : describeProblem(field, { value, invalidText }, units),
+    validation: isTyping ? undefined : validateNumber(field, { value, invalidText }, units),
     stepValue,
     toggleSign,
     inputProps: {
@@ -119,11 +130,11 @@ export function useNumberField({ field, position, isMirrored = false, nextPath }
       submitBehavior: 'submit',
       // Android selects at its next layout, which may follow a key press. The next digit would
       // then replace what was typed.
-      selectTextOnFocus: typed === null && text !== '−',
+      selectTextOnFocus: typedInput === null && text !== '−',
       maxLength: 10,
       readOnly: !isEditable,
       onChangeText: editText,
-      onBlur: () => setTyped(null),
+      onBlur: () => setTypedInput(null),
       onSubmitEditing: focusNextInput,
     },
   };

@@ -58,7 +58,7 @@ const ChecklistRow = memo(function ChecklistRow({ item }) {
   const [statusPath, notePath] = [getItemStatusPath(item), getItemNotePath(item)];
   const status = useFieldValue(statusPath);
   const note = useFieldValue(notePath);
-  // The change log says who checked an item and when, so no payload can name another member.
+  // The author and time come from the change log, so no payload can name another member.
   const checkedBy = useSelector((state) => {
     const change = selectChangeLog(state, sheetId).find(({ path }) => path === statusPath);
     return status && change?.newValue === status && selectChangeAuthorText(state, change, timezone);
@@ -69,7 +69,7 @@ const ChecklistRow = memo(function ChecklistRow({ item }) {
       <Row>
         <Column isFlexible>
           <Text variant="bodyStrong">{item.label}</Text>
-          <Text variant="secondary" color="textMuted">
+          <Text variant="secondary" color="textMuted" numberOfLines={checkedBy ? 2 : undefined}>
             {checkedBy || item.detail}
           </Text>
         </Column>

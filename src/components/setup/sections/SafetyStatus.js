@@ -3,11 +3,12 @@ import { getMemberName } from '../../../config/labels';
 import { useRecord } from '../../../hooks/useRecords';
 import {
   selectChecklistReview,
+  selectLatestSignOff,
   selectSafetyState,
   selectStaysSigned,
 } from '../../../store/selectors/sheetSafety';
 import { isJsonEqual } from '../../../utils/equality';
-import { formatDate, formatDateTime } from '../../../utils/format';
+import { formatDate, formatDateTime, joinParts } from '../../../utils/format';
 import { Card, Column, IconCircle, Notice, ProgressBar, Row, Text } from '../../common';
 import { useSheetEditor } from '../SheetEditorContext';
 
@@ -15,6 +16,7 @@ function SignedCard() {
   const { sheetId, timezone } = useSheetEditor();
   const { safetySignedBy, safetySignedAt } = useRecord('setupSheet', sheetId);
   const signer = useRecord('member', safetySignedBy);
+  const isQueued = useSelector((state) => selectLatestSignOff(state, sheetId)?.version === 0);
   const staysSigned = useSelector((state) => selectStaysSigned(state, sheetId));
   return (
     <Card stripe="success">
@@ -23,7 +25,7 @@ function SignedCard() {
         <Column isFlexible>
           <Text variant="cardTitle">Signed off by {getMemberName(signer)}</Text>
           <Text variant="secondary" color="textMuted">
-            {formatDateTime(safetySignedAt, timezone)}
+            {joinParts(formatDateTime(safetySignedAt, timezone), isQueued && 'Waiting to sync')}
           </Text>
         </Column>
       </Row>
@@ -46,7 +48,11 @@ function ProgressCard({ review: { itemCount, uncheckedItems, failedItems, isComp
           </Text>
         </Column>
       </Row>
-      <ProgressBar label="Checklist" fraction={checkedCount / itemCount} />
+      <ProgressBar
+        label="Checklist"
+        color={failedLabels ? 'danger' : 'action'}
+        fraction={checkedCount / itemCount}
+      />
     </Card>
   );
 }

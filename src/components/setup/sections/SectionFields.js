@@ -5,10 +5,13 @@ import { selectHiddenFieldPaths, selectTeamFields } from '../../../store/selecto
 import { SectionLabel } from '../../common';
 import { FieldGrid } from '../fields/FieldGrid';
 import { useDerivedValue, useSheetEditor } from '../SheetEditorContext';
-import { GearSpeeds, RakeSummary, SprocketRatio, WeightSummary } from './DerivedValues';
+import { FuelSummary } from './FuelSummary';
+import { GearSpeeds, SprocketRatio } from './GearSummaries';
 import { PressureSuggestion } from './PressureSuggestion';
+import { RakeSummary } from './RakeSummary';
 import { TireCards } from './TireCards';
 import { TireSetRow } from './TireSetRow';
+import { WeightSummary } from './WeightSummary';
 
 const FIRST_GROUP_COUNT = 2;
 const DEFAULT_GEAR_COUNTS = { car: 6, kart: 1 };
@@ -26,6 +29,7 @@ export function GearFields({ fields }) {
 
 /** The catalog groups that replace the plain grid, or that derived values follow. */
 const LAYOUTS_BY_GROUP = {
+  Fuel: { Summary: FuelSummary },
   'Ride height': { Summary: RakeSummary },
   Gears: { Fields: GearFields, Summary: GearSpeeds },
   'Chain drive': { Summary: SprocketRatio },

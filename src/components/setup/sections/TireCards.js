@@ -3,93 +3,47 @@ import {
   calculateTreadTemperatures,
   formatFieldNumber,
   getCatalogField,
-  POSITIONS_BY_SCOPE,
+  listLeafPaths,
 } from '@outlap/domain/setup';
 import { getUnit, toDisplayValue } from '@outlap/domain/units';
 import { createContext, useContext } from 'react';
-import { View } from 'react-native';
 import { useUnits } from '../../../hooks/useUnits';
-import { createUseStyles, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../../theme';
-import { TREAD_COLORS } from '../../../theme/setupColors';
+import { createUseStyles, MIN_TOUCH_SIZE, SPACING } from '../../../theme';
 import { formatSigned } from '../../../utils/format';
-import { Column, Icon, Input, Row, Text } from '../../common';
+import { Column, Input, Row, Text } from '../../common';
 import { PositionGrid } from '../fields/FieldGrid';
-import { FieldProblem } from '../fields/FieldTile';
+import { ValidationMessage } from '../fields/FieldTile';
 import { NumberTile } from '../fields/NumberTile';
+import { useLastReadings } from '../fields/useLastReadings';
 import { useNumberField } from '../fields/useNumberField';
 import { useDerivedValue } from '../SheetEditorContext';
+import { isTreadField, TreadRow } from './TreadRow';
 
-const WHEELS = POSITIONS_BY_SCOPE.wheel;
 const COLD_PRESSURE = getCatalogField('tires.coldPressure.fl');
 const HOT_PRESSURE = getCatalogField('tires.hotPressure.fl');
-const TREAD_PLACEHOLDERS = {
-  'tires.innerTemperature': 'In',
-  'tires.middleTemperature': 'Mid',
-  'tires.outerTemperature': 'Out',
-};
-// The upper ends of the first four TREAD_COLORS, in °C.
-const TREAD_COLOR_LIMITS = [65, 78, 86, 94];
+const HOT_TARGET = getCatalogField('tires.targetHotPressure.fl');
 
 const VisibleFieldsContext = createContext([]);
 
-function HotPressureRow({ position }) {
+function HotPressureRow({ position, getLastValue }) {
   const styles = useStyles();
-  const { problem, inputProps } = useNumberField({ field: HOT_PRESSURE, position });
+  const units = useUnits();
+  const { path, validation, inputProps } = useNumberField({ field: HOT_PRESSURE, position });
+  const lastValue = getLastValue(path);
   return (
     <>
       <Row style={styles.hotRow}>
         <Text color="textMuted">Hot</Text>
         <Input
           {...inputProps}
-          style={[styles.reading, styles.hotInput, inputProps.value === '' && styles.emptyHot]}
+          {...(lastValue !== null && {
+            placeholder: `last ${formatFieldNumber(HOT_PRESSURE, lastValue, units)}`,
+          })}
+          style={[styles.hotInput, inputProps.value === '' && styles.emptyHotInput]}
         />
       </Row>
-      <FieldProblem problem={problem} />
+      <ValidationMessage validation={validation} />
     </>
-  );
-}
-
-function TreadInput({ field, position, nextPath }) {
-  const styles = useStyles();
-  const { scheme, colors } = useTheme();
-  const { value, problem, inputProps } = useNumberField({ field, position, nextPath });
-  const colorIndex = TREAD_COLOR_LIMITS.filter((limit) => value > limit).length;
-  const backgroundColor = value === null ? colors.fill : TREAD_COLORS[scheme][colorIndex];
-  return (
-    <View style={styles.tread}>
-      <Input
-        {...inputProps}
-        placeholder={TREAD_PLACEHOLDERS[field.path]}
-        accessibilityHint={problem?.message}
-        maxFontSizeMultiplier={1.2}
-        style={[
-          styles.reading,
-          styles.treadInput,
-          value === null && styles.emptyTread,
-          { backgroundColor, borderColor: problem ? colors[problem.tone] : backgroundColor },
-        ]}
-      />
-      {problem && (
-        <Icon name="alert-circle" size={13} color={problem.tone} style={styles.treadProblem} />
-      )}
-    </View>
-  );
-}
-
-/** The inner edge faces the car's center. Next moves across a tire, as a pyrometer does. */
-function TreadRow({ fields, position }) {
-  const paths = WHEELS.flatMap((wheel) => fields.map((field) => `${field.path}.${wheel}`));
-  return (
-    <Row gap="xs" style={position.endsWith('l') && { flexDirection: 'row-reverse' }}>
-      {fields.map((field) => (
-        <TreadInput
-          key={field.path}
-          field={field}
-          position={position}
-          nextPath={paths[paths.indexOf(`${field.path}.${position}`) + 1]}
-        />
-      ))}
-    </Row>
   );
 }
 
@@ -100,14 +54,14 @@ function TireSummary({ position }) {
     riseBar: calculatePressureRiseBar(getValue, position),
     tread: calculateTreadTemperatures(getValue, position),
   }));
-  const format = (value, quantity) =>
+  const formatDifference = (value, quantity) =>
     formatSigned(toDisplayValue(value, quantity, units), getUnit(quantity, units).digitCount);
   const rows = [
-    riseBar !== null && ['Rise', format(riseBar, 'pressure')],
-    tread && ['In − out', `${format(tread.spread, 'temperatureDifference')}°`],
+    riseBar !== null && ['Rise', formatDifference(riseBar, 'pressure')],
+    tread && ['In − out', `${formatDifference(tread.spread, 'temperatureDifference')}°`],
     typeof tread?.centerOffset === 'number' && [
       'Center',
-      `${format(tread.centerOffset, 'temperatureDifference')}°`,
+      `${formatDifference(tread.centerOffset, 'temperatureDifference')}°`,
     ],
   ].filter(Boolean);
 
@@ -129,13 +83,31 @@ function TireSummary({ position }) {
 
 function TireTile({ position, ...props }) {
   const fields = useContext(VisibleFieldsContext);
-  const treadFields = fields.filter((field) => field.path in TREAD_PLACEHOLDERS);
+  const { getLastValue } = useLastReadings(fields);
+  const treadFields = fields.filter(isTreadField);
+  const readingProps = { position, getLastValue };
   return (
     <NumberTile position={position} {...props}>
-      {fields.includes(HOT_PRESSURE) && <HotPressureRow position={position} />}
-      {treadFields.length > 0 && <TreadRow fields={treadFields} position={position} />}
+      {fields.includes(HOT_PRESSURE) && <HotPressureRow {...readingProps} />}
+      {treadFields.length > 0 && <TreadRow fields={treadFields} {...readingProps} />}
       <TireSummary position={position} />
     </NumberTile>
+  );
+}
+
+function LastReadingsCaption({ fields }) {
+  const { getLastValue, sourceText } = useLastReadings(fields);
+  const isShown = useDerivedValue((getValue) =>
+    fields
+      .flatMap(listLeafPaths)
+      .some((path) => getValue(path) === null && getLastValue(path) !== null),
+  );
+  return (
+    isShown && (
+      <Text variant="secondary" color="textMuted">
+        Gray values were last measured in {sourceText}.
+      </Text>
+    )
   );
 }
 
@@ -143,9 +115,10 @@ function TireTile({ position, ...props }) {
 export function TireCards({ fields }) {
   const units = useUnits();
   const targetText = useDerivedValue((getValue) => {
-    const targets = WHEELS.map((wheel) => getValue(`tires.targetHotPressure.${wheel}`))
+    const targets = listLeafPaths(HOT_TARGET)
+      .map(getValue)
       .filter((target) => target !== null)
-      .map((target) => formatFieldNumber(HOT_PRESSURE, target, units));
+      .map((target) => formatFieldNumber(HOT_TARGET, target, units));
     return [...new Set(targets)].join(' / ');
   });
   return (
@@ -155,24 +128,22 @@ export function TireCards({ fields }) {
         hint={targetText && `Hot target ${targetText}`}
         Tile={TireTile}
       />
+      <LastReadingsCaption fields={fields} />
     </VisibleFieldsContext>
   );
 }
 
 const useStyles = createUseStyles(() => ({
-  reading: {
+  hotRow: { marginVertical: -6, paddingHorizontal: SPACING.xs },
+  hotInput: {
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
+    textAlign: 'right',
+    fontSize: 16,
     fontWeight: '700',
     fontVariant: ['tabular-nums'],
   },
-  hotRow: { marginVertical: -6, paddingHorizontal: SPACING.xs },
-  hotInput: { fontSize: 16, textAlign: 'right' },
-  emptyHot: { fontSize: 15, fontWeight: '400' },
-  tread: { flex: 1, flexDirection: 'row' },
-  treadProblem: { position: 'absolute', top: 2, right: 2 },
-  treadInput: { fontSize: 15, textAlign: 'center', borderWidth: 2, borderRadius: RADII.small },
-  emptyTread: { fontSize: 12, fontWeight: '500' },
+  emptyHotInput: { fontSize: 14, fontWeight: '400' },
   summary: { paddingHorizontal: SPACING.xs },
 }));

@@ -1,18 +1,40 @@
+import { getCatalogField } from '@outlap/domain/setup';
 import { useState } from 'react';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme';
 import { joinParts } from '../../../utils/format';
-import { Button, Card, Icon, Row, Sheet, Text } from '../../common';
+import { Button, Card, Column, Icon, Row, Sheet, Text } from '../../common';
 import { FieldGrid } from '../fields/FieldGrid';
+import { useTileStyles } from '../fields/FieldTile';
+import { useChangeText } from '../fields/useChangeText';
 import { SheetEditorProvider, useFieldValue, useSheetEditor } from '../SheetEditorContext';
 
+const COMPOUND = getCatalogField('tires.compound');
+const SET_ID = getCatalogField('tires.setId');
 const ROW_STYLE = { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.md };
 
-function TireSetName() {
-  const name = joinParts(useFieldValue('tires.compound'), useFieldValue('tires.setId'));
+function TireSetCard({ hasSetId, onPress }) {
+  const tileStyles = useTileStyles();
+  const name = joinParts(useFieldValue(COMPOUND.path), useFieldValue(SET_ID.path));
+  const changeText = useChangeText(COMPOUND, null);
   return (
-    <Text variant="bodyStrong" align="right" numberOfLines={1} style={{ flex: 1 }}>
-      {name || 'Not set'}
-    </Text>
+    <Card style={[ROW_STYLE, changeText && tileStyles.changedTile]} onPress={onPress}>
+      <Row>
+        <Text variant="secondary" color="textMuted">
+          {joinParts('Compound', hasSetId && 'set')}
+        </Text>
+        <Column isFlexible>
+          <Text variant="bodyStrong" align="right" numberOfLines={1}>
+            {name || 'Not set'}
+          </Text>
+          {changeText && (
+            <Text variant="caption" color="warning" align="right" numberOfLines={1}>
+              {changeText}
+            </Text>
+          )}
+        </Column>
+        <Icon name="chevron-forward" size={18} />
+      </Row>
+    </Card>
   );
 }
 
@@ -23,15 +45,7 @@ export function TireSetRow({ fields }) {
   const closeSheet = () => setIsOpen(false);
   return (
     <>
-      <Card style={ROW_STYLE} onPress={() => setIsOpen(true)}>
-        <Row>
-          <Text variant="secondary" color="textMuted">
-            Compound · set
-          </Text>
-          <TireSetName />
-          <Icon name="chevron-forward" size={18} />
-        </Row>
-      </Card>
+      <TireSetCard hasSetId={fields.includes(SET_ID)} onPress={() => setIsOpen(true)} />
       <Sheet
         title="Tire set"
         isOpen={isOpen}

@@ -35,7 +35,7 @@ function VariantEditor({ session, name, children }) {
 export function CandidateSheet({ session, candidate, isRemovable, onClose }) {
   const dispatch = useDispatch();
   const isKart = useRecord('car', session.carId)?.vehicleType === 'kart';
-  const [remove] = useAction(async () => {
+  const [deleteCandidate] = useAction(async () => {
     onClose();
     await dispatch(removeCandidate(session.id, candidate.name));
   });
@@ -43,12 +43,14 @@ export function CandidateSheet({ session, candidate, isRemovable, onClose }) {
     <Sheet
       isOpen
       title={`Candidate ${candidate.name}`}
-      height="72%"
+      height="82%"
       accessory={<Badge {...RATING_BADGES[candidate.rating]} />}
       onClose={onClose}
       footer={
         <>
-          {isRemovable && <Button isFlexible variant="danger" label="Remove" onPress={remove} />}
+          {isRemovable && (
+            <Button isFlexible variant="danger" label="Remove" onPress={deleteCandidate} />
+          )}
           <Button isFlexible label="Done" onPress={onClose} />
         </>
       }

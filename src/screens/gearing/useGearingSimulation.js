@@ -15,7 +15,11 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useLapTraces } from '../../hooks/useLapTraces';
 import { selectLayout } from '../../store/selectors/analysis';
-import { selectGearingInputs, selectGearingSettings } from '../../store/selectors/gearing';
+import {
+  selectCandidates,
+  selectFittedGearing,
+  selectGearingSettings,
+} from '../../store/selectors/gearing';
 import { selectSessionLaps } from '../../store/selectors/laps';
 import { isJsonEqual } from '../../utils/equality';
 
@@ -50,7 +54,7 @@ function simulateCandidates(candidates, drivenLap, options) {
 }
 
 /** Loads the lap `lapId`, or else the session's fastest on the straight, and runs every candidate. */
-export function useGearingStudy(sessionId, lapId) {
+export function useGearingSimulation(sessionId, lapId) {
   const sessionLaps = useSelector((state) => selectSessionLaps(state, sessionId));
   const laps = sessionLaps.filter((lap) => lap.traceKey);
   const topSpeedLap = findTopSpeedLap(laps);
@@ -58,12 +62,9 @@ export function useGearingStudy(sessionId, lapId) {
   const layout = useSelector((state) => selectLayout(state, lap?.layoutId));
   const { traces, error, reload } = useLapTraces([lap]);
   const [trace] = traces;
-  const inputs = useSelector((state) => selectGearingInputs(state, sessionId), isJsonEqual);
+  const inputs = useSelector((state) => selectCandidates(state, sessionId), isJsonEqual);
   const { isFirstGearLaunchOnly } = useSelector((state) => selectGearingSettings(state, sessionId));
-  const fittedGearing = useSelector(
-    (state) => selectGearingInputs(state, sessionId).fittedGearing,
-    isJsonEqual,
-  );
+  const fittedGearing = useSelector((state) => selectFittedGearing(state, sessionId), isJsonEqual);
 
   const drivenLap = useMemo(
     () =>
@@ -76,7 +77,7 @@ export function useGearingStudy(sessionId, lapId) {
     [drivenLap, fittedGearing],
   );
   const candidates = useMemo(
-    () => simulateCandidates(inputs.candidates, drivenLap, { driverRatios, isFirstGearLaunchOnly }),
+    () => simulateCandidates(inputs, drivenLap, { driverRatios, isFirstGearLaunchOnly }),
     [inputs, drivenLap, driverRatios, isFirstGearLaunchOnly],
   );
 

@@ -11,7 +11,7 @@ import {
 import { selectSafetyState } from './sheetSafety';
 
 /** Collects everything that createSheetPdf prints. */
-export function selectSheetPrintout(state, sheetId) {
+export function selectSheetPdfData(state, sheetId) {
   const sheet = selectSheet(state, sheetId);
   const session = selectRecord(state, 'session', sheetId);
   const previousSheet = selectPreviousSheet(state, sheetId);
