@@ -39,7 +39,7 @@ const TEXT_DIALECTS = [
   ['lapLegendCsv', 'csv', /^# lap legend/i, parseLapLegendCsv],
   ['harrysCsv', 'csv', /^(harry.s gps laptimer|index,lapindex)/i, parseHarrysCsv],
   ['raceBoxCsv', 'csv', /^(record,time,latitude,longitude|format,racebox)/i, parseRaceBoxCsv],
-  ['alfanoCsv', 'csv', /^lap,time lap,/i, parseAlfanoCsv],
+  ['alfanoCsv', 'csv', /(^|,)time lap(,|$)/i, parseAlfanoCsv],
   ['gpx', 'gpx', /<gpx(\s|>|$)/, parseGpx],
   ['nmea', 'nmea', /^\$G[A-Z](RMC|GGA),/, parseNmea],
 ].map(([dialect, format, signature, parse]) => ({ dialect, format, signature, parse }));

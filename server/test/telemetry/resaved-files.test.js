@@ -123,6 +123,24 @@ test('UTF-16 needs no TextDecoder for it, which the phone lacks', (context) => {
   assert.equal(samples.t.length, 1051);
 });
 
+test('Alfano’s grouped rpm stays whole among decimal commas', () => {
+  const lines = LINE_WRITERS.alfanoCsv(recording).map((line) => line.replace(/(\d)\./g, '$1,'));
+  assert.equal(parseLines(lines).maxRpm, 6000);
+});
+
+test('Alfano’s columns in another order give the same laps', () => {
+  const reverseCells = (line) => line.split(';').reverse().join(';');
+  const log = parseLines(LINE_WRITERS.alfanoCsv(recording).map(reverseCells));
+  assert.deepEqual(listStatedTimesMs(log), [30_000, 30_000, 30_000]);
+});
+
+test('a lap number in only the first row of each lap states no laps', () => {
+  const rows = recording.rows.map(({ t, lat, lon, lap }) =>
+    [t / 1000, lat, lon, recording.crossingsMs.includes(t) ? lap : ''].join(),
+  );
+  assert.deepEqual(parseLines(['time,lat,lon,lap', ...rows]).statedLaps, []);
+});
+
 test('an emptied lap number does not split its lap', () => {
   const lines = LINE_WRITERS.raceChronoCsv(recording);
   lines[300] = lines[300].replace(',1,', ',,');

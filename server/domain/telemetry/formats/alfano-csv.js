@@ -6,6 +6,8 @@ import { buildLog } from '../trace/build-log.js';
 import { removeRepeatedFixes } from '../trace/select-rows.js';
 import { assertLapCount } from '../trace/stated-laps.js';
 
+const MAX_MISREAD_RPM = 30;
+
 function listStatedLaps({ times, lapSeconds = [] }) {
   const laps = [];
   lapSeconds.forEach((seconds, index) => {
@@ -17,6 +19,13 @@ function listStatedLaps({ times, lapSeconds = [] }) {
   return laps;
 }
 
+/** Alfano groups the digits of whole rpm, and `4,120` reads as 4.12 where the comma is decimal. */
+function restoreThousands({ values }) {
+  values.forEach((rpm, index) => {
+    values[index] = rpm < MAX_MISREAD_RPM ? Math.round(rpm * 1000) : rpm;
+  });
+}
+
 export function* parseAlfanoCsv({ textFile }) {
   const table = openCsvTable(textFile);
   const lapTimeColumn = findColumn(table.columns, [/^timelap$/]);
@@ -25,6 +34,7 @@ export function* parseAlfanoCsv({ textFile }) {
     lapNumbers: null,
     lapSeconds: lapTimeColumn && { ...lapTimeColumn, parseText },
   });
+  rows.channels.filter(({ role }) => role === 'rpm').forEach(restoreThousands);
   if (rows.latitudes) {
     removeRepeatedFixes(rows);
   }

@@ -1,6 +1,8 @@
 import { DomainError } from '../../errors/index.js';
 
 const MAX_LAP_COUNT = 5000;
+// A lap number that lasts for one row marks a lap's start, and says nothing about its end.
+const MAX_MARKER_MS = 1000;
 /** How long after a crossing a logger can report it. */
 export const MAX_CROSSING_DELAY_MS = 2000;
 
@@ -34,7 +36,7 @@ export function listLapsByNumber(times, lapNumbers) {
   return segments
     .map((segment, index) => ({ ...segment, endMs: segments[index + 1]?.startMs }))
     .slice(1, -1)
-    .filter(({ number }) => number > 0);
+    .filter(({ number, startMs, endMs }) => number > 0 && endMs - startMs > MAX_MARKER_MS);
 }
 
 function positionChain(chain) {
