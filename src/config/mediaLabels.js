@@ -1,5 +1,6 @@
 import { sumDurationsMs } from '@outlap/domain/media';
 import { formatDuration } from '../utils/format';
+import { WAITING_FOR_CONNECTION } from './labels';
 
 export const KIND_LABELS = { video: 'Video', image: 'Photo', audio: 'Audio' };
 
@@ -18,6 +19,21 @@ export const CORNER_LABELS = {
 
 export const FRAMING_LABELS = { original: 'As filmed', '9:16': 'Tall 9:16', '1:1': 'Square 1:1' };
 
+/** Badge props for each stage of getAssetStage. */
+export const STAGE_BADGES = {
+  offline: { label: WAITING_FOR_CONNECTION, icon: 'cloud-offline-outline', tone: 'neutral' },
+  queued: { label: 'Waiting to upload', icon: 'time-outline', tone: 'neutral' },
+  uploading: { label: 'Uploading', icon: 'cloud-upload-outline', tone: 'primary' },
+  paused: { label: 'Upload paused', icon: 'pause', tone: 'warning' },
+  uploadFailed: { label: 'Upload failed', icon: 'alert-circle', tone: 'danger' },
+  awaitingFile: { label: 'Not uploaded yet', icon: 'cloud-upload-outline', tone: 'neutral' },
+  unprocessed: { label: 'Not processed', icon: 'ellipse-outline', tone: 'warning' },
+  starting: { label: 'Starting', icon: 'time-outline', tone: 'primary' },
+  processing: { label: 'Processing', icon: 'sparkles-outline', tone: 'primary' },
+  failed: { label: 'Failed', icon: 'alert-circle', tone: 'danger' },
+  ready: { label: 'Ready', icon: 'checkmark', tone: 'success' },
+};
+
 const TRIM_OUTCOME_LABELS = {
   off: 'Not trimmed',
   no_audio: 'No audio, so nothing was cut',
@@ -34,4 +50,8 @@ export function describeTrimOutcome({ trimOutcome, cuts }) {
 
 export function getMarkerName(marker) {
   return marker.label || 'Clip';
+}
+
+export function getProcessingTitle(asset) {
+  return asset.isUploaded ? 'Process again' : 'Processing options';
 }

@@ -5,12 +5,14 @@ import { shareAsset } from '../store/thunks/mediaFiles';
 import { deleteAsset, pauseAssetUploads, resumeAssetUploads } from '../store/thunks/mediaUploads';
 import { useAction } from './useAction';
 import { useDialogs } from './useDialogs';
+import { useRecordsWhere } from './useRecords';
 
 /** The actions of an asset's own screen. Deleting the asset leaves that screen. */
 export function useAssetActions(asset) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { askConfirmation, showDialog } = useDialogs();
+  const posts = useRecordsWhere('post', 'mediaAssetId', asset.id);
 
   async function deleteAfterConfirmation(dialog) {
     if (await askConfirmation({ ...dialog, isDestructive: true })) {
@@ -19,17 +21,29 @@ export function useAssetActions(asset) {
     }
   }
 
+  async function explainPendingPost() {
+    const post = posts.find(({ state }) => !['draft', 'published'].includes(state));
+    const shouldOpenPost = await showDialog({
+      title: 'A post is waiting to use this',
+      message: 'Delete that post, or wait until it is published. Then this can be deleted.',
+      icon: 'paper-plane-outline',
+      actions: post ? [{ label: 'Open the post', value: true }] : [],
+      cancelLabel: 'Close',
+    });
+    if (shouldOpenPost) {
+      navigation.navigate('PostDetail', { postId: post.id });
+    }
+  }
+
   const [confirmDelete] = useAction(() =>
     asset.isInUse
-      ? showDialog({
-          title: 'A post is waiting to use this',
-          message: 'Delete that post, or wait until it is published. Then this can be deleted.',
-          icon: 'paper-plane-outline',
-          cancelLabel: 'OK',
-        })
+      ? explainPendingPost()
       : deleteAfterConfirmation({
           title: `Delete “${asset.name}”?`,
-          message: 'The original, its result and its clip markers are deleted for the whole team.',
+          message:
+            asset.kind === 'video'
+              ? 'The original, its result and its clip markers are deleted for the whole team.'
+              : 'The original and its result are deleted for the whole team.',
           confirmLabel: 'Delete',
         }),
   );

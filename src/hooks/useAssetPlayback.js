@@ -56,7 +56,10 @@ export function useAssetPlayback(asset, { version = 'original', initialSourceMs 
   const playback = usePlayback(asset.kind === 'image' ? undefined : url);
   const cuts = isResult ? output.cuts : NO_CUTS;
   useContinuousPlayback(playback, cuts, initialSourceMs);
-  const toPlayerSec = (sourceMs) => mapSourceToOutputMs(cuts, sourceMs) / 1000;
+  const toPlayerRange = ({ inMs, outMs = Infinity }) => ({
+    startSec: mapSourceToOutputMs(cuts, inMs) / 1000,
+    endSec: mapSourceToOutputMs(cuts, outMs) / 1000,
+  });
 
   return {
     asset,
@@ -65,9 +68,10 @@ export function useAssetPlayback(asset, { version = 'original', initialSourceMs 
     urls,
     isAvailable,
     isResult,
+    cuts,
     durationSec: isResult ? output.durationSec : (asset.source?.durationMs ?? 0) / 1000,
     getSourceMs: () => Math.round(mapOutputToSourceMs(cuts, playback.getState().timeSec * 1000)),
-    playSource: ({ inMs, outMs = Infinity }) =>
-      playback.playRange({ startSec: toPlayerSec(inMs), endSec: toPlayerSec(outMs) }),
+    playSource: (sourceRange) => playback.playRange(toPlayerRange(sourceRange)),
+    toPlayerRange,
   };
 }

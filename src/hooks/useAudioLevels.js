@@ -18,14 +18,19 @@ export function useAudioLevels({ id, source }) {
     if (shouldLoad) {
       dispatch(loadAudioLevels(id)).then(
         (loadedLevelsDb) => setResult({ id, levelsDb: loadedLevelsDb }),
-        (error) => setResult((previous) => ({ ...previous, error })),
+        (error) => setResult((previousResult) => ({ ...previousResult, error })),
       );
     }
   }, [dispatch, id, shouldLoad, isOnline, reloadCount]);
 
+  function reload() {
+    setResult({});
+    setReloadCount((count) => count + 1);
+  }
+
   return {
     levelsDb: source?.hasAudio === false ? NO_LEVELS : levelsDb,
     error: result.error,
-    reload: () => setReloadCount((count) => count + 1),
+    reload,
   };
 }

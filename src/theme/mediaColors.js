@@ -1,6 +1,7 @@
 /** Colors that lie on a photo or video, and so are the same in light and dark. */
 export const MEDIA_COLORS = {
   seekTrack: 'rgba(255, 255, 255, 0.35)',
+  markedRange: '#fbbf24',
 };
 
 /** The drawn scene behind the watermark preview. */

@@ -16,7 +16,7 @@ import { toPickedFile } from '../browser/media.mjs';
 const PROCESSING_TIMEOUT_MS = 120_000;
 
 async function pickVideo(page, bytes) {
-  await getButton(page, 'Upload').click();
+  await getButton(page, 'Upload media').click();
   await pickFiles(page, () => getButton(page, 'Files').click(), toPickedFile('Onboard.mp4', bytes));
 }
 

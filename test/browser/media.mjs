@@ -1,7 +1,20 @@
 import { simulateLogFile } from '../../server/dev/simulator/index.js';
 import { uploadTelemetry } from '../../server/dev/upload-telemetry.js';
 
+export const LONG_NAME = 'Race 2 onboard from the last row of the grid to the podium, in the rain';
+
 export const toPickedFile = (name, buffer, mimeType = 'video/mp4') => ({ name, mimeType, buffer });
+
+export function waitForImage(page) {
+  return page.waitForFunction(() => [...document.images].some((image) => image.naturalWidth > 0));
+}
+
+/** Waits until the newest video element can play. */
+export function waitForVideo(page) {
+  return page.waitForFunction(
+    () => [...document.querySelectorAll('video')].at(-1)?.readyState >= 3,
+  );
+}
 
 /** Returns the state of the newest video element. */
 export function readVideoState(page) {
@@ -16,9 +29,9 @@ export function readVideoState(page) {
     }));
 }
 
-export async function createPracticeSession(owner) {
+export async function createPracticeSession(owner, { eventName = 'Round 3' } = {}) {
   const dates = { startDate: '2026-05-15', endDate: '2026-05-17', timezone: 'Europe/Berlin' };
-  const event = await owner.createRecord('event', { name: 'Round 3', track: 'Lakeside', ...dates });
+  const event = await owner.createRecord('event', { name: eventName, track: 'Lakeside', ...dates });
   return owner.createRecord('session', {
     eventId: event.id,
     type: 'practice',

@@ -111,7 +111,7 @@ async function analyzeLaps(page, owner, { loggerFile, lapTimeTexts, bestLapText 
 
 async function uploadVideo(page, owner, { name, bytes, shouldTrim }) {
   await openTab(page, 'Media');
-  await getButton(page, 'Upload').click();
+  await getButton(page, /^Upload( media)?$/).click();
   await pickFiles(page, () => getButton(page, 'Files').click(), toPickedFile(`${name}.mp4`, bytes));
   if (shouldTrim) {
     await page.getByRole('switch', { name: 'Trim silence' }).click();

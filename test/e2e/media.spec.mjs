@@ -21,10 +21,11 @@ import {
   holdLaterChunks,
   readVideoState,
   toPickedFile,
+  waitForVideo,
 } from '../browser/media.mjs';
 
 const CHUNK_BYTES = 1024 * 1024;
-const SILENT_VIDEO = {
+const TWO_SILENCES = {
   durationSec: 14,
   silences: [
     [2, 5],
@@ -41,7 +42,7 @@ async function createPaddedVideo() {
 }
 
 async function pickMedia(page, files) {
-  await getButton(page, 'Upload').click();
+  await getButton(page, 'Upload media').click();
   await pickFiles(page, () => getButton(page, 'Files').click(), files);
 }
 
@@ -123,7 +124,7 @@ test('a paused upload stays paused after a restart, and finishes when resumed', 
   await page.reload();
   await getButton(page, 'Resume').click();
 
-  await expect(getButton(page, 'Create post')).toBeVisible();
+  await expect(getButton(page, 'Share')).toBeVisible();
 });
 
 test('a cancelled upload frees its storage', async ({ createOwner, openApp }) => {
@@ -178,7 +179,7 @@ test('a trim chosen offline waits, and then gives the previewed length', async (
   openApp,
 }) => {
   const owner = await createOwner();
-  const asset = await createReadyAsset(owner, await createVideo(SILENT_VIDEO));
+  const asset = await createReadyAsset(owner, await createVideo(TWO_SILENCES));
   const page = await openApp(owner, `/media/assets/${asset.id}`);
   await getButton(page, /Trim silence/).click();
   await getButton(page, 'Keep 0:02 – 0:05').click();
@@ -204,7 +205,7 @@ test('listening to a silence of an audio briefing stops after it', async ({
     { kind: 'audio' },
   );
   const page = await openApp(owner, `/media/assets/${asset.id}/trim`);
-  await page.waitForFunction(() => document.querySelector('video')?.readyState >= 3);
+  await waitForVideo(page);
 
   await getButton(page, 'Listen to 0:03 – 0:05').click();
 
@@ -215,9 +216,9 @@ test('listening to a silence of an audio briefing stops after it', async ({
 
 test('a tap on the waveform seeks the video', async ({ createOwner, openApp }) => {
   const owner = await createOwner();
-  const asset = await createReadyAsset(owner, await createVideo(SILENT_VIDEO));
+  const asset = await createReadyAsset(owner, await createVideo(TWO_SILENCES));
   const page = await openApp(owner, `/media/assets/${asset.id}/trim`);
-  await page.waitForFunction(() => document.querySelector('video')?.readyState >= 3);
+  await waitForVideo(page);
 
   await page.getByRole('slider', { name: 'Waveform' }).click();
 
@@ -242,8 +243,7 @@ test('a video is aligned, and its best lap goes to the composer as a square clip
 
   await getButton(page, /Align this video/).click();
   await getButton(page, 'Forward one second').click();
-  await getButton(page, /^Lap that begins/).click();
-  await page.getByRole('radio', { name: lapName }).click();
+  await page.getByRole('tab', { name: lapName }).click();
   await getButton(page, `${lapName} starts here`).click();
   await page.getByRole('tab', { name: lapName }).click();
   await expect(page.getByLabel(`Time in lap ${bestLap.number}: 0:03.0`)).toBeVisible();

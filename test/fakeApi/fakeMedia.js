@@ -138,7 +138,8 @@ export function addFakeMedia({ api, team, seed }, initialSettings) {
     response.results.forEach(({ status }, index) => {
       const { entity, entityId, payload } = ops[index];
       const requestId = payload?.processRequestId ?? (payload?.clip && entityId);
-      if (status === 'applied' && entity === 'mediaAsset' && requestId) {
+      const asset = entity === 'mediaAsset' && team.getRecord(entity, entityId);
+      if (status === 'applied' && requestId && (asset?.isUploaded || asset?.clip)) {
         startProcessing(entityId, requestId);
       }
     });

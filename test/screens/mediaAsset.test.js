@@ -1,15 +1,20 @@
+import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createRecording } from '../fakeApi/fakeMedia';
-import { createMediaWorld, loadPlayer, pressButton, seedSession } from '../support/mediaWorld';
+import {
+  chooseMenuItem,
+  expectText,
+  fillInput,
+  findButton,
+  pressButton,
+  pressControl,
+} from '../support/interactions';
+import { createMediaWorld, loadPlayer, seedSession } from '../support/mediaWorld';
+import { createPublishingWorld } from '../support/publishingWorld';
 import { renderApp } from '../support/renderApp';
 
 const openAsset = (world, asset, adapters) =>
   renderApp({ world, path: `media/assets/${asset.id}`, adapters });
-
-async function chooseMenuItem(user, name) {
-  await pressButton(user, 'More actions');
-  await pressButton(user, name);
-}
 
 test('switching from the trimmed result to the original keeps the moment', async () => {
   const world = createMediaWorld();
@@ -17,23 +22,23 @@ test('switching from the trimmed result to the original keeps the moment', async
     { trimSilence: true },
     createRecording({ silencesSec: [[20, 30]] }),
   );
-  const { user } = await openAsset(world, asset);
+  await openAsset(world, asset);
   const resultPlayer = await loadPlayer('/result', 50.24);
-  await pressButton(user, 'Play Onboard');
+  await pressButton('Play Onboard');
   act(() => resultPlayer.advanceTo(30.24));
 
-  await user.press(screen.getByRole('radio', { name: 'Original · 1:00' }));
+  await pressControl('radio', 'Original · 1:00');
 
   expect(await loadPlayer('/original', 60)).toMatchObject({ currentTime: 40, playing: true });
 });
 
 test('a playback error offers another attempt', async () => {
   const world = createMediaWorld();
-  const { user } = await openAsset(world, world.media.seedReadyAsset());
+  await openAsset(world, world.media.seedReadyAsset());
   const player = await loadPlayer('/result', 60);
 
   act(() => player.fail());
-  await pressButton(user, 'Try again');
+  await pressButton('Try again');
   act(() => player.finishLoading(60));
 
   expect(player.playing).toBe(true);
@@ -42,11 +47,11 @@ test('a playback error offers another attempt', async () => {
 test('renaming an asset syncs its new name', async () => {
   const world = createMediaWorld();
   const asset = world.media.seedReadyAsset();
-  const { user } = await openAsset(world, asset);
+  await openAsset(world, asset);
 
-  await chooseMenuItem(user, 'Rename');
-  await user.paste(await screen.findByLabelText('Name'), 'Pole lap');
-  await pressButton(user, 'Save');
+  await chooseMenuItem('Rename');
+  await fillInput('Name', 'Pole lap');
+  await pressButton('Save name');
 
   await waitFor(() => expect(world.team.getRecord('mediaAsset', asset.id).name).toBe('Pole lap'));
 });
@@ -56,12 +61,12 @@ test('linking an asset to a session moves its markers there too', async () => {
   const session = seedSession(world);
   const asset = world.media.seedReadyAsset({ eventId: session.eventId });
   const marker = world.seed('clipMarker', { mediaAssetId: asset.id, inMs: 0, outMs: 5000 });
-  const { user } = await openAsset(world, asset);
+  await openAsset(world, asset);
 
-  await chooseMenuItem(user, 'Link to a session');
-  await pressButton(user, 'Session: No session');
-  await user.press(await screen.findByRole('radio', { name: /Practice/ }));
-  await pressButton(user, 'Save');
+  await chooseMenuItem('Link to a session');
+  await pressButton('Session: No session');
+  await pressControl('radio', /Practice/);
+  await pressButton('Save');
 
   await waitFor(() =>
     expect(world.team.getRecord('clipMarker', marker.id).sessionId).toBe(session.id),
@@ -73,9 +78,9 @@ test('sharing hands over the result, and never the original', async () => {
   const world = createMediaWorld();
   const asset = world.media.seedReadyAsset({ name: 'Pole lap' });
   const sharing = { shareRemoteFile: jest.fn() };
-  const { user } = await openAsset(world, asset, { sharing });
+  await openAsset(world, asset, { sharing });
 
-  await pressButton(user, 'Share');
+  await pressButton('Share');
 
   await waitFor(() =>
     expect(sharing.shareRemoteFile).toHaveBeenCalledWith({
@@ -88,33 +93,33 @@ test('sharing hands over the result, and never the original', async () => {
 
 test('a confirmed delete removes the asset', async () => {
   const world = createMediaWorld();
-  const { user } = await openAsset(world, world.media.seedReadyAsset());
+  await openAsset(world, world.media.seedReadyAsset());
 
-  await chooseMenuItem(user, 'Delete');
-  await pressButton(user, 'Delete');
+  await chooseMenuItem('Delete');
+  await pressButton('Delete');
 
-  expect(await screen.findByText('No media yet')).toBeOnTheScreen();
+  await expectText('No media yet');
 });
 
 test('an asset that a pending post uses cannot be deleted', async () => {
   const world = createMediaWorld();
-  const { user } = await openAsset(world, world.media.seedReadyAsset({ isInUse: true }));
+  await openAsset(world, world.media.seedReadyAsset({ isInUse: true }));
 
-  await chooseMenuItem(user, 'Delete');
+  await chooseMenuItem('Delete');
 
-  expect(await screen.findByText('A post is waiting to use this')).toBeOnTheScreen();
+  await expectText('A post is waiting to use this');
 });
 
 test('a failed asset shows its reason and can be retried', async () => {
   const error = 'Processing stopped unexpectedly. Try again.';
   const world = createMediaWorld({ failure: { errorCode: 'processing_failed', error } });
-  const { user } = await openAsset(world, world.media.seedReadyAsset({ isUploaded: true }));
-  expect(await screen.findByText(error)).toBeOnTheScreen();
+  await openAsset(world, world.media.seedReadyAsset({ isUploaded: true }));
+  await expectText(error);
 
   world.media.settings.failure = null;
-  await pressButton(user, 'Try again');
+  await pressButton('Try again');
 
-  expect(await screen.findByText('Create post')).toBeOnTheScreen();
+  expect(await findButton('Share')).toBeOnTheScreen();
 });
 
 test('stopped processing can be started again', async () => {
@@ -125,12 +130,12 @@ test('stopped processing can be started again', async () => {
     status: 'processing',
     isUploaded: true,
   });
-  const { user } = await openAsset(world, asset);
+  await openAsset(world, asset);
 
-  await pressButton(user, 'Stop processing');
-  await pressButton(user, 'Process');
+  await pressButton('Stop processing');
+  await pressButton('Process');
 
-  expect(await screen.findByText('Create post')).toBeOnTheScreen();
+  expect(await findButton('Share')).toBeOnTheScreen();
 });
 
 test('a result without a watermark says so', async () => {
@@ -138,19 +143,19 @@ test('a result without a watermark says so', async () => {
 
   await openAsset(world, world.media.seedReadyAsset({ kind: 'image' }));
 
-  expect(await screen.findByText('Not added, because the team has no logo yet')).toBeOnTheScreen();
+  await expectText('Not added, because the team has no logo yet');
 });
 
 test('processing again adds a logo that the team uploaded later', async () => {
   const world = createMediaWorld();
   const asset = world.media.seedReadyAsset({ kind: 'image' });
   world.media.storeLogo('logo');
-  const { user } = await openAsset(world, asset);
+  await openAsset(world, asset);
 
-  await chooseMenuItem(user, 'Process again');
-  await pressButton(user, 'Process');
+  await chooseMenuItem('Process again');
+  await pressButton('Process');
 
-  expect(await screen.findByText('Added')).toBeOnTheScreen();
+  await expectText('Added');
 });
 
 test('an audio recording cannot be posted', async () => {
@@ -158,6 +163,49 @@ test('an audio recording cannot be posted', async () => {
 
   await openAsset(world, world.media.seedReadyAsset({ kind: 'audio' }));
 
-  expect(await screen.findByText('Share')).toBeOnTheScreen();
+  await expectText('Share');
   expect(screen.queryByText('Create post')).toBeNull();
+});
+
+test('an asset lists its posts with their state', async () => {
+  const world = createPublishingWorld();
+  world.seedPost();
+
+  await openAsset(world, world.asset);
+
+  expect(await findButton('Four tires in 21.8 seconds')).toHaveTextContent(/With sponsor/);
+});
+
+test('a refused delete leads to the post that uses the asset', async () => {
+  const world = createPublishingWorld();
+  world.seedPost({ state: 'draft', caption: 'A draft' });
+  world.seedPost();
+  await openAsset(world, world.seed('mediaAsset', { id: world.asset.id, isInUse: true }));
+
+  await chooseMenuItem('Delete');
+  await pressButton('Open the post');
+
+  expect(await screen.findAllByText(/Sofia Petrov/)).not.toHaveLength(0);
+});
+
+test('an exported clip leads to the video that it was cut from', async () => {
+  const world = createMediaWorld();
+  const clip = { assetId: world.media.seedReadyAsset().id, inMs: 8000, outMs: 15_000 };
+  await openAsset(world, world.media.seedReadyAsset({ name: 'Pass', clip }));
+
+  await pressButton('Cut from Onboard');
+
+  expect(await screen.findByRole('heading', { name: 'Onboard' })).toBeOnTheScreen();
+});
+
+test('a video whose logger file was deleted is no longer called aligned', async () => {
+  const world = createMediaWorld();
+  const alignment = { telemetryFileId: randomUUID(), offsetMs: 0 };
+
+  await openAsset(
+    world,
+    world.media.seedReadyAsset({ sessionId: seedSession(world).id, alignment }),
+  );
+
+  await expectText('Not aligned yet');
 });

@@ -2,7 +2,8 @@ import { analyzeLog, runSteps } from '@outlap/domain/analysis';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { simulateLog } from '../../server/dev/simulator';
 import { createRecording } from '../fakeApi/fakeMedia';
-import { createMediaWorld, loadPlayer, pressButton, seedSession } from '../support/mediaWorld';
+import { expectText, fillInput, pressButton, pressControl } from '../support/interactions';
+import { createMediaWorld, loadPlayer, seedSession } from '../support/mediaWorld';
 import { renderApp } from '../support/renderApp';
 
 const VIDEO_DURATION_SEC = 400;
@@ -51,15 +52,15 @@ test('a marker set while the trimmed result plays is stored in source time', asy
     { trimSilence: true },
     createRecording({ silencesSec: [[20, 30]] }),
   );
-  const { user } = await renderApp({ world, path: `media/assets/${asset.id}` });
+  await renderApp({ world, path: `media/assets/${asset.id}` });
   const resultPlayer = await loadPlayer('/result', 50.24);
   act(() => resultPlayer.advanceTo(30.24));
 
-  await pressButton(user, 'Mark a clip');
+  await pressButton('Mark a clip');
   const originalPlayer = await loadPlayer('/original', 60);
   act(() => originalPlayer.advanceTo(44.5));
-  await pressButton(user, 'End here');
-  await pressButton(user, 'Save');
+  await pressButton('End here');
+  await pressButton('Save');
 
   await expectMarkers(world, [{ mediaAssetId: asset.id, inMs: 40_000, outMs: 44_500 }]);
 });
@@ -71,10 +72,10 @@ test('a marker plays the same moment in the trimmed result', async () => {
     createRecording({ silencesSec: [[20, 30]] }),
   );
   world.seed('clipMarker', { mediaAssetId: asset.id, inMs: 40_000, outMs: 45_000, label: 'Pass' });
-  const { user } = await renderApp({ world, path: `media/assets/${asset.id}` });
+  await renderApp({ world, path: `media/assets/${asset.id}` });
   const player = await loadPlayer('/result', 50.24);
 
-  await pressButton(user, 'Play Pass');
+  await pressButton('Play Pass');
 
   expect(player.currentTime).toBe(30.24);
 });
@@ -85,29 +86,29 @@ test.each([
   ['2:00', 'The video ends at 1:00.0'],
 ])('the time out "%s" is refused beside its field', async (timeOut, expectedMessage) => {
   const world = createMediaWorld();
-  const { user } = await renderApp({
+  await renderApp({
     world,
     path: `media/clip?assetId=${world.media.seedReadyAsset().id}`,
   });
 
-  await user.paste(await screen.findByLabelText('Time out'), timeOut);
-  await pressButton(user, 'Save');
+  await fillInput('Time out', timeOut);
+  await pressButton('Save');
 
-  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  await expectText(expectedMessage);
 });
 
 test('before a video exists, a marker is set within a lap', async () => {
   const world = createSessionWorld({ hasVideo: false });
-  const { user } = await openVideoTab(world);
+  await openVideoTab(world);
 
-  await pressButton(user, 'Mark a clip');
-  await pressButton(user, 'Lap: No lap');
-  await user.press(await screen.findByRole('radio', { name: /Lap 2/ }));
-  await user.paste(screen.getByLabelText('Time in'), '0:30');
-  await user.paste(screen.getByLabelText('Time out'), '0:42');
-  await pressButton(user, 'Save');
+  await pressButton('Mark a clip');
+  await pressButton('Lap: No lap');
+  await pressControl('radio', /Lap 2/);
+  await fillInput('Time in', '0:30');
+  await fillInput('Time out', '0:42');
+  await pressButton('Save');
 
-  expect(await screen.findByText('Lap 2 · 0:30 – 0:42 · no video yet')).toBeOnTheScreen();
+  await expectText('Lap 2 · 0:30 – 0:42 · no video yet');
   await expectMarkers(world, [
     { telemetryFileId: world.telemetryFileId, inMs: 130_000, outMs: 142_000 },
   ]);
@@ -116,12 +117,12 @@ test('before a video exists, a marker is set within a lap', async () => {
 test('a video from the library is linked to a session that has none', async () => {
   const world = createSessionWorld({ hasVideo: false });
   world.media.seedReadyAsset({ name: 'GX010023' });
-  const { user } = await openVideoTab(world);
+  await openVideoTab(world);
 
-  await pressButton(user, 'From the library');
-  await user.press(await screen.findByRole('radio', { name: /GX010023/ }));
+  await pressButton('From the library');
+  await pressControl('radio', /GX010023/);
 
-  expect(await screen.findByText('Align this video with the laps')).toBeOnTheScreen();
+  await expectText('Align this video with the laps');
 });
 
 test("changing only a marker's label keeps its exact times", async () => {
@@ -134,23 +135,23 @@ test("changing only a marker's label keeps its exact times", async () => {
     outMs: 142_042,
     label: 'Spin',
   });
-  const { user } = await openVideoTab(world);
+  await openVideoTab(world);
 
-  await pressButton(user, 'Edit Spin');
-  await user.paste(await screen.findByLabelText('Label'), 'Save of the day');
-  await pressButton(user, 'Save');
+  await pressButton('Edit Spin');
+  await fillInput('Label', 'Save of the day');
+  await pressButton('Save');
 
   await expectMarkers(world, [{ label: 'Save of the day', mediaAssetId: null, inMs: 130_017 }]);
 });
 
 test('marking one start-line crossing aligns the video', async () => {
   const world = createSessionWorld({ isAligned: false });
-  const { user } = await renderApp({ world, path: `media/assets/${world.asset.id}/align` });
+  await renderApp({ world, path: `media/assets/${world.asset.id}/align` });
   const player = await loadOriginal();
   act(() => player.advanceTo(112));
 
-  await pressButton(user, 'Forward one frame');
-  await pressButton(user, 'Lap 2 starts here');
+  await pressButton('Forward one frame');
+  await pressButton('Lap 2 starts here');
 
   await waitFor(() =>
     expect(world.team.getRecord('mediaAsset', world.asset.id).alignment).toEqual({
@@ -161,20 +162,20 @@ test('marking one start-line crossing aligns the video', async () => {
 });
 
 test('a lap jumps to its video', async () => {
-  const { user } = await openVideoTab(createSessionWorld());
+  await openVideoTab(createSessionWorld());
   const player = await loadOriginal();
 
-  await user.press(screen.getByRole('tab', { name: 'Lap 3' }));
+  await pressControl('tab', 'Lap 3');
 
   expect(player).toMatchObject({ currentTime: 203, playing: true });
 });
 
 test('a corner jumps to its video within the lap that is playing', async () => {
-  const { user } = await openVideoTab(createSessionWorld());
+  await openVideoTab(createSessionWorld());
   const player = await loadOriginal();
-  await user.press(screen.getByRole('tab', { name: 'Lap 2' }));
+  await pressControl('tab', 'Lap 2');
 
-  await pressButton(user, 'Turn 3 on the map');
+  await pressButton('Turn 3 on the map');
 
   expect(player.currentTime).toBeGreaterThan(115);
   expect(player.currentTime).toBeLessThan(160);
@@ -192,11 +193,11 @@ test('the lap and its time follow playback', async () => {
 
 test('the best lap is exported as a tall, watermarked clip', async () => {
   const world = createSessionWorld();
-  const { user } = await openVideoTab(world);
+  await openVideoTab(world);
 
-  await pressButton(user, 'Clip the best lap');
-  await user.press(await screen.findByRole('radio', { name: 'Tall 9:16' }));
-  await pressButton(user, 'Export only');
+  await pressButton('Clip the best lap');
+  await pressControl('radio', 'Tall 9:16');
+  await pressButton('Export only');
 
   await waitFor(() =>
     expect(world.team.listRecords('mediaAsset')[1]).toMatchObject({
@@ -208,12 +209,44 @@ test('the best lap is exported as a tall, watermarked clip', async () => {
 });
 
 test('clipping the best lap twice keeps one marker', async () => {
-  const { user, device } = await openVideoTab(createSessionWorld({ hasVideo: false }));
+  const { device } = await openVideoTab(createSessionWorld({ hasVideo: false }));
 
-  await pressButton(user, 'Clip the best lap');
+  await pressButton('Clip the best lap');
   await screen.findByText('Best lap 1:32.000');
-  await pressButton(user, 'Clip the best lap');
+  await pressButton('Clip the best lap');
 
   await waitFor(() => expect(device.adapters.toasts).toHaveLength(2));
   expect(device.listRecords('clipMarker')).toHaveLength(1);
+});
+
+test('"Watch with laps" shows that video, when its session has several', async () => {
+  const world = createSessionWorld();
+  const { id } = world.media.seedReadyAsset({ name: 'Rear camera', sessionId: world.sessionId });
+  await renderApp({ world, path: `media/assets/${id}` });
+
+  await pressButton(/Watch with laps/);
+
+  expect(await screen.findByRole('radio', { name: 'Rear camera' })).toBeChecked();
+});
+
+test('a link to a marker in log time opens it in the aligned video', async () => {
+  const world = createSessionWorld();
+  const { sessionId, telemetryFileId } = world;
+  const { id } = world.seed('clipMarker', { sessionId, telemetryFileId, inMs: 0, outMs: 5000 });
+
+  await renderApp({ world, path: `media/clip?markerId=${id}` });
+
+  expect((await loadOriginal()).currentTime).toBe(10);
+});
+
+test('a confirmed delete removes the marker', async () => {
+  const world = createSessionWorld();
+  world.seed('clipMarker', { sessionId: world.sessionId, inMs: 0, outMs: 5000, label: 'Spin' });
+  await openVideoTab(world);
+
+  await pressButton('Edit Spin');
+  await pressButton('Delete clip');
+  await pressButton('Delete');
+
+  await expectMarkers(world, []);
 });

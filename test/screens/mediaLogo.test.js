@@ -1,46 +1,42 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { createMediaWorld, pressButton } from '../support/mediaWorld';
+import { screen, waitFor } from '@testing-library/react-native';
+import { expectText, pressButton, pressControl } from '../support/interactions';
+import { createMediaWorld, createPickerAdapters, setIsOnline } from '../support/mediaWorld';
 import { renderApp } from '../support/renderApp';
-import { createDeviceStorage } from '../support/testAdapters';
 
 function openLogoScreen(world, { fileName = 'logo.png', role } = {}) {
-  const storage = createDeviceStorage();
-  storage.pickedFiles.set('picked://logo', Buffer.from('logo'));
-  const pickers = {
-    pickDocuments: async () => [{ uri: 'picked://logo', name: fileName, sizeBytes: 4 }],
-  };
-  return renderApp({ world, role, path: 'team/logo', adapters: { storage, pickers } });
+  const adapters = createPickerAdapters([{ name: fileName }]);
+  return renderApp({ world, role, path: 'team/logo', adapters });
 }
 
 test('a logo picked offline is previewed at once, and uploaded on reconnect', async () => {
-  const { user, device } = await openLogoScreen(createMediaWorld());
-  act(() => device.adapters.setIsOnline(false));
+  const { device } = await openLogoScreen(createMediaWorld());
+  await setIsOnline(device, false);
 
-  await pressButton(user, 'Files');
-  expect(await screen.findByText('Will run when online')).toBeOnTheScreen();
+  await pressButton('Files');
+  await expectText('Will run when online');
   expect(await screen.findByLabelText('Preview: logo bottom right, 100% opaque')).toBeOnTheScreen();
-  act(() => device.adapters.setIsOnline(true));
+  await setIsOnline(device, true);
 
-  expect(await screen.findByText('Remove logo')).toBeOnTheScreen();
+  await expectText('Remove logo');
 });
 
 test('a file that is not a picture is refused as a logo', async () => {
-  const { user } = await openLogoScreen(createMediaWorld(), { fileName: 'logo.pdf' });
+  await openLogoScreen(createMediaWorld(), { fileName: 'logo.pdf' });
 
-  await pressButton(user, 'Files');
+  await pressButton('Files');
 
-  expect(await screen.findByText(/The logo must be a PNG/)).toBeOnTheScreen();
+  await expectText(/The logo must be a PNG/);
 });
 
 test('corner, size and opacity are saved for the team', async () => {
   const world = createMediaWorld();
   world.media.storeLogo('logo');
-  const { user } = await openLogoScreen(world);
+  await openLogoScreen(world);
 
-  await user.press(await screen.findByRole('radio', { name: 'Top left' }));
-  await pressButton(user, 'Increase Size');
-  await pressButton(user, 'Decrease Opacity');
-  await pressButton(user, 'Save');
+  await pressControl('radio', 'Top left');
+  await pressButton('Increase Size');
+  await pressButton('Decrease Opacity');
+  await pressButton('Save');
 
   await waitFor(() =>
     expect(world.team.getRecord('watermarkSettings', world.team.id)).toMatchObject({
@@ -54,17 +50,17 @@ test('corner, size and opacity are saved for the team', async () => {
 test('a removed logo is no longer previewed', async () => {
   const world = createMediaWorld();
   world.media.storeLogo('logo');
-  const { user } = await openLogoScreen(world);
+  await openLogoScreen(world);
 
-  await pressButton(user, 'Remove logo');
-  await pressButton(user, 'Remove');
+  await pressButton('Remove logo');
+  await pressButton('Remove');
 
-  expect(await screen.findByText('No team logo yet')).toBeOnTheScreen();
+  await expectText('No team logo yet');
   expect(screen.getByLabelText('Preview without a logo')).toBeOnTheScreen();
 });
 
 test('a member cannot open the logo settings', async () => {
   await openLogoScreen(createMediaWorld(), { role: 'member' });
 
-  expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+  await expectText('Access denied');
 });

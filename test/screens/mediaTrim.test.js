@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createRecording } from '../fakeApi/fakeMedia';
-import { createMediaWorld, loadPlayer, pressButton } from '../support/mediaWorld';
+import { expectText, pressButton } from '../support/interactions';
+import { createMediaWorld, loadPlayer } from '../support/mediaWorld';
 import { renderApp } from '../support/renderApp';
 
 const TWO_SILENCES = {
@@ -19,17 +20,17 @@ async function openTrimScreen(recordingOptions, assetValues) {
 test('it shows the length before and after, and each silence', async () => {
   await openTrimScreen(TWO_SILENCES);
 
-  expect(await screen.findByText('2 silences · 0:13')).toBeOnTheScreen();
+  await expectText('2 silences · 0:13');
   expect(screen.getByLabelText('1:00 before, 0:47 after')).toBeOnTheScreen();
   expect(screen.getByText('0:20 – 0:30')).toBeOnTheScreen();
 });
 
 test('a kept silence stays in the processed result', async () => {
-  const { user, team, asset } = await openTrimScreen(TWO_SILENCES);
+  const { team, asset } = await openTrimScreen(TWO_SILENCES);
 
-  await pressButton(user, 'Keep 0:20 – 0:30');
+  await pressButton('Keep 0:20 – 0:30');
   expect(screen.getByLabelText('1:00 before, 0:57 after')).toBeOnTheScreen();
-  await pressButton(user, 'Process');
+  await pressButton('Process');
 
   await waitFor(() =>
     expect(team.getRecord('mediaAsset', asset.id).durationSec).toBeCloseTo(57.2, 1),
@@ -37,39 +38,39 @@ test('a kept silence stays in the processed result', async () => {
 });
 
 test('listening plays a silence with a second of sound before it', async () => {
-  const { user } = await openTrimScreen(TWO_SILENCES);
+  await openTrimScreen(TWO_SILENCES);
   const player = await loadPlayer('/original', 60);
 
-  await pressButton(user, 'Listen to 0:20 – 0:30');
+  await pressButton('Listen to 0:20 – 0:30');
 
   expect(player).toMatchObject({ currentTime: 19, playing: true });
 });
 
 test('playback previews the result by skipping the cuts', async () => {
-  const { user } = await openTrimScreen(TWO_SILENCES);
+  await openTrimScreen(TWO_SILENCES);
   const player = await loadPlayer('/original', 60);
   await screen.findByText('2 silences · 0:13');
 
-  await pressButton(user, 'Play Onboard');
+  await pressButton('Play Onboard');
   act(() => player.advanceTo(20.2));
 
   expect(player.currentTime).toBe(29.88);
 });
 
 test('a higher threshold finds the pauses in loud in-car audio', async () => {
-  const { user } = await openTrimScreen({ ...TWO_SILENCES, quietDb: -39 });
-  expect(await screen.findByText('Nothing to cut')).toBeOnTheScreen();
+  await openTrimScreen({ ...TWO_SILENCES, quietDb: -39 });
+  await expectText('Nothing to cut');
 
-  await pressButton(user, 'Increase Threshold');
+  await pressButton('Increase Threshold');
 
   expect(screen.getByText('2 silences · 0:13')).toBeOnTheScreen();
 });
 
 test('a longer minimum length leaves short pauses alone', async () => {
-  const { user } = await openTrimScreen(TWO_SILENCES, { minSilenceMs: 3000 });
+  await openTrimScreen(TWO_SILENCES, { minSilenceMs: 3000 });
 
-  await pressButton(user, 'Adjust');
-  await pressButton(user, 'Increase Minimum length');
+  await pressButton('Adjust');
+  await pressButton('Increase Minimum length');
 
   expect(screen.getByText('1 silence · 0:10')).toBeOnTheScreen();
 });
@@ -81,21 +82,21 @@ test.each([
 ])('the recording %j says "%s"', async (recordingOptions, expectedTitle) => {
   await openTrimScreen(recordingOptions);
 
-  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  await expectText(expectedTitle);
 });
 
 test('an audio briefing can be trimmed, and offers no logo', async () => {
   await openTrimScreen(TWO_SILENCES, { kind: 'audio' });
 
-  expect(await screen.findByText('2 silences · 0:13')).toBeOnTheScreen();
+  await expectText('2 silences · 0:13');
   expect(screen.queryByText(/logo/i)).toBeNull();
 });
 
 test('leaving with unprocessed choices asks first', async () => {
-  const { user } = await openTrimScreen(TWO_SILENCES);
+  await openTrimScreen(TWO_SILENCES);
 
-  await pressButton(user, 'Keep 0:20 – 0:30');
-  await pressButton(user, 'Back');
+  await pressButton('Keep 0:20 – 0:30');
+  await pressButton('Back');
 
-  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  await expectText('Discard your changes?');
 });

@@ -1,32 +1,29 @@
+// The library and uploads. mediaAssets.spec.mjs has the screens of one asset.
 import { randomBytes } from 'node:crypto';
+import { loadArtwork } from '../../server/dev/demo/artwork/cache.js';
+import * as artwork from '../../server/dev/demo/artwork/index.js';
 import { createReadyAsset, uploadAsset, waitForProcessing } from '../../server/dev/media-client.js';
-import { createPhoto, createVideo } from '../../server/dev/media-fixtures.js';
-import {
-  confirmDialog,
-  expect,
-  getButton,
-  getVisibleText,
-  pickFiles,
-  setOffline,
-  test,
-} from '../browser/fixtures.mjs';
+import { expect, getButton, openPath, pickFiles, setOffline, test } from '../browser/fixtures.mjs';
 import {
   createPracticeSession,
-  createSessionWithLaps,
   holdLaterChunks,
+  LONG_NAME,
   overrideAssets,
   toPickedFile,
+  waitForImage,
 } from '../browser/media.mjs';
-import { captureScreen } from '../browser/screenshots.mjs';
+import { captureScreen, captureWhenVisible } from '../browser/screenshots.mjs';
 
-const LONG_NAME = 'Race 2 onboard from the last row of the grid to the podium, in the rain';
+const PULL_PATTERN = /\/sync(\?|$)/;
 
-const openAsset = (openApp, user, asset, suffix = '') =>
-  openApp(user, `/media/assets/${asset.id}${suffix}`);
-const waitForImage = (page) =>
-  page.waitForFunction(() => [...document.images].some((image) => image.naturalWidth > 0));
-const waitForVideo = (page) =>
-  page.waitForFunction(() => [...document.querySelectorAll('video')].at(-1)?.readyState >= 3);
+const pickFromFiles = (page, files) =>
+  pickFiles(page, () => getButton(page, 'Files').click(), files);
+
+const pickPhoto = async (page) =>
+  pickFromFiles(
+    page,
+    toPickedFile('Podium.jpg', await loadArtwork(artwork.createPodiumPhoto), 'image/jpeg'),
+  );
 
 test('library', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.media, '/media');
@@ -39,126 +36,46 @@ test('library', async ({ demo, openApp }) => {
   await captureScreen(page, 'media/library-no-match');
 });
 
-test('asset', async ({ demo, openApp }) => {
-  const page = await openAsset(openApp, demo.users.media, demo.media.onboard);
-  await waitForVideo(page);
-  await captureScreen(page, 'media/asset');
-  await getButton(page, /^Export Late brake/).click();
-  await page.getByRole('radio', { name: 'Tall 9:16' }).click();
-  await captureScreen(page, 'media/clip-export');
-  await getButton(page, 'Close').click();
-  await getButton(page, /^Edit Late brake/).click();
-  await waitForVideo(page);
-  await captureScreen(page, 'media/clip-marker');
-  await getButton(page, 'Back').click();
-  await getVisibleText(page, /^Added by/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'media/asset-details');
-  for (const [menuItem, name] of [
-    ['Rename', 'rename'],
-    ['Link to a session', 'link'],
-    ['Process again', 'reprocess'],
-  ]) {
-    await getButton(page, 'More actions').click();
-    await confirmDialog(page, menuItem);
-    await captureScreen(page, `media/asset-${name}`);
-    await getButton(page, 'Close').click();
-  }
+test('library before the first sync', async ({ createOwner, openApp }) => {
+  const { accessToken, refreshToken, member } = await createOwner();
+  const page = await openApp(null);
+  await page.route(PULL_PATTERN, () => {});
+  await page.evaluate(
+    (credentials) => localStorage.setItem('outlap.credentials', JSON.stringify(credentials)),
+    { accessToken, refreshToken, member },
+  );
+  await openPath(page, '/media');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'media/library-loading');
+  await setOffline(page, true);
+  await captureWhenVisible(page, 'This needs a connection', 'media/library-error');
 });
 
-test('other kinds of asset', async ({ demo, openApp }) => {
-  for (const [key, name] of [
-    ['podium', 'photo'],
-    ['gridWalk', 'portrait'],
-    ['radio', 'audio'],
-  ]) {
-    const page = await openAsset(openApp, demo.users.media, demo.media[key]);
-    await (name === 'photo' ? waitForImage(page) : waitForVideo(page));
-    await captureScreen(page, `media/asset-${name}`);
-    await page.close();
-  }
-});
-
-test('silence trim', async ({ demo, openApp }) => {
-  const page = await openAsset(openApp, demo.users.media, demo.media.briefing, '/trim');
-  await expect(getButton(page, 'Adjust')).toBeVisible();
-  await waitForVideo(page);
-  await captureScreen(page, 'media/trim');
-  await getButton(page, /^Keep/).first().click();
-  await getButton(page, 'Adjust').click();
-  await page.getByRole('slider', { name: 'Waveform' }).click();
-  await captureScreen(page, 'media/trim-adjust');
-
-  const audioPage = await openAsset(openApp, demo.users.media, demo.media.radio, '/trim');
-  await expect(getButton(audioPage, 'Adjust')).toBeVisible();
-  await captureScreen(audioPage, 'media/trim-audio');
-});
-
-for (const [name, videoOptions, title] of [
-  ['no-audio', { hasAudio: false }, 'This video has no audio'],
-  ['no-silence', {}, 'Nothing to cut'],
-  ['all-silent', { silences: [[0, 4]] }, 'Silent from start to end'],
-]) {
-  test(`silence trim: ${name}`, async ({ createOwner, openApp }) => {
-    const owner = await createOwner();
-    const asset = await createReadyAsset(
-      owner,
-      await createVideo({ durationSec: 4, ...videoOptions }),
-      { name: LONG_NAME },
-    );
-    const page = await openAsset(openApp, owner, asset, '/trim');
-    await expect(page.getByText(title)).toBeVisible();
-    await captureScreen(page, `media/trim-${name}`);
-  });
-}
-
-test('session video', async ({ demo, openApp }) => {
-  const { sessionId } = demo.media.onboard;
-  const page = await openApp(demo.users.driver, `/sessions/${sessionId}/analysis?tab=video`);
-  await waitForVideo(page);
-  await getButton(page, 'Turn 3 on the map').click();
-  await getButton(page, 'Pause').click();
-  await captureScreen(page, 'media/session-video');
-  await getButton(page, 'Align again').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'media/session-clips');
-  await getButton(page, 'Align again').click();
-  await waitForVideo(page);
-  await captureScreen(page, 'media/alignment');
-});
-
-test('session without a video', async ({ createOwner, openApp }) => {
-  const owner = await createOwner();
-  const { session } = await createSessionWithLaps(owner);
-  const page = await openApp(owner, `/sessions/${session.id}/analysis?tab=video`);
-  await getButton(page, 'Clip the best lap').click();
-  await expect(getButton(page, /^Edit Best lap/)).toBeVisible();
-  await captureScreen(page, 'media/session-no-video');
-  await getButton(page, /^Edit Best lap/).click();
-  await page.getByLabel('Time in').fill('2:00');
-  await getButton(page, 'Save').click();
-  await captureScreen(page, 'media/clip-marker-no-video');
+test('library as a sponsor', async ({ createOwner, openApp }) => {
+  const page = await openApp(await (await createOwner()).addMember('sponsor'), '/media/upload');
+  await captureWhenVisible(page, 'Access denied', 'media/upload-access-denied');
 });
 
 test('upload', async ({ createOwner, openApp }) => {
   const owner = await createOwner({ tier: 'free' });
   await createPracticeSession(owner);
   const page = await openApp(owner, '/media');
-  await expect(page.getByText('No media yet')).toBeVisible();
-  await captureScreen(page, 'media/library-empty');
-  await getButton(page, 'Upload').click();
+  await captureWhenVisible(page, 'No media yet', 'media/library-empty');
+  await getButton(page, 'Upload media').click();
   await captureScreen(page, 'media/upload-empty');
   await page.evaluate(() => (globalThis.OUTLAP_DENY_CAMERA_ROLL = true));
   await getButton(page, 'Camera roll').click();
   await captureScreen(page, 'media/upload-denied');
 
   await getButton(page, 'Back').click();
-  await getButton(page, 'Upload').click();
-  await pickFiles(page, () => getButton(page, 'Files').click(), [
+  await getButton(page, 'Upload media').click();
+  await pickFromFiles(page, [
     toPickedFile('GX010023.MP4', randomBytes(2e6)),
     toPickedFile('GX020023.MP4', randomBytes(1.4e6)),
     toPickedFile(`${LONG_NAME}.txt`, randomBytes(10), 'text/plain'),
   ]);
   await captureScreen(page, 'media/upload-refused');
-  await getButton(page, /^Remove Race 2/).click();
+  await getButton(page, 'Remove 1 file to continue').click();
   await page.getByRole('switch', { name: 'Join into one' }).click();
   await captureScreen(page, 'media/upload-joined');
 
@@ -174,14 +91,46 @@ test('upload', async ({ createOwner, openApp }) => {
   await captureScreen(page, 'media/asset-paused');
 });
 
+test('upload that the server refuses', async ({ createOwner, openApp }) => {
+  const owner = await createOwner({ tier: 'free' });
+  const page = await openApp(owner, '/media/upload');
+  await setOffline(page, true);
+  await pickPhoto(page);
+  await captureScreen(page, 'media/upload-offline');
+  await getButton(page, /^Upload 1 file/).click();
+
+  // A teammate's uploads take the whole quota in the meantime.
+  const { id } = await owner.createRecord('mediaAsset', {
+    name: 'Race 1',
+    kind: 'video',
+    fileCount: 10,
+  });
+  for (let fileIndex = 0; fileIndex < 10; fileIndex += 1) {
+    const file = { assetId: id, fileIndex, fileName: 'chapter.mp4', sizeBytes: 5e8 };
+    await owner.call('POST', '/media/upload-url', file);
+  }
+  await setOffline(page, false);
+  await captureWhenVisible(page, 'Upload failed', 'media/library-full');
+  await getButton(page, /Podium/).click();
+  await captureScreen(page, 'media/asset-upload-failed');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Upload').click();
+  await pickPhoto(page);
+  await getButton(page, /^Upload 1 file/).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'media/upload-tier-limit');
+});
+
 test('processing states', async ({ createOwner, openApp }) => {
   const owner = await createOwner({ tier: 'free' });
-  const video = await createVideo();
-  const race = await createReadyAsset(owner, video, { name: LONG_NAME });
-  const stopped = await createReadyAsset(owner, video, { name: 'Warm-up' });
-  const broken = await uploadAsset(owner, Buffer.from('not a video'), { name: 'Pit stop' });
+  const { eventId } = await createPracticeSession(owner, { eventName: LONG_NAME });
+  const createVideoAsset = async (createFile, name) =>
+    createReadyAsset(owner, await loadArtwork(createFile), { name, eventId });
+  const broken = await uploadAsset(owner, randomBytes(2e5), { name: 'Warm-up', eventId });
   await waitForProcessing(owner, broken.id);
-  await owner.createRecord('mediaAsset', { name: 'Team radio', kind: 'audio' });
+  await owner.createRecord('mediaAsset', { name: 'Team radio', kind: 'audio', eventId });
+  const stopped = await createVideoAsset(artwork.createPitStopVideo, 'Pit stop');
+  const race = await createVideoAsset(artwork.createOnboardVideo, LONG_NAME);
 
   const page = await openApp(owner);
   const progress = { fraction: 0.62, completedPartCount: 5, partCount: 9, remainingSec: 110 };
@@ -198,36 +147,37 @@ test('processing states', async ({ createOwner, openApp }) => {
   });
 
   await page.getByRole('tab', { name: 'Media' }).click();
-  await expect(page.getByText('Not processed')).toBeVisible();
   await waitForImage(page);
-  await captureScreen(page, 'media/library-processing');
-  await setOffline(page, true);
-  await getButton(page, 'Upload').click();
-  await pickFiles(
-    page,
-    () => getButton(page, 'Files').click(),
-    toPickedFile('Podium.jpg', await createPhoto(), 'image/jpeg'),
-  );
-  await captureScreen(page, 'media/upload-offline');
-  await getButton(page, /^Upload 1 file/).click();
-  await expect(getButton(page, /Podium/)).toBeVisible();
-  await captureScreen(page, 'media/library-states');
-
-  await setOffline(page, false);
-  await getButton(page, /Pit stop/).click();
+  await captureWhenVisible(page, 'Not processed', 'media/library-processing');
+  await getButton(page, /Warm-up/).click();
   await captureScreen(page, 'media/asset-failed');
   await getButton(page, 'Back').click();
-  await getButton(page, /Race 2 onboard/).click();
+  await getButton(page, /^42:10/).click();
   await captureScreen(page, 'media/asset-processing');
+
+  await getButton(page, 'Back').click();
+  await setOffline(page, true);
+  await getButton(page, 'Upload').click();
+  await pickPhoto(page);
+  await getButton(page, /^Upload 1 file/).click();
+  await expect(getButton(page, /Podium/)).toBeVisible();
+  await captureScreen(page, 'media/library-offline');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
-test('team logo', async ({ demo, createOwner, openApp }) => {
+test('team logo', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.owner, '/team/logo');
   await waitForImage(page);
   await captureScreen(page, 'media/logo');
+});
 
-  const emptyPage = await openApp(await createOwner(), '/team/logo');
-  await expect(emptyPage.getByText('No team logo yet')).toBeVisible();
-  await captureScreen(emptyPage, 'media/logo-empty');
+test('first team logo', async ({ createOwner, openApp }) => {
+  const page = await openApp(await createOwner(), '/team/logo');
+  await captureWhenVisible(page, 'No team logo yet', 'media/logo-empty');
+  await pickFromFiles(page, toPickedFile('logo.png', randomBytes(100), 'image/png'));
+  await captureWhenVisible(page, 'This logo wasn’t accepted', 'media/logo-refused');
+  await setOffline(page, true);
+  await pickFromFiles(page, toPickedFile('logo.png', await artwork.createTeamLogo(), 'image/png'));
+  await waitForImage(page);
+  await captureScreen(page, 'media/logo-offline');
 });

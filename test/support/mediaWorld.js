@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { addFakeMedia } from '../fakeApi/fakeMedia';
 import { createdPlayers } from './fakeVideoPlayer';
 import { createFakeWorld } from './renderApp';
+import { createDeviceStorage } from './testAdapters';
 
 export function createMediaWorld({ tier, ...mediaSettings } = {}) {
   createdPlayers.length = 0;
@@ -9,9 +10,9 @@ export function createMediaWorld({ tier, ...mediaSettings } = {}) {
   return { ...world, media: addFakeMedia(world, mediaSettings) };
 }
 
-export function seedSession({ seed }, eventName = 'Round 3') {
+export function seedSession({ seed }) {
   const dates = { startDate: '2026-05-15', endDate: '2026-05-17', timezone: 'Europe/Berlin' };
-  const event = seed('event', { name: eventName, track: 'Lakeside', ...dates });
+  const event = seed('event', { name: 'Round 3', track: 'Lakeside', ...dates });
   return seed('session', {
     eventId: event.id,
     type: 'practice',
@@ -20,8 +21,23 @@ export function seedSession({ seed }, eventName = 'Round 3') {
   });
 }
 
-export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
+/** Returns the adapters of a phone whose pickers give `files`, each `{ name, sizeBytes? }`. */
+export function createPickerAdapters(files, { isDenied = false } = {}) {
+  const storage = createDeviceStorage();
+  const pickedFiles = files.map(({ name, sizeBytes = 100 }) => {
+    const uri = `picked://${name}`;
+    storage.pickedFiles.set(uri, Buffer.from(name.padEnd(100)));
+    return { uri, name, sizeBytes };
+  });
+  const pickers = {
+    pickDocuments: async () => pickedFiles,
+    pickFromCameraRoll: async () => ({ isDenied, files: isDenied ? [] : pickedFiles }),
+  };
+  return { storage, pickers };
+}
+
+export function setIsOnline(device, isOnline) {
+  return act(async () => device.adapters.setIsOnline(isOnline));
 }
 
 /** Waits until the newest player has a URL that ends with `urlSuffix`, loads it and returns it. */

@@ -11,7 +11,7 @@ import {
   uploadAsset,
   uploadLogo,
 } from '../../src/store/thunks/mediaUploads';
-import { runUploads } from '../../src/store/thunks/uploads';
+import { cancelUpload, runUploads } from '../../src/store/thunks/uploads';
 import { createFakeApi } from '../fakeApi';
 import { addFakeMedia } from '../fakeApi/fakeMedia';
 import { startDevice } from '../support/testDevice';
@@ -19,7 +19,7 @@ import { startDevice } from '../support/testDevice';
 const CHUNK_BYTES = 1024 * 1024;
 
 /** `network.onRequest(config)` sees each request first, and may throw to drop it. */
-async function startMediaDevice({ tier, ...mediaSettings } = {}) {
+async function startMediaDevice({ tier, adapters, ...mediaSettings } = {}) {
   const api = createFakeApi();
   const team = api.createTeam({ tier });
   const seed = (entity, values) => api.seedRecord(team, entity, values);
@@ -27,6 +27,7 @@ async function startMediaDevice({ tier, ...mediaSettings } = {}) {
   const network = { onRequest() {} };
   const device = await startDevice({
     credentials: api.addMember(team, { role: 'owner' }),
+    ...adapters,
     async httpAdapter(config) {
       network.onRequest(config);
       return api.httpAdapter(config);
@@ -41,7 +42,7 @@ async function startMediaDevice({ tier, ...mediaSettings } = {}) {
   return { team, seed, media, network, device, pickFile };
 }
 
-async function sendEverything(device) {
+async function syncAndUpload(device) {
   await device.sync();
   await device.dispatch(runUploads());
   await device.sync();
@@ -54,7 +55,7 @@ test('an uploaded video passes through processing to ready', async () => {
   const { device, team, pickFile } = await startMediaDevice();
   const assetId = await device.dispatch(uploadAsset([pickFile('lap.mp4')], { name: 'Lap' }));
 
-  await sendEverything(device);
+  await syncAndUpload(device);
   await waitUntil(() => team.getRecord('mediaAsset', assetId).status === 'ready');
   await device.sync();
 
@@ -66,7 +67,7 @@ test('joined files reach the server in their order', async () => {
   const files = [pickFile('b.mp4', Buffer.from('first')), pickFile('a.mp4', Buffer.from('second'))];
 
   const assetId = await device.dispatch(uploadAsset(files, { name: 'Race' }));
-  await sendEverything(device);
+  await syncAndUpload(device);
 
   const uploads = media.listUploads(device.getRecord('mediaAsset', assetId));
   expect(uploads.map(({ bytes }) => bytes.toString())).toEqual(['first', 'second']);
@@ -83,10 +84,10 @@ test('an upload resumes at the confirmed offset after a lost connection and a re
       throw new Error('Network Error');
     }
   };
-  await sendEverything(device);
+  await syncAndUpload(device);
 
   network.onRequest = () => {};
-  await sendEverything(await device.restart());
+  await syncAndUpload(await device.restart());
 
   const [upload] = media.listUploads({ id: assetId, fileCount: 1 });
   expect(upload.offsets).toEqual([0, CHUNK_BYTES, 2 * CHUNK_BYTES]);
@@ -100,11 +101,11 @@ test('a paused asset sends none of its files until it is resumed', async () => {
   );
 
   await device.dispatch(pauseAssetUploads(assetId));
-  await sendEverything(device);
+  await syncAndUpload(device);
   expect(team.getRecord('mediaAsset', assetId).sizeBytes).toBe(0);
 
   await device.dispatch(resumeAssetUploads(assetId));
-  await sendEverything(device);
+  await syncAndUpload(device);
   expect(team.getRecord('mediaAsset', assetId).isUploaded).toBe(true);
 });
 
@@ -119,7 +120,46 @@ test('deleting an asset removes its queued files from the phone', async () => {
   expect(device.adapters.storage.files.size).toBe(0);
 });
 
-test('a joined asset is withdrawn when one of its files cannot be copied', async () => {
+test('cancelling one file of a joined asset deletes the asset and its other files', async () => {
+  const { device, pickFile } = await startMediaDevice();
+  await device.dispatch(uploadAsset([pickFile('1.mp4'), pickFile('2.mp4')], { name: 'Race' }));
+  const [uploadId] = Object.keys(device.getState().uploads);
+
+  await device.dispatch(cancelUpload(uploadId));
+
+  expect(device.listRecords('mediaAsset')).toEqual([]);
+  expect(device.getState().uploads).toEqual({});
+});
+
+test('the upload of an asset that a teammate deleted can be cancelled', async () => {
+  const { device, team, pickFile } = await startMediaDevice();
+  const assetId = await device.dispatch(uploadAsset([pickFile('1.mp4')], { name: 'Race' }));
+  await device.sync();
+  team.writeRecord('mediaAsset', assetId, null);
+  await syncAndUpload(device);
+
+  await device.dispatch(cancelUpload(Object.keys(device.getState().uploads)[0]));
+
+  expect(device.adapters.storage.files.size).toBe(0);
+});
+
+test('the screen stays on only while files upload', async () => {
+  let lockCount = 0;
+  function acquireWakeLock() {
+    lockCount += 1;
+    return () => (lockCount -= 1);
+  }
+  const { device, network, pickFile } = await startMediaDevice({ adapters: { acquireWakeLock } });
+  await device.dispatch(uploadAsset([pickFile('lap.mp4')], { name: 'Lap' }));
+  const lockCountsAtChunks = [];
+  network.onRequest = ({ params }) => params?.sha256 && lockCountsAtChunks.push(lockCount);
+
+  await syncAndUpload(device);
+
+  expect([lockCountsAtChunks, lockCount]).toEqual([[1], 0]);
+});
+
+test('a joined asset is deleted when one of its files cannot be copied', async () => {
   const { device, pickFile } = await startMediaDevice();
   const files = [pickFile('1.mp4'), { uri: 'picked://gone', name: '2.mp4', sizeBytes: 100 }];
 

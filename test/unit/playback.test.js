@@ -20,7 +20,7 @@ test('a range requested while loading plays once the source has loaded', () => {
   expect(player).toMatchObject({ currentTime: 12, playing: true });
 });
 
-test('a pause while loading withdraws the request to play', () => {
+test('a pause while loading cancels the request to play', () => {
   const { player, playback } = connectPlayback({ isLoaded: false });
 
   playback.play();

@@ -25,6 +25,14 @@ export function detectSilences(levelsDb, { silenceThresholdDb, minSilenceMs }) {
   return silences;
 }
 
+/** Returns the envelope of what remains after `cuts`, which are in order and disjoint. */
+export function removeCutLevels(levelsDb, cuts) {
+  const toIndex = (timeMs) => Math.round(timeMs / LEVEL_WINDOW_MS);
+  const startIndexes = [0, ...cuts.map((cut) => toIndex(cut.endMs))];
+  const endIndexes = [...cuts.map((cut) => toIndex(cut.startMs)), levelsDb.length];
+  return startIndexes.flatMap((startIndex, index) => levelsDb.slice(startIndex, endIndexes[index]));
+}
+
 /** Returns `barCount` heights from 0 to 1, each the mean level of an equal share of the windows. */
 export function createWaveform(levelsDb, barCount) {
   return Array.from({ length: levelsDb.length === 0 ? 0 : barCount }, (_value, barIndex) => {

@@ -13,6 +13,7 @@ import {
   mapSourceToLogMs,
   mapSourceToOutputMs,
   planTrim,
+  removeCutLevels,
   toggleKeptSilence,
   WATERMARK_CORNERS,
 } from '@outlap/domain/media';
@@ -88,6 +89,13 @@ test('toggling a kept silence forgets only that one', () => {
 
 test('a waveform is flat in a silence', () => {
   assert.deepEqual(createWaveform([-30, -30, -96, -96, 0, 0], 3), [0.5, 0, 1]);
+});
+
+test("a trimmed result's envelope leaves out the windows of its cuts", () => {
+  assert.deepEqual(
+    removeCutLevels([-1, -2, -3, -4, -5], [{ startMs: 20, endMs: 60 }]),
+    [-1, -4, -5],
+  );
 });
 
 test('a source time moves back by the cuts before it', () => {

@@ -1,45 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
 import { getMemberName, getSessionName } from '../../config/labels';
-import { describeTrimOutcome } from '../../config/mediaLabels';
 import { useRecord } from '../../hooks/useRecords';
-import { selectWatermarkSettings } from '../../store/selectors/media';
 import { formatBytes, formatDateTime, joinParts } from '../../utils/format';
+import { formatCarLabel } from '../../utils/scheduleFormat';
+import { formatTimeRange } from '../../utils/timecode';
 import { ListGroup, ListRow, SectionLabel } from '../common';
 
-function describeWatermark(output, hasTeamLogo) {
-  if (output.hasWatermark) {
-    return 'Added';
+function describeLink({ event, session, car }) {
+  if (session) {
+    const title = joinParts(getSessionName(session), formatCarLabel(car));
+    return { title, subtitle: event?.name };
   }
-  return hasTeamLogo ? 'Not added' : 'Not added, because the team has no logo yet';
+  return event
+    ? { title: event.name, subtitle: 'Link to a session' }
+    : { title: 'Link to a session' };
 }
 
-/** What processing did to an uploaded asset, and the ways to change it. */
-export function AssetResultRows({ asset, onReprocess }) {
-  const navigation = useNavigation();
-  const output = useRecord('mediaOutput', asset.outputId);
-  const hasTeamLogo = useSelector((state) => selectWatermarkSettings(state).logoId !== null);
-
-  return (
-    <ListGroup>
-      {asset.kind !== 'image' && (
-        <ListRow
-          icon="cut-outline"
-          title="Trim silence"
-          subtitle={output && describeTrimOutcome(output)}
-          onPress={() => navigation.navigate('MediaTrim', { assetId: asset.id })}
-        />
-      )}
-      {asset.kind !== 'audio' && output && (
-        <ListRow
-          icon="ribbon-outline"
-          tone={output.hasWatermark ? 'primary' : 'neutral'}
-          title="Team logo"
-          subtitle={describeWatermark(output, hasTeamLogo)}
-          onPress={onReprocess}
-        />
-      )}
-    </ListGroup>
+function describeOriginal({ source, isUploaded, sizeBytes, fileCount }) {
+  return joinParts(
+    source?.width && `${source.width} × ${source.height}`,
+    isUploaded && formatBytes(sizeBytes),
+    fileCount > 1 && `${fileCount} files joined`,
   );
 }
 
@@ -47,32 +28,38 @@ export function AssetDetails({ asset, onLink }) {
   const navigation = useNavigation();
   const event = useRecord('event', asset.eventId);
   const session = useRecord('session', asset.sessionId);
+  const car = useRecord('car', session?.carId);
+  const alignedFile = useRecord('telemetryFile', asset.alignment?.telemetryFileId);
+  const clipSource = useRecord('mediaAsset', asset.clip?.assetId);
   const author = useRecord('member', asset.createdBy);
-  const { source, fileCount, sizeBytes } = asset;
-  const originalSummary = joinParts(
-    source?.width && `${source.width} × ${source.height}`,
-    asset.isUploaded && formatBytes(sizeBytes),
-    fileCount > 1 && `joined from ${fileCount} files`,
-  );
+  const originalSummary = describeOriginal(asset);
+
+  const openSessionVideo = () =>
+    navigation.navigate('SessionAnalysis', {
+      sessionId: session.id,
+      tab: 'video',
+      assetId: asset.id,
+    });
 
   return (
     <>
       <SectionLabel label="Details" icon="information-circle-outline" />
       <ListGroup>
-        <ListRow
-          icon="flag-outline"
-          title={session ? getSessionName(session) : 'Link to a session'}
-          subtitle={event?.name}
-          onPress={onLink}
-        />
+        <ListRow icon="flag-outline" {...describeLink({ event, session, car })} onPress={onLink} />
         {session && asset.kind === 'video' && !asset.clip && (
           <ListRow
             icon="analytics-outline"
             title="Watch with laps"
-            subtitle={asset.alignment ? 'Aligned with the session’s data' : 'Not aligned yet'}
-            onPress={() =>
-              navigation.navigate('SessionAnalysis', { sessionId: session.id, tab: 'video' })
-            }
+            subtitle={alignedFile ? 'Aligned with the session’s data' : 'Not aligned yet'}
+            onPress={openSessionVideo}
+          />
+        )}
+        {clipSource && (
+          <ListRow
+            icon="film-outline"
+            title={`Cut from ${clipSource.name}`}
+            subtitle={formatTimeRange(asset.clip.inMs, asset.clip.outMs)}
+            onPress={() => navigation.push('MediaAsset', { assetId: clipSource.id })}
           />
         )}
         {originalSummary !== '' && (

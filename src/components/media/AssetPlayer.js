@@ -1,10 +1,11 @@
+import { getMarkerSourceRange } from '@outlap/domain/media';
 import { RADII } from '../../theme';
 import { MediaPlayer } from './MediaPlayer';
 import { MediaThumbnail } from './MediaThumbnail';
 import { getFrameAspectRatio, PlayerView } from './PlayerView';
 
-/** Shows the result of useAssetPlayback. */
-export function AssetPlayer({ assetPlayback }) {
+/** Shows the result of useAssetPlayback, with the ranges of `markers` on its timeline. */
+export function AssetPlayer({ assetPlayback, markers = [], audioCover }) {
   const { asset, playback, url, urls, isAvailable, isResult, durationSec } = assetPlayback;
   const { kind, source } = asset;
   const aspectRatio = source?.height ? source.width / source.height : undefined;
@@ -29,12 +30,18 @@ export function AssetPlayer({ assetPlayback }) {
       />
     );
   }
+  const markedRanges = markers
+    .map((marker) => getMarkerSourceRange(marker, asset))
+    .filter(Boolean)
+    .map(assetPlayback.toPlayerRange);
   return kind === 'image' ? (
     <MediaPlayer url={url} {...viewProps} />
   ) : (
     <PlayerView
       playback={playback}
       durationSec={durationSec}
+      markedRanges={markedRanges}
+      audioCover={audioCover}
       hasPosterUntilPlay={isResult}
       onRetry={urls.reloadUrls}
       {...viewProps}

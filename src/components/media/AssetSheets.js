@@ -1,54 +1,38 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { getEntity } from '@outlap/domain/entities';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
+import { getProcessingTitle } from '../../config/mediaLabels';
 import { useAction } from '../../hooks/useAction';
 import { updateRecord } from '../../store/thunks/edits';
 import { linkAsset, requestProcessing } from '../../store/thunks/mediaAssets';
-import { Button, FormField, Sheet, Text } from '../common';
+import { Button, RenameSheet, Sheet, Text } from '../common';
 import { ProcessingOptions } from './ProcessingOptions';
 import { SessionLinkFields } from './SessionLinkFields';
 import { WaitingNotice } from './WaitingNotice';
 
-const nameSchema = getEntity('mediaAsset').createSchema.pick({ name: true });
-
-/** Returns an action that dispatches `createThunk(value)` and then closes the sheet. */
+/** Returns an action that dispatches `createThunk()` and then closes the sheet. */
 function useSheetAction(createThunk, onClose) {
   const dispatch = useDispatch();
-  return useAction(async (value) => {
-    await dispatch(createThunk(value));
+  const [runAction] = useAction(async () => {
+    await dispatch(createThunk());
     onClose();
-  })[0];
+  });
+  return runAction;
 }
 
 export function RenameAssetSheet({ asset, onClose }) {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(nameSchema),
-    defaultValues: { name: asset.name },
-  });
-  const saveName = useSheetAction(
-    (values) => updateRecord('mediaAsset', asset.id, values),
-    onClose,
-  );
-  const submitForm = () => handleSubmit((values) => saveName(values))();
-
+  const dispatch = useDispatch();
   return (
-    <Sheet
-      isOpen
+    <RenameSheet
       title="Rename"
+      label="Name"
+      initialName={asset.name}
+      schema={getEntity('mediaAsset').fields.name}
+      autoCapitalize="sentences"
+      selectTextOnFocus
+      onSave={(name) => dispatch(updateRecord('mediaAsset', asset.id, { name }))}
       onClose={onClose}
-      footer={<Button label="Save" isFlexible onPress={submitForm} />}
-    >
-      <FormField
-        control={control}
-        name="name"
-        label="Name"
-        selectTextOnFocus
-        returnKeyType="done"
-        onSubmitEditing={submitForm}
-      />
-    </Sheet>
+    />
   );
 }
 
@@ -64,7 +48,7 @@ export function LinkAssetSheet({ asset, onClose }) {
       footer={<Button label="Save" isFlexible onPress={saveLink} />}
     >
       <SessionLinkFields value={link} onChange={setLink} />
-      {asset.alignment && link.sessionId !== asset.sessionId && (
+      {asset.alignment && asset.sessionId && link.sessionId !== asset.sessionId && (
         <Text variant="secondary" color="textMuted">
           This video will no longer be aligned with the previous session’s laps.
         </Text>
@@ -73,7 +57,8 @@ export function LinkAssetSheet({ asset, onClose }) {
   );
 }
 
-export function ReprocessAssetSheet({ asset, onClose }) {
+/** Before the upload has finished, the options apply to the first processing. */
+export function ProcessingSheet({ asset, onClose }) {
   const { watermark, trimSilence, split } = asset;
   const [options, setOptions] = useState({ watermark, trimSilence, split });
   const startProcessing = useSheetAction(() => requestProcessing(asset.id, options), onClose);
@@ -81,12 +66,20 @@ export function ReprocessAssetSheet({ asset, onClose }) {
   return (
     <Sheet
       isOpen
-      title="Process again"
+      title={getProcessingTitle(asset)}
       onClose={onClose}
-      footer={<Button label="Process" isFlexible onPress={startProcessing} />}
+      footer={
+        <Button
+          label={asset.isUploaded ? 'Process' : 'Save'}
+          isFlexible
+          onPress={startProcessing}
+        />
+      }
     >
       <Text color="textMuted">
-        The new result is made from the original. Existing posts keep the one they have.
+        {asset.isUploaded
+          ? 'The new result is made from the original. Existing posts keep the one they have.'
+          : 'These apply as soon as the server has the file.'}
       </Text>
       <ProcessingOptions
         kinds={[asset.kind]}

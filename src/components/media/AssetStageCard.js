@@ -1,12 +1,13 @@
 import { useSelector } from 'react-redux';
 import { getMemberName } from '../../config/labels';
+import { STAGE_BADGES } from '../../config/mediaLabels';
 import { getErrorMessage } from '../../config/messages';
 import { useRecord } from '../../hooks/useRecords';
 import { getUploadProgress } from '../../services/media/assetStage';
 import { selectAssetUploads } from '../../store/selectors/media';
 import { formatBytes } from '../../utils/format';
+import { describeProcessingProgress } from '../../utils/mediaFormat';
 import { Button, Card, Column, IconCircle, ProgressBar, Row, Text } from '../common';
-import { describeProcessingProgress, STAGE_BADGES } from './AssetStatus';
 
 function describeUpload({ stage, uploads, actions }) {
   const { sentBytes, totalBytes, fraction } = getUploadProgress(uploads);
@@ -49,10 +50,9 @@ function describeProcessing({ stage, asset, author, actions }) {
     failed: {
       message: asset.error,
       buttons: [
-        canProcess
-          ? createProcessButton('Try again')
-          : { label: 'Delete', onPress: actions.confirmDelete },
-      ],
+        !asset.outputId && { label: 'Delete', onPress: actions.confirmDelete },
+        canProcess && createProcessButton('Try again'),
+      ].filter(Boolean),
     },
   };
   return descriptions[stage];

@@ -1,29 +1,16 @@
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
-import { WAITING_FOR_CONNECTION } from '../../config/labels';
-import { describeTrimOutcome } from '../../config/mediaLabels';
+import { describeTrimOutcome, STAGE_BADGES } from '../../config/mediaLabels';
 import { useRecord, useRecordsWhere } from '../../hooks/useRecords';
 import { getUploadProgress } from '../../services/media/assetStage';
 import { selectAssetStage, selectAssetUploads } from '../../store/selectors/media';
-import { formatTimeSpan, joinParts } from '../../utils/format';
+import { joinParts } from '../../utils/format';
+import { describeProcessingProgress, formatProgress } from '../../utils/mediaFormat';
 import { Badge, Column, Icon, ProgressBar, RecordSyncBadge, Row, Text } from '../common';
-
-export const STAGE_BADGES = {
-  offline: { label: WAITING_FOR_CONNECTION, icon: 'cloud-offline-outline', tone: 'neutral' },
-  queued: { label: 'Waiting to upload', icon: 'time-outline', tone: 'neutral' },
-  uploading: { label: 'Uploading', icon: 'cloud-upload-outline', tone: 'primary' },
-  paused: { label: 'Upload paused', icon: 'pause', tone: 'warning' },
-  uploadFailed: { label: 'Upload failed', icon: 'alert-circle', tone: 'danger' },
-  awaitingFile: { label: 'Not uploaded yet', icon: 'cloud-upload-outline', tone: 'neutral' },
-  unprocessed: { label: 'Not processed', icon: 'ellipse-outline', tone: 'warning' },
-  starting: { label: 'Starting', icon: 'time-outline', tone: 'primary' },
-  processing: { label: 'Processing', icon: 'sparkles-outline', tone: 'primary' },
-  failed: { label: 'Failed', icon: 'alert-circle', tone: 'danger' },
-  ready: { label: 'Ready', icon: 'checkmark', tone: 'success' },
-};
 
 // In order of precedence, for an asset with several posts.
 const POST_BADGES = [
+  { state: 'failed', label: 'Post failed', icon: 'alert-circle', tone: 'danger' },
   { state: 'awaiting_approval', label: 'With sponsor', icon: 'time-outline', tone: 'warning' },
   { state: 'scheduled', label: 'Scheduled', icon: 'calendar-outline', tone: 'primary' },
   { state: 'published', label: 'Published', icon: 'checkmark-circle', tone: 'success' },
@@ -31,23 +18,6 @@ const POST_BADGES = [
 
 // Below this width, at normal text size, the longest badge is wider than a card of the grid.
 const MIN_BADGE_WINDOW_WIDTH = 385;
-
-const formatPercent = (fraction) => `${Math.floor(fraction * 100)}%`;
-
-/** Returns `Part 6 of 9 · 2 min left`, with a percentage for a video in one part. */
-export function describeProcessingProgress(progress) {
-  if (!progress) {
-    return 'Reading the file';
-  }
-  const { fraction, completedPartCount, partCount, remainingSec } = progress;
-  const partNumber = Math.min(completedPartCount + 1, partCount);
-  const timeLeft =
-    remainingSec < 60 ? `${Math.ceil(remainingSec)} s` : formatTimeSpan(remainingSec * 1000);
-  return joinParts(
-    partCount > 1 ? `Part ${partNumber} of ${partCount}` : `${formatPercent(fraction)} done`,
-    remainingSec > 0 && `${timeLeft} left`,
-  );
-}
 
 function StatusProgress({ label, fraction, text }) {
   return (
@@ -95,7 +65,7 @@ export function AssetStatus({ asset }) {
 
   if (stage === 'uploading') {
     const { fraction } = getUploadProgress(uploads);
-    const text = joinParts('Uploading', formatPercent(fraction));
+    const text = joinParts('Uploading', formatProgress(fraction));
     return <StatusProgress label="Uploading" fraction={fraction} text={text} />;
   }
   if (stage === 'processing') {

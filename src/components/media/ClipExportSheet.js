@@ -51,7 +51,7 @@ function FramingOption({ asset, framing, isSelected, onSelect }) {
   );
 }
 
-function findRefusalCode(asset, { inMs, outMs }) {
+function findExportErrorCode(asset, { inMs, outMs }) {
   if (outMs - inMs > MAX_CLIP_DURATION_MS) {
     return 'clip_too_long';
   }
@@ -82,8 +82,8 @@ export function ClipExportSheet({ asset, marker, onClose }) {
   if (!range) {
     return null;
   }
-  const refusalCode = findRefusalCode(asset, range);
-  const buttonProps = { isFlexible: true, disabled: isExporting || Boolean(refusalCode) };
+  const errorCode = findExportErrorCode(asset, range);
+  const buttonProps = { isFlexible: true, disabled: isExporting || Boolean(errorCode) };
 
   return (
     <Sheet
@@ -123,8 +123,8 @@ export function ClipExportSheet({ asset, marker, onClose }) {
       <ListGroup>
         <WatermarkRow value={watermark} onChange={setWatermark} onLeave={onClose} />
       </ListGroup>
-      {refusalCode ? (
-        <Notice tone="warning" message={getErrorMessage({ code: refusalCode })} />
+      {errorCode ? (
+        <Notice tone="warning" message={getErrorMessage({ code: errorCode })} />
       ) : (
         <WaitingNotice />
       )}

@@ -1,68 +1,25 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { getEntity } from '@outlap/domain/entities';
-import { MAX_MEDIA_DURATION_MS } from '@outlap/domain/media';
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { z } from 'zod';
 import { getMarkerName } from '../../config/mediaLabels';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { createRecord, deleteRecord, updateRecord } from '../../store/thunks/edits';
-import { formatTimecode, parseTimecode } from '../../utils/timecode';
 import { Button, FormField, Row, Screen, ScrollBody } from '../common';
 
 // Android's numeric keypads have no colon.
 const TIME_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'default' });
 
-function createFormSchema(durationMs) {
-  const timeSchema = z
-    .string()
-    .transform(parseTimecode)
-    .pipe(
-      z
-        .number('Enter a time such as 1:32.4')
-        // The end of a video shows rounded to a tenth of a second.
-        .max(Math.ceil(durationMs / 100) * 100, `The video ends at ${formatTimecode(durationMs)}`),
-    );
-  return z
-    .object({
-      label: getEntity('clipMarker').fields.label,
-      timeIn: timeSchema,
-      timeOut: timeSchema,
-    })
-    .refine(({ timeIn, timeOut }) => timeOut > timeIn, {
-      path: ['timeOut'],
-      message: 'Must be after time in',
-    });
-}
-
-/** Returns the form of a marker. `initialRange` is `{ inMs, outMs }` as the fields show it. */
-export function useClipMarkerForm({ marker, initialRange, durationMs = MAX_MEDIA_DURATION_MS }) {
-  const form = useForm({
-    resolver: zodResolver(createFormSchema(durationMs)),
-    defaultValues: {
-      label: marker?.label ?? '',
-      timeIn: formatTimecode(initialRange.inMs),
-      timeOut: formatTimecode(initialRange.outMs),
-    },
-  });
-  const setTime = (name, timeMs) =>
-    form.setValue(name, formatTimecode(timeMs), { shouldDirty: true, shouldValidate: true });
-  return { form, setTime };
-}
-
 /**
- * The screen that saves a marker's `form`. `toPosition({ inMs, outMs })` returns the marker's times
+ * The screen that saves a marker's `form`. `createPosition({ inMs, outMs })` returns the marker's times
  * and what they refer to. `isPositionChanged` writes them even when the time fields are untouched.
  */
 export function ClipMarkerForm({
   form,
   marker,
   subtitle,
-  toPosition,
+  createPosition,
   isPositionChanged = false,
   header,
   children,
@@ -81,7 +38,7 @@ export function ClipMarkerForm({
   }
 
   const [saveMarker, isSaving] = useAction(({ label, timeIn, timeOut }) => {
-    const position = toPosition({ inMs: timeIn, outMs: timeOut });
+    const position = createPosition({ inMs: timeIn, outMs: timeOut });
     if (!marker) {
       return applyAndLeave(createRecord('clipMarker', { ...position, label }));
     }

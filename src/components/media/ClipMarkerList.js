@@ -27,7 +27,7 @@ function describeMissingRange(marker, asset) {
   return marker.telemetryFileId && !asset.alignment ? 'video not aligned' : 'not in this video';
 }
 
-function describeUnplacedMarker(marker, { asset, laps }) {
+function describeMarkerWithoutRange(marker, { asset, laps }) {
   const lap = findLapAt(laps, marker.telemetryFileId, marker.inMs);
   const originMs = Math.round(lap?.startMs ?? 0);
   return joinParts(
@@ -41,7 +41,7 @@ function MarkerRow({ marker, range, laps, assetPlayback, onPlay, onExport }) {
   const navigation = useNavigation();
   const asset = assetPlayback?.asset;
   const name = getMarkerName(marker);
-  const assetId = range ? asset.id : marker.mediaAssetId;
+  const editParams = { markerId: marker.id, ...(range && { assetId: asset.id }) };
 
   return (
     <Row gap={null} style={{ marginLeft: -SPACING.md }}>
@@ -59,9 +59,7 @@ function MarkerRow({ marker, range, laps, assetPlayback, onPlay, onExport }) {
       )}
       <Touchable
         label={`Edit ${name}`}
-        onPress={() =>
-          navigation.navigate('ClipMarker', { markerId: marker.id, ...(assetId && { assetId }) })
-        }
+        onPress={() => navigation.navigate('ClipMarker', editParams)}
         style={{ flex: 1, paddingVertical: 10 }}
       >
         <Text variant="bodyStrong" numberOfLines={2}>
@@ -71,7 +69,7 @@ function MarkerRow({ marker, range, laps, assetPlayback, onPlay, onExport }) {
           <Text variant="secondary" color="textMuted">
             {range
               ? formatTimeRange(range.inMs, range.outMs)
-              : describeUnplacedMarker(marker, { asset, laps })}
+              : describeMarkerWithoutRange(marker, { asset, laps })}
           </Text>
           <RecordSyncBadge entity="clipMarker" id={marker.id} />
         </Row>

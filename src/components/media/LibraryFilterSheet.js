@@ -1,8 +1,7 @@
 import { useRecords } from '../../hooks/useRecords';
+import { NO_FILTERS } from '../../services/media/libraryFilters';
+import { listEventOptions } from '../../utils/mediaFormat';
 import { Button, ChipGroup, Field, SelectField, Sheet } from '../common';
-import { listEventOptions } from './SessionLinkFields';
-
-export const NO_FILTERS = { eventId: null, kind: null, stageGroup: null };
 
 const KIND_OPTIONS = [
   { value: null, label: 'All' },
@@ -14,14 +13,10 @@ const KIND_OPTIONS = [
 const STAGE_GROUP_OPTIONS = [
   { value: null, label: 'Any' },
   { value: 'ready', label: 'Ready' },
-  { value: 'active', label: 'In progress' },
+  { value: 'active', label: 'Active' },
   { value: 'waiting', label: 'Waiting' },
   { value: 'failed', label: 'Failed' },
 ];
-
-export function hasActiveFilter(filters) {
-  return Object.values(filters).some(Boolean);
-}
 
 export function LibraryFilterSheet({ filters, onChange, isOpen, onClose }) {
   const events = useRecords('event');

@@ -4,12 +4,12 @@ import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { usePermission, useTeam } from '../../hooks/useMember';
 import { useRecords } from '../../hooks/useRecords';
+import { hasActiveFilter } from '../../services/media/libraryFilters';
 import { createLibraryRows } from '../../services/media/libraryRows';
 import { selectFilteredAssets, selectUsedMediaBytes } from '../../store/selectors/media';
 import { formatBytes } from '../../utils/format';
 import { Column, EmptyState, ListBody, Notice, Row, SectionLabel } from '../common';
 import { AssetCard } from './AssetCard';
-import { hasActiveFilter } from './LibraryFilterSheet';
 
 const STORAGE_WARNING_FRACTION = 0.9;
 
@@ -75,7 +75,7 @@ export function MediaLibrary({ filters, onClearFilters, onUpload }) {
       icon="funnel-outline"
       tone="neutral"
       title="Nothing matches this filter"
-      action={{ label: 'Show all', variant: 'secondary', onPress: onClearFilters }}
+      action={{ label: 'Show all', variant: 'tinted', onPress: onClearFilters }}
     />
   ) : (
     <EmptyState

@@ -6,8 +6,7 @@ import { createUseStyles, RADII, SPACING } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { Icon, Text } from '../common';
 
-/** A short text on top of a picture. */
-export function MediaTag({ label }) {
+function MediaTag({ label }) {
   const styles = useStyles();
   return (
     <View style={styles.tag}>

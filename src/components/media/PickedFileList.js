@@ -1,8 +1,9 @@
+import { View } from 'react-native';
 import { KIND_ICONS } from '../../config/mediaLabels';
 import { getErrorMessage } from '../../config/messages';
 import { detectFileKind, findFileError } from '../../services/media/pickedFiles';
-import { RADII, SPACING } from '../../theme';
-import { formatBytes, joinParts } from '../../utils/format';
+import { createUseStyles, RADII, SPACING } from '../../theme';
+import { formatBytes } from '../../utils/format';
 import { Column, IconButton, IconCircle, ListGroup, Row, Text } from '../common';
 import { MediaThumbnail } from './MediaThumbnail';
 
@@ -20,18 +21,31 @@ function FilePreview({ file, hasError }) {
   return <IconCircle name={KIND_ICONS[kind]} size={PREVIEW_SIZE} />;
 }
 
+function ChapterNumber({ chapterNumber }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.chapterNumber}>
+      <Text variant="cardTitle" color="primary" aria-label={`Chapter ${chapterNumber}`}>
+        {chapterNumber}
+      </Text>
+    </View>
+  );
+}
+
 function PickedFileRow({ file, error, chapterNumber, onMoveUp, onRemove }) {
   return (
     <Row gap="md" style={{ paddingVertical: SPACING.sm }}>
-      <FilePreview file={file} hasError={Boolean(error)} />
+      {chapterNumber && !error ? (
+        <ChapterNumber chapterNumber={chapterNumber} />
+      ) : (
+        <FilePreview file={file} hasError={Boolean(error)} />
+      )}
       <Column isFlexible>
         <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
           {file.name}
         </Text>
         <Text variant="secondary" color={error ? 'danger' : 'textMuted'} role={error && 'alert'}>
-          {error
-            ? getErrorMessage(error)
-            : joinParts(chapterNumber && `Chapter ${chapterNumber}`, formatBytes(file.sizeBytes))}
+          {error ? getErrorMessage(error) : formatBytes(file.sizeBytes)}
         </Text>
       </Column>
       <Row gap={null} style={{ marginRight: -SPACING.md }}>
@@ -79,3 +93,14 @@ export function PickedFileList({ files, maxFileBytes, isJoined, onChange }) {
     </ListGroup>
   );
 }
+
+const useStyles = createUseStyles((colors) => ({
+  chapterNumber: {
+    minWidth: PREVIEW_SIZE,
+    minHeight: PREVIEW_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primaryTint,
+  },
+}));

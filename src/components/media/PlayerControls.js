@@ -8,8 +8,11 @@ import { SeekArea, toTimelinePercent } from './SeekArea';
 
 const THUMB_SIZE = 12;
 
-/** The bar under a playing picture. Without `onEnterFullscreen` it has no such button. */
-export function PlayerControls({ playback, durationSec, onEnterFullscreen }) {
+/**
+ * The bar under a playing picture. `markedRanges` are `{ startSec, endSec }`. Without
+ * `onEnterFullscreen` it has no such button.
+ */
+export function PlayerControls({ playback, durationSec, markedRanges = [], onEnterFullscreen }) {
   const styles = useStyles();
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
   const timeSec = usePlaybackTime(playback);
@@ -28,6 +31,11 @@ export function PlayerControls({ playback, durationSec, onEnterFullscreen }) {
       <SeekArea playback={playback} durationSec={durationSec} label="Position" style={styles.seek}>
         <View style={styles.track}>
           <View style={[styles.elapsed, { width: elapsedPercent }]} />
+          {markedRanges.map(({ startSec, endSec }, index) => {
+            const left = toTimelinePercent(startSec, durationSec);
+            const width = toTimelinePercent(endSec - startSec, durationSec);
+            return <View key={index} style={[styles.markedRange, { left, width }]} />;
+          })}
           <View style={[styles.thumb, { left: elapsedPercent }]} />
         </View>
       </SeekArea>
@@ -57,6 +65,14 @@ const useStyles = createUseStyles((colors) => ({
   time: { marginLeft: SPACING.xs },
   track: { height: 4, borderRadius: RADII.pill, backgroundColor: MEDIA_COLORS.seekTrack },
   elapsed: { height: 4, borderRadius: RADII.pill, backgroundColor: colors.onAction },
+  markedRange: {
+    position: 'absolute',
+    top: -2,
+    minWidth: 3,
+    height: 8,
+    borderRadius: 2,
+    backgroundColor: MEDIA_COLORS.markedRange,
+  },
   thumb: {
     position: 'absolute',
     top: 2 - THUMB_SIZE / 2,

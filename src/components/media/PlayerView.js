@@ -44,6 +44,7 @@ function PlaybackFailure({ isOnline, onRetry }) {
  * Shows a `playback` of usePlayback with its controls. `onRetry` should fetch a new signed URL,
  * because an expired one is the usual cause of a failure. Without `hasPosterUntilPlay`, the first
  * frame replaces the poster once it has loaded: an original must not show the result's logo.
+ * Audio shows `audioCover` above its controls, or only the controls without one.
  */
 export function PlayerView({
   playback,
@@ -52,6 +53,8 @@ export function PlayerView({
   posterCacheKey,
   hasPosterUntilPlay = true,
   durationSec: expectedDurationSec = 0,
+  markedRanges,
+  audioCover,
   aspectRatio,
   label,
   onRetry,
@@ -69,6 +72,7 @@ export function PlayerView({
   const hasFailed = status === 'error' || (!playback.sourceUrl && !isOnline);
   const hasPoster = !loadedDurationSec || (hasPosterUntilPlay && !hasStarted);
   const frameAspectRatio = getFrameAspectRatio(kind, aspectRatio);
+  const hasFrame = isVideo || Boolean(audioCover) || hasFailed;
 
   function retryPlayback() {
     onRetry?.();
@@ -77,7 +81,7 @@ export function PlayerView({
 
   return (
     <View style={[styles.player, style]}>
-      <View style={[isVideo && styles.letterbox, { aspectRatio: frameAspectRatio }]}>
+      <View style={[isVideo && styles.letterbox, hasFrame && { aspectRatio: frameAspectRatio }]}>
         <VideoView
           ref={videoRef}
           player={playback.player}
@@ -94,11 +98,11 @@ export function PlayerView({
           }}
           style={styles.video}
         />
-        {(!isVideo || (posterUrl && hasPoster)) && (
+        {!isVideo && audioCover && <View style={StyleSheet.absoluteFill}>{audioCover}</View>}
+        {isVideo && posterUrl && hasPoster && (
           <MediaThumbnail
             url={posterUrl}
             cacheKey={posterCacheKey}
-            kind={kind}
             aspectRatio={frameAspectRatio}
             contentFit="contain"
             style={StyleSheet.absoluteFill}
@@ -108,7 +112,7 @@ export function PlayerView({
         {isVideo && !hasFailed && !hasStarted && (
           <PlayButton label={`Play ${label}`} onPress={playback.play} />
         )}
-        {!hasFailed && hasStarted && (
+        {isVideo && !hasFailed && hasStarted && (
           <Pressable
             accessible={false}
             onPress={isPlaying ? playback.pause : playback.play}
@@ -122,6 +126,7 @@ export function PlayerView({
         <PlayerControls
           playback={playback}
           durationSec={loadedDurationSec || expectedDurationSec || 0}
+          markedRanges={markedRanges}
           onEnterFullscreen={isVideo ? () => videoRef.current.enterFullscreen() : undefined}
         />
       )}

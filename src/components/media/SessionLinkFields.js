@@ -1,20 +1,10 @@
 import { sortSessions } from '@outlap/domain/schedule';
 import { getSessionName } from '../../config/labels';
 import { useRecord, useRecords, useRecordsWhere } from '../../hooks/useRecords';
-import { formatDate, formatDateTime, joinParts } from '../../utils/format';
+import { formatDateTime, joinParts } from '../../utils/format';
+import { listEventOptions } from '../../utils/mediaFormat';
 import { formatCarLabel } from '../../utils/scheduleFormat';
 import { SelectField } from '../common';
-
-/** The latest event comes first. */
-export function listEventOptions(events) {
-  return [...events]
-    .sort((a, b) => b.startDate.localeCompare(a.startDate))
-    .map(({ id, name, track, startDate }) => ({
-      value: id,
-      label: name,
-      subtitle: joinParts(track, formatDate(startDate)),
-    }));
-}
 
 /** Chooses `value`, which is `{ eventId, sessionId }`. Either may be null. */
 export function SessionLinkFields({ value: { eventId, sessionId }, onChange }) {

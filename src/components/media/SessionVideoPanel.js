@@ -1,11 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { useAddLoggerFiles } from '../../hooks/useAddLoggerFiles';
 import { useAssetPlayback } from '../../hooks/useAssetPlayback';
 import { useRecordsWhere } from '../../hooks/useRecords';
 import { useScrollToPlayer } from '../../hooks/useScrollToPlayer';
+import { listAlignableLaps } from '../../services/media/lapTimeline';
 import { selectSessionBestLap, selectSessionLayout } from '../../store/selectors/analysis';
 import { selectSessionLaps } from '../../store/selectors/laps';
+import { selectSessionVideos } from '../../store/selectors/media';
 import { ChipGroup, ListGroup, ListRow, Notice, ScrollBody, SectionLabel } from '../common';
 import { AssetPlayer } from './AssetPlayer';
 import { AssetStatus } from './AssetStatus';
@@ -13,27 +15,19 @@ import { ClipSection } from './ClipSection';
 import { LapPlaybackCard } from './LapPlaybackCard';
 import { NoSessionVideoCard } from './NoSessionVideoCard';
 
-/** An aligned video comes first. Exported clips belong to the session too, but are not its footage. */
-function listSessionVideos(assets) {
-  return assets
-    .filter((asset) => asset.kind === 'video' && !asset.clip)
-    .sort(
-      (a, b) =>
-        Boolean(b.alignment) - Boolean(a.alignment) || a.createdAt.localeCompare(b.createdAt),
-    );
-}
-
 function SessionVideo({ asset, sessionId, clipProps, onUpload }) {
   const navigation = useNavigation();
   const assetPlayback = useAssetPlayback(asset);
   const layout = useSelector((state) => selectSessionLayout(state, sessionId));
-  const { laps, bestLap } = clipProps;
+  const [addLoggerFiles] = useAddLoggerFiles(sessionId);
+  const hasLoggerFile = useRecordsWhere('telemetryFile', 'sessionId', sessionId).length > 0;
+  const { markers, laps, bestLap } = clipProps;
   const isAligned = laps.some((lap) => lap.telemetryFileId === asset.alignment?.telemetryFileId);
   const openAlignment = () => navigation.navigate('VideoAlignment', { assetId: asset.id });
 
   return (
     <>
-      <AssetPlayer assetPlayback={assetPlayback} />
+      <AssetPlayer assetPlayback={assetPlayback} markers={markers} />
       {asset.status !== 'ready' && <AssetStatus asset={asset} />}
       {isAligned && (
         <LapPlaybackCard
@@ -43,12 +37,20 @@ function SessionVideo({ asset, sessionId, clipProps, onUpload }) {
           bestLap={bestLap}
         />
       )}
-      {!isAligned && laps.length > 0 && (
+      {!isAligned && listAlignableLaps(laps).length > 0 && (
         <Notice
           icon="flag-outline"
           title="Align this video with the laps"
           message="Mark one start-line crossing. Then laps and corners jump to their video."
           onPress={openAlignment}
+        />
+      )}
+      {laps.length === 0 && !hasLoggerFile && (
+        <Notice
+          icon="analytics-outline"
+          title="Add the logger file"
+          message="With its laps, this video jumps to any lap or corner."
+          onPress={addLoggerFiles}
         />
       )}
       <ClipSection assetPlayback={assetPlayback} {...clipProps} />
@@ -66,14 +68,14 @@ function SessionVideo({ asset, sessionId, clipProps, onUpload }) {
   );
 }
 
-/** The Video tab of Session Analysis. It is the screen's body. */
+/** The Video tab of Session Analysis. It is the screen's body, and shows the route's `assetId`. */
 export function SessionVideoPanel({ sessionId }) {
   const navigation = useNavigation();
-  const videos = listSessionVideos(useRecordsWhere('mediaAsset', 'sessionId', sessionId));
+  const videos = useSelector((state) => selectSessionVideos(state, sessionId), shallowEqual);
   const markers = useRecordsWhere('clipMarker', 'sessionId', sessionId);
   const laps = useSelector((state) => selectSessionLaps(state, sessionId));
   const bestLap = useSelector((state) => selectSessionBestLap(state, sessionId));
-  const [selectedId, setSelectedId] = useState(null);
+  const selectedId = useRoute().params.assetId;
   const asset = videos.find(({ id }) => id === selectedId) ?? videos[0];
   const [scrollRef, scrollToPlayer] = useScrollToPlayer();
   const clipProps = { sessionId, markers, laps, bestLap, onPlay: scrollToPlayer };
@@ -86,7 +88,7 @@ export function SessionVideoPanel({ sessionId }) {
           label="Video"
           options={videos.map(({ id, name }) => ({ value: id, label: name }))}
           value={asset.id}
-          onChange={setSelectedId}
+          onChange={(assetId) => navigation.setParams({ assetId })}
         />
       )}
       {asset ? (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { usePlaybackState } from '../../hooks/usePlayback';
-import { SPACING } from '../../theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { formatSeconds } from '../../utils/mediaFormat';
 import { formatTimeRange } from '../../utils/timecode';
 import { Badge, Button, IconButton, ListGroup, Row, Text } from '../common';
 
@@ -35,7 +36,13 @@ function SilenceRow({ silence, assetPlayback, onToggle }) {
       />
       <Row isFlexible isWrapping style={{ marginLeft: -SPACING.xs }}>
         <Text variant="bodyStrong">{timeRange}</Text>
-        {silence.isKept && <Badge label="Kept" icon="checkmark" tone="success" />}
+        {silence.isKept ? (
+          <Badge label="Kept" icon="checkmark" tone="success" />
+        ) : (
+          <Text variant="secondary" color="textMuted">
+            {formatSeconds(silence.endMs - silence.startMs)}
+          </Text>
+        )}
       </Row>
       <Button
         hasHaptics
@@ -44,7 +51,7 @@ function SilenceRow({ silence, assetPlayback, onToggle }) {
         variant="link"
         isCompact
         onPress={() => onToggle(silence)}
-        style={{ minWidth: 44, justifyContent: 'flex-end' }}
+        style={{ minWidth: MIN_TOUCH_SIZE, justifyContent: 'flex-end' }}
       />
     </Row>
   );

@@ -1,5 +1,5 @@
+import { formatLevel, formatSeconds } from '../../utils/mediaFormat';
 import { Notice } from '../common';
-import { formatLevel, formatSeconds } from './TrimSummaryCard';
 
 function describeOutcome({ outcome, silences }, { silenceThresholdDb, minSilenceMs }) {
   const level = formatLevel(silenceThresholdDb);

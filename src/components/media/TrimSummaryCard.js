@@ -1,7 +1,8 @@
 import { MIN_SILENCE_MS, SILENCE_THRESHOLD_DB } from '@outlap/domain/media';
 import { useState } from 'react';
 import { SPACING } from '../../theme';
-import { formatCount, formatDuration, formatSigned, joinParts } from '../../utils/format';
+import { formatCount, formatDuration, joinParts } from '../../utils/format';
+import { formatLevel, formatSeconds } from '../../utils/mediaFormat';
 import { Badge, Button, Card, Column, Divider, Icon, Row, Text } from '../common';
 import { StepperRow } from './StepperRow';
 import { Waveform } from './Waveform';
@@ -9,34 +10,35 @@ import { Waveform } from './Waveform';
 const THRESHOLD_STEP_DB = 2;
 const MIN_SILENCE_STEP_MS = 500;
 
-export const formatLevel = (levelDb) => `${formatSigned(levelDb)} dB`;
-export const formatSeconds = (durationMs) => `${Number((durationMs / 1000).toFixed(1))} s`;
+function describeCuts({ outcome, cuts, sourceDurationMs, outputDurationMs }) {
+  if (cuts.length > 0) {
+    const cutDuration = formatDuration((sourceDurationMs - outputDurationMs) / 1000);
+    return { tone: 'danger', label: joinParts(formatCount(cuts.length, 'silence'), cutDuration) };
+  }
+  return outcome === 'all_silent' ? { tone: 'warning', label: 'All silent' } : { label: 'No cuts' };
+}
 
 function LengthComparison({ plan }) {
-  const before = formatDuration(plan.sourceDurationMs / 1000);
-  const after = formatDuration(plan.outputDurationMs / 1000);
-  const cutDuration = formatDuration((plan.sourceDurationMs - plan.outputDurationMs) / 1000);
-  const hasCuts = plan.cuts.length > 0;
+  const sourceLength = formatDuration(plan.sourceDurationMs / 1000);
+  const outputLength = formatDuration(plan.outputDurationMs / 1000);
   return (
     <Row justify="space-between" isWrapping>
-      <Row accessible aria-live="polite" aria-label={`${before} before, ${after} after`}>
-        {hasCuts && (
+      <Row
+        accessible
+        aria-live="polite"
+        aria-label={`${sourceLength} before, ${outputLength} after`}
+      >
+        {plan.cuts.length > 0 && (
           <>
             <Text color="textMuted" style={{ textDecorationLine: 'line-through' }}>
-              {before}
+              {sourceLength}
             </Text>
             <Icon name="arrow-forward" size={14} color="textMuted" />
           </>
         )}
-        <Text variant="heading">{after}</Text>
+        <Text variant="heading">{outputLength}</Text>
       </Row>
-      <Badge
-        icon="cut-outline"
-        tone={hasCuts ? 'danger' : 'neutral'}
-        label={
-          hasCuts ? joinParts(formatCount(plan.cuts.length, 'silence'), cutDuration) : 'No cuts'
-        }
-      />
+      <Badge icon="cut-outline" {...describeCuts(plan)} />
     </Row>
   );
 }

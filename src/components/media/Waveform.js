@@ -27,7 +27,7 @@ function Playhead({ playback, durationSec }) {
 }
 
 /** `silences` are `{ startMs, endMs, isKept }`. Those to be cut are red, and kept ones grey. */
-export function Waveform({ playback, levelsDb, durationSec, silences }) {
+export function Waveform({ playback, levelsDb, durationSec, silences = [] }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);

@@ -11,16 +11,19 @@ import {
   Screen,
   ScrollBody,
 } from '../../components/common';
-import { AssetDetails, AssetResultRows } from '../../components/media/AssetDetails';
+import { AssetDetails } from '../../components/media/AssetDetails';
 import { AssetPlayer } from '../../components/media/AssetPlayer';
+import { AssetPosts } from '../../components/media/AssetPosts';
+import { AssetResultRows } from '../../components/media/AssetResultRows';
 import {
   LinkAssetSheet,
+  ProcessingSheet,
   RenameAssetSheet,
-  ReprocessAssetSheet,
 } from '../../components/media/AssetSheets';
 import { AssetStageCard } from '../../components/media/AssetStageCard';
+import { AudioCover } from '../../components/media/AudioCover';
 import { ClipSection } from '../../components/media/ClipSection';
-import { KIND_LABELS } from '../../config/mediaLabels';
+import { getProcessingTitle, KIND_LABELS } from '../../config/mediaLabels';
 import { useAssetActions } from '../../hooks/useAssetActions';
 import { useAssetPlayback } from '../../hooks/useAssetPlayback';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -29,7 +32,7 @@ import { useScrollToPlayer } from '../../hooks/useScrollToPlayer';
 import { selectAssetStage } from '../../store/selectors/media';
 import { formatDuration, joinParts } from '../../utils/format';
 
-const SHEETS = { rename: RenameAssetSheet, link: LinkAssetSheet, reprocess: ReprocessAssetSheet };
+const SHEETS = { rename: RenameAssetSheet, link: LinkAssetSheet, processing: ProcessingSheet };
 
 function listVersionOptions({ source, durationSec }) {
   const createLabel = (name, seconds) => joinParts(name, seconds > 0 && formatDuration(seconds));
@@ -61,15 +64,17 @@ function AssetView({ asset }) {
   const [scrollRef, scrollToPlayer] = useScrollToPlayer();
   const OpenSheet = SHEETS[sheetName];
   const hasResult = asset.outputId !== null;
+  // A post can be written while its media still uploads or is processed.
+  const canPost = asset.kind !== 'audio' && (hasResult || stage !== 'failed');
 
   const openMenu = () =>
     showMenu(asset.name, [
       { label: 'Rename', icon: 'pencil-outline', onPress: () => setSheetName('rename') },
       { label: 'Link to a session', icon: 'flag-outline', onPress: () => setSheetName('link') },
-      asset.isUploaded && {
-        label: 'Process again',
+      {
+        label: getProcessingTitle(asset),
         icon: 'refresh',
-        onPress: () => setSheetName('reprocess'),
+        onPress: () => setSheetName('processing'),
       },
       {
         label: 'Delete',
@@ -79,17 +84,19 @@ function AssetView({ asset }) {
       },
     ]);
 
-  const footer = hasResult && (
+  const footer = (hasResult || canPost) && (
     <>
-      <Button
-        label="Share"
-        icon="share-outline"
-        variant={asset.kind === 'audio' ? 'primary' : 'secondary'}
-        isFlexible
-        isLoading={actions.isSharing}
-        onPress={actions.shareResult}
-      />
-      {asset.kind !== 'audio' && (
+      {hasResult && (
+        <Button
+          label="Share"
+          icon="share-outline"
+          variant={canPost ? 'secondary' : 'primary'}
+          isFlexible
+          isLoading={actions.isSharing}
+          onPress={actions.shareResult}
+        />
+      )}
+      {canPost && (
         <Button
           label="Create post"
           isFlexible
@@ -110,7 +117,11 @@ function AssetView({ asset }) {
       footer={footer}
     >
       <ScrollBody ref={scrollRef} isRefreshable>
-        <AssetPlayer assetPlayback={assetPlayback} />
+        <AssetPlayer
+          assetPlayback={assetPlayback}
+          markers={markers}
+          audioCover={<AudioCover assetPlayback={assetPlayback} />}
+        />
         {hasResult && (
           <Row isWrapping justify="space-between">
             <ChipGroup
@@ -124,11 +135,12 @@ function AssetView({ asset }) {
         )}
         {stage !== 'ready' && <AssetStageCard asset={asset} stage={stage} actions={actions} />}
         {(asset.kind === 'image' ? hasResult : Boolean(asset.source)) && (
-          <AssetResultRows asset={asset} onReprocess={() => setSheetName('reprocess')} />
+          <AssetResultRows asset={asset} onReprocess={() => setSheetName('processing')} />
         )}
         {asset.kind === 'video' && (assetPlayback.isAvailable || markers.length > 0) && (
           <ClipSection markers={markers} onPlay={scrollToPlayer} assetPlayback={assetPlayback} />
         )}
+        <AssetPosts assetId={asset.id} />
         <AssetDetails asset={asset} onLink={() => setSheetName('link')} />
       </ScrollBody>
       {OpenSheet && <OpenSheet asset={asset} onClose={() => setSheetName(null)} />}

@@ -1,20 +1,21 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { ChipTabs, Column, FloatingButton, IconButton, Row, Screen } from '../../components/common';
-import {
-  hasActiveFilter,
-  LibraryFilterSheet,
-  NO_FILTERS,
-} from '../../components/media/LibraryFilterSheet';
+import { LibraryFilterSheet } from '../../components/media/LibraryFilterSheet';
 import { MediaLibrary } from '../../components/media/MediaLibrary';
 import { PublishQueue } from '../../components/publishing/PublishQueue';
+import { DeliveryReportButton, NewPostButton } from '../../components/publishing/QueueButtons';
 import { useBackgroundRefresh } from '../../hooks/useBackgroundRefresh';
 import { usePublishQueueCount } from '../../hooks/usePosts';
+import { hasActiveFilter, NO_FILTERS } from '../../services/media/libraryFilters';
+import { selectRecords } from '../../store/selectors/records';
 import { refreshMediaLimits } from '../../store/thunks/mediaUploads';
 import { SPACING } from '../../theme';
 import { joinParts } from '../../utils/format';
 
 export function MediaScreen({ navigation, route }) {
   const isLibrary = route.params?.tab !== 'queue';
+  const hasAssets = useSelector((state) => selectRecords(state, 'mediaAsset').length > 0);
   const queueCount = usePublishQueueCount();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -27,6 +28,10 @@ export function MediaScreen({ navigation, route }) {
     navigation.navigate('MediaUpload');
   }
 
+  // The library's empty state has an upload button of its own.
+  const uploadButton = hasAssets && (
+    <FloatingButton label="Upload" icon="cloud-upload-outline" onPress={openUpload} />
+  );
   const toolbar = (
     <Row gap={null} style={{ paddingRight: SPACING.sm }}>
       <Column isFlexible>
@@ -39,7 +44,8 @@ export function MediaScreen({ navigation, route }) {
           onChange={(tab) => navigation.setParams({ tab })}
         />
       </Column>
-      {isLibrary && (
+      {!isLibrary && <DeliveryReportButton />}
+      {isLibrary && hasAssets && (
         <IconButton
           label={isFiltered ? 'Filter, active' : 'Filter'}
           icon={isFiltered ? 'funnel' : 'funnel-outline'}
@@ -55,11 +61,7 @@ export function MediaScreen({ navigation, route }) {
     <Screen
       title="Media"
       toolbar={toolbar}
-      floatingButton={
-        isLibrary && (
-          <FloatingButton label="Upload" icon="cloud-upload-outline" onPress={openUpload} />
-        )
-      }
+      floatingButton={isLibrary ? uploadButton : <NewPostButton />}
     >
       {isLibrary ? (
         <MediaLibrary

@@ -5,7 +5,6 @@ import { useDispatch } from 'react-redux';
 import {
   Button,
   Card,
-  ErrorState,
   MissingRecordScreen,
   Notice,
   Screen,
@@ -19,12 +18,14 @@ import { TrimOutcomeNotice } from '../../components/media/TrimOutcomeNotice';
 import { TrimSummaryCard } from '../../components/media/TrimSummaryCard';
 import { WaitingNotice } from '../../components/media/WaitingNotice';
 import { KIND_LABELS } from '../../config/mediaLabels';
+import { getErrorMessage } from '../../config/messages';
 import { useAction } from '../../hooks/useAction';
 import { useAssetPlayback } from '../../hooks/useAssetPlayback';
 import { useAudioLevels } from '../../hooks/useAudioLevels';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRecord } from '../../hooks/useRecords';
 import { requestProcessing } from '../../store/thunks/mediaAssets';
+import { isJsonEqual } from '../../utils/equality';
 import { formatDuration, joinParts } from '../../utils/format';
 
 /** Whoever opens this screen means to trim, so that option starts on. */
@@ -53,8 +54,20 @@ function LevelsPlaceholder({ asset, error, onRetry }) {
       <Notice title="No waveform yet" message="It appears once the server has read this file." />
     );
   }
+  if (error?.code === 'offline') {
+    return <Notice title="No waveform yet" message="It appears once this phone is online." />;
+  }
   if (error) {
-    return <ErrorState error={error} onRetry={onRetry} />;
+    return (
+      <>
+        <Notice
+          tone="danger"
+          title="The waveform couldn’t be loaded"
+          message={getErrorMessage(error)}
+        />
+        <Button label="Try again" variant="tinted" isCompact onPress={onRetry} />
+      </>
+    );
   }
   return (
     <Card accessible role="progressbar" aria-label="Loading the waveform">
@@ -73,7 +86,7 @@ function TrimEditor({ asset }) {
   const { levelsDb, error, reload } = useAudioLevels(asset);
   const [initialOptions] = useState(() => createInitialOptions(asset));
   const [options, setOptions] = useState(initialOptions);
-  const allowLeaving = useLeaveGuard(JSON.stringify(options) !== JSON.stringify(initialOptions));
+  const allowLeaving = useLeaveGuard(!isJsonEqual(options, initialOptions));
   const plan = useMemo(
     () => levelsDb && previewTrim({ levelsDb, source, options }),
     [levelsDb, source, options],

@@ -91,7 +91,8 @@ export function MediaUploadScreen({ navigation, route }) {
   const link = values.link ?? defaultLink;
   const isJoined = values.isJoined && canJoinFiles(files);
   const fileGroups = isJoined ? [files] : files.map((file) => [file]);
-  const refusedCount = files.filter((file) => findFileError(file, maxFileBytes)).length;
+  const validFiles = files.filter((file) => !findFileError(file, maxFileBytes));
+  const invalidFileCount = files.length - validFiles.length;
   const kinds = files.map(detectFileKind).filter(Boolean);
 
   const [uploadFiles, isUploading] = useAction(async ({ name, options }) => {
@@ -106,22 +107,21 @@ export function MediaUploadScreen({ navigation, route }) {
     navigation.goBack();
   });
 
-  const footer = files.length > 0 && (
-    <Button
-      label={
-        refusedCount > 0
-          ? `Remove ${formatCount(refusedCount, 'file')} to continue`
-          : joinParts(
-              `Upload ${formatCount(files.length, 'file')}`,
-              formatBytes(sumFileBytes(files)),
-            )
-      }
-      isFlexible
-      isLoading={isUploading}
-      disabled={refusedCount > 0}
-      onPress={() => handleSubmit((submittedValues) => uploadFiles(submittedValues))()}
-    />
-  );
+  const buttonProps =
+    invalidFileCount > 0
+      ? {
+          label: `Remove ${formatCount(invalidFileCount, 'file')} to continue`,
+          variant: 'danger',
+          onPress: () => setFiles(validFiles),
+        }
+      : {
+          label: joinParts(
+            `Upload ${formatCount(files.length, 'file')}`,
+            formatBytes(sumFileBytes(files)),
+          ),
+          onPress: () => handleSubmit((submittedValues) => uploadFiles(submittedValues))(),
+        };
+  const footer = files.length > 0 && <Button isFlexible isLoading={isUploading} {...buttonProps} />;
 
   return (
     <Screen title="Upload media" footer={footer}>

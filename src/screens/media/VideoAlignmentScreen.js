@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
+  ChipTabs,
   EmptyState,
   MissingRecordScreen,
   Notice,
   Screen,
   ScrollBody,
-  SelectField,
 } from '../../components/common';
 import { AssetPlayer } from '../../components/media/AssetPlayer';
 import { FrameStepper } from '../../components/media/FrameStepper';
@@ -17,27 +17,27 @@ import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAssetPlayback } from '../../hooks/useAssetPlayback';
 import { useRecord } from '../../hooks/useRecords';
-import { listLapsInVideo } from '../../services/media/lapTimeline';
+import { listAlignableLaps, listLapsInVideo } from '../../services/media/lapTimeline';
 import { selectSessionLaps } from '../../store/selectors/laps';
 import { updateRecord } from '../../store/thunks/edits';
-import { formatLapTime } from '../../utils/format';
 
 const TITLE = 'Align with laps';
 
-/** An aligned video opens at its first crossing, so that the alignment can be checked and refined. */
-function findInitialCrossing(asset, laps) {
-  const crossings = (asset.alignment ? listLapsInVideo(laps, asset) : []).map((lap) => ({
-    lapId: lap.id,
-    sourceMs: mapLogToSourceMs(asset.alignment, lap.startMs),
-  }));
-  return crossings.find(({ sourceMs }) => sourceMs >= 0) ?? { lapId: laps[0].id, sourceMs: 0 };
+/** Returns `{ lapId, sourceMs }` of each start-line crossing that the saved alignment puts in the video. */
+function listCrossings(asset, laps) {
+  return (asset.alignment ? listLapsInVideo(laps, asset) : [])
+    .map((lap) => ({ lapId: lap.id, sourceMs: mapLogToSourceMs(asset.alignment, lap.startMs) }))
+    .filter(({ sourceMs }) => sourceMs >= 0);
 }
 
 function AlignmentEditor({ asset, laps }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { showToast } = useAdapters();
-  const [initialCrossing] = useState(() => findInitialCrossing(asset, laps));
+  // An aligned video opens at its first crossing, so that the alignment can be checked and refined.
+  const [initialCrossing] = useState(
+    () => listCrossings(asset, laps)[0] ?? { lapId: laps[0].id, sourceMs: 0 },
+  );
   const [lapId, setLapId] = useState(initialCrossing.lapId);
   const lap = laps.find(({ id }) => id === lapId) ?? laps[0];
   const assetPlayback = useAssetPlayback(asset, { initialSourceMs: initialCrossing.sourceMs });
@@ -57,6 +57,13 @@ function AlignmentEditor({ asset, laps }) {
     <Screen
       title={TITLE}
       subtitle={asset.name}
+      toolbar={
+        <ChipTabs
+          options={laps.map(({ id, number }) => ({ value: id, label: `Lap ${number}` }))}
+          value={lap.id}
+          onChange={setLapId}
+        />
+      }
       footer={
         <Button
           label={`Lap ${lap.number} starts here`}
@@ -69,34 +76,23 @@ function AlignmentEditor({ asset, laps }) {
       }
     >
       <ScrollBody>
-        <Notice
-          icon="flag-outline"
-          message="Move the video to a frame where the car crosses the start line, and say which lap begins there."
-        />
         <AssetPlayer assetPlayback={assetPlayback} />
         <FrameStepper assetPlayback={assetPlayback} />
-        <SelectField
-          label="Lap that begins"
-          options={laps.map(({ id, number, timeMs }) => ({
-            value: id,
-            label: `Lap ${number}`,
-            subtitle: formatLapTime(timeMs),
-          }))}
-          value={lap.id}
-          onChange={setLapId}
+        <Notice
+          icon="flag-outline"
+          message={`Move the video to the frame where the car crosses the start line to begin lap ${lap.number}. Any lap will do: choose it at the top.`}
         />
       </ScrollBody>
     </Screen>
   );
 }
 
-export function VideoAlignmentScreen({ route }) {
+export function VideoAlignmentScreen({ navigation, route }) {
   const asset = useRecord('mediaAsset', route.params.assetId);
   const sessionLaps = useSelector((state) =>
     selectSessionLaps(state, asset?.sessionId ?? undefined),
   );
-  // An out lap starts in the pits, and not on the line.
-  const laps = sessionLaps.filter((lap) => lap.type !== 'out');
+  const laps = listAlignableLaps(sessionLaps);
 
   if (!asset) {
     return <MissingRecordScreen title={TITLE} noun="video" />;
@@ -109,6 +105,11 @@ export function VideoAlignmentScreen({ route }) {
             icon="flag-outline"
             title="No lap to align with"
             message="Link this video to a session whose logger file has a start-line crossing."
+            action={{
+              label: 'Open the video',
+              variant: 'tinted',
+              onPress: () => navigation.replace('MediaAsset', { assetId: asset.id }),
+            }}
           />
         </ScrollBody>
       </Screen>

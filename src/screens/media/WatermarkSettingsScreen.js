@@ -183,7 +183,7 @@ export function WatermarkSettingsScreen() {
           {upload && (
             <Button
               label="Discard this upload"
-              variant="secondary"
+              variant="tinted"
               isCompact
               onPress={discardUpload}
             />

@@ -1,11 +1,3 @@
-/** The stages of an asset, by the library's state filter that shows them. */
-export const STAGES_BY_GROUP = {
-  ready: ['ready'],
-  active: ['queued', 'uploading', 'awaitingFile', 'starting', 'processing'],
-  waiting: ['offline', 'paused', 'unprocessed'],
-  failed: ['uploadFailed', 'failed'],
-};
-
 function getUploadStage(uploads, isOnline) {
   const hasStatus = (status) => uploads.some((upload) => upload.status === status);
   if (hasStatus('failed')) {

@@ -23,6 +23,11 @@ export function findLapAt(laps, telemetryFileId, logMs) {
   );
 }
 
+/** An out lap starts in the pits, and not on the line. */
+export function listAlignableLaps(laps) {
+  return laps.filter((lap) => lap.type !== 'out');
+}
+
 /** Returns the laps of which the aligned `asset` shows at least a part. */
 export function listLapsInVideo(laps, { alignment, source }) {
   return laps.filter((lap) => {

@@ -1,7 +1,12 @@
-import { DEFAULT_MAX_MEDIA_FILE_BYTES, DEFAULT_WATERMARK } from '@outlap/domain/media';
+import {
+  DEFAULT_MAX_MEDIA_FILE_BYTES,
+  DEFAULT_WATERMARK,
+  getMarkerSourceRange,
+} from '@outlap/domain/media';
 import { createSelector } from '@reduxjs/toolkit';
-import { getAssetStage, STAGES_BY_GROUP } from '../../services/media/assetStage';
-import { selectRecord, selectRecords } from './records';
+import { getAssetStage } from '../../services/media/assetStage';
+import { filterAssets } from '../../services/media/libraryFilters';
+import { selectRecord, selectRecords, selectRecordsWhere } from './records';
 import { selectIsOnline, selectQueue, selectUploads } from './sync';
 
 export const ASSET_URLS_NAME = 'mediaUrls';
@@ -45,14 +50,28 @@ export function selectAssetStage(state, asset) {
   });
 }
 
-/** A null `eventId`, `kind` or `stageGroup` matches every asset. */
-export function selectFilteredAssets(state, { eventId, kind, stageGroup }) {
-  return selectRecords(state, 'mediaAsset').filter(
-    (asset) =>
-      (!eventId || asset.eventId === eventId) &&
-      (!kind || asset.kind === kind) &&
-      (!stageGroup || STAGES_BY_GROUP[stageGroup].includes(selectAssetStage(state, asset))),
-  );
+export function selectFilteredAssets(state, filters) {
+  const getStage = (asset) => selectAssetStage(state, asset);
+  return filterAssets(selectRecords(state, 'mediaAsset'), filters, getStage);
+}
+
+/** An aligned video comes first. Exported clips belong to the session too, but are not its footage. */
+export function selectSessionVideos(state, sessionId) {
+  return selectRecordsWhere(state, 'mediaAsset', 'sessionId', sessionId)
+    .filter((asset) => asset.kind === 'video' && !asset.clip)
+    .sort(
+      (a, b) =>
+        Boolean(b.alignment) - Boolean(a.alignment) || a.createdAt.localeCompare(b.createdAt),
+    );
+}
+
+/** Returns the marker's own video, or else the first video of its session that contains it. */
+export function selectMarkerVideo(state, marker) {
+  return marker.mediaAssetId
+    ? selectRecord(state, 'mediaAsset', marker.mediaAssetId)
+    : selectSessionVideos(state, marker.sessionId).find((video) =>
+        getMarkerSourceRange(marker, video),
+      );
 }
 
 /** Includes the files that still wait on this phone, which the server has not counted yet. */
