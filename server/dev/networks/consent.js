@@ -54,7 +54,7 @@ export function redeemCode(state, { code, redirect_uri: redirectUri }) {
   if (!grant || grant.redirectUri !== redirectUri) {
     return undefined;
   }
-  state.spendToken(grant);
+  state.consumeToken(grant);
   return { user: grant.user, name: grant.name, scopes: grant.scopes, isOffline: grant.isOffline };
 }
 

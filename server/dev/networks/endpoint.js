@@ -31,7 +31,7 @@ class Refusal extends Error {
 }
 
 /** Ends the request with `reply` unless `condition` holds. */
-export function ensure(condition, reply) {
+export function assertRequest(condition, reply) {
   if (!condition) {
     throw new Refusal(reply);
   }

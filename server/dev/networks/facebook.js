@@ -1,16 +1,15 @@
-import { Router } from 'express';
-import { ensure } from './endpoint.js';
-import {
-  authorizeGraphCall,
-  createGraphEndpointFactory,
-  createGraphError,
-  createPostList,
-  GRAPH_PATH,
-  matchFields,
-} from './graph.js';
+import { assertRequest } from './endpoint.js';
+import { createGraphApi, createGraphError } from './graph.js';
 import { createVideoReceiver, describeImage } from './media.js';
 import { createHandle, DAY_MS, pollProcessing } from './state.js';
 
+const API = {
+  network: 'facebook',
+  accountIdField: 'pageId',
+  readScope: 'pages_read_engagement',
+  textField: 'message',
+  timeField: 'created_time',
+};
 const CHUNK_BYTES = 5 * 1024 * 1024;
 const IMAGE_FORMATS = ['jpeg', 'png', 'gif', 'tiff'];
 const STEPS_BY_PHASE = { start: 'create', transfer: 'upload', finish: 'publish' };
@@ -58,17 +57,13 @@ function getVideoStatus(video) {
 export function createFacebookFake(state) {
   const videosBySessionId = new Map();
   const objects = new Map();
-  const createEndpoint = createGraphEndpointFactory(state);
+  const api = createGraphApi(state, API);
   const siteOrigin = state.getOrigin('www.facebook.com');
 
-  function authorizePage(call, scope = 'pages_manage_posts') {
-    const grant = authorizeGraphCall(state, call, scope);
-    ensure(grant.pageId === call.params.id, createGraphError(100, 33));
-    return grant;
-  }
+  const authorizeWrite = (call) => api.authorizeAccount(call, 'pages_manage_posts');
 
   function addPost(object, id, caption, sponsorId) {
-    ensure(/^\d*$/.test(sponsorId ?? ''), createGraphError(100));
+    assertRequest(/^\d*$/.test(sponsorId ?? ''), createGraphError(100));
     state.addPost({
       ...object.file,
       network: 'facebook',
@@ -82,12 +77,12 @@ export function createFacebookFake(state) {
   }
 
   function readPage(call) {
-    const { pageId, name } = authorizePage(call, 'pages_read_engagement');
+    const { pageId, name } = api.authorizeAccount(call);
     return { body: { id: pageId, name, username: createHandle(name) } };
   }
 
   function startUpload(pageId, { file_size: fileSize }) {
-    ensure(Number(fileSize) > 0, createGraphError(382));
+    assertRequest(Number(fileSize) > 0, createGraphError(382));
     const id = state.createId();
     const sessionId = state.createId();
     const permalink = `/reel/${id}/`;
@@ -110,7 +105,7 @@ export function createFacebookFake(state) {
       !video.file &&
       parameters.start_offset === offsets.start_offset &&
       bytes.length === offsets.end_offset - offsets.start_offset;
-    ensure(isExpected, createGraphError(6001, 1363037, { error_data: offsets }));
+    assertRequest(isExpected, createGraphError(6001, 1363037, { error_data: offsets }));
     video.receiver.append(bytes);
     if (video.receiver.receivedBytes === video.sizeBytes) {
       video.file = video.receiver.finish();
@@ -120,7 +115,7 @@ export function createFacebookFake(state) {
 
   /** Finishing twice makes two posts, which is the worst that Facebook could do. */
   function finishUpload(video, { description, sponsor_id: sponsorId }) {
-    ensure(video.file, createGraphError(6001));
+    assertRequest(video.file, createGraphError(6001));
     video.failureCode = findFailureCode(video.file);
     if (!video.failureCode) {
       addPost(video, video.id, description, sponsorId);
@@ -130,13 +125,13 @@ export function createFacebookFake(state) {
   }
 
   function handleVideoPhase(call) {
-    const { pageId } = authorizePage(call);
+    const { pageId } = authorizeWrite(call);
     const { parameters } = call;
     if (parameters.upload_phase === 'start') {
       return startUpload(pageId, parameters);
     }
     const video = videosBySessionId.get(parameters.upload_session_id);
-    ensure(
+    assertRequest(
       video?.pageId === pageId && STEPS_BY_PHASE[parameters.upload_phase],
       createGraphError(100),
     );
@@ -147,10 +142,10 @@ export function createFacebookFake(state) {
   }
 
   async function receivePhoto(call) {
-    const { pageId } = authorizePage(call);
-    ensure(call.parameters.published === 'false', createGraphError(100));
+    const { pageId } = authorizeWrite(call);
+    assertRequest(call.parameters.published === 'false', createGraphError(100));
     const file = await describeImage(await readFilePart(call.parameters.source));
-    ensure(
+    assertRequest(
       IMAGE_FORMATS.includes(file.format) && file.sizeBytes <= 4e6,
       createGraphError(100, 1366046),
     );
@@ -160,18 +155,18 @@ export function createFacebookFake(state) {
   }
 
   function createFeedPost(call) {
-    const { pageId } = authorizePage(call);
+    const { pageId } = authorizeWrite(call);
     const { message, attached_media: attachedMedia, sponsor_id: sponsorId } = call.parameters;
     const photo = objects.get(JSON.parse(attachedMedia)[0].media_fbid);
-    ensure(
+    assertRequest(
       photo?.pageId === pageId && photo.expiresAtMs > state.clock.now(),
       createGraphError(100),
     );
-    ensure(!photo.permalink, createGraphError(100, 1366051));
+    assertRequest(!photo.permalink, createGraphError(100, 1366051));
     const previousPost = state.hasQuotas && state.listPosts('facebook', pageId).at(-1);
     const isRepeated =
       previousPost?.caption === message && previousPost.sha256 === photo.file.sha256;
-    ensure(!isRepeated, createGraphError(506));
+    assertRequest(!isRepeated, createGraphError(506));
 
     const postId = state.createId();
     const id = `${pageId}_${postId}`;
@@ -181,31 +176,23 @@ export function createFacebookFake(state) {
     return { body: { id } };
   }
 
-  function listPublishedPosts(call) {
-    const { pageId } = authorizePage(call, 'pages_read_engagement');
-    const fieldNames = { textField: 'message', timeField: 'created_time' };
-    return createPostList(state.listPosts('facebook', pageId), call.parameters.limit, fieldNames);
-  }
-
   function readObject(call) {
-    const { pageId } = authorizeGraphCall(state, call, 'pages_read_engagement');
+    const { pageId } = api.authorizeRead(call);
     const object = objects.get(call.params.id);
-    ensure(object?.pageId === pageId, createGraphError(100, 33));
+    assertRequest(object?.pageId === pageId, createGraphError(100, 33));
     const status = object.receiver && getVideoStatus(object);
     return { body: { id: call.params.id, status, permalink_url: object.permalink } };
   }
 
-  const objectPath = `${GRAPH_PATH}/:id`;
   const getPhaseStep = ({ parameters }) => STEPS_BY_PHASE[parameters.upload_phase];
-  return Router()
-    .get(objectPath, matchFields(/^id,name/), createEndpoint('profile', readPage))
-    .get(objectPath, matchFields(/^status,/), createEndpoint('status', readObject))
-    .get(objectPath, matchFields(/^permalink_url$/), createEndpoint('permalink', readObject))
-    .get(`${objectPath}/published_posts`, createEndpoint('list', listPublishedPosts))
-    .post(`${objectPath}/photos`, createEndpoint('upload', receivePhoto))
-    .post(`${objectPath}/feed`, createEndpoint('publish', createFeedPost))
-    .post(
-      '/graph-video.facebook.com/:version/:id/videos',
-      createEndpoint(getPhaseStep, handleVideoPhase),
-    );
+  api.addFieldsRoute(/^id,name/, 'profile', readPage);
+  api.addFieldsRoute(/^status,/, 'status', readObject);
+  api.addFieldsRoute(/^permalink_url$/, 'permalink', readObject);
+  api.addEdgeRoute('get', 'published_posts', 'list', api.listPosts);
+  api.addEdgeRoute('post', 'photos', 'upload', receivePhoto);
+  api.addEdgeRoute('post', 'feed', 'publish', createFeedPost);
+  return api.router.post(
+    '/graph-video.facebook.com/:version/:id/videos',
+    api.createEndpoint(getPhaseStep, handleVideoPhase),
+  );
 }

@@ -3,10 +3,10 @@
 import { createHmac } from 'node:crypto';
 import { Router } from 'express';
 import { createConsentRouter, isFakeApp, redeemCode } from './consent.js';
-import { createEndpointFactory, ensure } from './endpoint.js';
+import { createEndpointFactory, assertRequest } from './endpoint.js';
 import { createHandle, DAY_MS, FAKE_APP, HOUR_MS } from './state.js';
 
-export const GRAPH_PATH = '/graph.facebook.com/:version';
+const GRAPH_PATH = '/graph.facebook.com/:version';
 const PAGE_LIST_LENGTH = 2;
 const CONSENT = {
   label: 'Facebook',
@@ -26,7 +26,7 @@ export function createGraphError(code, subcode, fields) {
   return { status: 400, body: { error } };
 }
 
-export const createGraphEndpointFactory = (state) =>
+const createGraphEndpointFactory = (state) =>
   createEndpointFactory(state, {
     refuse: createGraphError(25, 2207050),
     throttle: {
@@ -36,7 +36,7 @@ export const createGraphEndpointFactory = (state) =>
   });
 
 /** Lists posts newest first. Meta's timestamps have whole seconds and an offset without a colon. */
-export function createPostList(posts, limit, { textField, timeField }) {
+function createPostList(posts, limit, { textField, timeField }) {
   const data = posts
     .slice(-limit)
     .reverse()
@@ -59,16 +59,52 @@ function listPages({ user, name }) {
 }
 
 /** Returns the grant of the call's token, which must be of one of `types` and hold `scope`. */
-export function authorizeGraphCall(state, { token, parameters }, scope, types = ['page']) {
+function authorizeGraphCall(state, { token, parameters }, scope, types = ['page']) {
   const grant = state.verifyToken(token, 'page', 'user');
-  ensure(grant, createGraphError(190, 463));
+  assertRequest(grant, createGraphError(190, 463));
   const proof = createHmac('sha256', FAKE_APP.clientSecret).update(token).digest('hex');
-  ensure(parameters.appsecret_proof === proof, createGraphError(100));
-  ensure(
+  assertRequest(parameters.appsecret_proof === proof, createGraphError(100));
+  assertRequest(
     types.includes(grant.type) && (!scope || grant.scopes.includes(scope)),
     createGraphError(200),
   );
   return grant;
+}
+
+/**
+ * Returns the parts of the fake of one `network`. `accountIdField` names its account in a grant,
+ * `readScope` is the scope of its reads, and `textField` and `timeField` are those of a listed post.
+ */
+export function createGraphApi(state, { network, accountIdField, readScope, ...fieldNames }) {
+  const createEndpoint = createGraphEndpointFactory(state);
+  const objectPath = `${GRAPH_PATH}/:id`;
+  const router = Router();
+
+  const authorizeRead = (call, types) => authorizeGraphCall(state, call, readScope, types);
+
+  /** Returns the grant, whose account must be the object of the call's path. */
+  function authorizeAccount(call, scope = readScope) {
+    const grant = authorizeGraphCall(state, call, scope);
+    assertRequest(grant[accountIdField] === call.params.id, createGraphError(100, 33));
+    return grant;
+  }
+
+  function listPosts(call) {
+    const posts = state.listPosts(network, authorizeAccount(call)[accountIdField]);
+    return createPostList(posts, call.parameters.limit, fieldNames);
+  }
+
+  return {
+    router,
+    createEndpoint,
+    authorizeRead,
+    authorizeAccount,
+    listPosts,
+    addFieldsRoute: (pattern, step, handler) =>
+      router.get(objectPath, matchFields(pattern), createEndpoint(step, handler)),
+    addEdgeRoute: (method, edge, step, handler) =>
+      router[method](`${objectPath}/${edge}`, createEndpoint(step, handler)),
+  };
 }
 
 export function createMetaLoginFake(state) {
@@ -76,12 +112,12 @@ export function createMetaLoginFake(state) {
   const authorizeUser = (call, scope) => authorizeGraphCall(state, call, scope, ['user']);
 
   function issueUserToken({ parameters }) {
-    ensure(isFakeApp(parameters.client_id, parameters.client_secret), createGraphError(101));
+    assertRequest(isFakeApp(parameters.client_id, parameters.client_secret), createGraphError(101));
     const isLongLived = parameters.grant_type === 'fb_exchange_token';
     const grant = isLongLived
       ? state.verifyToken(parameters.fb_exchange_token, 'user')
       : redeemCode(state, parameters);
-    ensure(grant, createGraphError(100, 36009));
+    assertRequest(grant, createGraphError(100, 36009));
     const lifetimeMs = isLongLived ? 60 * DAY_MS : HOUR_MS;
     const accessToken = state.issueToken('user', { ...grant, isLongLived }, lifetimeMs);
     return {
@@ -135,7 +171,7 @@ export function createMetaLoginFake(state) {
 }
 
 /** Skips the route unless its `fields` parameter matches. The Graph API has one path for all objects. */
-export function matchFields(pattern) {
+function matchFields(pattern) {
   return (request, _response, next) =>
     next(pattern.test(request.query.fields) ? undefined : 'route');
 }

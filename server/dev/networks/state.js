@@ -21,7 +21,7 @@ export const createHandle = (name) => name.toLowerCase().replace(/\W/g, '').slic
 
 export function createState({ clock, publicUrl, getOrigin }) {
   const users = new Map();
-  const spentTokenIds = new Set();
+  const consumedTokenIds = new Set();
   const quotaUsages = new Map();
   // Above 2^53 and odd, so that a client that parses an ID as a number corrupts it.
   let lastObjectId = 9_000_000_000_000_000_001n + BigInt(Date.now()) * 1000n;
@@ -55,7 +55,7 @@ export function createState({ clock, publicUrl, getOrigin }) {
     const user = getUser(userId);
     const claims = JSON.parse(Buffer.from(encodedClaims, 'base64url'));
     const isExpired = claims.expiresAtMs !== null && claims.expiresAtMs <= clock.now();
-    const isRevoked = claims.generation < user.generation || spentTokenIds.has(claims.tokenId);
+    const isRevoked = claims.generation < user.generation || consumedTokenIds.has(claims.tokenId);
     return types.includes(claims.type) && !isExpired && !isRevoked
       ? { ...claims, user }
       : undefined;
@@ -90,7 +90,7 @@ export function createState({ clock, publicUrl, getOrigin }) {
     getUser,
     issueToken,
     verifyToken,
-    spendToken: (grant) => spentTokenIds.add(grant.tokenId),
+    consumeToken: (grant) => consumedTokenIds.add(grant.tokenId),
     revokeTokens: (user) => (user.generation += 1),
     createId: () => String((lastObjectId += 2n)),
     countQuotaUsage,

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { createConsentRouter, isFakeApp, redeemCode } from './consent.js';
-import { createEndpointFactory, ensure } from './endpoint.js';
+import { createEndpointFactory, assertRequest } from './endpoint.js';
 import { DAY_MS, HOUR_MS } from './state.js';
 
 export const TIKTOK_API_PATH = '/open.tiktokapis.com/v2';
@@ -28,9 +28,9 @@ export const createTikTokEndpointFactory = (state) =>
 
 export function authorizeTikTokCall(state, token, ...acceptedScopes) {
   const grant = state.verifyToken(token, 'access');
-  ensure(grant, createTikTokError(401, 'access_token_invalid'));
+  assertRequest(grant, createTikTokError(401, 'access_token_invalid'));
   const hasScope = acceptedScopes.some((scope) => grant.scopes.includes(scope));
-  ensure(hasScope, createTikTokError(401, 'scope_not_authorized'));
+  assertRequest(hasScope, createTikTokError(401, 'scope_not_authorized'));
   return grant;
 }
 
@@ -40,14 +40,14 @@ export function createTikTokLoginFake(state) {
   /** OAuth errors have status 200, and a refresh token works once. */
   function issueTokens({ parameters }) {
     const isKnownClient = isFakeApp(parameters.client_key, parameters.client_secret);
-    ensure(isKnownClient, { body: { error: 'invalid_client' } });
+    assertRequest(isKnownClient, { body: { error: 'invalid_client' } });
     const isRefresh = parameters.grant_type === 'refresh_token';
     const grant = isRefresh
       ? state.verifyToken(parameters.refresh_token, 'refresh')
       : parameters.grant_type === 'authorization_code' && redeemCode(state, parameters);
-    ensure(grant, { body: { error: 'invalid_grant' } });
+    assertRequest(grant, { body: { error: 'invalid_grant' } });
     if (isRefresh) {
-      state.spendToken(grant);
+      state.consumeToken(grant);
     }
     return {
       body: {
@@ -65,7 +65,7 @@ export function createTikTokLoginFake(state) {
   function revokeTokens({ parameters }) {
     const grant = state.verifyToken(parameters.token, 'access');
     const isKnownClient = isFakeApp(parameters.client_key, parameters.client_secret);
-    ensure(grant && isKnownClient, { body: { error: 'invalid_request' } });
+    assertRequest(grant && isKnownClient, { body: { error: 'invalid_request' } });
     state.revokeTokens(grant.user);
     return {};
   }

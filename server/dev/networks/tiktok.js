@@ -1,6 +1,6 @@
 // Traits: isPrivate, isBanned, isClientUnaudited, isDomainUnverified, disablesDuet, failReason.
 import { Router } from 'express';
-import { ensure } from './endpoint.js';
+import { assertRequest } from './endpoint.js';
 import {
   createVideoReceiver,
   describeImage,
@@ -40,17 +40,17 @@ function isValidChunkPlan({ video_size: size, chunk_size: chunkSize, total_chunk
 function validatePostInfo(user, postInfo = {}) {
   const { privacy_level: privacy, title = '', description = '' } = postInfo;
   const toggles = [postInfo.brand_content_toggle, postInfo.brand_organic_toggle];
-  ensure(
+  assertRequest(
     toggles.every((toggle) => typeof toggle === 'boolean') && title.length <= 2200,
     INVALID_PARAMS,
   );
-  ensure(description.length <= 4000, INVALID_PARAMS);
-  ensure(!(postInfo.brand_content_toggle && privacy === 'SELF_ONLY'), INVALID_PARAMS);
-  ensure(
+  assertRequest(description.length <= 4000, INVALID_PARAMS);
+  assertRequest(!(postInfo.brand_content_toggle && privacy === 'SELF_ONLY'), INVALID_PARAMS);
+  assertRequest(
     listPrivacyLevels(user).includes(privacy),
     createTikTokError(403, 'privacy_level_option_mismatch'),
   );
-  ensure(
+  assertRequest(
     !user.traits.isClientUnaudited || (user.traits.isPrivate && privacy === 'SELF_ONLY'),
     createTikTokError(403, 'unaudited_client_can_only_post_to_private_accounts'),
   );
@@ -87,20 +87,26 @@ export function createTikTokFake(state) {
 
   function limitRate(user, name, limit) {
     const isAllowed = state.consumeQuota(`tiktok:${name}:${user.id}`, limit, MINUTE_MS);
-    ensure(isAllowed, createTikTokError(429, 'rate_limit_exceeded'));
+    assertRequest(isAllowed, createTikTokError(429, 'rate_limit_exceeded'));
   }
 
   /** Creator info reports these errors with status 200, and an init with 403. */
-  function ensureCanPost(user, status) {
+  function assertCanPost(user, status) {
     const postCount = state.countQuotaUsage(`tiktok:posts:${user.id}`, DAY_MS);
-    ensure(!user.traits.isBanned, createTikTokError(status, 'spam_risk_user_banned_from_posting'));
-    ensure(postCount < DAILY_POST_LIMIT, createTikTokError(status, 'spam_risk_too_many_posts'));
+    assertRequest(
+      !user.traits.isBanned,
+      createTikTokError(status, 'spam_risk_user_banned_from_posting'),
+    );
+    assertRequest(
+      postCount < DAILY_POST_LIMIT,
+      createTikTokError(status, 'spam_risk_too_many_posts'),
+    );
   }
 
   function queryCreator({ token }) {
     const { user, name } = authorizeTikTokCall(state, token, 'video.publish');
     limitRate(user, 'creator', 20);
-    ensureCanPost(user, 200);
+    assertCanPost(user, 200);
     return createTikTokReply({
       creator_username: createHandle(name),
       creator_nickname: name,
@@ -139,7 +145,7 @@ export function createTikTokFake(state) {
   async function pullFile(submission, { video_url: videoUrl, photo_images: photoUrls }) {
     const url = videoUrl ?? photoUrls?.[0];
     const isVerified = isOwnUrl(state, url) && !submission.user.traits.isDomainUnverified;
-    ensure(isVerified, createTikTokError(403, 'url_ownership_unverified'));
+    assertRequest(isVerified, createTikTokError(403, 'url_ownership_unverified'));
     const bytes = await downloadFile(state, url);
     if (bytes) {
       completeSubmission(submission, await (videoUrl ? describeVideo : describeImage)(bytes));
@@ -154,12 +160,12 @@ export function createTikTokFake(state) {
     const { user, name } = authorizeTikTokCall(state, token, scope);
     const { post_info: postInfo, source_info: source } = parameters;
     limitRate(user, 'init', 6);
-    ensureCanPost(user, 403);
+    assertCanPost(user, 403);
     if (isDirect) {
       validatePostInfo(user, postInfo);
     } else {
       const isAllowed = state.consumeQuota(`tiktok:drafts:${user.id}`, 5, DAY_MS);
-      ensure(isAllowed, createTikTokError(403, 'spam_risk_too_many_pending_share'));
+      assertRequest(isAllowed, createTikTokError(403, 'spam_risk_too_many_pending_share'));
     }
     const id = `v_pub~${state.createId()}`;
     const submission = { user, name, postInfo, source, isDirect };
@@ -168,7 +174,7 @@ export function createTikTokFake(state) {
       await pullFile(submission, source);
       return createTikTokReply({ publish_id: id });
     }
-    ensure(source.source === 'FILE_UPLOAD' && isValidChunkPlan(source), INVALID_PARAMS);
+    assertRequest(source.source === 'FILE_UPLOAD' && isValidChunkPlan(source), INVALID_PARAMS);
     submission.receiver = createVideoReceiver();
     const uploadToken = state.issueToken('upload', { user, publishId: id }, HOUR_MS);
     const uploadUrl = `${state.getOrigin('open-upload.tiktokapis.com')}/video/?upload_token=${uploadToken}`;
@@ -178,7 +184,7 @@ export function createTikTokFake(state) {
   function initializePhoto(call) {
     const { media_type: mediaType, post_mode: mode, source_info: source } = call.parameters;
     const isValidMode = ['DIRECT_POST', 'MEDIA_UPLOAD'].includes(mode);
-    ensure(
+    assertRequest(
       mediaType === 'PHOTO' && isValidMode && source?.source === 'PULL_FROM_URL',
       INVALID_PARAMS,
     );
@@ -187,17 +193,17 @@ export function createTikTokFake(state) {
 
   function receiveChunk({ token, parameters, headers, bytes }) {
     const grant = state.verifyToken(parameters.upload_token, 'upload');
-    ensure(grant, { status: 403 });
+    assertRequest(grant, { status: 403 });
     const submission = submissions.get(grant.publishId);
-    ensure(submission, { status: 404 });
+    assertRequest(submission, { status: 404 });
     const { receiver, source } = submission;
     const { start, end, total } = parseContentRange(headers);
-    ensure(!token && headers['content-type'] === 'video/mp4', { status: 400 });
-    ensure(start === receiver.receivedBytes, { status: 416 });
+    assertRequest(!token && headers['content-type'] === 'video/mp4', { status: 400 });
+    assertRequest(start === receiver.receivedBytes, { status: 416 });
     const isLast = start === (source.total_chunk_count - 1) * source.chunk_size;
     const expectedEnd = isLast ? source.video_size : start + source.chunk_size;
     const isExpected = total === source.video_size && end === expectedEnd;
-    ensure(isExpected && bytes.length === end - start, { status: 400 });
+    assertRequest(isExpected && bytes.length === end - start, { status: 400 });
     receiver.append(bytes);
     if (isLast) {
       completeSubmission(submission, receiver.finish());
@@ -212,7 +218,7 @@ export function createTikTokFake(state) {
     const { user } = authorizeTikTokCall(state, token, 'video.publish', 'video.upload');
     limitRate(user, 'status', 30);
     const submission = submissions.get(parameters.publish_id);
-    ensure(submission?.user === user, createTikTokError(400, 'invalid_publish_id'));
+    assertRequest(submission?.user === user, createTikTokError(400, 'invalid_publish_id'));
     const { receiver, failReason, isDirect, postInfo, postId } = submission;
     if (!submission.isComplete || !pollProcessing(submission)) {
       return receiver

@@ -2,7 +2,7 @@
 // rejectionReason.
 import { Router } from 'express';
 import { createConsentRouter, isFakeApp, redeemCode } from './consent.js';
-import { createEndpointFactory, ensure } from './endpoint.js';
+import { createEndpointFactory, assertRequest } from './endpoint.js';
 import { createVideoReceiver } from './media.js';
 import { createHandle, DAY_MS, HOUR_MS, pollProcessing } from './state.js';
 
@@ -38,18 +38,18 @@ function getUploadStep({ headers }) {
 
 function validateMetadata({ part, uploadType, snippet, status, ...otherParts }) {
   const partNames = ['snippet', 'status', ...Object.keys(otherParts)];
-  ensure(uploadType === 'resumable', createError(400, 'badRequest'));
-  ensure(
+  assertRequest(uploadType === 'resumable', createError(400, 'badRequest'));
+  assertRequest(
     partNames.every((name) => part.split(',').includes(name)),
     createError(400, 'unexpectedPart'),
   );
   const { title = '', description = '' } = snippet;
-  ensure(/^[^<>]{1,100}$/.test(title), createError(400, 'invalidTitle'));
-  ensure(
+  assertRequest(/^[^<>]{1,100}$/.test(title), createError(400, 'invalidTitle'));
+  assertRequest(
     !/[<>]/.test(description) && Buffer.byteLength(description) <= 5000,
     createError(400, 'invalidDescription'),
   );
-  ensure(
+  assertRequest(
     ['public', 'unlisted', 'private', undefined].includes(status.privacyStatus),
     createError(400, 'invalidVideoMetadata'),
   );
@@ -72,10 +72,10 @@ export function createYouTubeFake(state) {
     throttle: createError(403, 'quotaExceeded'),
   });
 
-  function authorize(token, scopeName) {
+  function authorizeCall(token, scopeName) {
     const grant = state.verifyToken(token, 'access');
-    ensure(grant, createError(401, 'authError'));
-    ensure(
+    assertRequest(grant, createError(401, 'authError'));
+    assertRequest(
       grant.scopes.includes(`https://www.googleapis.com/auth/youtube.${scopeName}`),
       createError(403, 'insufficientPermissions'),
     );
@@ -84,14 +84,14 @@ export function createYouTubeFake(state) {
 
   function issueTokens({ parameters }) {
     const isRefresh = parameters.grant_type === 'refresh_token';
-    ensure(
+    assertRequest(
       isFakeApp(parameters.client_id, parameters.client_secret),
       createOAuthError(401, 'invalid_client'),
     );
     const grant = isRefresh
       ? state.verifyToken(parameters.refresh_token, 'refresh')
       : parameters.grant_type === 'authorization_code' && redeemCode(state, parameters);
-    ensure(grant, createOAuthError(400, 'invalid_grant'));
+    assertRequest(grant, createOAuthError(400, 'invalid_grant'));
     const { omitsRefreshToken, refreshLifetimeSec } = grant.user.traits;
     const hasRefreshToken = !isRefresh && grant.isOffline && !omitsRefreshToken;
     return {
@@ -110,13 +110,13 @@ export function createYouTubeFake(state) {
 
   function revokeTokens({ parameters }) {
     const grant = state.verifyToken(parameters.token, 'access', 'refresh');
-    ensure(grant, createOAuthError(400, 'invalid_token'));
+    assertRequest(grant, createOAuthError(400, 'invalid_token'));
     state.revokeTokens(grant.user);
     return { body: {} };
   }
 
   function listChannels({ token }) {
-    const { user, name } = authorize(token, 'readonly');
+    const { user, name } = authorizeCall(token, 'readonly');
     const channel = {
       id: getChannelId(user),
       snippet: { title: name, customUrl: `@${createHandle(name)}` },
@@ -126,12 +126,12 @@ export function createYouTubeFake(state) {
   }
 
   function createSession({ token, parameters, headers }) {
-    const { user } = authorize(token, 'upload');
-    ensure(state.consumeQuota('youtube', 100, DAY_MS), createError(403, 'quotaExceeded'));
+    const { user } = authorizeCall(token, 'upload');
+    assertRequest(state.consumeQuota('youtube', 100, DAY_MS), createError(403, 'quotaExceeded'));
     validateMetadata(parameters);
     const sizeBytes = Number(headers['x-upload-content-length']);
     const isVideo = headers['x-upload-content-type']?.startsWith('video/');
-    ensure(sizeBytes > 0 && isVideo, createError(400, 'mediaBodyRequired'));
+    assertRequest(sizeBytes > 0 && isVideo, createError(400, 'mediaBodyRequired'));
 
     const id = state.createId();
     sessions.set(id, {
@@ -171,18 +171,18 @@ export function createYouTubeFake(state) {
   }
 
   function receiveChunk({ token, parameters, headers, bytes }) {
-    const { user } = authorize(token, 'upload');
+    const { user } = authorizeCall(token, 'upload');
     const session = sessions.get(parameters.upload_id);
     const isOpen = session?.user === user && session.expiresAtMs > state.clock.now();
-    ensure(isOpen, createError(404, 'notFound'));
+    assertRequest(isOpen, createError(404, 'notFound'));
     const { receiver, sizeBytes } = session;
     const { isQuery, start, end, total } = parseContentRange(headers);
-    ensure(total === sizeBytes, createError(400, 'badContent'));
+    assertRequest(total === sizeBytes, createError(400, 'badContent'));
 
     if (!isQuery && !session.videoId) {
       const isAligned = end === total || bytes.length % CHUNK_UNIT_BYTES === 0;
       const isNextChunk = start === receiver.receivedBytes && end === start + bytes.length;
-      ensure(isAligned && isNextChunk && end <= total, createError(400, 'badContent'));
+      assertRequest(isAligned && isNextChunk && end <= total, createError(400, 'badContent'));
       receiver.append(bytes);
       session.videoId = end === total ? createVideo(session) : undefined;
     }
@@ -197,7 +197,7 @@ export function createYouTubeFake(state) {
   }
 
   function listVideos({ token, parameters: { id } }) {
-    authorize(token, 'readonly');
+    authorizeCall(token, 'readonly');
     const video = videos.get(id);
     const isProcessed = video && pollProcessing(video);
     // A new video is missing from the first answer.
