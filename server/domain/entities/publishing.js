@@ -24,13 +24,14 @@ const INTENT_TYPES = [
   'requestApproval',
   'schedule',
   'withdraw',
+  'stop',
   'retry',
   'skip',
   'confirmLive',
   'confirmMissing',
 ];
 const MAX_COMMENT_LENGTH = 1000;
-const MAX_MOMENT_SEC = 24 * 3600;
+const MAX_PLAYBACK_TIME_SEC = 24 * 3600;
 
 const timezoneSchema = z
   .string()
@@ -88,6 +89,8 @@ const post = defineEntity({
   serverFields: {
     title: '',
     media: null,
+    // `{ remoteId, displayName }` by network. A record cached by release 1.0.0 lacks this field.
+    destinations: {},
     state: 'draft',
     // Why a submitted post became a draft again: rejected, sponsor_left or media_failed.
     draftReason: null,
@@ -100,6 +103,7 @@ const post = defineEntity({
     submittedBy: null,
     isPublishNow: false,
     isMediaReady: false,
+    isStopped: false,
     isOverdue: false,
     isReminded: false,
     remindAt: null,
@@ -143,10 +147,10 @@ const post = defineEntity({
  * The hooks of a create-only record that runs one command of the state machine. It names the
  * `contentVersion` that the person saw, and is refused, never merged, when that has changed.
  */
-function createCommandHooks(toCommand) {
+function createCommandHooks(createCommand) {
   const getPost = ({ payload, context }) => context.getRecord('post', payload.postId);
   const runCommand = (transition, description) =>
-    transition(getPost(description), toCommand(description.payload), description.context);
+    transition(getPost(description), createCommand(description.payload), description.context);
   return {
     parents: { postId: 'post' },
     authorField: 'memberId',
@@ -180,7 +184,7 @@ const reviewFields = {
   contentVersion: contentVersionSchema,
   decision: z.enum(['approve', 'reject']),
   comment: createTextSchema(MAX_COMMENT_LENGTH),
-  atSec: z.number().min(0).max(MAX_MOMENT_SEC).nullable(),
+  atSec: z.number().min(0).max(MAX_PLAYBACK_TIME_SEC).nullable(),
 };
 
 const postReview = defineEntity({
@@ -200,8 +204,9 @@ const postReview = defineEntity({
   projectForSponsor: projectReviewForSponsor,
   applyPayload({ payload, context }) {
     const reviewedPost = context.getRecord('post', payload.postId) ?? {};
-    const content = { ...getContent(reviewedPost), media: reviewedPost.media };
-    return { ...payload, title: reviewedPost.title, content, decidedAt: context.now };
+    const { title, media, destinations } = reviewedPost;
+    const content = { ...getContent(reviewedPost), media, destinations };
+    return { ...payload, title, content, decidedAt: context.now };
   },
   ...createCommandHooks((payload) => ({ ...payload, type: payload.decision })),
 });

@@ -7,6 +7,8 @@ const MESSAGES_BY_CODE = {
   link_revoked: (name) => `${name} has ended the link. An owner or admin needs to link it again.`,
   permission_missing: (name) =>
     `Outlap isn’t allowed to post on ${name}. Link the account again and allow every permission.`,
+  account_changed: (name) =>
+    `The sponsor approved this post for another ${name} account, so they need to approve it again.`,
   unreachable: (name) => `${name} didn’t respond. Try again in a few minutes.`,
   rate_limited: (name) => `${name} is limiting how often this account can post. Try again later.`,
   daily_limit: (name) => `${name}’s daily posting limit has been reached. Try again tomorrow.`,

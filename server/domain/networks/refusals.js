@@ -24,17 +24,21 @@ function* checkAccount({ network, account }) {
   }
 }
 
-function* checkMedia({ network, media, account }) {
+function* refuseMediaKind({ network }) {
+  const acceptedKinds = LIMITS[network].image ? 'videos and photos' : 'videos';
+  yield createRefusal(
+    'media_kind',
+    'media',
+    `${NETWORK_LABELS[network]} takes only ${acceptedKinds}.`,
+  );
+}
+
+function* checkDuration({ network, media, account }) {
+  if (media?.kind !== 'video') {
+    return;
+  }
   const label = NETWORK_LABELS[network];
-  const limits = LIMITS[network][media.kind];
-  if (!limits) {
-    const acceptedKinds = LIMITS[network].image ? 'videos and photos' : 'videos';
-    yield createRefusal('media_kind', 'media', `${label} takes only ${acceptedKinds}.`);
-    return;
-  }
-  if (media.kind !== 'video') {
-    return;
-  }
+  const limits = LIMITS[network].video;
   const maxDurationSec = account?.capabilities?.maxVideoDurationSec ?? limits.maxDurationSec;
   if (media.durationSec < limits.minDurationSec) {
     const message = `${label} needs a video of at least ${limits.minDurationSec} seconds.`;
@@ -170,10 +174,11 @@ const CHECKS_BY_NETWORK = {
  * `{ network, code, field, message }`. The rendition takes care of ratio, pixel size and bytes.
  */
 export function listRefusals(post) {
-  return [
-    ...checkAccount(post),
-    ...(post.media ? checkMedia(post) : []),
-    ...checkCaption(post),
-    ...CHECKS_BY_NETWORK[post.network](post),
-  ].map((refusal) => ({ network: post.network, ...refusal }));
+  const { network, media } = post;
+  // No option or caption can make up for an unsupported media kind, so it is the only refusal.
+  const checks =
+    media && !LIMITS[network][media.kind]
+      ? [refuseMediaKind]
+      : [checkAccount, checkDuration, checkCaption, CHECKS_BY_NETWORK[network]];
+  return checks.flatMap((check) => [...check(post)]).map((refusal) => ({ network, ...refusal }));
 }

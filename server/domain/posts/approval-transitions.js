@@ -8,14 +8,20 @@ import {
   assertContentVersion,
   assertNothingLive,
   assertSponsorAvailable,
+  listDeliveries,
 } from './guards.js';
 import { assertNoProblems } from './problems.js';
-import { hasTimePassed, isApproved, isSubmitted } from './status.js';
+import { hasAccountChanged, hasTimePassed, isApproved, isSubmitted } from './status.js';
 
 const REMINDER_LEAD_MS = 2 * 3_600_000;
 const MIN_REMINDER_LEAD_MS = 5 * 60_000;
 
-const NO_APPROVAL = { approvedContentVersion: null, approvedAt: null };
+export const NO_APPROVAL = { approvedContentVersion: null, approvedAt: null };
+
+/** Voids the approval, and any decision that a sponsor has made offline on the current version. */
+export function raiseContentVersion(post) {
+  return { ...NO_APPROVAL, contentVersion: post.contentVersion + 1 };
+}
 
 /** Two hours before the deadline, or halfway to a nearer one. */
 function getReminderTime(scheduledAt, now) {
@@ -24,7 +30,7 @@ function getReminderTime(scheduledAt, now) {
   return hasReminder ? new Date(Date.parse(scheduledAt) - leadMs).toISOString() : null;
 }
 
-function enterAwaitingApproval(post, now) {
+export function enterAwaitingApproval(post, now) {
   const wasReminded = post.state === 'awaiting_approval' && post.isReminded;
   return {
     state: 'awaiting_approval',
@@ -45,8 +51,7 @@ export function enterDraft(draftReason) {
 function editContent(post, nextPost, context) {
   const changes = listContentChanges(post, nextPost);
   const values = {
-    ...NO_APPROVAL,
-    contentVersion: post.contentVersion + 1,
+    ...raiseContentVersion(post),
     isMediaReady: post.isMediaReady && changes.every((field) => field === 'caption'),
   };
   const events = post.submittedAt ? [{ type: 'edited', details: { changes } }] : [];
@@ -101,8 +106,8 @@ function editPost(post, command, context) {
 function prepareSubmission(post, { contentVersion, scheduledAt, timezone }, context) {
   assertContentVersion(post, contentVersion);
   assertNoProblems(post, context);
-  const keepsItsTime = isSubmitted(post) && scheduledAt === post.scheduledAt;
-  if (scheduledAt !== null && !keepsItsTime) {
+  const isTimeUnchanged = isSubmitted(post) && scheduledAt === post.scheduledAt;
+  if (scheduledAt !== null && !isTimeUnchanged) {
     assertTierFeature(context.tier, 'scheduledPublishing');
   }
   return {
@@ -137,8 +142,8 @@ function requestApproval(post, command, context) {
   assertSponsorAvailable(post, context);
   const submission = prepareSubmission(post, command, context);
   const details = { scheduledAt: command.scheduledAt, sponsorMemberId: post.sponsorMemberId };
-  const isTimeKept = submission.scheduledAt === post.scheduledAt;
-  const repeatedEvents = isTimeKept ? [] : [{ type: 'rescheduled', details }];
+  const isTimeUnchanged = submission.scheduledAt === post.scheduledAt;
+  const repeatedEvents = isTimeUnchanged ? [] : [{ type: 'rescheduled', details }];
   return {
     values: { ...submission, ...enterAwaitingApproval({ ...post, ...submission }, context.now) },
     events:
@@ -150,7 +155,11 @@ function requestApproval(post, command, context) {
 
 function withdrawPost(post, _command, context) {
   assertNothingLive(post, context);
-  return { values: enterDraft(null), events: [{ type: 'withdrawn' }] };
+  const isDestinationStale =
+    post.state === 'failed' && listDeliveries(post, context).some(hasAccountChanged);
+  // Without isMediaReady, the next submission records the accounts that are linked then.
+  const resetValues = isDestinationStale && { ...raiseContentVersion(post), isMediaReady: false };
+  return { values: { ...enterDraft(null), ...resetValues }, events: [{ type: 'withdrawn' }] };
 }
 
 function assertReviewable(post, { contentVersion }, { member }) {

@@ -1,6 +1,6 @@
-// Transitions that the server makes by itself, and the team's answers to a failed delivery.
+// Transitions that the server makes by itself, and the team's intents on a post's deliveries.
 import { DomainError } from '../errors/index.js';
-import { enterDraft } from './approval-transitions.js';
+import { enterDraft, NO_APPROVAL } from './approval-transitions.js';
 import {
   assertClearedToPublish,
   assertContentVersion,
@@ -16,10 +16,11 @@ const PENDING_DELIVERY = {
   retryAt: null,
   publishedAt: null,
 };
+const ACTIVE_STATES = ['pending', 'sending'];
 const FAILED_STATES = ['failed', 'unconfirmed'];
 
-function getOutcome(deliveryStates) {
-  if (deliveryStates.some((state) => ['pending', 'sending'].includes(state))) {
+function derivePostState(deliveryStates) {
+  if (deliveryStates.some((state) => ACTIVE_STATES.includes(state))) {
     return 'publishing';
   }
   return deliveryStates.some((state) => FAILED_STATES.includes(state)) ? 'failed' : 'published';
@@ -30,7 +31,7 @@ function changeDeliveries(post, context, deliveries, events = []) {
   const states = listDeliveries(post, context).map(
     ({ network, state }) => deliveries.find((entry) => entry.network === network)?.state ?? state,
   );
-  const state = getOutcome(states);
+  const state = derivePostState(states);
   const hasEnded = state !== 'publishing' && state !== post.state;
   return {
     values: {
@@ -45,13 +46,13 @@ function changeDeliveries(post, context, deliveries, events = []) {
 function claimPost(post, context) {
   assertClearedToPublish(post, context);
   return {
-    values: { state: 'publishing' },
+    values: { state: 'publishing', isStopped: false },
     deliveries: post.networks.map((network) => ({ network, ...PENDING_DELIVERY })),
     events: [{ type: 'publishing' }],
   };
 }
 
-/** Does whatever the clock and the member list ask of the post now, which may be nothing. */
+/** Applies the transition that `context.now` and the sponsor's membership require, if any. */
 function checkPost(post, _command, context) {
   const { now } = context;
   if (!isSubmitted(post)) {
@@ -59,7 +60,7 @@ function checkPost(post, _command, context) {
   }
   if (post.needsApproval && !isActiveSponsor(getSponsor(post, context))) {
     return {
-      values: { ...enterDraft('sponsor_left'), approvedContentVersion: null, approvedAt: null },
+      values: { ...enterDraft('sponsor_left'), ...NO_APPROVAL },
       events: [{ type: 'sponsor_left' }],
     };
   }
@@ -78,18 +79,13 @@ function checkPost(post, _command, context) {
   return {};
 }
 
-function completeMedia(post, { contentVersion }) {
-  assertContentVersion(post, contentVersion);
-  return { values: { isMediaReady: true } };
-}
-
 function failMedia(post, { contentVersion }) {
   assertContentVersion(post, contentVersion);
   return { values: enterDraft('media_failed'), events: [{ type: 'media_failed' }] };
 }
 
 function recordDelivery(post, { network, values }, context) {
-  const isFinal = !['pending', 'sending'].includes(values.state);
+  const isFinal = !ACTIVE_STATES.includes(values.state);
   const publishedAt = values.state === 'published' ? context.now : null;
   const event = {
     type: `delivery_${values.state}`,
@@ -121,7 +117,14 @@ function retryDeliveries(post, { contentVersion }, context) {
   assertClearedToPublish(post, context);
   const networks = listNetworksInState(post, context, FAILED_STATES);
   const deliveries = networks.map((network) => ({ network, ...PENDING_DELIVERY }));
-  return changeDeliveries(post, context, deliveries, [{ type: 'retried', details: { networks } }]);
+  const events = [{ type: 'retried', details: { networks } }];
+  const change = changeDeliveries(post, context, deliveries, events);
+  return { ...change, values: { ...change.values, isStopped: false } };
+}
+
+/** The delivery worker then fails each delivery whose irreversible request has not been sent. */
+function stopDeliveries(post) {
+  return post.isStopped ? {} : { values: { isStopped: true }, events: [{ type: 'stopped' }] };
 }
 
 function skipDeliveries(post, _command, context) {
@@ -134,7 +137,7 @@ function skipDeliveries(post, _command, context) {
 }
 
 /** Records what a person found on the account after the network left the result unknown. */
-function createConfirmation(isLive) {
+function createConfirmTransition(isLive) {
   return function confirmDelivery(post, command, context) {
     const [network] = listNetworksInState(post, context, ['unconfirmed'], command.network);
     const values = isLive
@@ -147,11 +150,11 @@ function createConfirmation(isLive) {
 
 export const DELIVERY_TRANSITIONS = {
   check: { run: checkPost },
-  completeMedia: { from: ['awaiting_approval', 'scheduled'], run: completeMedia },
   failMedia: { from: ['awaiting_approval', 'scheduled'], run: failMedia },
   recordDelivery: { from: ['publishing'], run: recordDelivery },
+  stop: { from: ['publishing'], run: stopDeliveries },
   retry: { from: ['failed'], run: retryDeliveries },
   skip: { from: ['failed'], run: skipDeliveries },
-  confirmLive: { from: ['failed'], run: createConfirmation(true) },
-  confirmMissing: { from: ['failed'], run: createConfirmation(false) },
+  confirmLive: { from: ['failed'], run: createConfirmTransition(true) },
+  confirmMissing: { from: ['failed'], run: createConfirmTransition(false) },
 };

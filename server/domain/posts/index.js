@@ -10,6 +10,7 @@ export {
 } from './sponsor-view.js';
 export { attemptTransition, listPostDependencies, transitionPost } from './state-machine.js';
 export {
+  hasAccountChanged,
   isActiveSponsor,
   isApproved,
   isClearedToPublish,

@@ -5,6 +5,7 @@ import { describeNetworkError, getNetworkOptions, listRefusals } from '../networ
 /** The delivery error codes that no network causes. */
 const DELIVERY_MESSAGES = {
   approval_lapsed: 'The sponsor who approved this post is no longer a sponsor of the team.',
+  stopped: 'The team stopped it before it went live.',
   not_live: 'The post didn’t arrive.',
 };
 
@@ -31,7 +32,9 @@ export function listPostProblems(post, output, accounts) {
   return [
     !hasOutput && {
       field: 'media',
-      message: 'Choose media that has finished processing, or save a draft meanwhile.',
+      message: post.mediaAssetId
+        ? 'This media isn’t processed yet. Save a draft meanwhile.'
+        : 'Choose a video or photo.',
     },
     post.networks.length === 0 && { field: 'networks', message: 'Choose at least one network.' },
     ...refusals,

@@ -8,6 +8,7 @@ const PUBLIC_POST_FIELDS = [
   'contentVersion',
   'title',
   'media',
+  'destinations',
   'publishedAt',
   ...CONTENT_FIELDS,
 ];

@@ -1,10 +1,15 @@
 import { DomainError } from '../errors/index.js';
 import { APPROVAL_TRANSITIONS } from './approval-transitions.js';
 import { DELIVERY_TRANSITIONS } from './delivery-transitions.js';
+import { DESTINATION_TRANSITIONS } from './destination-transitions.js';
 import { getDeliveryId, getPostEventId } from './record-ids.js';
 import { getNextCheckTime } from './status.js';
 
-const TRANSITIONS = { ...APPROVAL_TRANSITIONS, ...DELIVERY_TRANSITIONS };
+const TRANSITIONS = {
+  ...APPROVAL_TRANSITIONS,
+  ...DESTINATION_TRANSITIONS,
+  ...DELIVERY_TRANSITIONS,
+};
 
 /**
  * The only way in which a post changes, on the server and on the phone.

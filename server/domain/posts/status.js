@@ -49,3 +49,6 @@ export function getNextCheckTime(post) {
 export const isDelivered = (delivery) => ['published', 'inbox'].includes(delivery.state);
 
 export const mayBeLive = (delivery) => isDelivered(delivery) || delivery.state === 'unconfirmed';
+
+/** The sponsor approved the delivery for another account than the one that is linked. */
+export const hasAccountChanged = (delivery) => delivery.errorCode === 'account_changed';

@@ -38,6 +38,12 @@ describe('refusals', () => {
     ['youtube', 'no account', { account: undefined }, ['not_linked']],
     ['facebook', 'an ended link', { account: { status: 'relink_required' } }, ['link_revoked']],
     ['youtube', 'an image', { media: PHOTO }, ['media_kind']],
+    [
+      'youtube',
+      'an image and open choices',
+      { media: PHOTO, options: { privacy: null } },
+      ['media_kind'],
+    ],
     ['facebook', 'audio', { media: { kind: 'audio' } }, ['media_kind']],
     ['youtube', '16 minutes', { media: { ...VIDEO, durationSec: 960 } }, ['video_too_long']],
     [
@@ -207,7 +213,7 @@ describe('choices and disclosure', () => {
 
   test("branded content shows TikTok's prescribed label and consent", () => {
     const texts = listNotices('tiktok', createOptions('tiktok', BRANDED), 'video').map(
-      (n) => n.text,
+      (notice) => notice.text,
     );
 
     assert.equal(texts[1], "Your video will be labeled as 'Paid partnership'");

@@ -11,11 +11,12 @@ const SPONSOR_NAMES = ['sponsor', 'otherSponsor'];
 
 const addMinutes = (time, minutes) =>
   new Date(Date.parse(time) + minutes * MINUTE_MS).toISOString();
-const getContent = ({ outputId, caption, networks, networkOptions }) => ({
+const getContent = ({ outputId, caption, networks, networkOptions, destinations }) => ({
   outputId,
   caption,
   networks,
   networkOptions,
+  destinations,
 });
 
 // Each step takes the run, the acting member's name and a small number that varies its arguments.
@@ -28,6 +29,7 @@ const STEPS = {
     networkOptions.facebook.framing = variant > 1 ? 'square' : 'original';
     team.updatePost({ networks, networkOptions }, actor);
   },
+  linkAccount: ({ team }, _actor, variant) => team.linkAccount('facebook', `Page ${variant % 2}`),
   forgeState: ({ team }, actor) =>
     team.updatePost(
       { state: 'scheduled', approvedContentVersion: team.getPost().contentVersion },
@@ -70,7 +72,7 @@ const STEPS = {
       approvals.push({ memberId: team.memberIds[name], content: getContent(view) });
     }
   },
-  approveAtOnce(run, actor) {
+  syncAndApprove(run, actor) {
     STEPS.runWorker(run);
     STEPS.syncSponsors(run);
     STEPS.review(run, actor, 0);
@@ -99,7 +101,13 @@ const STEPS = {
     team.getPost().networks.forEach((network) => team.recordDelivery(network, 'failed')),
 };
 
-const FREQUENT_STEPS = ['submit', 'approveAtOnce', 'advanceClock', 'runWorker', 'refuseDeliveries'];
+const FREQUENT_STEPS = [
+  'submit',
+  'syncAndApprove',
+  'advanceClock',
+  'runWorker',
+  'refuseDeliveries',
+];
 const stepArbitrary = fc.tuple(
   fc.constantFrom(...Object.keys(STEPS), ...FREQUENT_STEPS, ...FREQUENT_STEPS),
   fc.constantFrom('author', 'author', 'admin', 'sponsor'),
@@ -133,7 +141,9 @@ test('random edits, reviews, role changes and clock steps never publish unapprov
         const after = run.team.getPost();
 
         if (before.state === 'publishing') {
-          assert.deepEqual(getContent(after), getContent(before));
+          // Only a post without approval follows a new account.
+          const { destinations } = after.needsApproval ? before : after;
+          assert.deepEqual(getContent(after), { ...getContent(before), destinations });
         } else if (after.state === 'publishing') {
           assertSendIsAllowed(run);
           approvedSendCount += Number(!run.isWaived);

@@ -106,9 +106,7 @@ test('a deferred delivery waits for its time and then goes out', async (t) => {
     ),
   );
   const post = await submitPost(author, asset);
-  const { retryAt } = await waitUntil(async () =>
-    (await author.listRecords('delivery')).find((d) => d.retryAt),
-  );
+  const retryAt = await waitUntil(async () => (await getDelivery(author))?.retryAt);
 
   server.clock.advance(5 * MINUTE_MS);
 
@@ -171,6 +169,45 @@ test('a sponsor who leaves during the upload stops the post before it goes live'
   assert.deepEqual(await listLivePosts(), []);
 });
 
+test('stopping a post during its upload keeps it off the network', async (t) => {
+  const { author, asset, listLivePosts } = await createPublishingTeam(server);
+  interceptPublish(t, author, async (request, publish) => {
+    await sendIntent(author, (await author.listRecords('post'))[0], 'stop');
+    return publish(request);
+  });
+
+  await waitForPost(author, await submitPost(author, asset), { state: 'failed' });
+
+  assert.equal((await getDelivery(author)).errorCode, 'stopped');
+  assert.deepEqual(await listLivePosts(), []);
+});
+
+test('stopping a post ends the wait of a deferred delivery', async () => {
+  const { author, asset, accounts } = await createPublishingTeam(server);
+  await injectFault(server.url, accounts.facebook, { type: 'throttle' });
+  const post = await submitPost(author, asset);
+  await waitUntil(async () => (await getDelivery(author))?.retryAt);
+
+  await sendIntent(author, post, 'stop');
+
+  await waitForPost(author, post, { state: 'failed' });
+  assert.equal((await getDelivery(author)).errorCode, 'stopped');
+});
+
+test('a stop after the irreversible request still records the live post', async (t) => {
+  const { author, asset, accounts } = await createPublishingTeam(server);
+  await injectFault(server.url, accounts.facebook, { type: 'drop', step: 'publish' });
+  interceptPublish(t, author, (request, publish) =>
+    publish(request).finally(async () =>
+      sendIntent(author, (await author.listRecords('post'))[0], 'stop'),
+    ),
+  );
+
+  const post = await waitForPost(author, await submitPost(author, asset), { state: 'published' });
+
+  assert.equal(post.isStopped, true);
+});
+
 async function createUnconfirmedPost(t) {
   const team = await createPublishingTeam(server);
   interceptPublish(t, team.author, async ({ saveCheckpoint }) => {
@@ -201,7 +238,7 @@ test('the retry of an unconfirmed delivery keeps its checkpoint', async (t) => {
   assert.equal(isPublishAttempted(await checkpoint), true);
 });
 
-test('a delivery that a person did not find starts afresh', async (t) => {
+test('a delivery that a person did not find starts without a checkpoint', async (t) => {
   const { author, post } = await createUnconfirmedPost(t);
   const checkpoint = captureCheckpoint(t, author);
 

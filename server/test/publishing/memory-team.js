@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { getEntity } from '@outlap/domain/entities';
 import { DomainError } from '@outlap/domain/errors';
+import { NETWORKS } from '@outlap/domain/networks';
 import { attemptTransition } from '@outlap/domain/posts';
 import { applyOp, evaluateOp, parseOp } from '@outlap/domain/sync';
 import { createPostPayload } from '../../dev/post-client.js';
@@ -17,9 +18,14 @@ const MEMBER_ROLES = {
 };
 const VIDEO = { kind: 'video', width: 1920, height: 1080, durationSec: 22, hasWatermark: true };
 
-export function createMemoryTeam({ tier = 'plus' } = {}) {
+const createAccount = (network, name) => ({ network, remoteId: `id-${name}`, displayName: name });
+
+function createMemoryTeam({ tier = 'plus' } = {}) {
   const recordsByKey = new Map();
   const postId = randomUUID();
+  const accountsByNetwork = Object.fromEntries(
+    NETWORKS.map((network) => [network, createAccount(network, 'First')]),
+  );
   let now = START_TIME;
 
   const getRecord = (entity, id) => recordsByKey.get(`${entity}/${id}`);
@@ -61,7 +67,7 @@ export function createMemoryTeam({ tier = 'plus' } = {}) {
   }
 
   const getPost = () => getRecord('post', postId);
-  const attest = (entity, memberName, fields) =>
+  const sendAttestation = (entity, memberName, fields) =>
     sendOp(memberName, 'create', entity, randomUUID(), {
       postId,
       contentVersion: getPost().contentVersion,
@@ -70,7 +76,8 @@ export function createMemoryTeam({ tier = 'plus' } = {}) {
 
   /** Runs a command of the server. One that the post's state refuses does nothing. */
   function runCommand(type, fields) {
-    const command = { type, contentVersion: getPost().contentVersion, ...fields };
+    const accounts = Object.values(accountsByNetwork);
+    const command = { type, contentVersion: getPost().contentVersion, accounts, ...fields };
     for (const { entity, id, values } of attemptTransition(getPost(), command, createContext())) {
       writeRecord(entity, id, values);
     }
@@ -83,6 +90,11 @@ export function createMemoryTeam({ tier = 'plus' } = {}) {
     getRecord,
     listRecords,
     runCommand,
+    getAccount: (network) => accountsByNetwork[network],
+    linkAccount(network, name) {
+      accountsByNetwork[network] = createAccount(network, name);
+      runCommand('changeAccount', { account: accountsByNetwork[network] });
+    },
     getTime: () => now,
     setTime: (time) => (now = time),
     updateMember: (name, values) => writeRecord('member', memberIds[name], values),
@@ -99,9 +111,9 @@ export function createMemoryTeam({ tier = 'plus' } = {}) {
       sendOp(memberName, 'update', 'post', postId, values),
     deletePost: () => sendOp('author', 'delete', 'post', postId),
     sendIntent: (type, fields, memberName = 'author') =>
-      attest('postIntent', memberName, { type, ...fields }),
+      sendAttestation('postIntent', memberName, { type, ...fields }),
     reviewPost: (decision, fields, memberName = 'sponsor') =>
-      attest('postReview', memberName, { decision, ...fields }),
+      sendAttestation('postReview', memberName, { decision, ...fields }),
     recordDelivery: (network, state) =>
       runCommand('recordDelivery', { network, values: { state } }),
   };

@@ -12,17 +12,17 @@ export function createCheckpoint({ clock, storedValues, fingerprint, persist }) 
   }
   let values = isCurrent ? storedValues : { fingerprint };
 
-  async function replace(nextValues, isBeforePublish = false) {
+  async function replaceValues(nextValues, isBeforePublish = false) {
     await persist(nextValues, { isBeforePublish });
     values = nextValues;
   }
 
-  const save = (changes) => replace({ ...values, ...changes });
+  const save = (changes) => replaceValues({ ...values, ...changes });
 
   /** Commits the attempt, runs `send`, and withdraws the attempt after a definite refusal. */
   async function sendIrreversibleRequest(send) {
     const earlierAttemptMs = values.publishAttemptedAtMs;
-    await replace({ ...values, publishAttemptedAtMs: earlierAttemptMs ?? clock.now() }, true);
+    await replaceValues({ ...values, publishAttemptedAtMs: earlierAttemptMs ?? clock.now() }, true);
     try {
       return await send();
     } catch (error) {
@@ -42,7 +42,7 @@ export function createCheckpoint({ clock, storedValues, fingerprint, persist }) 
     },
     save,
     /** Makes the next call start again. Only for a delivery that is known not to be live. */
-    reset: () => replace({ fingerprint }),
+    reset: () => replaceValues({ fingerprint }),
     sendIrreversibleRequest,
   };
 }

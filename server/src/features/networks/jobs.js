@@ -1,12 +1,12 @@
 import pLimit from 'p-limit';
 import { refreshProfile } from './accounts.js';
-import { deleteExpiredLinks, selectWorkingAccounts } from './queries.js';
+import { deleteExpiredLinks, selectLinkedAccounts } from './queries.js';
 
 const CHECK_CONCURRENCY = 4;
 
 /** Keeps refresh tokens from expiring unused, and finds a revoked link before a post needs it. */
 export async function checkAccounts(context) {
-  const accounts = await selectWorkingAccounts(context.database);
+  const accounts = await selectLinkedAccounts(context.database);
   const limit = pLimit(CHECK_CONCURRENCY);
   const checkAccount = (account) =>
     refreshProfile(context, account).catch((error) =>

@@ -92,9 +92,8 @@ export async function listLinkChoices(context, member, id, ticket) {
 
 /** Google can omit the refresh token when an account is authorized again. */
 function mergeTokens({ tokenCipher }, network, sameAccount, newTokens) {
-  const isWorking = sameAccount?.status === 'linked';
-  const storedTokens =
-    isWorking && tokenCipher.decrypt(sameAccount.encryptedTokens, sameAccount.id);
+  const isLinked = sameAccount?.status === 'linked';
+  const storedTokens = isLinked && tokenCipher.decrypt(sameAccount.encryptedTokens, sameAccount.id);
   const tokens = { ...storedTokens, ...newTokens };
   if (tokens.accessExpiresAtMs && !tokens.refreshToken) {
     const details = { network, reason: 'permission_missing' };
@@ -103,7 +102,10 @@ function mergeTokens({ tokenCipher }, network, sameAccount, newTokens) {
   return tokens;
 }
 
-/** Stores the choice as the team's one account on `network`. Another account gets another ID. */
+/**
+ * Stores the choice as the team's one account on `network`, and runs the entity's sync handler as an
+ * op would. Another account gets another ID.
+ */
 async function storeAccount(context, transaction, network, choice) {
   const previous = await queries.selectAccountByNetwork(transaction, network);
   const sameAccount = previous?.remoteId === choice.profile.remoteId ? previous : undefined;
@@ -125,6 +127,7 @@ async function storeAccount(context, transaction, network, choice) {
     grantId: choice.grantId,
     encryptedTokens: context.tokenCipher.encrypt(tokens, id),
   });
+  await context.syncHandlers.socialAccount.afterWrite(context, transaction, { nextRecord: record });
   return { record, previous };
 }
 

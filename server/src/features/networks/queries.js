@@ -14,7 +14,7 @@ export function selectAccountByNetwork(transaction, network) {
 }
 
 /** Reads across teams. */
-export function selectWorkingAccounts(database) {
+export function selectLinkedAccounts(database) {
   return database.query(`SELECT team_id, id FROM social_accounts WHERE status = 'linked'`);
 }
 

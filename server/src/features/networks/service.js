@@ -70,10 +70,11 @@ async function advanceDelivery(context, { client, account, post, checkpoint }) {
 
 /**
  * Advances the delivery of `content` (`{ caption, options, media: { key, kind, durationSec } }`) to
- * the team's account on `network`. Call it again with the last saved checkpoint after `processing`,
- * an error or a crash: it never posts twice. Before every irreversible request, also a repeated one,
- * it calls `saveCheckpoint(values, { isBeforePublish: true })`, which can throw to prevent it. Calls
- * for one delivery must not overlap.
+ * the team's account on `network`, provided that `isAccountAllowed(account)`. Call it again with
+ * the last saved checkpoint after `processing`, an error or a crash: it never posts twice. Before
+ * every irreversible request, also a repeated one, it calls
+ * `saveCheckpoint(values, { isBeforePublish: true })`, which can throw to prevent it. Calls for one
+ * delivery must not overlap.
  *
  * Returns `{ state: 'published', remoteId, url }`, `{ state: 'processing', retryAfterMs }` or
  * `{ state: 'inbox' }`, and throws a NetworkError.
@@ -91,6 +92,10 @@ export async function publishPost(context, { teamId, network, content, ...delive
       fingerprint: createFingerprint(account, post),
       persist: delivery.saveCheckpoint,
     });
+    if (!delivery.isAccountAllowed(account)) {
+      const message = `remoteId ${account.remoteId} is not the destination of this delivery`;
+      throw new NetworkError('final', 'account_changed', message);
+    }
     return advanceDelivery(context, { client, account, post, checkpoint });
   });
 }

@@ -14,7 +14,7 @@ const URL_POLL_INTERVAL_MS = 10 * MINUTE_MS;
 
 const getElapsedMs = (task, timeMs) => timeMs - Date.parse(task.startedAt);
 
-/** A delivery that may be live is never called failed, because a retry would start it afresh. */
+/** A delivery that may be live is never called failed, because a retry would send it again. */
 function planFailure({ checkpoint }, error) {
   if (!isPublishAttempted(checkpoint) && error.kind !== 'unknown') {
     return { values: { state: 'failed', errorCode: error.code } };

@@ -8,6 +8,15 @@ export function upsertTask(transaction, id, now) {
   );
 }
 
+/** Ends the backoff or deferral of each task that waits for one. */
+export function makeTasksDue(transaction, ids, now) {
+  return transaction.query(
+    `UPDATE delivery_tasks SET run_at = $3
+     WHERE team_id = $1 AND id = ANY($2) AND lease_id IS NULL AND run_at > $3`,
+    [transaction.teamId, ids, now],
+  );
+}
+
 export function deleteTask(transaction, id) {
   return transaction.query('DELETE FROM delivery_tasks WHERE team_id = $1 AND id = $2', [
     transaction.teamId,

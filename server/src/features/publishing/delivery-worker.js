@@ -21,8 +21,15 @@ function assertLeaseHeld(task, taskRow) {
   }
 }
 
+function assertNotStopped(post) {
+  if (post.isStopped) {
+    throw new NetworkError('final', 'stopped', `post ${post.id} was stopped`);
+  }
+}
+
 async function assertStillCleared(transaction, postId) {
   const post = await selectRecord(transaction, 'post', postId);
+  assertNotStopped(post);
   const { needsApproval, sponsorMemberId } = post;
   const sponsor = needsApproval && (await selectRecord(transaction, 'member', sponsorMemberId));
   if (!isClearedToPublish(post, sponsor)) {
@@ -45,7 +52,7 @@ function loadDelivery({ database }, task) {
       options: getNetworkOptions(post.networkOptions, delivery.network),
       media: { key: file.storageKey, kind: post.media.kind, durationSec: file.durationSec },
     };
-    return { delivery, content };
+    return { post, delivery, content };
   });
 }
 
@@ -62,30 +69,36 @@ function startSending(context, task, delivery) {
 /** The checkpoint before each irreversible request passes the approval gate, under the team lock. */
 async function saveCheckpoint(context, task, delivery, { checkpoint, isBeforePublish }) {
   const { database } = context;
-  const store = async (queryable) =>
+  const storeCheckpoint = async (queryable) =>
     assertLeaseHeld(task, await extendLease(queryable, task, getLeaseEnd(context), checkpoint));
 
   if (isBeforePublish) {
     await database.runInTeamTransaction(task.teamId, async (transaction) => {
-      await store(transaction);
+      await storeCheckpoint(transaction);
       await assertStillCleared(transaction, delivery.postId);
     });
   } else {
-    await store(database);
+    await storeCheckpoint(database);
   }
   task.checkpoint = checkpoint;
 }
 
-async function attemptDelivery(context, task, delivery, content) {
+async function attemptDelivery(context, task, { post, delivery, content }) {
   const { clock, logger, networks } = context;
+  const { network } = delivery;
   try {
+    if (!isPublishAttempted(task.checkpoint)) {
+      assertNotStopped(post);
+    }
     if (delivery.state === 'pending') {
       await startSending(context, task, delivery);
     }
     const result = await networks.publish({
       teamId: task.teamId,
-      network: delivery.network,
+      network,
       content,
+      isAccountAllowed: ({ remoteId }) =>
+        !post.needsApproval || remoteId === post.destinations[network]?.remoteId,
       checkpoint: task.checkpoint,
       saveCheckpoint: (checkpoint, options) =>
         saveCheckpoint(context, task, delivery, { checkpoint, ...options }),
@@ -114,8 +127,8 @@ async function endLease(queryable, task, { values, runAtMs, failureCount }) {
 
 async function runDelivery(context, task) {
   const { database, clock } = context;
-  const { delivery, content } = await loadDelivery(context, task);
-  const plan = await attemptDelivery(context, task, delivery, content);
+  const { post, delivery, content } = await loadDelivery(context, task);
+  const plan = await attemptDelivery(context, task, { post, delivery, content });
   const isPublished = delivery.state === 'published';
   const hasFinalUrl = plan.values?.state === 'published' && plan.runAtMs === undefined;
 

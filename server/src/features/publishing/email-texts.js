@@ -1,6 +1,6 @@
 // The emails of publishing, in the user's words. Each has a `recipient`, sponsor or author, and
 // `compose({ post, event, deliveries, teamName, sponsorName })`, which returns its subject and
-// paragraphs. `isCurrent(post)` drops an email that later changes have made untrue.
+// paragraphs. `isCurrent(post, event)` drops an email that does not apply at send time.
 import { NETWORK_LABELS } from '@outlap/domain/networks';
 import { describeDeliveryError, isMissingTime } from '@outlap/domain/posts';
 import moment from 'moment-timezone';
@@ -10,7 +10,7 @@ const listFormat = new Intl.ListFormat('en');
 const formatTime = ({ scheduledAt, timezone }) =>
   `${moment.tz(scheduledAt, timezone).format('ddd D MMM, HH:mm')} (${timezone.replaceAll('_', ' ')})`;
 
-function formatMoment(timeSec) {
+function formatPlaybackTime(timeSec) {
   return `${Math.floor(timeSec / 60)}:${String(Math.floor(timeSec % 60)).padStart(2, '0')}`;
 }
 
@@ -93,7 +93,7 @@ export const EMAILS = {
       subject: `${sponsorName} asked for changes to “${post.title}”`,
       paragraphs: [
         `${sponsorName} rejected “${post.title}”, so it is a draft again.`,
-        `${details.atSec === null ? '' : `At ${formatMoment(details.atSec)}: `}“${details.comment}”`,
+        `${details.atSec === null ? '' : `At ${formatPlaybackTime(details.atSec)}: `}“${details.comment}”`,
       ],
     }),
   },
@@ -115,6 +115,18 @@ export const EMAILS = {
       ],
     }),
   },
+  accountChanged: {
+    recipient: 'author',
+    isCurrent: (post, { details }) =>
+      details.isApprovalVoided && post.state === 'awaiting_approval',
+    compose: ({ post, event: { details }, sponsorName }) => ({
+      subject: `“${post.title}” needs approval again`,
+      paragraphs: [
+        `The team’s ${NETWORK_LABELS[details.network]} account is now ${details.displayName}. ${sponsorName} approved “${post.title}” for another account, so it is with them again.`,
+        'It goes out only once they approve it.',
+      ],
+    }),
+  },
   mediaFailed: {
     recipient: 'author',
     compose: ({ post }) => ({
@@ -127,7 +139,7 @@ export const EMAILS = {
   },
   failed: {
     recipient: 'author',
-    isCurrent: (post) => post.state === 'failed',
+    isCurrent: (post) => post.state === 'failed' && !post.isStopped,
     compose: ({ post, deliveries }) => ({
       subject: `“${post.title}” didn’t reach every network`,
       paragraphs: [
@@ -145,6 +157,7 @@ export const EMAILS_BY_EVENT_TYPE = {
   rejected: ['rejected'],
   time_missed: ['timeMissed'],
   sponsor_left: ['sponsorLeft'],
+  account_changed: ['accountChanged'],
   media_failed: ['mediaFailed'],
   failed: ['failed'],
 };

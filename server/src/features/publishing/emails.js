@@ -4,7 +4,7 @@ import { selectRecord, selectRecordsByIds } from '../sync/record-queries.js';
 import { EMAILS } from './email-texts.js';
 import { selectContacts } from './queries.js';
 
-async function loadEmailFacts(transaction, { postId, eventId }) {
+async function loadEmailData(transaction, { postId, eventId }) {
   const post = await selectRecord(transaction, 'post', postId);
   if (!post) {
     return undefined;
@@ -46,18 +46,18 @@ const RECIPIENTS = {
 /** Reads the post, the roles and the addresses at send time. The job holds only IDs. */
 export async function sendPostEmail({ database, mailer }, { teamId, emailName, ...ids }) {
   const { recipient, compose, isCurrent = () => true } = EMAILS[emailName];
-  const facts = await database.runInTeamSnapshot(teamId, (transaction) =>
-    loadEmailFacts(transaction, ids),
+  const emailData = await database.runInTeamSnapshot(teamId, (transaction) =>
+    loadEmailData(transaction, ids),
   );
-  if (!facts || !isCurrent(facts.post)) {
+  if (!emailData || !isCurrent(emailData.post, emailData.event)) {
     return;
   }
 
   const { listRecipients, linkPrefix } = RECIPIENTS[recipient];
-  const { subject, paragraphs } = compose(facts);
-  const link = `Open it in Outlap on your phone, in the team ${facts.teamName}:\n${linkPrefix}${facts.post.id}`;
+  const { subject, paragraphs } = compose(emailData);
+  const link = `Open it in Outlap on your phone, in the team ${emailData.teamName}:\n${linkPrefix}${emailData.post.id}`;
   const text = [...paragraphs, link].filter(Boolean).join('\n\n');
-  for (const { email } of await listRecipients(database, teamId, facts.post)) {
+  for (const { email } of await listRecipients(database, teamId, emailData.post)) {
     await mailer.send({ to: email, subject, text });
   }
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { handleAccountWrite } from './account-changes.js';
 import { startDeliveryWorker } from './delivery-worker.js';
 import { sendPostEmail } from './emails.js';
 import { PREPARE_POST_JOB, SEND_POST_EMAIL_JOB } from './job-names.js';
@@ -12,7 +13,7 @@ const PERSISTENT_RETRY = { retryLimit: 12, retryDelayMax: 600 };
 export const publishingFeature = {
   environment: { PUBLISHING_CONCURRENCY: z.coerce.number().int().min(1).default(32) },
   createRouter,
-  syncHandlers,
+  syncHandlers: { ...syncHandlers, socialAccount: { afterWrite: handleAccountWrite } },
   jobs: [
     {
       name: PREPARE_POST_JOB,

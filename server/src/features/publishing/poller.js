@@ -20,7 +20,7 @@ export function startPoller({ logger }, { name, concurrency, takeItems, runItem 
     }
   };
 
-  async function run(item) {
+  async function runTrackedItem(item) {
     try {
       await runItem(item);
       if (hasBacklog) {
@@ -36,7 +36,7 @@ export function startPoller({ logger }, { name, concurrency, takeItems, runItem 
     const limit = concurrency - runsById.size;
     const items = limit > 0 ? await takeItems(limit, [...runsById.keys()]) : [];
     hasBacklog = items.length === limit;
-    items.forEach((item) => runsById.set(item.id, run(item)));
+    items.forEach((item) => runsById.set(item.id, runTrackedItem(item)));
   }
 
   async function pollUntilStopped() {

@@ -18,6 +18,14 @@ export function selectPostsWithoutSponsor(database) {
   );
 }
 
+export async function selectUnpublishedPostIds(transaction, network) {
+  const rows = await transaction.query(
+    `SELECT id FROM posts WHERE team_id = $1 AND state <> 'published' AND networks ? $2`,
+    [transaction.teamId, network],
+  );
+  return rows.map((row) => row.id);
+}
+
 export async function replaceRenditions(transaction, postId, filesByNetwork) {
   const key = [transaction.teamId, postId];
   await transaction.query('DELETE FROM post_renditions WHERE team_id = $1 AND post_id = $2', key);

@@ -1,12 +1,13 @@
 import { getNetworkOptions, getRenditionSpec } from '@outlap/domain/networks';
 import { isSubmitted } from '@outlap/domain/posts';
 import { requestRendition } from '../media/service.js';
-import { selectRecord } from '../sync/record-queries.js';
+import { selectRecord, selectRecords } from '../sync/record-queries.js';
 import { PREPARE_POST_JOB } from './job-names.js';
 import { replaceRenditions } from './queries.js';
 import { runTransition } from './transitions.js';
 
 // The delay between polls grows by a second for each POLLS_PER_DELAY_STEP, as a long encode goes on.
+const FIRST_POLL_DELAY_SEC = 0.3;
 const POLLS_PER_DELAY_STEP = 10;
 const MAX_POLL_DELAY_SEC = 10;
 
@@ -35,10 +36,15 @@ export function prepareRenditions(context, { teamId, postId, contentVersion, pol
     } else if (renditions.every(({ status }) => status === 'ready')) {
       const files = Object.fromEntries(renditions.map(({ network, file }) => [network, file]));
       await replaceRenditions(transaction, postId, files);
-      await runTransition(context, transaction, post, { type: 'completeMedia', contentVersion });
+      const accounts = await selectRecords(transaction, 'socialAccount');
+      const command = { type: 'completeMedia', contentVersion, accounts };
+      await runTransition(context, transaction, post, command);
     } else {
       const data = { teamId, postId, contentVersion, pollCount: pollCount + 1 };
-      const startAfter = Math.min(0.3 + pollCount / POLLS_PER_DELAY_STEP, MAX_POLL_DELAY_SEC);
+      const startAfter = Math.min(
+        FIRST_POLL_DELAY_SEC + pollCount / POLLS_PER_DELAY_STEP,
+        MAX_POLL_DELAY_SEC,
+      );
       await context.jobQueue.enqueue(transaction, PREPARE_POST_JOB, data, { startAfter });
     }
   });

@@ -1,8 +1,8 @@
 // What follows from a write to a publishing record, whether an op or the server made it.
-import { isSubmitted } from '@outlap/domain/posts';
+import { getDeliveryId, isSubmitted } from '@outlap/domain/posts';
 import { releaseOutputHold, setOutputHold } from '../media/service.js';
 import { selectRecord } from '../sync/record-queries.js';
-import { deleteTask, upsertTask } from './delivery-queries.js';
+import { deleteTask, makeTasksDue, upsertTask } from './delivery-queries.js';
 import { EMAILS_BY_EVENT_TYPE } from './email-texts.js';
 import { PREPARE_POST_JOB, SEND_POST_EMAIL_JOB } from './job-names.js';
 
@@ -42,11 +42,15 @@ async function handlePostWrite(context, transaction, { record, nextRecord: post 
   if (isReviewable(post) && !isReviewable(record)) {
     await enqueueEmail(context, transaction, { postId, emailName: 'approvalRequest' });
   }
+  if (post.isStopped && !record.isStopped) {
+    const deliveryIds = post.networks.map((network) => getDeliveryId(postId, network));
+    await makeTasksDue(transaction, deliveryIds, new Date(context.clock.now()));
+  }
 }
 
 async function handleDeliveryWrite({ clock }, transaction, { record, nextRecord: delivery }) {
-  const isAttempted = ['pending', 'sending'].includes(record?.state);
-  if (delivery.state === 'pending' && !isAttempted) {
+  const wasActive = ['pending', 'sending'].includes(record?.state);
+  if (delivery.state === 'pending' && !wasActive) {
     await upsertTask(transaction, delivery.id, new Date(clock.now()));
   }
   // A person has checked the account, so the checkpoint has no further use.

@@ -3,7 +3,7 @@ import { FormData } from 'undici';
 import { readFileRange, requireField } from '../http.js';
 import { createOutageError, NetworkError } from '../network-error.js';
 import { createProcessingError, getSubcode } from './meta-errors.js';
-import { createMetaApi, filterAttemptPosts, getProvenPost } from './meta.js';
+import { createMetaApi, filterAttemptPosts, findUniqueMatch } from './meta.js';
 
 const SCOPES = ['pages_manage_posts'];
 const WRONG_OFFSET = 1363037;
@@ -81,7 +81,7 @@ export function createFacebookClient(context, app) {
     return meta.callGraph(tokens.pageToken, 'POST', `${remoteId}/videos`, options);
   }
 
-  /** Returns the range that Facebook wants next, also when it already has this one. */
+  /** Returns the range that Facebook expects next, also when it already has this one. */
   async function transferChunk(account, { path }, { sessionId, range }) {
     const fields = {
       upload_phase: 'transfer',
@@ -179,7 +179,7 @@ export function createFacebookClient(context, app) {
       text: message,
       createdAt,
     }));
-    return getProvenPost(filterAttemptPosts(posts, caption, checkpoint), caption)?.id;
+    return findUniqueMatch(filterAttemptPosts(posts, caption, checkpoint), caption)?.id;
   }
 
   async function createFeedPost({ remoteId, tokens }, { caption, options }, checkpoint) {

@@ -2,7 +2,7 @@
 import { requireField, requireUploadUrl, sendRequest } from '../http.js';
 import { createUnknownOutcomeError, NetworkError } from '../network-error.js';
 import { createProcessingError, getSubcode } from './meta-errors.js';
-import { createMetaApi, filterAttemptPosts, getProvenPost } from './meta.js';
+import { createMetaApi, filterAttemptPosts, findUniqueMatch } from './meta.js';
 
 const SCOPES = ['instagram_basic', 'instagram_content_publish'];
 const UPLOAD_HOSTNAME_PATTERN = /rupload\.facebook\.com/;
@@ -48,7 +48,7 @@ export function createInstagramClient(context, app) {
     return Promise.all(pages.map(createChoice));
   }
 
-  async function assertQuotaIsLeft({ remoteId, tokens }) {
+  async function assertQuotaAvailable({ remoteId, tokens }) {
     const path = `${remoteId}/content_publishing_limit`;
     const [limit] =
       (await meta.readFields(tokens.pageToken, path, 'quota_usage,config')).data ?? [];
@@ -95,7 +95,7 @@ export function createInstagramClient(context, app) {
     const source = isVideo
       ? { media_type: 'REELS', upload_type: 'resumable', share_to_feed: true }
       : { image_url: media.getUrl() };
-    await assertQuotaIsLeft(account);
+    await assertQuotaAvailable(account);
     const hasSponsor = options.isPaidPartnership && options.sponsorHandle;
     const sponsorId = hasSponsor && (await findSponsorId(account, options.sponsorHandle));
     const form = {
@@ -114,9 +114,11 @@ export function createInstagramClient(context, app) {
 
   /** Instagram sometimes lets only the user's token read a container. */
   async function readContainer({ tokens }, containerId) {
-    const read = (token) => meta.readFields(token, containerId, 'status_code,status');
-    return read(tokens.pageToken).catch((error) =>
-      getSubcode(error) === OBJECT_UNREADABLE ? read(tokens.userToken) : Promise.reject(error),
+    const readStatus = (token) => meta.readFields(token, containerId, 'status_code,status');
+    return readStatus(tokens.pageToken).catch((error) =>
+      getSubcode(error) === OBJECT_UNREADABLE
+        ? readStatus(tokens.userToken)
+        : Promise.reject(error),
     );
   }
 
@@ -138,9 +140,9 @@ export function createInstagramClient(context, app) {
       const mediaId = matches.length === 1 ? matches[0].id : null;
       return checkpoint.save({ isPublished: true, mediaId });
     }
-    const provenPost = getProvenPost(matches, caption);
-    if (provenPost) {
-      return checkpoint.save({ isPublished: true, mediaId: provenPost.id });
+    const uniqueMatch = findUniqueMatch(matches, caption);
+    if (uniqueMatch) {
+      return checkpoint.save({ isPublished: true, mediaId: uniqueMatch.id });
     }
     if (checkpoint.values.isSpamSuspected || !['FINISHED', 'IN_PROGRESS'].includes(statusCode)) {
       throw createUnknownOutcomeError(`the container is ${statusCode} and no recent post matches`);

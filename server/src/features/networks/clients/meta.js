@@ -24,7 +24,7 @@ export function filterAttemptPosts(posts, caption, checkpoint) {
 }
 
 /** Returns the one post that proves the attempt succeeded, or undefined when there is none. */
-export function getProvenPost(matches, caption) {
+export function findUniqueMatch(matches, caption) {
   if (matches.length > 1 || (matches.length === 1 && !caption.trim())) {
     throw createUnknownOutcomeError(`${matches.length} recent posts may stem from this delivery`);
   }
