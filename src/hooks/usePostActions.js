@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectIsOnline } from '../store/selectors/sync';
 import { deleteRecord } from '../store/thunks/edits';
 import { sendPostIntent } from '../store/thunks/posts';
 import { formatNetworkList } from '../utils/postFormat';
@@ -11,6 +12,9 @@ export function usePostActions(post) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { askConfirmation } = useDialogs();
+  const offlineWarning = useSelector(selectIsOnline)
+    ? ''
+    : ' You are offline, so it can still go out until your phone reconnects.';
 
   const [sendIntent] = useAction(async (type, { confirmation, ...fields } = {}) => {
     if (!confirmation || (await askConfirmation(confirmation))) {
@@ -60,17 +64,25 @@ export function usePostActions(post) {
         network,
         confirmation: {
           title: `Is it really not on ${formatNetworkList([network])}?`,
-          message: 'A retry will then send it afresh. If it is there after all, it appears twice.',
+          message: 'A retry will then send it again. If it is there after all, it appears twice.',
           confirmLabel: 'It isn’t there',
         },
       }),
     publishNow,
+    stopPost: () =>
+      sendIntent('stop', {
+        confirmation: {
+          title: 'Stop publishing?',
+          message: `It goes to no further network, and stays on those that already have it.${offlineWarning}`,
+          confirmLabel: 'Stop',
+          isDestructive: true,
+        },
+      }),
     withdrawPost: () =>
       sendIntent('withdraw', {
         confirmation: {
           title: 'Withdraw this post?',
-          message:
-            'It becomes a draft again. Without a connection, it may go out before the server hears of this.',
+          message: `It becomes a draft again.${offlineWarning}`,
           confirmLabel: 'Withdraw post',
           isDestructive: true,
         },

@@ -84,6 +84,8 @@ export function usePostComposer(post, defaultValues) {
 
   const draft = {
     ...values,
+    // The asset of a draft, or of the post that is copied, may have been deleted.
+    mediaAssetId: asset?.id ?? null,
     outputId: output?.id ?? null,
     media: output,
     networkOptions: mapOptions(values),
@@ -106,7 +108,12 @@ export function usePostComposer(post, defaultValues) {
     const isChosen = (name) => (name === network ? isAdded : values.networks.includes(name));
     setField('networks', NETWORKS.filter(isChosen));
     if (isAdded && !values.networkOptions[network]) {
-      const options = getNetworkOptions({ youtube: { title: asset?.name ?? '' } }, network);
+      const isInboxOnly = accounts.tiktok?.capabilities.canPostDirectly === false;
+      const presets = {
+        youtube: { title: asset?.name ?? '' },
+        tiktok: { mode: isInboxOnly ? 'inbox' : 'direct' },
+      };
+      const options = getNetworkOptions(presets, network);
       setNetworkOptions(
         network,
         values.needsApproval ? presetDisclosure(network, options) : options,
@@ -124,9 +131,14 @@ export function usePostComposer(post, defaultValues) {
     }
   }
 
-  function selectAsset({ id, outputId }) {
+  function selectAsset({ id, outputId, name }) {
     setField('mediaAssetId', id);
     setField('outputId', outputId);
+    const youtubeOptions = values.networkOptions.youtube;
+    // A title that the author has not typed follows the asset.
+    if (youtubeOptions && ['', asset?.name].includes(youtubeOptions.title)) {
+      setNetworkOptions('youtube', { ...youtubeOptions, title: name });
+    }
   }
 
   return {

@@ -22,9 +22,9 @@ export function useSocialAccountActions(network, account) {
   const { askConfirmation } = useDialogs();
   const [pendingLink, setPendingLink] = useState();
   const label = NETWORK_LABELS[network];
-  const waitingPostCount = useRecords('post').filter(
+  const waitingPosts = useRecords('post').filter(
     (post) => WAITING_POST_STATES.includes(post.state) && post.networks.includes(network),
-  ).length;
+  );
 
   async function completeLink(link, remoteId) {
     await dispatch(changeSocialAccount(completeSocialLink, link.id, remoteId));
@@ -32,7 +32,7 @@ export function useSocialAccountActions(network, account) {
     showToast(`${label} linked`);
   }
 
-  const [link, isAuthorizing] = useAction(async () => {
+  const [linkAccount, isAuthorizing] = useAction(async () => {
     const newLink = await dispatch(authorizeNetwork(network));
     const [onlyChoice] = newLink?.choices.length === 1 ? newLink.choices : [];
     const isReplacement = account && account.remoteId !== onlyChoice?.remoteId;
@@ -43,9 +43,9 @@ export function useSocialAccountActions(network, account) {
     }
   });
 
-  const [choose, isChoosing] = useAction((remoteId) => completeLink(pendingLink, remoteId));
+  const [chooseAccount, isChoosing] = useAction((remoteId) => completeLink(pendingLink, remoteId));
 
-  const [check, isChecking] = useAction(async () => {
+  const [checkAccount, isChecking] = useAction(async () => {
     await dispatch(changeSocialAccount(refreshSocialAccount, account.id));
     showToast(`The ${label} link works`);
   });
@@ -55,10 +55,10 @@ export function useSocialAccountActions(network, account) {
     showToast(`${label} unlinked`);
   });
 
-  async function unlink() {
+  async function unlinkAccount() {
     const consequence =
-      waitingPostCount > 0
-        ? `${formatCount(waitingPostCount, 'waiting post')} can’t go out on ${label} until you link an account again.`
+      waitingPosts.length > 0
+        ? `${formatCount(waitingPosts.length, 'waiting post')} can’t go out on ${label} until you link an account again.`
         : 'Outlap will no longer be able to post there.';
     const isConfirmed = await askConfirmation({
       title: `Unlink ${account.displayName}?`,
@@ -72,13 +72,13 @@ export function useSocialAccountActions(network, account) {
   }
 
   return {
-    link,
-    choose,
-    check,
-    unlink,
+    linkAccount,
+    chooseAccount,
+    checkAccount,
+    unlinkAccount,
     cancelLink: () => setPendingLink(undefined),
     pendingLink,
-    waitingPostCount,
+    waitingPosts,
     isBusy: isAuthorizing || isChoosing || isChecking || isUnlinking,
   };
 }

@@ -7,48 +7,74 @@ export function formatComment({ comment, atSec }) {
   return `${atSec === null ? '' : `At ${formatDuration(atSec)}: `}“${comment}”`;
 }
 
-const getNetworkName = ({ network }) => NETWORK_LABELS[network];
+const createText = (icon, tone, title, note) => ({ icon, tone, title, note });
 
-// By event type: [icon, tone, title, note?]. Each function receives the event's details, with
-// `sponsorName` and `timeText` resolved.
-const EVENT_TEXTS = {
-  created: ['create-outline', 'neutral', () => 'Draft created'],
-  edited: ['pencil', 'neutral', (d) => `Changed the ${formatContentFields(d.changes)}`],
-  approver_changed: [
-    'person-outline',
-    'warning',
-    (d) => (d.needsApproval ? `Approver set to ${d.sponsorName}` : 'Approval step removed'),
-  ],
-  approval_requested: ['paper-plane-outline', 'primary', (d) => `Sent to ${d.sponsorName}`],
-  approval_voided: ['refresh', 'warning', () => 'Needs approval again'],
-  rescheduled: ['calendar-outline', 'primary', (d) => `Moved to ${d.timeText ?? 'on approval'}`],
-  reminded: ['notifications-outline', 'neutral', () => 'Sponsor reminded'],
-  overdue: ['alarm-outline', 'danger', () => 'Time passed without approval'],
-  approved: ['checkmark', 'success', (d) => (d.isLate ? 'Approved after its time' : 'Approved')],
-  rejected: ['arrow-undo', 'danger', () => 'Rejected', formatComment],
-  scheduled: [
-    'calendar-outline',
-    'primary',
-    (d) => (d.timeText ? `Scheduled for ${d.timeText}` : 'Set to publish now'),
-  ],
-  time_missed: ['alarm-outline', 'warning', () => 'Reached the server after its time'],
-  withdrawn: ['arrow-undo', 'neutral', () => 'Withdrawn'],
-  sponsor_left: ['person-remove-outline', 'danger', () => 'Sponsor left the team'],
-  media_failed: ['alert', 'danger', () => 'Media couldn’t be prepared'],
-  publishing: ['paper-plane-outline', 'primary', () => 'Started publishing'],
-  delivery_published: ['checkmark', 'success', (d) => `Live on ${getNetworkName(d)}`],
-  delivery_inbox: ['checkmark', 'primary', (d) => `Sent to the ${getNetworkName(d)} inbox`],
-  delivery_failed: [
-    'alert',
-    'danger',
-    (d) => `Failed on ${getNetworkName(d)}`,
-    describeDeliveryError,
-  ],
-  delivery_unconfirmed: ['help', 'warning', (d) => `Unconfirmed on ${getNetworkName(d)}`],
-  confirmed_live: ['checkmark', 'success', (d) => `Found live on ${getNetworkName(d)}`],
-  confirmed_missing: ['close', 'neutral', (d) => `Not found on ${getNetworkName(d)}`],
-  retried: ['refresh', 'primary', (d) => `Retried ${formatNetworkList(d.networks)}`],
-  skipped: ['remove', 'neutral', (d) => `Skipped ${formatNetworkList(d.networks)}`],
+// By event type. Each function receives the event's details, with `sponsorName`, `networkName` and
+// `timeText` resolved.
+const EVENT_FORMATTERS = {
+  created: () => createText('create-outline', 'neutral', 'Draft created'),
+  edited: ({ changes }) =>
+    createText('pencil', 'neutral', `Changed the ${formatContentFields(changes)}`),
+  approver_changed: ({ needsApproval, sponsorName }) =>
+    createText(
+      'person-outline',
+      'warning',
+      needsApproval ? `Approver set to ${sponsorName}` : 'Approval step removed',
+    ),
+  account_changed: ({ networkName, displayName, isApprovalVoided }) =>
+    createText(
+      'swap-horizontal',
+      'warning',
+      `${networkName} account changed to ${displayName}`,
+      isApprovalVoided && 'Needs approval again',
+    ),
+  approval_requested: ({ sponsorName }) =>
+    createText('paper-plane-outline', 'primary', `Sent to ${sponsorName}`),
+  approval_voided: () => createText('refresh', 'warning', 'Needs approval again'),
+  rescheduled: ({ timeText }) =>
+    createText(
+      'calendar-outline',
+      'primary',
+      timeText ? `Moved to ${timeText}` : 'Set to publish on approval',
+    ),
+  reminded: () => createText('notifications-outline', 'neutral', 'Sponsor reminded'),
+  overdue: () => createText('alarm-outline', 'danger', 'Time passed without approval'),
+  approved: ({ isLate }) =>
+    createText('checkmark', 'success', isLate ? 'Approved after its time' : 'Approved'),
+  rejected: (details) => createText('arrow-undo', 'danger', 'Rejected', formatComment(details)),
+  scheduled: ({ timeText }) =>
+    createText(
+      'calendar-outline',
+      'primary',
+      timeText ? `Scheduled for ${timeText}` : 'Set to publish now',
+    ),
+  time_missed: () => createText('alarm-outline', 'warning', 'Reached the server after its time'),
+  withdrawn: () => createText('arrow-undo', 'neutral', 'Withdrawn'),
+  sponsor_left: () => createText('person-remove-outline', 'danger', 'Sponsor left the team'),
+  media_failed: () => createText('alert', 'danger', 'Media couldn’t be prepared'),
+  publishing: () => createText('paper-plane-outline', 'primary', 'Started publishing'),
+  stopped: () => createText('stop', 'warning', 'Stopped publishing'),
+  delivery_published: ({ networkName }) =>
+    createText('checkmark', 'success', `Live on ${networkName}`),
+  delivery_inbox: ({ networkName }) =>
+    createText('checkmark', 'primary', `Sent to the ${networkName} inbox`),
+  delivery_failed: (details) =>
+    createText(
+      'alert',
+      'danger',
+      `Didn’t go out on ${details.networkName}`,
+      describeDeliveryError(details),
+    ),
+  delivery_unconfirmed: ({ networkName }) =>
+    createText('help', 'warning', `Unconfirmed on ${networkName}`),
+  confirmed_live: ({ networkName }) =>
+    createText('checkmark', 'success', `Found live on ${networkName}`),
+  confirmed_missing: ({ networkName }) =>
+    createText('close', 'neutral', `Not found on ${networkName}`),
+  retried: ({ networks }) =>
+    createText('refresh', 'primary', `Retried ${formatNetworkList(networks)}`),
+  skipped: ({ networks }) =>
+    createText('remove', 'neutral', `Skipped ${formatNetworkList(networks)}`),
 };
 
 /** Returns a post's history, latest first, as `{ id, icon, tone, title, note, memberId, at }`. */
@@ -58,14 +84,14 @@ export function listHistoryEntries(post, events, getName) {
 
   // The deliveries' own events already say how the post ended.
   return [...latestFirst, creation]
-    .filter(({ type }) => type in EVENT_TEXTS)
+    .filter(({ type }) => type in EVENT_FORMATTERS)
     .map(({ id, type, details = {}, memberId, at }) => {
-      const [icon, tone, getTitle, getNote] = EVENT_TEXTS[type];
-      const facts = {
+      const text = EVENT_FORMATTERS[type]({
         ...details,
         sponsorName: details.sponsorMemberId ? getName(details.sponsorMemberId) : 'nobody yet',
+        networkName: NETWORK_LABELS[details.network],
         timeText: details.scheduledAt && formatPostTime(details.scheduledAt, post.timezone),
-      };
-      return { id, icon, tone, title: getTitle(facts), note: getNote?.(facts), memberId, at };
+      });
+      return { id, ...text, memberId, at };
     });
 }

@@ -18,7 +18,10 @@ function groupPosts(posts, icon, getLabel) {
   const postsByLabel = new Map();
   for (const post of posts) {
     const label = getLabel(post);
-    postsByLabel.set(label, [...(postsByLabel.get(label) ?? []), post]);
+    if (!postsByLabel.has(label)) {
+      postsByLabel.set(label, []);
+    }
+    postsByLabel.get(label).push(post);
   }
   return [...postsByLabel].flatMap(([label, group]) => [
     { id: label, type: 'heading', label, icon },
@@ -31,15 +34,18 @@ function groupPosts(posts, icon, getLabel) {
  * and what has gone out by day, latest first. A row is a `heading` or a `post`.
  */
 export function listQueueRows(posts, { attentionIds, nowMs }) {
+  const attentionIdSet = new Set(attentionIds);
   const listPosts = (...states) =>
-    posts.filter((post) => !attentionIds.includes(post.id) && states.includes(post.state));
-  const urgentPosts = posts.filter((post) => attentionIds.includes(post.id)).sort(compareEdits);
-  const comingPosts = listPosts('awaiting_approval', 'scheduled', 'publishing').sort(compareTimes);
+    posts.filter((post) => !attentionIdSet.has(post.id) && states.includes(post.state));
+  const urgentPosts = posts.filter((post) => attentionIdSet.has(post.id)).sort(compareEdits);
+  const upcomingPosts = listPosts('awaiting_approval', 'scheduled', 'publishing').sort(
+    compareTimes,
+  );
   const publishedPosts = listPosts('published').sort(compareTimes).reverse();
 
   return [
     ...groupPosts(urgentPosts, 'alert-circle-outline', () => 'Needs attention'),
-    ...groupPosts(comingPosts, 'calendar-outline', (post) =>
+    ...groupPosts(upcomingPosts, 'calendar-outline', (post) =>
       post.scheduledAt ? getDayLabel(post, nowMs) : 'Next up',
     ),
     ...groupPosts(listPosts('draft').sort(compareEdits), 'create-outline', () => 'Drafts'),

@@ -1,5 +1,5 @@
-import { injectFault } from '../../server/dev/networks/client.js';
-import { submitPost, waitForPost } from '../../server/dev/post-client.js';
+import { injectFault, linkFakeAccount } from '../../server/dev/networks/client.js';
+import { reviewPost, submitPost, waitForPost } from '../../server/dev/post-client.js';
 import { expect, getButton, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
 import { preparePublishing } from '../browser/publishingTeam.mjs';
 
@@ -76,4 +76,30 @@ test('a refused post shows the reason, and a retry publishes it', async ({
   await getButton(page, 'Retry').click();
 
   await expect(page.getByRole('link', { name: 'Open the post on Facebook' })).toBeVisible();
+});
+
+test('an approved post returns to its sponsor when the account changes', async ({
+  createOwner,
+  openApp,
+}) => {
+  const { owner, sponsor, asset } = await preparePublishing(await createOwner());
+  const post = await submitPost(owner, asset, { sponsor, scheduledAt: '2099-05-16T17:00:00Z' });
+  await reviewPost(sponsor, post, 'approve');
+
+  await linkFakeAccount(owner, 'facebook', { name: 'Kerb Racing' });
+
+  const page = await openApp(sponsor);
+  await expect(page.getByText('Facebook account changed since you approved it')).toBeVisible();
+  await expect(page.getByText('Kerb Racing on Facebook')).toBeVisible();
+});
+
+test('a submit scrolls to the first open choice', async ({ createOwner, openApp }) => {
+  const { owner, asset } = await preparePublishing(await createOwner());
+  await linkFakeAccount(owner, 'tiktok');
+  const page = await openApp(owner, `/compose?assetId=${asset.id}`);
+  await page.getByRole('checkbox', { name: 'TikTok' }).click();
+
+  await getButton(page, 'Publish').click();
+
+  await expect(getButton(page, /^Who can see this post/)).toBeInViewport();
 });

@@ -1,6 +1,8 @@
 import { linkFakeAccount, revokeFakeAccount } from '../../server/dev/networks/client.js';
+import { submitPost } from '../../server/dev/post-client.js';
 import { expect, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
-import { captureScreen } from '../browser/screenshots.mjs';
+import { preparePublishing } from '../browser/publishingTeam.mjs';
+import { captureScreen, captureWhenVisible } from '../browser/screenshots.mjs';
 import { linkInBrowser } from '../browser/socialAccounts.mjs';
 
 const PATH = '/team/social-accounts';
@@ -31,6 +33,16 @@ test('linked accounts, their menu and unlinking', async ({ createOwner, openApp 
 
   await page.getByRole('button', { name: 'Unlink' }).click();
   await captureScreen(page, 'networks/unlink');
+});
+
+test('replacing an account', async ({ createOwner, openApp }) => {
+  const { owner, sponsor, asset } = await preparePublishing(await createOwner());
+  await submitPost(owner, asset, { sponsor });
+  const page = await openApp(owner, PATH);
+  await page.getByRole('button', { name: 'Facebook options' }).click();
+
+  await linkInBrowser(page, 'Change account', 'Kerb Racing');
+  await captureWhenVisible(page, 'This replaces', 'networks/replace');
 });
 
 test('links that need attention', async ({ createOwner, openApp }) => {

@@ -3,6 +3,11 @@ import { createFakeWorld } from './renderApp';
 
 const VIDEO = { kind: 'video', width: 1920, height: 1080, durationSec: 22, hasWatermark: true };
 
+const RENDITION_URLS = { url: '/files/rendition.mp4', thumbnailUrl: '/files/rendition.jpg' };
+const PROFILE_URL = 'https://example.com/apex27';
+
+export const APPROVED_VALUES = { state: 'scheduled', approvedContentVersion: 1 };
+
 /** A fake team with a sponsor, a Facebook account and the processed video "Pit stop". */
 export function createPublishingWorld(teamOptions) {
   const world = createFakeWorld(teamOptions);
@@ -11,7 +16,13 @@ export function createPublishingWorld(teamOptions) {
   const { id: assetId } = seed('mediaAsset', { name: 'Pit stop', kind: 'video', status: 'ready' });
   const output = seed('mediaOutput', { ...VIDEO, assetId });
   const asset = seed('mediaAsset', { id: assetId, outputId: output.id, durationSec: 22 });
-  seed('socialAccount', { network: 'facebook', displayName: 'Apex 27' });
+  const destination = { remoteId: '1', displayName: 'Apex 27' };
+  seed('socialAccount', { ...destination, network: 'facebook', profileUrl: PROFILE_URL });
+  api.addRoute('GET', '/posts/:id/renditions', ({ params }) => {
+    const { contentVersion, networks } = team.getRecord('post', params.id);
+    const renditions = networks.map((network) => ({ network, ...RENDITION_URLS }));
+    return { body: { contentVersion, renditions } };
+  });
 
   const seedPost = (values) =>
     seed('post', {
@@ -20,6 +31,7 @@ export function createPublishingWorld(teamOptions) {
       title: 'Pit stop',
       media: VIDEO,
       networks: ['facebook'],
+      destinations: { facebook: destination },
       networkOptions: { facebook: { isPaidPartnership: true, disclosureText: 'Ad' } },
       caption: 'Four tires in 21.8 seconds',
       needsApproval: true,
@@ -50,5 +62,7 @@ export function createPublishingWorld(teamOptions) {
     return post;
   }
 
-  return { ...world, sponsor, asset, seedPost, seedDelivery, seedPublishedPost };
+  const getStoredPost = () => team.listRecords('post')[0];
+
+  return { ...world, getStoredPost, sponsor, asset, seedPost, seedDelivery, seedPublishedPost };
 }

@@ -29,14 +29,24 @@ function ChoiceRow({ choice, isChecked, onSelect }) {
   );
 }
 
-function describeReplacement(account, waitingPostCount) {
-  const postsText = ` ${formatCount(waitingPostCount, 'waiting post')} will go to the new account.`;
-  return `This replaces ${account.displayName}.${waitingPostCount > 0 ? postsText : ''}`;
+function describeReplacement(account, waitingPosts) {
+  const sponsoredCount = waitingPosts.filter((post) => post.needsApproval).length;
+  const otherCount = waitingPosts.length - sponsoredCount;
+  return [
+    `This replaces ${account.displayName}.`,
+    sponsoredCount > 0 &&
+      `${formatCount(sponsoredCount, 'sponsored post')} will need approval for the new account.`,
+    otherCount > 0 && `${formatCount(otherCount, 'post')} without a sponsor will go to it.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Lists the accounts of `link`. `account` is the one that the team has linked now, if any. */
-export function AccountChoiceSheet({ link, account, waitingPostCount, isBusy, onChoose, onClose }) {
-  const availableIds = link.choices.filter((c) => !c.unavailableReason).map((c) => c.remoteId);
+export function AccountChoiceSheet({ link, account, waitingPosts, isBusy, onChoose, onClose }) {
+  const availableIds = link.choices
+    .filter((choice) => !choice.unavailableReason)
+    .map((choice) => choice.remoteId);
   const [remoteId, setRemoteId] = useState(
     availableIds.includes(account?.remoteId) ? account.remoteId : availableIds[0],
   );
@@ -63,7 +73,7 @@ export function AccountChoiceSheet({ link, account, waitingPostCount, isBusy, on
         </Column>
       )}
       {account && remoteId && remoteId !== account.remoteId ? (
-        <Notice tone="warning" message={describeReplacement(account, waitingPostCount)} />
+        <Notice tone="warning" message={describeReplacement(account, waitingPosts)} />
       ) : null}
     </Sheet>
   );

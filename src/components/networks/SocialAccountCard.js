@@ -22,13 +22,17 @@ function AccountMenuButton({ account, actions, canManage }) {
     const openProfile = () => Linking.openURL(account.profileUrl);
     showMenu(account.displayName, [
       { label: `Open on ${label}`, icon: 'open-outline', onPress: openProfile },
-      isLinked && { label: 'Check the link', icon: 'pulse-outline', onPress: actions.check },
-      canManage && { label: 'Change account', icon: 'swap-horizontal', onPress: actions.link },
+      isLinked && { label: 'Check the link', icon: 'pulse-outline', onPress: actions.checkAccount },
+      canManage && {
+        label: 'Change account',
+        icon: 'swap-horizontal',
+        onPress: actions.linkAccount,
+      },
       canManage && {
         label: 'Unlink',
         icon: 'unlink-outline',
         isDestructive: true,
-        onPress: actions.unlink,
+        onPress: actions.unlinkAccount,
       },
     ]);
   }
@@ -48,13 +52,13 @@ function AccountMenuButton({ account, actions, canManage }) {
 export function SocialAccountCard({ network, account, availability, isOnline }) {
   const canManage = usePermission('team:manage');
   const actions = useSocialAccountActions(network, account);
-  const now = useNow();
+  const nowMs = useNow();
   const label = NETWORK_LABELS[network];
   const { badge, message, stripe, linkLabel } = describeAccountStatus({
     network,
     account,
     availability,
-    now,
+    nowMs,
   });
 
   const linkButton = canManage && linkLabel && (
@@ -65,7 +69,7 @@ export function SocialAccountCard({ network, account, availability, isOnline }) 
       variant={account ? 'primary' : 'tinted'}
       disabled={!isOnline}
       isLoading={!account && actions.isBusy}
-      onPress={actions.link}
+      onPress={actions.linkAccount}
     />
   );
 
@@ -111,9 +115,9 @@ export function SocialAccountCard({ network, account, availability, isOnline }) 
         <AccountChoiceSheet
           link={actions.pendingLink}
           account={account}
-          waitingPostCount={actions.waitingPostCount}
+          waitingPosts={actions.waitingPosts}
           isBusy={actions.isBusy}
-          onChoose={actions.choose}
+          onChoose={actions.chooseAccount}
           onClose={actions.cancelLink}
         />
       )}

@@ -38,7 +38,7 @@ function describeLinkedAccount({ network, capabilities }, availability) {
  * Returns what a network's card shows: `{ badge, message?, stripe?, linkLabel? }`. `availability`
  * is undefined until the server has answered.
  */
-export function describeAccountStatus({ network, account, availability, now }) {
+export function describeAccountStatus({ network, account, availability, nowMs }) {
   const label = NETWORK_LABELS[network];
   if (availability?.configuredNetworks.includes(network) === false) {
     return {
@@ -57,7 +57,7 @@ export function describeAccountStatus({ network, account, availability, now }) {
       linkLabel: 'Link again',
     };
   }
-  if (account.relinkAt && Date.parse(account.relinkAt) - now < EXPIRY_WARNING_MS) {
+  if (account.relinkAt && Date.parse(account.relinkAt) - nowMs < EXPIRY_WARNING_MS) {
     return {
       badge: { label: 'Renew', tone: 'warning', icon: 'time-outline' },
       message: `${label}’s permission lasts until ${formatDay(account.relinkAt)}. Link again to keep posting.`,

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { getMemberName } from '../../config/labels';
 import { useRecords, useRecordsWhere } from '../../hooks/useRecords';
 import { createUseStyles, SPACING } from '../../theme';
-import { formatDateTime, joinParts } from '../../utils/format';
+import { joinParts } from '../../utils/format';
+import { formatPostTime } from '../../utils/postFormat';
 import { listHistoryEntries } from '../../utils/postHistory';
 import { Card, Column, IconCircle, Row, Text } from '../common';
 
@@ -30,7 +31,7 @@ export function PostHistory({ post }) {
               <Text variant="bodyStrong">{title}</Text>
               {note ? <Text variant="secondary">{note}</Text> : null}
               <Text variant="secondary" color="textMuted">
-                {joinParts(memberId && getName(memberId), formatDateTime(at, post.timezone))}
+                {joinParts(memberId && getName(memberId), formatPostTime(at, post.timezone))}
               </Text>
             </Column>
           </Row>

@@ -1,7 +1,9 @@
 import { getNetworkOptions, getRenditionSpec, NETWORK_LABELS } from '@outlap/domain/networks';
 import { View } from 'react-native';
-import { usePostRenditions } from '../../hooks/usePosts';
+import { useSelector } from 'react-redux';
+import { usePostRendition } from '../../hooks/usePostRendition';
 import { useRecord } from '../../hooks/useRecords';
+import { selectIsOnline } from '../../store/selectors/sync';
 import { SPACING, useTheme } from '../../theme';
 import { Notice } from '../common';
 import { AssetThumbnail } from '../media/AssetThumbnail';
@@ -18,8 +20,6 @@ const MASK_STYLE = {
   pointerEvents: 'none',
 };
 
-const getCacheKey = (post, network) => `post/${post.id}/${post.contentVersion}/${network}`;
-
 function getFrame(post, network) {
   if (!post.media || !network) {
     return { aspectRatio: 16 / 9 };
@@ -29,8 +29,8 @@ function getFrame(post, network) {
   return { aspectRatio: width / height, fit };
 }
 
-/** Centers a tall picture on a plain ground, so that its own edges and bars can be told apart. */
-function Stage({ aspectRatio, children }) {
+/** Centers a tall picture on a plain background, so that its own edges and bars can be told apart. */
+function CenteredFrame({ aspectRatio, children }) {
   const { colors } = useTheme();
   const maxWidth = aspectRatio > 1 ? undefined : MAX_FRAME_HEIGHT * aspectRatio;
   return (
@@ -61,55 +61,63 @@ export function FramingPreview({ post, network }) {
   const asset = useRecord('mediaAsset', post.mediaAssetId);
   const { aspectRatio, fit } = getFrame(post, network);
   return (
-    <Stage aspectRatio={aspectRatio}>
+    <CenteredFrame aspectRatio={aspectRatio}>
       <AssetThumbnail
         asset={asset}
         aspectRatio={aspectRatio}
         contentFit={fit === 'pad' ? 'contain' : 'cover'}
       />
-    </Stage>
+    </CenteredFrame>
   );
 }
 
-/** Plays the very file that `network` receives. Other props go to the MediaPlayer. */
-export function RenditionPlayer({ post, network, ...playerProps }) {
-  const { renditions, error, reload } = usePostRenditions(post);
-  const rendition = renditions?.find((entry) => entry.network === network);
-  const { aspectRatio } = getFrame(post, network);
+function MediaNotice(noticeProps) {
+  return (
+    <View style={{ padding: SPACING.md, paddingBottom: 0 }}>
+      <Notice tone="neutral" {...noticeProps} />
+    </View>
+  );
+}
 
-  if (renditions && !rendition) {
-    return (
-      <View style={{ padding: SPACING.md, paddingBottom: 0 }}>
-        <Notice tone="neutral" icon="trash-outline" message="The team has deleted this media." />
-      </View>
-    );
+/** Plays the file that `network` receives. Other props go to the MediaPlayer. */
+export function RenditionPlayer({ post, network, ...playerProps }) {
+  const rendition = usePostRendition(post, network);
+  const isOnline = useSelector(selectIsOnline);
+  const { aspectRatio } = getFrame(post, network);
+  const { kind, durationSec } = post.media;
+
+  if (rendition.isDeleted) {
+    return <MediaNotice icon="trash-outline" message="The team has deleted this media." />;
   }
   return (
     <>
       <View>
         <MediaPlayer
-          url={rendition?.url}
-          posterUrl={rendition?.thumbnailUrl}
-          posterCacheKey={getCacheKey(post, network)}
-          kind={post.media.kind}
-          durationSec={post.media.durationSec}
+          url={rendition.url}
+          posterUrl={rendition.thumbnailUrl}
+          posterCacheKey={rendition.thumbnailCacheKey}
+          kind={kind}
+          durationSec={durationSec}
           aspectRatio={aspectRatio}
           label={`${post.title} for ${NETWORK_LABELS[network]}`}
-          onRetry={reload}
+          onRetry={rendition.reload}
           style={{ borderRadius: 0 }}
           {...playerProps}
         />
-        <LetterboxMask kind={post.media.kind} aspectRatio={aspectRatio} />
+        <LetterboxMask kind={kind} aspectRatio={aspectRatio} />
       </View>
-      {error && !rendition && (
-        <View style={{ padding: SPACING.md, paddingBottom: 0 }}>
-          <Notice
-            tone="neutral"
-            icon="cloud-offline-outline"
-            message="The media couldn’t be loaded. Check your connection, then tap to try again."
-            onPress={reload}
-          />
-        </View>
+      {rendition.hasFailed && isOnline && (
+        <MediaNotice
+          icon="alert-circle-outline"
+          message="The media couldn’t be loaded. Tap to try again."
+          onPress={rendition.reload}
+        />
+      )}
+      {rendition.hasFailed && !isOnline && (
+        <MediaNotice
+          icon="cloud-offline-outline"
+          message={`The full ${kind === 'image' ? 'photo' : 'video'} loads when you are back online.`}
+        />
       )}
     </>
   );
@@ -117,11 +125,11 @@ export function RenditionPlayer({ post, network, ...playerProps }) {
 
 /** For sponsors, who have no asset records. Other props go to the MediaThumbnail. */
 export function RenditionThumbnail({ post, ...thumbnailProps }) {
-  const [rendition] = usePostRenditions(post).renditions ?? [];
+  const { thumbnailUrl, thumbnailCacheKey } = usePostRendition(post, post.networks[0]);
   return (
     <MediaThumbnail
-      url={rendition?.thumbnailUrl}
-      cacheKey={getCacheKey(post, post.networks[0])}
+      url={thumbnailUrl}
+      cacheKey={thumbnailCacheKey}
       kind={post.media.kind}
       durationSec={post.media.durationSec}
       {...thumbnailProps}

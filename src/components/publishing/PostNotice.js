@@ -7,8 +7,8 @@ import {
   selectHasSponsorLeft,
   selectIsPostWaitingForConnection,
 } from '../../store/selectors/posts';
-import { isPostOverdue } from '../../utils/postFormat';
 import { formatComment } from '../../utils/postHistory';
+import { isPostOverdue } from '../../utils/postStatus';
 import { Notice } from '../common';
 
 function describeNextStep(post, { sponsorName, hasSponsorLeft, isWaitingForConnection, nowMs }) {
@@ -37,8 +37,16 @@ function describeNextStep(post, { sponsorName, hasSponsorLeft, isWaitingForConne
     };
   }
   if (isWaitingForConnection) {
-    const message = 'This is saved on your phone. The server gets it when you are back online.';
+    const message = 'This is saved on your phone, and is sent when you are back online.';
     return { tone: 'neutral', icon: 'cloud-offline-outline', message };
+  }
+  if (post.state === 'publishing' && post.isStopped) {
+    return {
+      tone: 'warning',
+      icon: 'stop-circle-outline',
+      title: 'Stopping',
+      message: 'A network that already has the post keeps it.',
+    };
   }
   if (isPostOverdue(post, nowMs)) {
     return {

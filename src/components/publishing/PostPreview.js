@@ -7,9 +7,8 @@ import {
 import { useState } from 'react';
 import { useSocialAccounts } from '../../hooks/useSocialAccounts';
 import { SPACING } from '../../theme';
-import { joinParts } from '../../utils/format';
-import { listOptionFacts, listRenditionFacts } from '../../utils/postFormat';
-import { Card, Column, Row, Text } from '../common';
+import { listOptionLabels, listRenditionLabels } from '../../utils/postFormat';
+import { Badge, Card, Column, Row, Text } from '../common';
 import { NetworkTabs } from './NetworkTabs';
 
 const TAG_PATTERN = /([#@][^\s#@,!?]*[^\s#@.,!?])/;
@@ -39,23 +38,30 @@ function Caption({ text }) {
 }
 
 function NetworkText({ post, network }) {
-  const account = useSocialAccounts()[network];
+  const linkedAccount = useSocialAccounts()[network];
+  const account = (post.isMediaReady || post.publishedAt) && post.destinations?.[network];
+  const accountName = (account || linkedAccount)?.displayName;
   const options = getNetworkOptions(post.networkOptions, network);
   const caption = composeCaption(network, post.caption, options);
-  const facts = [
-    NETWORK_LABELS[network],
-    account?.displayName,
+  const labels = [
     getDisclosureLabel(network, options),
-    ...(post.media ? listRenditionFacts(network, post.media, options) : []),
-    ...listOptionFacts(network, options, post.media?.kind),
-  ];
+    ...(post.media ? listRenditionLabels(network, post.media, options) : []),
+    ...listOptionLabels(network, options, post.media?.kind),
+  ].filter(Boolean);
   return (
     <Column gap="xs">
+      <Text variant="secondary" color="textMuted">
+        {`${accountName ?? 'No linked account'} on ${NETWORK_LABELS[network]}`}
+      </Text>
       {options.title ? <Text variant="cardTitle">{options.title}</Text> : null}
       {caption ? <Caption text={caption} /> : <Text color="textMuted">No caption</Text>}
-      <Text variant="secondary" color="textMuted">
-        {joinParts(...facts)}
-      </Text>
+      {labels.length > 0 && (
+        <Row isWrapping gap="xs" style={{ marginTop: SPACING.xs }}>
+          {labels.map((label) => (
+            <Badge key={label} label={label} />
+          ))}
+        </Row>
+      )}
     </Column>
   );
 }

@@ -1,5 +1,6 @@
 import { RADII, SPACING } from '../../theme';
 import { Badge, Card, Column, Row, Text } from '../common';
+import { NetworkIconRow } from './NetworkIconRow';
 
 export const ROW_THUMBNAIL_PROPS = {
   aspectRatio: 72 / 60,
@@ -7,30 +8,35 @@ export const ROW_THUMBNAIL_PROPS = {
   style: { width: 72, borderRadius: RADII.input },
 };
 
-/** A post in a list. A danger `badge` also stripes the card. `detail` stands left of the badge. */
-export function PostRow({ thumbnail, title, subtitle, detail, badge, onPress }) {
+/** A post in a list. `needsAttention` stripes the card in the tone of `badge`. */
+export function PostRow({ post, deliveries, thumbnail, timeText, badge, needsAttention, onPress }) {
   return (
     <Card
-      stripe={badge.tone === 'danger' ? 'danger' : undefined}
+      stripe={needsAttention ? badge.tone : undefined}
       onPress={onPress}
-      style={{ paddingHorizontal: SPACING.md, paddingVertical: SPACING.md }}
+      style={{ paddingHorizontal: SPACING.md, paddingVertical: SPACING.md, gap: SPACING.sm }}
     >
       <Row gap="md">
         {thumbnail}
-        <Column isFlexible gap="xs">
-          <Column>
-            <Text variant="cardTitle" numberOfLines={1}>
-              {title}
+        <Column isFlexible>
+          <Text variant="cardTitle" numberOfLines={1}>
+            {post.title}
+          </Text>
+          {post.caption ? (
+            <Text variant="secondary" numberOfLines={timeText ? 1 : 2}>
+              {post.caption}
             </Text>
+          ) : null}
+          {timeText ? (
             <Text variant="secondary" color="textMuted" numberOfLines={1}>
-              {subtitle}
+              {timeText}
             </Text>
-          </Column>
-          <Row justify="space-between" isWrapping gap="xs">
-            {detail}
-            <Badge {...badge} />
-          </Row>
+          ) : null}
         </Column>
+      </Row>
+      <Row justify="space-between">
+        <NetworkIconRow networks={post.networks} deliveries={deliveries} />
+        <Badge {...badge} />
       </Row>
     </Card>
   );

@@ -10,9 +10,8 @@ import { selectRecords } from '../../store/selectors/records';
 import { SPACING } from '../../theme';
 import { describePostTime } from '../../utils/postFormat';
 import { listQueueRows } from '../../utils/postSections';
-import { Button, ChipTabs, EmptyState, ListBody, Row, SectionLabel } from '../common';
+import { ChipTabs, EmptyState, ListBody, SectionLabel } from '../common';
 import { AssetThumbnail } from '../media/AssetThumbnail';
-import { NetworkMarks } from './NetworkMarks';
 import { PostRow, ROW_THUMBNAIL_PROPS } from './PostRow';
 
 const DAY_LABEL_INTERVAL_MS = 60_000;
@@ -38,13 +37,15 @@ function QueuedPostRow({ post }) {
   const navigation = useNavigation();
   const asset = useRecord('mediaAsset', post.mediaAssetId);
   const deliveries = usePostDeliveries(post);
+  const hasTime = Boolean(post.publishedAt ?? post.scheduledAt) || post.isPublishNow;
   return (
     <PostRow
+      post={post}
+      deliveries={deliveries}
       thumbnail={<AssetThumbnail asset={asset} {...ROW_THUMBNAIL_PROPS} />}
-      title={post.title}
-      subtitle={describePostTime(post)}
-      detail={<NetworkMarks networks={post.networks} deliveries={deliveries} />}
+      timeText={hasTime && describePostTime(post)}
       badge={usePostStatus(post)}
+      needsAttention={useSelector((state) => selectNeedsAttention(state, post))}
       onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
     />
   );
@@ -68,11 +69,6 @@ export function PublishQueue() {
     const matches = posts.filter((post) => filter === 'all' || getFilterValue(post) === filter);
     return listQueueRows(matches, { attentionIds, nowMs });
   }, [posts, filter, attentionIds, nowMs]);
-  const newPost = {
-    label: 'New post',
-    icon: 'add',
-    onPress: () => navigation.navigate('PostComposer'),
-  };
 
   if (posts.length === 0) {
     const message =
@@ -82,30 +78,20 @@ export function PublishQueue() {
         icon="paper-plane-outline"
         title="No posts yet"
         message={message}
-        action={newPost}
+        action={{
+          label: 'New post',
+          icon: 'add',
+          onPress: () => navigation.navigate('PostComposer'),
+        }}
       />
     );
     return <ListBody data={rows} emptyState={emptyState} />;
   }
 
   const header = (
-    <>
-      <Row>
-        <Button isCompact isFlexible {...newPost} />
-        <Button
-          isCompact
-          isFlexible
-          variant="secondary"
-          icon="document-text-outline"
-          label="Report"
-          accessibilityLabel="Delivery report"
-          onPress={() => navigation.navigate('DeliveryReport')}
-        />
-      </Row>
-      <View style={{ marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm }}>
-        <ChipTabs options={FILTERS} value={filter} onChange={setFilter} />
-      </View>
-    </>
+    <View style={{ marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm }}>
+      <ChipTabs options={FILTERS} value={filter} onChange={setFilter} />
+    </View>
   );
   const { emptyTitle } = FILTERS.find(({ value }) => value === filter);
   return (

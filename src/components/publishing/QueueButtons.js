@@ -1,9 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRecords } from '../../hooks/useRecords';
 import { FloatingButton, IconButton } from '../common';
 
+/** An empty queue has this action in its empty state. */
 export function NewPostButton() {
   const navigation = useNavigation();
-  return <FloatingButton label="New post" onPress={() => navigation.navigate('PostComposer')} />;
+  const hasPosts = useRecords('post').length > 0;
+  return (
+    hasPosts && (
+      <FloatingButton label="New post" onPress={() => navigation.navigate('PostComposer')} />
+    )
+  );
 }
 
 export function DeliveryReportButton() {

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { getEntity } from '@outlap/domain/entities';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button, FormField, Sheet, SwitchRow, Text } from '../common';
-import { MomentField } from './MomentField';
+import { PlaybackTimeField } from './PlaybackTimeField';
 
 const { createSchema, defaults } = getEntity('postReview');
 
 /**
  * Asks for the comment of a rejection. It stays mounted while closed, so that the sponsor can
- * replay the video without losing their text. `getPlayerTimeSec` suggests the moment.
+ * replay the video without losing their text. `getPlayerTimeSec` gives the initial `atSec`.
  */
 export function RejectSheet({ post, isOpen, isSaving, getPlayerTimeSec, onReject, onClose }) {
   const { control, handleSubmit, setValue } = useForm({
@@ -22,7 +22,7 @@ export function RejectSheet({ post, isOpen, isSaving, getPlayerTimeSec, onReject
   });
   const atSec = useWatch({ control, name: 'atSec' });
   const setAtSec = (timeSec) => setValue('atSec', timeSec);
-  const submit = handleSubmit(({ comment }) => onReject({ comment, atSec }));
+  const submitRejection = handleSubmit(({ comment }) => onReject({ comment, atSec }));
 
   return (
     <Sheet
@@ -35,7 +35,7 @@ export function RejectSheet({ post, isOpen, isSaving, getPlayerTimeSec, onReject
           variant="danger"
           label="Reject post"
           isLoading={isSaving}
-          onPress={submit}
+          onPress={submitRejection}
         />
       }
     >
@@ -56,7 +56,7 @@ export function RejectSheet({ post, isOpen, isSaving, getPlayerTimeSec, onReject
         />
       )}
       {atSec !== null && (
-        <MomentField value={atSec} durationSec={post.media.durationSec} onChange={setAtSec} />
+        <PlaybackTimeField value={atSec} durationSec={post.media.durationSec} onChange={setAtSec} />
       )}
     </Sheet>
   );

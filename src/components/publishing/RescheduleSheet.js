@@ -1,3 +1,4 @@
+import { isMissingTime } from '@outlap/domain/posts';
 import { hasTierFeature } from '@outlap/domain/tiers';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
@@ -38,7 +39,12 @@ export function RescheduleSheet({ post, onClose }) {
     />
   );
   return (
-    <Sheet isOpen title="Reschedule" footer={footer} onClose={onClose}>
+    <Sheet
+      isOpen
+      title={isMissingTime(post) ? 'Pick a time' : 'Reschedule'}
+      footer={footer}
+      onClose={onClose}
+    >
       <TimingFields
         value={timing}
         error={problem}

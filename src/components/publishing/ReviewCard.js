@@ -1,4 +1,3 @@
-import { getNetworkOptions } from '@outlap/domain/networks';
 import { useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { WAITING_FOR_CONNECTION } from '../../config/labels';
@@ -6,67 +5,17 @@ import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useNow } from '../../hooks/useNow';
-import { useRecordsWhere } from '../../hooks/useRecords';
 import { selectIsOnline } from '../../store/selectors/sync';
 import { reviewPost } from '../../store/thunks/posts';
 import { joinParts } from '../../utils/format';
-import {
-  describeContentChanges,
-  describeDeadline,
-  describePostTime,
-  formatNetworkList,
-  isPostOverdue,
-  listRenditionFacts,
-} from '../../utils/postFormat';
-import { Badge, Button, Notice, Row } from '../common';
-import { FactRow } from './FactRow';
+import { describePostTime, formatNetworkList } from '../../utils/postFormat';
+import { describeDeadline, isPostOverdue } from '../../utils/postStatus';
+import { Badge, Button, Row } from '../common';
+import { LabeledValue } from './LabeledValue';
 import { RenditionPlayer } from './PostMedia';
 import { PostPreview, useSelectedNetwork } from './PostPreview';
 import { RejectSheet } from './RejectSheet';
-
-/** A tap shows the earlier comment and caption, which would push the decision off a small screen. */
-function ChangeNotice({ post }) {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const reviews = useRecordsWhere('postReview', 'postId', post.id);
-  const [lastReview] = [...reviews].sort((a, b) => b.decidedAt.localeCompare(a.decidedAt));
-  if (!lastReview) {
-    return null;
-  }
-  const changes = describeContentChanges(lastReview.content, post) || 'nothing';
-  const since = lastReview.decision === 'reject' ? 'your comment' : 'you approved it';
-  const lines = [
-    lastReview.comment && `You wrote: “${lastReview.comment}”`,
-    lastReview.content.caption !== post.caption &&
-      `Caption before: “${lastReview.content.caption}”`,
-  ].filter(Boolean);
-  return (
-    <Notice
-      icon="git-compare-outline"
-      title={`Version ${reviews.length + 1}. ${changes[0].toUpperCase()}${changes.slice(1)} changed since ${since}.`}
-      message={isExpanded ? lines.join('\n') : undefined}
-      onPress={lines.length > 0 ? () => setIsExpanded(!isExpanded) : undefined}
-    />
-  );
-}
-
-/** Names the networks whose picture differs from the one on show, and leads to the first. */
-function DifferenceNotice({ post, network, onSelectNetwork }) {
-  const describePicture = (name) =>
-    listRenditionFacts(name, post.media, getNetworkOptions(post.networkOptions, name)).join();
-  const otherNetworks = post.networks.filter(
-    (name) => describePicture(name) !== describePicture(network),
-  );
-  return (
-    otherNetworks.length > 0 && (
-      <Notice
-        tone="neutral"
-        icon="crop-outline"
-        message={`Looks different on ${formatNetworkList(otherNetworks)}`}
-        onPress={() => onSelectNetwork(otherNetworks[0])}
-      />
-    )
-  );
-}
+import { ChangeNotice, DifferenceNotice } from './ReviewNotices';
 
 function describeApproval(post, nowMs) {
   const networks = formatNetworkList(post.networks);
@@ -115,19 +64,19 @@ export function ReviewCard({ post, onDecided }) {
     return saveDecision(rejectedPost, 'reject', fields);
   });
 
-  const trackTime = (timeSec) => (playerTimeRef.current = timeSec);
+  const recordPlayerTime = (timeSec) => (playerTimeRef.current = timeSec);
 
   return (
     <PostPreview
       post={post}
       network={network}
       onSelectNetwork={setNetwork}
-      media={<RenditionPlayer post={post} network={network} onTimeChange={trackTime} />}
+      media={<RenditionPlayer post={post} network={network} onTimeChange={recordPlayerTime} />}
       accessory={<Badge {...describeDeadline(post, nowMs)} />}
     >
       <ChangeNotice post={post} />
       <DifferenceNotice post={post} network={network} onSelectNetwork={setNetwork} />
-      <FactRow
+      <LabeledValue
         label={isPostOverdue(post, nowMs) ? 'Was due' : 'Goes live'}
         value={describePostTime(post)}
       />

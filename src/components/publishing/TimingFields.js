@@ -14,7 +14,7 @@ const TIMING_OPTIONS = [
 export function TimingFields({ value, error, isAwaitingApproval, onChange }) {
   const team = useTeam();
   const timezoneOptions = useMemo(() => listTimezoneOptions(value.timezone), [value.timezone]);
-  const bindField = (name) => ({
+  const getFieldProps = (name) => ({
     value: value[name],
     onChange: (fieldValue) => onChange({ ...value, [name]: fieldValue }),
   });
@@ -35,9 +35,9 @@ export function TimingFields({ value, error, isAwaitingApproval, onChange }) {
       />
       {value.isScheduled && (
         <>
-          <DateTimeField label="Date" {...bindField('date')} />
-          <DateTimeField label="Time" mode="time" error={error} {...bindField('time')} />
-          <SelectField label="Timezone" options={timezoneOptions} {...bindField('timezone')} />
+          <DateTimeField label="Date" {...getFieldProps('date')} />
+          <DateTimeField label="Time" mode="time" error={error} {...getFieldProps('time')} />
+          <SelectField label="Timezone" options={timezoneOptions} {...getFieldProps('timezone')} />
         </>
       )}
       {isAwaitingApproval && (

@@ -11,19 +11,19 @@ import {
   ScrollBody,
   SectionLabel,
 } from '../../components/common';
-import { NetworkMarks } from '../../components/publishing/NetworkMarks';
 import { RenditionThumbnail } from '../../components/publishing/PostMedia';
 import { PostRow, ROW_THUMBNAIL_PROPS } from '../../components/publishing/PostRow';
 import { RefusedOpNotices } from '../../components/publishing/RefusedOpNotices';
 import { ReviewCard } from '../../components/publishing/ReviewCard';
 import { WAITING_FOR_CONNECTION } from '../../config/labels';
 import { useNow } from '../../hooks/useNow';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecord, useRecords } from '../../hooks/useRecords';
 import { selectPostsToReview } from '../../store/selectors/posts';
 import { selectIsOnline } from '../../store/selectors/sync';
 import { formatDateTime, joinParts } from '../../utils/format';
-import { describeDeadline, describePostTime, isPostOverdue } from '../../utils/postFormat';
+import { describePostTime } from '../../utils/postFormat';
 import { formatComment } from '../../utils/postHistory';
+import { describeDeadline, isPostOverdue } from '../../utils/postStatus';
 
 const RECENT_DECISION_COUNT = 5;
 
@@ -40,12 +40,13 @@ function sortByUrgency(posts, nowMs) {
 function WaitingPostRow({ post, nowMs }) {
   const navigation = useNavigation();
   const time = describePostTime(post);
+  const isOverdue = isPostOverdue(post, nowMs);
   return (
     <PostRow
+      post={post}
       thumbnail={<RenditionThumbnail post={post} {...ROW_THUMBNAIL_PROPS} />}
-      title={post.title}
-      subtitle={isPostOverdue(post, nowMs) ? `Was due ${time}` : time}
-      detail={<NetworkMarks networks={post.networks} />}
+      timeText={isOverdue ? `Was due ${time}` : time}
+      needsAttention={isOverdue}
       badge={describeDeadline(post, nowMs)}
       onPress={() => navigation.navigate('SponsorPost', { postId: post.id })}
     />
@@ -54,11 +55,16 @@ function WaitingPostRow({ post, nowMs }) {
 
 function DecisionRow({ review }) {
   const isOnline = useSelector(selectIsOnline);
+  const navigation = useNavigation();
+  const post = useRecord('post', review.postId);
   const isApproval = review.decision === 'approve';
+  const isLive =
+    isApproval && post?.state === 'published' && post.contentVersion === review.contentVersion;
   const isUnsent = review.version === 0 && !isOnline;
   const summary = joinParts(
     isApproval ? 'Approved' : 'Rejected',
     isUnsent ? WAITING_FOR_CONNECTION : formatDateTime(review.decidedAt),
+    isLive && 'Live',
   );
   return (
     <ListRow
@@ -66,6 +72,7 @@ function DecisionRow({ review }) {
       tone={isApproval ? 'success' : 'danger'}
       title={review.title}
       subtitle={review.comment ? `${summary}\n${formatComment(review)}` : summary}
+      onPress={isLive ? () => navigation.navigate('SponsorPost', { postId: post.id }) : undefined}
     />
   );
 }

@@ -16,13 +16,14 @@ import {
   SelectField,
   StatTile,
 } from '../../components/common';
-import { NetworkMarks } from '../../components/publishing/NetworkMarks';
+import { NetworkIconRow } from '../../components/publishing/NetworkIconRow';
 import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
 import { usePermission, useTeam } from '../../hooks/useMember';
 import { useRecords } from '../../hooks/useRecords';
 import { useTeamLogo } from '../../hooks/useTeamLogo';
-import { createDeliveryReport, renderDeliveryReport } from '../../services/deliveryReport';
+import { createDeliveryReport } from '../../services/deliveryReport';
+import { renderDeliveryReport } from '../../services/deliveryReportPage';
 import { formatDateTime } from '../../utils/format';
 import { getPhoneTimezone } from '../../utils/scheduleFormat';
 
@@ -32,7 +33,7 @@ const MAX_LISTED_POST_COUNT = 20;
 const PERIODS = [
   { value: 'recent', label: 'Last 30 days', getStart: (today) => today.subtract(29, 'days') },
   { value: 'year', label: 'This year', getStart: (today) => today.startOf('year') },
-  { value: 'custom', label: 'Dates' },
+  { value: 'custom', label: 'Custom' },
 ];
 
 function getPeriodRange(period, nowMs) {
@@ -80,10 +81,10 @@ function PeriodFields({ range, onChange }) {
   );
 }
 
-function ReportSummary({ report }) {
+function ReportSummary({ report, isCrew, onOpenPost }) {
   const unlistedCount = report.entries.length - MAX_LISTED_POST_COUNT;
   if (report.entries.length === 0) {
-    const message = 'No post that this sponsor approved went live in these dates.';
+    const message = `No post that ${isCrew ? report.sponsor.displayName : 'you'} approved went live in this period.`;
     return (
       <EmptyState
         icon="document-text-outline"
@@ -97,7 +98,7 @@ function ReportSummary({ report }) {
     <>
       <Row gap="md">
         <StatTile tone="primary" label="Posts" value={report.entries.length} />
-        <StatTile tone="success" label="Publications" value={report.deliveryCount} />
+        <StatTile tone="success" label="Live links" value={report.deliveryCount} />
       </Row>
       <ListGroup>
         {report.entries.slice(0, MAX_LISTED_POST_COUNT).map(({ post, deliveries }) => (
@@ -105,7 +106,8 @@ function ReportSummary({ report }) {
             key={post.id}
             title={post.title}
             subtitle={formatDateTime(post.publishedAt)}
-            trailing={<NetworkMarks networks={deliveries.map(({ network }) => network)} />}
+            onPress={() => onOpenPost(post.id)}
+            trailing={<NetworkIconRow networks={deliveries.map(({ network }) => network)} />}
           />
         ))}
         {unlistedCount > 0 && (
@@ -117,7 +119,7 @@ function ReportSummary({ report }) {
 }
 
 /** The crew reports on any sponsor, past ones included. A sponsor sees only their own record. */
-export function DeliveryReportScreen() {
+export function DeliveryReportScreen({ navigation }) {
   const { clock, sharing } = useAdapters();
   const team = useTeam();
   const logoUri = useTeamLogo();
@@ -168,7 +170,13 @@ export function DeliveryReportScreen() {
               />
             )}
             <PeriodFields range={range} onChange={setRange} />
-            <ReportSummary report={report} />
+            <ReportSummary
+              report={report}
+              isCrew={isCrew}
+              onOpenPost={(postId) =>
+                navigation.navigate(isCrew ? 'PostDetail' : 'SponsorPost', { postId })
+              }
+            />
           </ScrollBody>
         ) : (
           <EmptyState

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
+  Column,
   EmptyState,
   FirstSyncGate,
   MissingRecordScreen,
@@ -11,17 +12,20 @@ import {
   Screen,
   ScrollBody,
 } from '../../components/common';
-import { ComposerFields } from '../../components/publishing/composer/ComposerFields';
+import {
+  ComposerFields,
+  findFirstProblem,
+} from '../../components/publishing/composer/ComposerFields';
 import { PostNotice } from '../../components/publishing/PostNotice';
 import { useSelectedNetwork } from '../../components/publishing/PostPreview';
 import { WAITING_FOR_CONNECTION } from '../../config/labels';
 import { getErrorMessage } from '../../config/messages';
 import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePostComposer } from '../../hooks/usePostComposer';
 import { useRecord } from '../../hooks/useRecords';
+import { useSectionScroll } from '../../hooks/useSectionScroll';
 import { selectHasRecords } from '../../store/selectors/records';
 import { selectIsOnline } from '../../store/selectors/sync';
 import { savePost } from '../../store/thunks/posts';
@@ -34,7 +38,11 @@ function getFormValues(post, nowMs) {
   const { mediaAssetId, outputId, networks, caption, networkOptions } = post;
   const timing = createTiming(post, nowMs);
   return {
-    ...{ mediaAssetId, outputId, networks, caption, networkOptions },
+    mediaAssetId,
+    outputId,
+    networks,
+    caption,
+    networkOptions,
     needsApproval: post.needsApproval,
     sponsorMemberId: post.sponsorMemberId,
     // A post that lost its time must not turn into "Publish now" unnoticed.
@@ -63,19 +71,19 @@ function getSubmitLabel(post, { draft, needsNewApproval }) {
 function Composer({ title, currentPost, initialValues, navigation }) {
   const dispatch = useDispatch();
   const { clock, showToast } = useAdapters();
-  const { showDialog } = useDialogs();
+  const { scrollRef, contentProps, getSectionProps, scrollToSection } = useSectionScroll();
   const isOnline = useSelector(selectIsOnline);
   const [post] = useState(currentPost);
   const composer = usePostComposer(post, getFormValues(initialValues, clock.now()));
   const [network, setNetwork] = useSelectedNetwork(composer.draft.networks);
   const allowLeaving = useLeaveGuard(composer.isDirty);
 
-  function showProblems(problems) {
+  function showFirstProblem() {
+    const problem = findFirstProblem(composer.problems);
     composer.markSubmitFailed();
-    setNetwork(problems.find((problem) => problem.network)?.network ?? network);
-    const message = problems.map((problem) => problem.message).join('\n');
-    const dialog = { icon: 'list-outline', tone: 'warning', cancelLabel: 'OK' };
-    return showDialog({ ...dialog, title: 'Not ready yet', message });
+    setNetwork(problem.network ?? network);
+    scrollToSection(problem.sectionName);
+    showToast(problem.message);
   }
 
   async function saveAndLeave(values, shouldSubmit) {
@@ -85,14 +93,12 @@ function Composer({ title, currentPost, initialValues, navigation }) {
   }
 
   const [saveDraft, isSavingDraft] = useAction(() =>
-    composer.draft.mediaAssetId
-      ? saveAndLeave(composer.parseValues(), false)
-      : showProblems([{ message: 'Choose a video or photo first.' }]),
+    composer.draft.mediaAssetId ? saveAndLeave(composer.parseValues(), false) : showFirstProblem(),
   );
 
-  const [submit, isSubmitting] = useAction(async () => {
+  const [submitForm, isSubmitting] = useAction(async () => {
     if (composer.problems.length > 0) {
-      return showProblems(composer.problems);
+      return showFirstProblem();
     }
     const values = composer.parseValues();
     const isChangedByTeammate = currentPost?.contentVersion !== post?.contentVersion;
@@ -116,7 +122,7 @@ function Composer({ title, currentPost, initialValues, navigation }) {
         isFlexible
         label={getSubmitLabel(post, composer)}
         isLoading={isSubmitting}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );
@@ -130,24 +136,34 @@ function Composer({ title, currentPost, initialValues, navigation }) {
           tone="neutral"
           title="This post can’t be edited"
           message={message}
+          action={{ label: 'Go back', variant: 'secondary', onPress: () => navigation.goBack() }}
         />
       </Screen>
     );
   }
   return (
     <Screen title={title} subtitle={isOnline ? undefined : WAITING_FOR_CONNECTION} footer={footer}>
-      <ScrollBody gap="lg">
-        {post?.draftReason ? <PostNotice post={post} /> : null}
-        {post?.needsApproval && isApproved(post) ? (
-          <Notice
-            tone={composer.needsNewApproval ? 'warning' : 'success'}
-            title={
-              composer.needsNewApproval ? 'These changes need a new approval' : 'Approved as it is'
-            }
-            message="The approval covers the media, caption, networks and their settings. A new time keeps it."
+      <ScrollBody ref={scrollRef}>
+        <Column gap="lg" {...contentProps}>
+          {post?.draftReason ? <PostNotice post={post} /> : null}
+          {post?.needsApproval && isApproved(post) ? (
+            <Notice
+              tone={composer.needsNewApproval ? 'warning' : 'success'}
+              title={
+                composer.needsNewApproval
+                  ? 'These changes need a new approval'
+                  : 'Approved as it is'
+              }
+              message="The approval covers the media, caption, accounts and their settings. A new time keeps it."
+            />
+          ) : null}
+          <ComposerFields
+            composer={composer}
+            network={network}
+            onSelectNetwork={setNetwork}
+            getSectionProps={getSectionProps}
           />
-        ) : null}
-        <ComposerFields composer={composer} network={network} onSelectNetwork={setNetwork} />
+        </Column>
       </ScrollBody>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { isApproved, isMissingTime, isSubmitted, mayBeLive } from '@outlap/domain/posts';
+import { isApproved } from '@outlap/domain/posts';
 import { useRef, useState } from 'react';
 import {
   Badge,
@@ -10,7 +10,7 @@ import {
   SectionLabel,
 } from '../../components/common';
 import { DeliveryList } from '../../components/publishing/DeliveryList';
-import { FactRow } from '../../components/publishing/FactRow';
+import { LabeledValue } from '../../components/publishing/LabeledValue';
 import { PostHistory } from '../../components/publishing/PostHistory';
 import { FramingPreview, RenditionPlayer } from '../../components/publishing/PostMedia';
 import { PostNotice } from '../../components/publishing/PostNotice';
@@ -22,67 +22,20 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { usePostActions } from '../../hooks/usePostActions';
 import { usePostDeliveries, usePostStatus } from '../../hooks/usePosts';
 import { useRecord } from '../../hooks/useRecords';
+import { listPostActions } from '../../utils/postActions';
 import { describePostTime } from '../../utils/postFormat';
 
-const createAction = (label, icon, onPress, isDestructive) => ({
-  label,
-  icon,
-  onPress,
-  isDestructive,
-});
-
-function listFailedPostActions(deliveries, actions) {
-  const failedNetworks = deliveries.filter((d) => d.state === 'failed').map((d) => d.network);
-  const retry = createAction(
-    failedNetworks.length > 0 ? 'Retry' : 'Check again',
-    'refresh',
-    actions.retryPost,
+function renderFooterButton({ label, isDestructive, onPress }, index, buttons) {
+  const variant = index === buttons.length - 1 ? 'primary' : 'secondary';
+  return (
+    <Button
+      key={label}
+      isFlexible
+      variant={isDestructive ? 'danger' : variant}
+      label={label}
+      onPress={onPress}
+    />
   );
-  if (!deliveries.some(mayBeLive)) {
-    return {
-      buttons: [createAction('Edit', undefined, actions.editFailedPost), retry],
-      menuItems: [createAction('Delete', 'trash-outline', actions.deletePost, true)],
-    };
-  }
-  const canSkip = deliveries.every((d) => d.state !== 'unconfirmed');
-  const copyPost = () => actions.duplicatePost(failedNetworks);
-  return {
-    buttons: [
-      canSkip && createAction('Skip', undefined, () => actions.skipNetworks(failedNetworks)),
-      retry,
-    ],
-    menuItems: [
-      failedNetworks.length > 0 &&
-        createAction('Edit a copy for the failed networks', 'create-outline', copyPost),
-    ],
-  };
-}
-
-/** Returns the footer's `buttons`, the main one last, and the `menuItems` of a post's state. */
-function listActions(post, deliveries, actions) {
-  const edit = createAction('Edit', 'create-outline', actions.editPost);
-  const reschedule = createAction('Reschedule', 'calendar-outline', actions.reschedulePost);
-  const publishNow = createAction('Publish now', 'paper-plane-outline', actions.publishNow);
-  const withdraw = createAction('Withdraw', 'arrow-undo-outline', actions.withdrawPost, true);
-
-  if (post.state === 'draft') {
-    return {
-      buttons: [{ ...edit, label: 'Edit and submit' }],
-      menuItems: [createAction('Delete', 'trash-outline', actions.deletePost, true)],
-    };
-  }
-  if (isMissingTime(post)) {
-    return {
-      buttons: [{ ...reschedule, label: 'Pick a time' }, publishNow],
-      menuItems: [edit, withdraw],
-    };
-  }
-  if (isSubmitted(post)) {
-    return { buttons: [edit, reschedule], menuItems: [publishNow, withdraw] };
-  }
-  return post.state === 'failed'
-    ? listFailedPostActions(deliveries, actions)
-    : { buttons: [], menuItems: [] };
 }
 
 function PostDetail({ post }) {
@@ -95,19 +48,7 @@ function PostDetail({ post }) {
   const playerRef = useRef(null);
   const actions = { ...usePostActions(post), reschedulePost: () => setIsRescheduling(true) };
 
-  const { buttons, menuItems } = listActions(post, deliveries, actions);
-  const duplicate = createAction('Duplicate', 'copy-outline', () => actions.duplicatePost());
-  const footerButtons = buttons
-    .filter(Boolean)
-    .map(({ label, onPress }, index, { length }) => (
-      <Button
-        key={label}
-        isFlexible
-        variant={index === length - 1 ? 'primary' : 'secondary'}
-        label={label}
-        onPress={onPress}
-      />
-    ));
+  const { buttons, menuItems } = listPostActions(post, deliveries, actions);
   const canPlayComment = post.isMediaReady && post.rejectAtSec !== null;
   const playComment = () => playerRef.current?.playFrom(post.rejectAtSec);
   const media = post.isMediaReady ? (
@@ -120,8 +61,8 @@ function PostDetail({ post }) {
     <Screen
       title={post.title}
       subtitle="Post"
-      footer={footerButtons.length > 0 ? footerButtons : undefined}
-      onOpenMenu={() => showMenu(post.title, [duplicate, ...menuItems])}
+      footer={buttons.length > 0 ? buttons.map(renderFooterButton) : undefined}
+      onOpenMenu={() => showMenu(post.title, menuItems)}
     >
       <ScrollBody isRefreshable>
         <RefusedOpNotices postId={post.id} />
@@ -137,9 +78,12 @@ function PostDetail({ post }) {
           accessory={<Badge {...status} />}
         >
           <Divider />
-          <FactRow label={post.publishedAt ? 'Published' : 'Time'} value={describePostTime(post)} />
+          <LabeledValue
+            label={post.publishedAt ? 'Published' : 'Time'}
+            value={describePostTime(post)}
+          />
           {post.needsApproval && sponsor && (
-            <FactRow
+            <LabeledValue
               label={isApproved(post) ? 'Approved by' : 'Approver'}
               value={getMemberName(sponsor)}
             />

@@ -11,7 +11,7 @@ import {
   SectionLabel,
   Text,
 } from '../../components/common';
-import { NetworkMarks } from '../../components/publishing/NetworkMarks';
+import { NetworkIconRow } from '../../components/publishing/NetworkIconRow';
 import { RenditionThumbnail } from '../../components/publishing/PostMedia';
 import { usePostDeliveries } from '../../hooks/usePosts';
 import { useRecordsWhere } from '../../hooks/useRecords';
@@ -39,7 +39,7 @@ function PublishedPostCard({ post }) {
             {formatDay(post.publishedAt)}
           </Text>
         </Column>
-        <NetworkMarks networks={networks} />
+        <NetworkIconRow networks={networks} />
       </Column>
     </Card>
   );

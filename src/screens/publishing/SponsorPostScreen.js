@@ -8,7 +8,7 @@ import {
   SkeletonCards,
 } from '../../components/common';
 import { DeliveryList } from '../../components/publishing/DeliveryList';
-import { FactRow } from '../../components/publishing/FactRow';
+import { LabeledValue } from '../../components/publishing/LabeledValue';
 import { RenditionPlayer } from '../../components/publishing/PostMedia';
 import { PostPreview, useSelectedNetwork } from '../../components/publishing/PostPreview';
 import { RefusedOpNotices } from '../../components/publishing/RefusedOpNotices';
@@ -33,7 +33,7 @@ function PublishedPost({ post }) {
         accessory={<Badge label="Published" icon="checkmark" tone="success" />}
       >
         {post.approvedAt && (
-          <FactRow label="You approved it" value={formatDateTime(post.approvedAt)} />
+          <LabeledValue label="You approved it" value={formatDateTime(post.approvedAt)} />
         )}
       </PostPreview>
       <DeliveryList deliveries={deliveries} />

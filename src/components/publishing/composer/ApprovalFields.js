@@ -1,9 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePermission } from '../../../hooks/useMember';
-import { Avatar, Column, ListGroup, Notice, SelectField, SwitchRow } from '../../common';
+import { getMemberName } from '../../../config/labels';
+import { useRecord } from '../../../hooks/useRecords';
+import {
+  Avatar,
+  Column,
+  Field,
+  ListGroup,
+  ListRow,
+  Notice,
+  SelectField,
+  SwitchRow,
+} from '../../common';
 
-/** `isLocked` means that only an owner or admin may still change these. */
-export function ApprovalFields({ values, sponsors, isLocked, error, onToggle, onSelectSponsor }) {
+/** Replaces ApprovalFields for a member, once the post has been submitted. */
+export function LockedApproval({ sponsorMemberId, error }) {
+  const sponsor = useRecord('member', sponsorMemberId);
+  return (
+    <Field error={error}>
+      <ListGroup>
+        <ListRow
+          icon="lock-closed-outline"
+          tone="neutral"
+          title={`Needs approval from ${getMemberName(sponsor)}`}
+          subtitle="Only an owner or admin can change this now"
+        />
+      </ListGroup>
+    </Field>
+  );
+}
+
+export function ApprovalFields({ values, sponsors, error, onToggle, onSelectSponsor }) {
   const navigation = useNavigation();
   const canInvite = usePermission('team:manage');
   const options = sponsors.map(({ id, displayName }) => ({
@@ -17,13 +44,8 @@ export function ApprovalFields({ values, sponsors, isLocked, error, onToggle, on
       <ListGroup>
         <SwitchRow
           title="Needs sponsor approval"
-          subtitle={
-            isLocked
-              ? 'Once submitted, only an owner or admin can change this'
-              : 'Nothing goes out until they approve'
-          }
+          subtitle="Nothing goes out until they approve"
           value={values.needsApproval}
-          disabled={isLocked}
           onChange={onToggle}
         />
       </ListGroup>
@@ -34,7 +56,6 @@ export function ApprovalFields({ values, sponsors, isLocked, error, onToggle, on
           options={options}
           value={values.sponsorMemberId}
           error={error}
-          disabled={isLocked}
           onChange={onSelectSponsor}
         />
       )}
@@ -42,8 +63,12 @@ export function ApprovalFields({ values, sponsors, isLocked, error, onToggle, on
         <Notice
           tone="warning"
           title="The team has no sponsor yet"
-          message="An owner or admin can invite one from the Team tab."
-          onPress={canInvite ? () => navigation.navigate('Team') : undefined}
+          message={
+            canInvite
+              ? 'Invite one, then come back to this post.'
+              : 'An owner or admin can invite one from the Team tab.'
+          }
+          onPress={canInvite ? () => navigation.navigate('Invites') : undefined}
         />
       )}
     </Column>

@@ -3,14 +3,33 @@ import { Column, Divider, SectionLabel, Text, TextField } from '../../common';
 import { FramingPreview } from '../PostMedia';
 import { PostPreview } from '../PostPreview';
 import { TimingFields } from '../TimingFields';
-import { ApprovalFields } from './ApprovalFields';
+import { ApprovalFields, LockedApproval } from './ApprovalFields';
 import { MediaField } from './MediaField';
 import { NetworkNotices } from './NetworkNotices';
 import { NetworkOptionFields } from './NetworkOptionFields';
 import { NetworksField } from './NetworksField';
 
-// These problems show while typing. A choice that is merely still open shows after a submit.
-const IMMEDIATE_FIELDS = ['caption', 'timing'];
+/** An unset choice shows only after a submit, except for the hint that TikTok prescribes. */
+const isShownWhileTyping = ({ field, code }) =>
+  ['caption', 'timing'].includes(field) || code === 'disclosure_incomplete';
+
+// The form's sections from top to bottom. Any other field is an option of one network.
+const SECTION_NAMES = ['media', 'networks', 'caption', 'sponsorMemberId', 'options', 'timing'];
+
+function getSectionName({ field, network }) {
+  if (network && ['account', 'media'].includes(field)) {
+    return 'networks';
+  }
+  return SECTION_NAMES.includes(field) ? field : 'options';
+}
+
+/** Returns the topmost of `problems`, with the `sectionName` that shows it. */
+export function findFirstProblem(problems) {
+  const getIndex = ({ sectionName }) => SECTION_NAMES.indexOf(sectionName);
+  return problems
+    .map((problem) => ({ ...problem, sectionName: getSectionName(problem) }))
+    .sort((a, b) => getIndex(a) - getIndex(b))[0];
+}
 
 function CaptionField({ value, error, onChange }) {
   const isTooLong = value.length > MAX_CAPTION_LENGTH;
@@ -36,46 +55,62 @@ function CaptionField({ value, error, onChange }) {
 }
 
 /** The composer's form. `composer` is the result of usePostComposer. */
-export function ComposerFields({ composer, network, onSelectNetwork }) {
+export function ComposerFields({ composer, network, onSelectNetwork, getSectionProps }) {
   const { draft, problems, hasSubmitFailed, setField } = composer;
 
   function getError(field, ofNetwork) {
     const problem = problems.find(
       (entry) => entry.field === field && (field === 'caption' || entry.network === ofNetwork),
     );
-    return hasSubmitFailed || IMMEDIATE_FIELDS.includes(field) ? problem?.message : undefined;
+    return problem && (hasSubmitFailed || isShownWhileTyping(problem))
+      ? problem.message
+      : undefined;
   }
 
   return (
     <>
-      <MediaField
-        assetId={draft.mediaAssetId}
-        output={draft.media}
-        error={getError('media')}
-        onChange={composer.selectAsset}
-      />
-      <NetworksField
-        networks={draft.networks}
-        problems={problems}
-        error={getError('networks')}
-        onToggle={(name) => {
-          composer.toggleNetwork(name);
-          onSelectNetwork(name);
-        }}
-      />
-      <CaptionField
-        value={draft.caption}
-        error={getError('caption')}
-        onChange={(caption) => setField('caption', caption)}
-      />
-      <ApprovalFields
-        values={draft}
-        sponsors={composer.sponsors}
-        isLocked={composer.isApprovalLocked}
-        error={getError('sponsorMemberId')}
-        onToggle={composer.setNeedsApproval}
-        onSelectSponsor={(memberId) => setField('sponsorMemberId', memberId)}
-      />
+      <Column {...getSectionProps('media')}>
+        <MediaField
+          assetId={draft.mediaAssetId}
+          output={draft.media}
+          error={getError('media')}
+          onChange={composer.selectAsset}
+        />
+      </Column>
+      <Column {...getSectionProps('networks')}>
+        <NetworksField
+          networks={draft.networks}
+          problems={problems}
+          error={getError('networks')}
+          onToggle={(name) => {
+            composer.toggleNetwork(name);
+            onSelectNetwork(name);
+          }}
+        />
+      </Column>
+      <Column {...getSectionProps('caption')}>
+        <CaptionField
+          value={draft.caption}
+          error={getError('caption')}
+          onChange={(caption) => setField('caption', caption)}
+        />
+      </Column>
+      <Column {...getSectionProps('sponsorMemberId')}>
+        {composer.isApprovalLocked ? (
+          <LockedApproval
+            sponsorMemberId={draft.sponsorMemberId}
+            error={getError('sponsorMemberId')}
+          />
+        ) : (
+          <ApprovalFields
+            values={draft}
+            sponsors={composer.sponsors}
+            error={getError('sponsorMemberId')}
+            onToggle={composer.setNeedsApproval}
+            onSelectSponsor={(memberId) => setField('sponsorMemberId', memberId)}
+          />
+        )}
+      </Column>
       {network && (
         <Column gap="md">
           <SectionLabel label="Preview and settings" icon="eye-outline" />
@@ -87,19 +122,21 @@ export function ComposerFields({ composer, network, onSelectNetwork }) {
             media={<FramingPreview post={draft} network={network} />}
           >
             <Divider />
-            <NetworkOptionFields
-              key={network}
-              network={network}
-              options={getNetworkOptions(draft.networkOptions, network)}
-              account={composer.accounts[network]}
-              media={draft.media}
-              getError={(name) => getError(name, network)}
-              onChange={(options) => composer.setNetworkOptions(network, options)}
-            />
+            <Column {...getSectionProps('options')}>
+              <NetworkOptionFields
+                key={network}
+                network={network}
+                options={getNetworkOptions(draft.networkOptions, network)}
+                account={composer.accounts[network]}
+                media={draft.media}
+                getError={(name) => getError(name, network)}
+                onChange={(options) => composer.setNetworkOptions(network, options)}
+              />
+            </Column>
           </PostPreview>
         </Column>
       )}
-      <Column gap="xs">
+      <Column gap="xs" {...getSectionProps('timing')}>
         <SectionLabel label="When" icon="time-outline" />
         <TimingFields
           value={draft.timing}

@@ -22,9 +22,14 @@ const KIDS_OPTIONS = [
 ];
 const MODE_OPTIONS = toOptions({ direct: 'Post directly', inbox: 'Send to inbox' });
 const TIKTOK_INTERACTIONS = [
-  { name: 'allowsComments', title: 'Allow comments', limit: 'isCommentDisabled' },
-  { name: 'allowsDuet', title: 'Allow Duet', limit: 'isDuetDisabled', isVideoOnly: true },
-  { name: 'allowsStitch', title: 'Allow Stitch', limit: 'isStitchDisabled', isVideoOnly: true },
+  { name: 'allowsComments', title: 'Allow comments', capability: 'isCommentDisabled' },
+  { name: 'allowsDuet', title: 'Allow Duet', capability: 'isDuetDisabled', isVideoOnly: true },
+  {
+    name: 'allowsStitch',
+    title: 'Allow Stitch',
+    capability: 'isStitchDisabled',
+    isVideoOnly: true,
+  },
 ];
 
 function ChoiceField({ label, error, hint, ...groupProps }) {
@@ -47,22 +52,26 @@ function CheckField({ value, onChange, title, subtitle, disabled }) {
   return <CheckRow isChecked={value && !disabled} {...{ onChange, title, subtitle, disabled }} />;
 }
 
-function YouTubeFields({ options, bind }) {
+function YouTubeFields({ options, getFieldProps }) {
   const privacyChoices = listPrivacyChoices('youtube', options);
   return (
     <>
-      <TextField label="Title" maxLength={200} {...bind('title')} />
-      <ChoiceField label="Visibility" options={privacyChoices} {...bind('privacy')} />
-      <ChoiceField label="Made for kids" options={KIDS_OPTIONS} {...bind('isMadeForKids')} />
-      <SwitchField title="Paid promotion" {...bind('isPaidPartnership')} />
+      <TextField label="Title" maxLength={200} {...getFieldProps('title')} />
+      <ChoiceField label="Visibility" options={privacyChoices} {...getFieldProps('privacy')} />
+      <ChoiceField
+        label="Made for kids"
+        options={KIDS_OPTIONS}
+        {...getFieldProps('isMadeForKids')}
+      />
+      <SwitchField title="Paid promotion" {...getFieldProps('isPaidPartnership')} />
     </>
   );
 }
 
-function InstagramFields({ options, bind }) {
+function InstagramFields({ options, getFieldProps }) {
   return (
     <>
-      <SwitchField title="Paid partnership" {...bind('isPaidPartnership')} />
+      <SwitchField title="Paid partnership" {...getFieldProps('isPaidPartnership')} />
       {options.isPaidPartnership && (
         <TextField
           label="Sponsor’s username"
@@ -70,31 +79,31 @@ function InstagramFields({ options, bind }) {
           autoCapitalize="none"
           autoCorrect={false}
           maxLength={60}
-          {...bind('sponsorHandle')}
+          {...getFieldProps('sponsorHandle')}
         />
       )}
     </>
   );
 }
 
-function FacebookFields({ options, bind }) {
+function FacebookFields({ options, getFieldProps }) {
   return (
     <>
-      <SwitchField title="Paid partnership" {...bind('isPaidPartnership')} />
+      <SwitchField title="Paid partnership" {...getFieldProps('isPaidPartnership')} />
       {options.isPaidPartnership && (
         <>
           <TextField
             label="Disclosure line"
             hint="Added to the end of the caption."
             maxLength={200}
-            {...bind('disclosureText')}
+            {...getFieldProps('disclosureText')}
           />
           <TextField
             label="Sponsor’s Page ID"
             placeholder="Optional"
             keyboardType="number-pad"
             maxLength={60}
-            {...bind('sponsorPageId')}
+            {...getFieldProps('sponsorPageId')}
           />
         </>
       )}
@@ -103,7 +112,7 @@ function FacebookFields({ options, bind }) {
 }
 
 // TikTok prescribes these controls, their wording, and that none starts selected.
-function TikTokDirectFields({ options, account, mediaKind, bind }) {
+function TikTokDirectFields({ options, account, mediaKind, getFieldProps }) {
   const privacyChoices = listPrivacyChoices('tiktok', options, account);
   const interactions = TIKTOK_INTERACTIONS.filter(
     ({ isVideoOnly }) => !isVideoOnly || mediaKind !== 'image',
@@ -115,29 +124,34 @@ function TikTokDirectFields({ options, account, mediaKind, bind }) {
         options={privacyChoices.filter((choice) => !choice.isDisabled)}
         hint={privacyChoices.find((choice) => choice.isDisabled)?.hint}
         emptyMessage="Link a TikTok account to see its audiences."
-        {...bind('privacy')}
+        {...getFieldProps('privacy')}
       />
       <Column>
-        {interactions.map(({ name, title, limit }) => {
-          const isDisabled = Boolean(account?.capabilities[limit]);
+        {interactions.map(({ name, title, capability }) => {
+          const isDisabled = Boolean(account?.capabilities[capability]);
           const subtitle = isDisabled ? 'Turned off for this account' : undefined;
           return (
-            <CheckField key={name} {...{ title, subtitle }} disabled={isDisabled} {...bind(name)} />
+            <CheckField
+              key={name}
+              {...{ title, subtitle }}
+              disabled={isDisabled}
+              {...getFieldProps(name)}
+            />
           );
         })}
       </Column>
-      <SwitchField title="Disclose commercial content" {...bind('isCommercial')} />
+      <SwitchField title="Disclose commercial content" {...getFieldProps('isCommercial')} />
       {options.isCommercial && (
         <Column>
           <CheckField
             title="Your brand"
             subtitle="You promote yourself or your own business"
-            {...bind('isOwnBrand')}
+            {...getFieldProps('isOwnBrand')}
           />
           <CheckField
             title="Branded content"
             subtitle="You promote another brand or a third party"
-            {...bind('isBrandedContent')}
+            {...getFieldProps('isBrandedContent')}
           />
         </Column>
       )}
@@ -148,7 +162,7 @@ function TikTokDirectFields({ options, account, mediaKind, bind }) {
 function TikTokFields(props) {
   return (
     <>
-      <ChoiceField label="Delivery" options={MODE_OPTIONS} {...props.bind('mode')} />
+      <ChoiceField label="Delivery" options={MODE_OPTIONS} {...props.getFieldProps('mode')} />
       {props.options.mode === 'direct' && <TikTokDirectFields {...props} />}
     </>
   );
@@ -165,7 +179,7 @@ const FIELDS_BY_NETWORK = {
 export function NetworkOptionFields({ network, options, account, media, getError, onChange }) {
   const NetworkFields = FIELDS_BY_NETWORK[network];
   const isReframed = Boolean(media) && getRenditionSpec(network, media, options).fit !== 'none';
-  const bind = (name) => ({
+  const getFieldProps = (name) => ({
     value: options[name],
     error: getError(name),
     onChange: (value) => onChange({ ...options, [name]: value }),
@@ -173,9 +187,20 @@ export function NetworkOptionFields({ network, options, account, media, getError
 
   return (
     <Column gap="md">
-      <ChoiceField label="Framing" options={toOptions(FRAMING_LABELS)} {...bind('framing')} />
-      {isReframed && <ChoiceField label="Fit" options={toOptions(FIT_LABELS)} {...bind('fit')} />}
-      <NetworkFields options={options} account={account} mediaKind={media?.kind} bind={bind} />
+      <ChoiceField
+        label="Framing"
+        options={toOptions(FRAMING_LABELS)}
+        {...getFieldProps('framing')}
+      />
+      {isReframed && (
+        <ChoiceField label="Fit" options={toOptions(FIT_LABELS)} {...getFieldProps('fit')} />
+      )}
+      <NetworkFields
+        options={options}
+        account={account}
+        mediaKind={media?.kind}
+        getFieldProps={getFieldProps}
+      />
     </Column>
   );
 }

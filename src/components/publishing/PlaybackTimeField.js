@@ -1,10 +1,10 @@
 import { formatDuration } from '../../utils/format';
 import { Button, Row, Text } from '../common';
 
-/** Moves a moment of a video by whole seconds. */
-export function MomentField({ value, durationSec, onChange }) {
+/** Steps a playback time, `value`, by whole seconds. */
+export function PlaybackTimeField({ value, durationSec, onChange }) {
   const lastSec = Math.floor(durationSec);
-  const renderStep = (stepSec) => (
+  const renderStepButton = (stepSec) => (
     <Button
       isCompact
       isFlexible
@@ -17,13 +17,13 @@ export function MomentField({ value, durationSec, onChange }) {
   );
   return (
     <Row>
-      {renderStep(-10)}
-      {renderStep(-1)}
+      {renderStepButton(-10)}
+      {renderStepButton(-1)}
       <Text variant="heading" align="center" style={{ minWidth: 64 }}>
         {formatDuration(value)}
       </Text>
-      {renderStep(1)}
-      {renderStep(10)}
+      {renderStepButton(1)}
+      {renderStepButton(10)}
     </Row>
   );
 }

@@ -1,22 +1,23 @@
 import { NETWORK_LABELS } from '@outlap/domain/networks';
 import { View } from 'react-native';
-import { DELIVERY_STATES } from '../../config/deliveryStates';
+import { getDeliveryBadge } from '../../config/deliveryStates';
 import { createUseStyles, RADII } from '../../theme';
 import { Icon, Row } from '../common';
 
 /** The networks of a post, each with the state of its delivery where it has one. */
-export function NetworkMarks({ networks, deliveries = [] }) {
+export function NetworkIconRow({ networks, deliveries = [] }) {
   const styles = useStyles();
   return (
     <Row style={styles.row}>
       {networks.map((network) => {
-        const status = DELIVERY_STATES[deliveries.find((d) => d.network === network)?.state];
+        const delivery = deliveries.find((entry) => entry.network === network);
+        const status = delivery && getDeliveryBadge(delivery);
         const label = [NETWORK_LABELS[network], status?.label].filter(Boolean).join(': ');
         return (
           <View key={network} accessible role="img" aria-label={label}>
             <Icon name={`logo-${network}`} size={18} />
             {status && (
-              <View style={styles.mark}>
+              <View style={styles.statusIcon}>
                 <Icon name={status.icon} size={12} color={status.tone} />
               </View>
             )}
@@ -29,7 +30,7 @@ export function NetworkMarks({ networks, deliveries = [] }) {
 
 const useStyles = createUseStyles((colors) => ({
   row: { gap: 10 },
-  mark: {
+  statusIcon: {
     position: 'absolute',
     right: -6,
     bottom: -4,

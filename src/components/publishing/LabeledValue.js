@@ -1,6 +1,6 @@
 import { Row, Text } from '../common';
 
-export function FactRow({ label, value }) {
+export function LabeledValue({ label, value }) {
   return (
     <Row justify="space-between" gap="lg">
       <Text variant="secondary" color="textMuted">

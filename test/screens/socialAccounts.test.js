@@ -1,6 +1,7 @@
 import { DomainError } from '@outlap/domain/errors';
 import { NETWORKS } from '@outlap/domain/networks';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { expectText, pressButton, pressControl } from '../support/interactions';
 import { createFakeWorld, renderApp } from '../support/renderApp';
 
 const DAY_MS = 24 * 3_600_000;
@@ -11,10 +12,11 @@ const PAGES = [
   { remoteId: '3', displayName: 'Apex Fans', unavailableReason: 'no_page_access' },
 ];
 
-/** `account` is a YouTube account to seed, and `choices` is what the network offers. */
+/** `account` and `posts` are seeded for YouTube, and `choices` is what the network offers. */
 async function renderAccounts({
   role,
   account,
+  posts = [],
   choices = [CHANNEL],
   availability,
   authorize = async () => ({ ticket: 'ticket' }),
@@ -24,6 +26,7 @@ async function renderAccounts({
   if (account) {
     seed('socialAccount', { network: 'youtube', ...CHANNEL, ...account });
   }
+  posts.forEach((post) => seed('post', { networks: ['youtube'], state: 'scheduled', ...post }));
   api.addRoute('GET', '/networks', () => ({
     body: { configuredNetworks: NETWORKS, isMediaUrlPublic: true, ...availability },
   }));
@@ -38,31 +41,22 @@ async function renderAccounts({
     return { status: 204 };
   });
   const authBrowser = { getReturnUrl: () => 'outlap://oauth/complete', authorize };
-  const app = await renderApp({
-    world,
-    role,
-    path: 'team/social-accounts',
-    adapters: { authBrowser },
-  });
-  return {
-    ...app,
-    press: async (name) => app.user.press(await screen.findByRole('button', { name })),
-  };
+  return renderApp({ world, role, path: 'team/social-accounts', adapters: { authBrowser } });
 }
 
 test('the only account of an authorization is linked at once', async () => {
-  const { press } = await renderAccounts();
+  await renderAccounts();
 
-  await press('Link YouTube');
+  await pressButton('Link YouTube');
 
-  expect(await screen.findByText('@apextv')).toBeOnTheScreen();
+  await expectText('@apextv');
 });
 
 test('closing the consent page links nothing', async () => {
   const authorize = jest.fn(async () => undefined);
-  const { press, team } = await renderAccounts({ authorize });
+  const { team } = await renderAccounts({ authorize });
 
-  await press('Link YouTube');
+  await pressButton('Link YouTube');
 
   await waitFor(() => expect(authorize).toHaveBeenCalled());
   await waitFor(() => expect(screen.getByRole('button', { name: 'Link YouTube' })).toBeEnabled());
@@ -70,53 +64,55 @@ test('closing the consent page links nothing', async () => {
 });
 
 test('the chosen Page is linked', async () => {
-  const { press, user, team } = await renderAccounts({ choices: PAGES });
-  await press('Link Facebook');
+  const { team } = await renderAccounts({ choices: PAGES });
+  await pressButton('Link Facebook');
 
-  await user.press(await screen.findByRole('radio', { name: /Apex Academy/ }));
-  await press('Link account');
+  await pressControl('radio', /Apex Academy/);
+  await pressButton('Link account');
 
   await screen.findByText('Linked');
   expect(team.listRecords('socialAccount')).toMatchObject([{ remoteId: '2' }]);
 });
 
 test('a Page without access cannot be chosen and says how to get it', async () => {
-  const { press } = await renderAccounts({ choices: PAGES });
+  await renderAccounts({ choices: PAGES });
 
-  await press('Link Facebook');
+  await pressButton('Link Facebook');
 
-  expect(await screen.findByText(/Ask its admin for Content access/)).toBeOnTheScreen();
+  await expectText(/Ask its admin for Content access/);
   expect(screen.queryByRole('radio', { name: /Apex Fans/ })).toBeNull();
 });
 
-test('another account replaces the linked one only after a warning', async () => {
+test('replacing an account first says what happens to the waiting posts', async () => {
   const account = { remoteId: 'UC0', displayName: 'Old channel', status: 'relink_required' };
-  const { press } = await renderAccounts({ account });
+  await renderAccounts({ account, posts: [{ needsApproval: true }, {}, {}] });
 
-  await press('Link YouTube again');
+  await pressButton('Link YouTube again');
 
-  expect(await screen.findByText('This replaces Old channel.')).toBeOnTheScreen();
+  await expectText(
+    'This replaces Old channel. 1 sponsored post will need approval for the new account. 2 posts without a sponsor will go to it.',
+  );
 });
 
 test("a declined permission is explained in the user's words", async () => {
-  const { press, api } = await renderAccounts();
+  const { api } = await renderAccounts();
   api.addRoute('POST', '/social-links/:id/choices', () => {
     const details = { network: 'tiktok', reason: 'permission_missing' };
     throw new DomainError('network_failed', 'scopes were declined', details);
   });
 
-  await press('Link TikTok');
+  await pressButton('Link TikTok');
 
-  expect(await screen.findByText(/isn’t allowed to post on TikTok/)).toBeOnTheScreen();
+  await expectText(/isn’t allowed to post on TikTok/);
 });
 
 test('unlinking asks first and removes the account', async () => {
-  const { press } = await renderAccounts({ account: {} });
-  await press('YouTube options');
-  await press('Unlink');
+  await renderAccounts({ account: {} });
+  await pressButton('YouTube options');
+  await pressButton('Unlink');
   await screen.findByText('Unlink Apex TV?');
 
-  await press('Unlink');
+  await pressButton('Unlink');
 
   expect(await screen.findByRole('button', { name: 'Link YouTube' })).toBeOnTheScreen();
 });
@@ -130,7 +126,7 @@ test('a link that ends within two weeks asks for renewal', async () => {
 test('a network that the operator has not configured says so', async () => {
   await renderAccounts({ availability: { configuredNetworks: ['youtube'] } });
 
-  expect(await screen.findByText(/TikTok isn’t set up on this server/)).toBeOnTheScreen();
+  await expectText(/TikTok isn’t set up on this server/);
   expect(screen.queryByRole('button', { name: 'Link TikTok' })).toBeNull();
 });
 
@@ -139,13 +135,13 @@ test('a server without a public address limits Instagram to videos', async () =>
 
   await renderAccounts({ account: { network: 'instagram' }, availability });
 
-  expect(await screen.findByText(/^Videos only/)).toBeOnTheScreen();
+  await expectText(/^Videos only/);
 });
 
 test('a member sees the accounts but cannot link', async () => {
   await renderAccounts({ role: 'member', account: {} });
 
-  expect(await screen.findByText('@apextv')).toBeOnTheScreen();
+  await expectText('@apextv');
   expect(screen.queryByRole('button', { name: 'Link TikTok' })).toBeNull();
 });
 

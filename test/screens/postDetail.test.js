@@ -1,0 +1,96 @@
+import { waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { chooseMenuItem, expectText, findButton, pressButton } from '../support/interactions';
+import { APPROVED_VALUES, createPublishingWorld } from '../support/publishingWorld';
+import { renderApp } from '../support/renderApp';
+
+const openScreen = (world, path) => renderApp({ world, role: 'member', path });
+
+test('a post whose sponsor has left says what to do next', async () => {
+  const world = createPublishingWorld();
+  const post = world.seedPost();
+  world.seed('member', { id: world.sponsor.member.id, isActive: false });
+
+  await openScreen(world, `posts/${post.id}`);
+
+  await expectText(/choose another sponsor or remove the approval/);
+});
+
+test('a late-approved post can be published now', async () => {
+  const world = createPublishingWorld();
+  const post = world.seedPost({ ...APPROVED_VALUES, scheduledAt: null });
+  await openScreen(world, `posts/${post.id}`);
+
+  await pressButton('Publish now');
+  await pressButton('Publish');
+
+  await waitFor(() => expect(world.getStoredPost().isPublishNow).toBe(true));
+});
+
+test('an unconfirmed delivery can be marked as live', async () => {
+  const world = createPublishingWorld();
+  const post = world.seedPost({ ...APPROVED_VALUES, state: 'failed' });
+  world.seedDelivery(post, 'facebook', { state: 'unconfirmed', errorCode: 'outcome_unknown' });
+  await openScreen(world, `posts/${post.id}`);
+
+  await pressButton('It’s live');
+
+  await waitFor(() => expect(world.getStoredPost().state).toBe('published'));
+});
+
+test('an unconfirmed delivery links to the account', async () => {
+  const world = createPublishingWorld();
+  const post = world.seedPost({ ...APPROVED_VALUES, state: 'failed' });
+  world.seedDelivery(post, 'facebook', { state: 'unconfirmed', errorCode: 'outcome_unknown' });
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await openScreen(world, `posts/${post.id}`);
+
+  await pressButton('Look on Facebook');
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.com/apex27');
+});
+
+test('a post that is going out can be stopped', async () => {
+  const world = createPublishingWorld();
+  const post = world.seedPost({ ...APPROVED_VALUES, state: 'publishing' });
+  world.seedDelivery(post, 'facebook', { state: 'sending' });
+  await openScreen(world, `posts/${post.id}`);
+
+  await pressButton('Stop publishing');
+  await pressButton('Stop');
+
+  await waitFor(() => expect(world.getStoredPost().isStopped).toBe(true));
+});
+
+test('a post that was approved for another account leads to a new approval', async () => {
+  const world = createPublishingWorld();
+  const post = world.seedPost({ ...APPROVED_VALUES, state: 'failed' });
+  world.seedDelivery(post, 'facebook', { state: 'failed', errorCode: 'account_changed' });
+  await openScreen(world, `posts/${post.id}`);
+
+  await pressButton('Edit and submit');
+  await pressButton('Send to sponsor');
+
+  await waitFor(() => expect(world.getStoredPost().state).toBe('awaiting_approval'));
+});
+
+test('a published post names the account that it went to, not the current one', async () => {
+  const world = createPublishingWorld();
+  const post = world.seedPublishedPost();
+  const destinations = { facebook: { remoteId: '0', displayName: 'Old Page' } };
+  world.seed('post', { id: post.id, destinations });
+
+  await openScreen(world, `posts/${post.id}`);
+
+  await expectText('Old Page on Facebook');
+});
+
+test('a withdrawn post can be edited and submitted', async () => {
+  const world = createPublishingWorld();
+  await openScreen(world, `posts/${world.seedPost().id}`);
+
+  await chooseMenuItem('Withdraw');
+  await pressButton('Withdraw post');
+
+  expect(await findButton('Edit and submit')).toBeOnTheScreen();
+});

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { injectFault, linkFakeAccount } from '../../server/dev/networks/client.js';
+import { createPost, reviewPost, submitPost, waitForPost } from '../../server/dev/post-client.js';
+import { confirmDialog, getButton, openPath, setOffline, test } from '../browser/fixtures.mjs';
+import { capturePostScreen } from '../browser/postScreens.mjs';
+import { preparePublishing } from '../browser/publishingTeam.mjs';
+
+const LONG_NAME =
+  'Qualifying onboard with the damaged splitter, from the out lap to the chequered flag';
+const LONG_ACCOUNT_NAME = 'Scuderia Internazionale Endurance and Sprint Motorsport';
+const LONG_SPONSOR_NAME = 'Maximiliane von Hohenlohe-Waldenburg';
+const FUTURE_TIME = '2099-05-16T17:00:00Z';
+
+test('empty team', async ({ createOwner, openApp }) => {
+  const owner = await createOwner({ tier: 'free' });
+  const page = await openApp(owner, '/media?tab=queue');
+  await capturePostScreen(page, 'No posts yet', 'queue-empty');
+  await openPath(page, '/delivery-report');
+  await capturePostScreen(page, 'No sponsors yet', 'report-no-sponsor');
+  await openPath(page, '/compose');
+  await page.getByRole('checkbox', { name: 'Instagram' }).click();
+  await page.getByRole('switch', { name: 'Needs sponsor approval' }).click();
+  await capturePostScreen(page, 'No Instagram account', 'composer-empty');
+  await page.getByRole('radio', { name: 'Schedule' }).click();
+  await capturePostScreen(page, 'scheduled publishing', 'composer-tier-limit');
+
+  const sponsorPage = await openApp(await owner.addMember('sponsor'));
+  await capturePostScreen(sponsorPage, 'Nothing to approve', 'approvals-empty');
+  await openPath(sponsorPage, '/published');
+  await capturePostScreen(sponsorPage, 'Nothing published yet', 'sponsor-media-empty');
+  await openPath(sponsorPage, '/delivery-report');
+  await capturePostScreen(sponsorPage, 'Nothing to report', 'report-empty');
+});
+
+test('missing and denied posts', async ({ createOwner, openApp }) => {
+  const owner = await createOwner();
+  const page = await openApp(owner, `/posts/${randomUUID()}`);
+  await capturePostScreen(page, 'This post isn’t here', 'post-deleted');
+  await openPath(page, `/approvals/${randomUUID()}`);
+  await capturePostScreen(page, /access/i, 'approvals-denied');
+
+  const sponsorPage = await openApp(await owner.addMember('sponsor'), `/approvals/${randomUUID()}`);
+  await capturePostScreen(sponsorPage, 'isn’t waiting for you', 'sponsor-post-closed');
+  await openPath(sponsorPage, `/posts/${randomUUID()}`);
+  await capturePostScreen(sponsorPage, /access/i, 'post-denied');
+});
+
+test('long names, and an account that changed', async ({ createOwner, openApp }) => {
+  const { owner, sponsor, asset } = await preparePublishing(await createOwner());
+  await owner.updateRecord('mediaAsset', asset.id, { name: LONG_NAME });
+  await sponsor.updateRecord('member', sponsor.member.id, { displayName: LONG_SPONSOR_NAME });
+  const fields = { sponsor, caption: LONG_NAME, timezone: 'Asia/Kuala_Lumpur' };
+  const publishedPost = await submitPost(owner, asset, fields);
+  await reviewPost(sponsor, publishedPost, 'approve');
+  await waitForPost(owner, publishedPost, { state: 'published' });
+  const post = await submitPost(owner, asset, { ...fields, scheduledAt: FUTURE_TIME });
+  await reviewPost(sponsor, post, 'approve');
+  await linkFakeAccount(owner, 'facebook', { name: LONG_ACCOUNT_NAME });
+
+  const page = await openApp(owner, '/media?tab=queue');
+  await capturePostScreen(page, 'Published ·', 'queue-long');
+  await openPath(page, `/posts/${post.id}`);
+  await capturePostScreen(page, 'Approver', 'post-long', 'center');
+  await openPath(page, '/delivery-report');
+  await capturePostScreen(page, 'Live links', 'report-long');
+
+  const sponsorPage = await openApp(sponsor);
+  await sponsorPage.getByText('Facebook account changed').click();
+  await capturePostScreen(sponsorPage, 'account before', 'approvals-long', 'center');
+  await openPath(sponsorPage, '/published');
+  await capturePostScreen(sponsorPage, 'Delivery report', 'sponsor-media-long');
+});
+
+test('a stopped post', async ({ createOwner, openApp }) => {
+  const { owner, asset, account } = await preparePublishing(await createOwner());
+  await injectFault(owner.baseUrl, account, { type: 'throttle' });
+  const post = await submitPost(owner, asset);
+  const page = await openApp(owner, `/posts/${post.id}`);
+  await page.getByText('asked to wait').waitFor();
+  await getButton(page, 'Stop publishing').click();
+  await confirmDialog(page, 'Stop');
+  await capturePostScreen(page, 'The team stopped it', 'post-stopped');
+});
+
+test('the crew offline', async ({ createOwner, openApp }) => {
+  const { owner, asset } = await preparePublishing(await createOwner());
+  const post = await createPost(owner, asset);
+  const page = await openApp(owner, `/posts/${post.id}`);
+  await getButton(page, 'Edit and submit').click();
+  await setOffline(page, true);
+  await capturePostScreen(page, 'Will run when online', 'composer-offline');
+  await getButton(page, 'Publish').click();
+  await capturePostScreen(page, 'This is saved on your phone', 'post-offline');
+  await openPath(page, '/media?tab=queue');
+  await capturePostScreen(page, 'Will run when online', 'queue-offline');
+});
+
+test('the sponsor offline', async ({ createOwner, openApp }) => {
+  const { owner, sponsor, asset } = await preparePublishing(await createOwner());
+  const post = await submitPost(owner, asset, { sponsor });
+  const page = await openApp(sponsor);
+  await getButton(page, 'Approve').waitFor();
+  await page.route('**/renditions', (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await capturePostScreen(page, 'couldn’t be loaded', 'approvals-error');
+  await setOffline(page, true);
+  await capturePostScreen(page, 'loads when you are back online', 'approvals-offline');
+  await getButton(page, 'Approve').click();
+  await confirmDialog(page, 'Approve post');
+  await capturePostScreen(page, 'Your decisions', 'approvals-pending');
+
+  await owner.updateRecord('post', post.id, { caption: 'Pole position by three tenths' });
+  await page.unroute('**/renditions');
+  await setOffline(page, false);
+  await capturePostScreen(page, 'Your approval wasn’t recorded', 'approvals-refused');
+});
