@@ -27,24 +27,30 @@ export function DevToast() {
   const text = useSyncExternalStore(subscribeToMessage, () => message);
   return (
     text && (
-      <View role="status" style={styles.toast}>
-        <Text style={styles.text}>{text}</Text>
+      <View style={styles.overlay}>
+        <View role="status" style={styles.toast}>
+          <Text style={styles.text}>{text}</Text>
+        </View>
       </View>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  overlay: {
     position: 'absolute',
+    left: 0,
+    right: 0,
     bottom: 130,
-    alignSelf: 'center',
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
     maxWidth: '85%',
     paddingHorizontal: 16,
     paddingVertical: 10,
     borderRadius: 20,
     backgroundColor: '#334155',
-    pointerEvents: 'none',
   },
   text: { color: '#ffffff', fontSize: 14 },
 });

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext } from 'react';
 import { useStore } from 'react-redux';
-import { getErrorMessage } from '../config/messages';
+import { describeError, getErrorMessage } from '../config/messages';
 import { selectRecordsWhere, selectSignedInMember } from '../store/selectors/records';
 import { useDialogs } from './useDialogs';
 
@@ -34,13 +34,7 @@ export function useShowError() {
       if (!error.code) {
         console.error(error);
       }
-      await showDialog({
-        title: 'That didn’t work',
-        message: getErrorMessage(error),
-        icon: 'alert-circle-outline',
-        tone: 'danger',
-        cancelLabel: 'OK',
-      });
+      await showDialog({ ...describeError(error, 'That didn’t work'), cancelLabel: 'OK' });
     },
     [navigation, showDialog, store],
   );

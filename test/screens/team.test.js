@@ -97,5 +97,5 @@ test('the first steps count what the team already has', async () => {
 
   await renderApp({ world });
 
-  await expectText('First steps · 1 of 5');
+  await expectText('First steps · 1 of 5 done');
 });

@@ -1,4 +1,4 @@
-import { getErrorMessage } from '../../config/messages';
+import { describeError } from '../../config/messages';
 import { SPACING } from '../../theme';
 import { Button } from './Button';
 import { CenteredMessage } from './CenteredMessage';
@@ -21,13 +21,9 @@ export function EmptyState({ action, ...messageProps }) {
 }
 
 export function ErrorState({ error, onRetry }) {
-  const isOffline = error.code === 'offline';
   return (
     <EmptyState
-      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      tone={isOffline ? 'neutral' : 'danger'}
-      title={isOffline ? 'This needs a connection' : 'This couldn’t be loaded'}
-      message={getErrorMessage(error)}
+      {...describeError(error, 'This couldn’t be loaded')}
       action={onRetry && { label: 'Try again', variant: 'tinted', onPress: onRetry }}
     />
   );

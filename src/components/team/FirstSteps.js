@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { usePermission } from '../../hooks/useMember';
 import { selectRecord, selectRecords, selectRecordsWhere } from '../../store/selectors/records';
 import { saveLocalValue, selectLocalValue } from '../../store/thunks/localValues';
-import { Icon, ListGroup, ListRow, SectionLabel } from '../common';
+import { ListGroup, ListRow, SectionLabel } from '../common';
 
 export const HAS_INVITED_NAME = 'firstSteps/hasInvited';
 const IS_HIDDEN_NAME = 'firstSteps/isHidden';
@@ -23,19 +23,30 @@ function selectProgress(state) {
 
 function listSteps({ carId, hasBaseline, hasEvent, hasLogo, hasInvited }) {
   return [
-    { title: 'Add a car', isDone: Boolean(carId), route: ['CarForm'] },
+    { title: 'Add a car', icon: 'car-sport-outline', isDone: Boolean(carId), route: ['CarForm'] },
     {
       title: 'Save a baseline setup',
+      icon: 'options-outline',
       isDone: hasBaseline,
       route: carId ? ['NewBaseline', { carId }] : ['CarForm'],
     },
-    { title: 'Plan a race weekend', isDone: hasEvent, route: ['EventForm'] },
-    { title: 'Upload the team logo', isDone: hasLogo, route: ['WatermarkSettings'] },
-    { title: 'Invite your crew', isDone: hasInvited, route: ['Invites', { isCreating: true }] },
+    { title: 'Plan a race weekend', icon: 'flag-outline', isDone: hasEvent, route: ['EventForm'] },
+    {
+      title: 'Upload the team logo',
+      icon: 'image-outline',
+      isDone: hasLogo,
+      route: ['WatermarkSettings'],
+    },
+    {
+      title: 'Invite your crew',
+      icon: 'person-add-outline',
+      isDone: hasInvited,
+      route: ['Invites', { isCreating: true }],
+    },
   ];
 }
 
-/** A new owner's checklist. It ticks itself off, and disappears when complete. */
+/** A new owner's checklist. It lists only the steps that are still open. */
 export function FirstSteps() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -43,34 +54,26 @@ export function FirstSteps() {
   const isHidden = useSelector((state) => selectLocalValue(state, IS_HIDDEN_NAME));
   const steps = listSteps(useSelector(selectProgress, shallowEqual));
   const [hideSteps] = useAction(() => dispatch(saveLocalValue(IS_HIDDEN_NAME, true)));
-  const doneCount = steps.filter((step) => step.isDone).length;
+  const openSteps = steps.filter((step) => !step.isDone);
 
-  if (!isOwner || isHidden || doneCount === steps.length) {
+  if (!isOwner || isHidden || openSteps.length === 0) {
     return null;
   }
   return (
     <>
       <SectionLabel
         icon="rocket-outline"
-        label={`First steps · ${doneCount} of ${steps.length}`}
+        label={`First steps · ${steps.length - openSteps.length} of ${steps.length} done`}
         detail="Hide"
         onPressDetail={hideSteps}
       />
       <ListGroup>
-        {steps.map(({ title, isDone, route }) => (
+        {openSteps.map(({ title, icon, route }) => (
           <ListRow
             key={title}
+            icon={icon}
             title={title}
-            titleColor={isDone ? 'textMuted' : 'text'}
-            value={isDone ? 'Done' : undefined}
-            leading={
-              <Icon
-                name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
-                size={24}
-                color={isDone ? 'success' : 'textMuted'}
-              />
-            }
-            onPress={isDone ? undefined : () => navigation.navigate(...route)}
+            onPress={() => navigation.navigate(...route)}
           />
         ))}
       </ListGroup>

@@ -23,3 +23,12 @@ export function getErrorMessage(error) {
   const message = MESSAGES_BY_CODE[error.code] ?? 'Something went wrong. Try again.';
   return typeof message === 'function' ? message(error.details) : message;
 }
+
+/** Returns `{ title, message, icon, tone }`. A missing connection is normal at a track, so it is neutral. */
+export function describeError(error, title) {
+  const appearance =
+    error.code === 'offline'
+      ? { title: 'This needs a connection', icon: 'cloud-offline-outline', tone: 'neutral' }
+      : { title, icon: 'alert-circle-outline', tone: 'danger' };
+  return { ...appearance, message: getErrorMessage(error) };
+}

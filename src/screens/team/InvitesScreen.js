@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
   EmptyState,
@@ -15,15 +15,17 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useTeam } from '../../hooks/useMember';
 import { fetchInvites, revokeInvite } from '../../services/api/team';
+import { selectIsOnline } from '../../store/selectors/sync';
 import { callApi } from '../../store/thunks/sessionThunk';
 
-/** With the param `isCreating`, it opens on the sheet for a new code. */
+/** With the param `isCreating`, it opens on the sheet for a new code, unless offline. */
 export function InvitesScreen({ route }) {
   const dispatch = useDispatch();
   const { askConfirmation } = useDialogs();
   const teamName = useTeam()?.name;
   const { data: invites, error, isLoading, reload } = useApiQuery(fetchInvites);
-  const [isCreating, setIsCreating] = useState(Boolean(route.params?.isCreating));
+  const isOnline = useSelector(selectIsOnline);
+  const [isCreating, setIsCreating] = useState(isOnline && Boolean(route.params?.isCreating));
 
   const [requestRevocation] = useAction(async (code) => {
     const isConfirmed = await askConfirmation({
