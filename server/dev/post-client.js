@@ -1,6 +1,9 @@
 // Publishing through the HTTP API, for the demo seed, the tests and the benchmarks.
 import { randomUUID } from 'node:crypto';
 
+// The demo waits for ten posts at once, and each poll is a pull that competes with their jobs.
+const POLL_INTERVAL_MS = 200;
+
 /** Every choice that each network requires, with the disclosure of a sponsored post. */
 export function createNetworkOptions(networks, { title, isSponsored }) {
   const isPaidPartnership = isSponsored;
@@ -54,7 +57,7 @@ export function reviewPost(sponsor, post, decision, fields) {
 export function waitForPost(client, post, expectedValues) {
   const isExpected = (record) =>
     Object.entries(expectedValues).every(([field, value]) => record[field] === value);
-  return client.waitForRecord('post', post.id, isExpected);
+  return client.waitForRecord('post', post.id, isExpected, { intervalMs: POLL_INTERVAL_MS });
 }
 
 /** Creates and submits a post, and returns it once its renditions exist. */

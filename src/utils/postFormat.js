@@ -46,7 +46,9 @@ export function formatPostTime(time, timezone = getPhoneTimezone()) {
   const zonedTime = moment.tz(time, timezone);
   const isPhoneTime = zonedTime.utcOffset() === moment.tz(time, getPhoneTimezone()).utcOffset();
   const zoneName = isPhoneTime ? '' : formatTimezone(timezone, zonedTime.format('YYYY-MM-DD'));
-  return `${formatDateTime(time, timezone)} ${zoneName}`.trim();
+  // `UTC+08:00` becomes `UTC+8`, which fits a row on a small phone.
+  const shortZoneName = zoneName.replace(/([+-])0/, '$1').replace(/:00$/, '');
+  return `${formatDateTime(time, timezone)} ${shortZoneName}`.trim();
 }
 
 export function describePostTime(post) {
@@ -56,6 +58,11 @@ export function describePostTime(post) {
   }
   if (!post.isPublishNow) {
     return 'No time yet';
+  }
+  if (post.state === 'failed') {
+    // It was sent on the later of its submission and its approval.
+    const sentAt = post.approvedAt > post.submittedAt ? post.approvedAt : post.submittedAt;
+    return formatPostTime(sentAt, post.timezone);
   }
   return post.state === 'awaiting_approval' ? 'On approval' : 'Right away';
 }

@@ -74,7 +74,7 @@ test('sponsor media', async ({ demo, openApp }) => {
   await capturePostScreen(page, 'You approved it', 'sponsor-post');
   await openPath(page, `/approvals/${demo.posts.overdue.id}`);
   await getButton(page, 'Approve').click();
-  await capturePostScreen(page, 'The team will pick a new time', 'approve');
+  await capturePostScreen(page, 'once the team picks a new time', 'approve');
 });
 
 test('delivery report', async ({ demo, openApp }) => {

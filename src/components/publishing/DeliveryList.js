@@ -5,8 +5,9 @@ import { getDeliveryBadge } from '../../config/deliveryStates';
 import { useAction } from '../../hooks/useAction';
 import { useSocialAccounts } from '../../hooks/useSocialAccounts';
 import { SPACING } from '../../theme';
+import { formatDateTime } from '../../utils/format';
 import { formatPostTime } from '../../utils/postFormat';
-import { Badge, Button, Column, Icon, ListGroup, ListRow, Row, Text } from '../common';
+import { Badge, Button, Column, ListGroup, ListRow, Row, Text } from '../common';
 import { NetworkIcon } from '../networks/NetworkIcon';
 
 function describeDelivery(delivery, timezone) {
@@ -69,13 +70,8 @@ function DeliveryRow({ delivery, timezone, actions }) {
       <ListRow
         leading={<NetworkIcon network={network} size={36} />}
         title={NETWORK_LABELS[network]}
-        subtitle={publishedAt && formatPostTime(publishedAt, timezone)}
-        trailing={
-          <Row>
-            <Badge {...badge} />
-            {url ? <Icon name="open-outline" size={18} color="primary" /> : null}
-          </Row>
-        }
+        subtitle={publishedAt && formatDateTime(publishedAt, timezone)}
+        trailing={<Badge {...badge} icon={url ? 'open-outline' : badge.icon} />}
         {...linkProps}
       />
       {explanation ? (

@@ -6,7 +6,7 @@ export function LabeledValue({ label, value }) {
       <Text variant="secondary" color="textMuted">
         {label}
       </Text>
-      <Text variant="bodyStrong" align="right" style={{ flexShrink: 1 }}>
+      <Text variant="bodyStrong" align="right" style={{ flex: 1 }}>
         {value}
       </Text>
     </Row>

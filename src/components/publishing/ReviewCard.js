@@ -24,7 +24,7 @@ function describeApproval(post, nowMs) {
   }
   return post.scheduledAt && !isPostOverdue(post, nowMs)
     ? `It goes out on ${networks}, planned for ${describePostTime(post)}.`
-    : `The team will pick a new time for it on ${networks}.`;
+    : `It goes out on ${networks} once the team picks a new time.`;
 }
 
 /** A post that waits for the signed-in sponsor. Give it the post's ID as its key. */

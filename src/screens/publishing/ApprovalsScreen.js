@@ -39,14 +39,12 @@ function sortByUrgency(posts, nowMs) {
 
 function WaitingPostRow({ post, nowMs }) {
   const navigation = useNavigation();
-  const time = describePostTime(post);
-  const isOverdue = isPostOverdue(post, nowMs);
   return (
     <PostRow
       post={post}
       thumbnail={<RenditionThumbnail post={post} {...ROW_THUMBNAIL_PROPS} />}
-      timeText={isOverdue ? `Was due ${time}` : time}
-      needsAttention={isOverdue}
+      timeText={describePostTime(post)}
+      needsAttention={isPostOverdue(post, nowMs)}
       badge={describeDeadline(post, nowMs)}
       onPress={() => navigation.navigate('SponsorPost', { postId: post.id })}
     />

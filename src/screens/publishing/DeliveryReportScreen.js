@@ -31,7 +31,7 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 const MAX_LISTED_POST_COUNT = 20;
 
 const PERIODS = [
-  { value: 'recent', label: 'Last 30 days', getStart: (today) => today.subtract(29, 'days') },
+  { value: 'recent', label: '30 days', getStart: (today) => today.subtract(29, 'days') },
   { value: 'year', label: 'This year', getStart: (today) => today.startOf('year') },
   { value: 'custom', label: 'Custom' },
 ];
