@@ -1,5 +1,8 @@
+import { simulateLogFile } from '../../server/dev/simulator/index.js';
 import { createSessionWithLaps } from '../../server/test/analysis/api-support.js';
+import { createWeekend } from '../../server/test/support/records.js';
 import { expect, getButton, getVisibleText, setOffline, test } from '../browser/fixtures.mjs';
+import { addLoggerFiles } from '../browser/loggerFiles.mjs';
 
 test('dragging across a chart moves the cursor', async ({ createOwner, openApp }) => {
   const owner = await createOwner();
@@ -33,6 +36,20 @@ test('a corner renamed offline reaches the server', async ({ createOwner, openAp
   await expect
     .poll(async () => (await owner.getRecord('trackLayout', layoutId)).corners[6].name)
     .toBe('Quarry');
+});
+
+test('a track read offline can be edited once it is uploaded', async ({ createOwner, openApp }) => {
+  const owner = await createOwner();
+  const { session } = await createWeekend(owner);
+  const page = await openApp(owner, `/sessions/${session.id}/analysis?tab=corners`);
+  await getButton(page, 'Add logger file').waitFor();
+  await setOffline(page, true);
+  await addLoggerFiles(page, simulateLogFile({ lapCount: 2 }));
+  await getButton(page, 'Edit corners').click();
+
+  await setOffline(page, false);
+
+  await expect(getButton(page, 'Move the start line')).toBeVisible();
 });
 
 test('the start line moves by the chosen distance', async ({ createOwner, openApp }) => {

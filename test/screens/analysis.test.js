@@ -158,6 +158,12 @@ test('tapping a corner on the map shows its figures', async () => {
   expect(screen.getByText('Slow left')).toBeOnTheScreen();
 });
 
+test('a corner’s card repeats its advice', async () => {
+  await openSession({ tab: 'corners' });
+
+  await expectText(/^Brake \d+ m later.*, as on lap \d\.$/);
+});
+
 test('a renamed corner shows its name', async () => {
   await openLayout();
 

@@ -77,6 +77,12 @@ test('a file without GPS says why there is no map', async () => {
   await expectText(/This file has no GPS positions/);
 });
 
+test('a recording from another day asks whether it is the right file', async () => {
+  await openWithFile(createLoggerFile('xrk', { startedAt: '2020-03-01T10:00:00Z' }));
+
+  await expectText(/^Recorded on Sun 1 Mar 2020, outside this event/);
+});
+
 test('a failed parse can be retried', async () => {
   const failure = { status: 'failed', errorCode: 'parse_failed', error: 'Try again.' };
   await openWithFile(createLoggerFile(), failure);

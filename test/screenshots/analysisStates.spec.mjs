@@ -68,11 +68,18 @@ test('the free tier', async ({ createOwner, openApp }) => {
 });
 
 test('the first sync loads and fails', async ({ createOwner, openApp }) => {
-  const page = await openApp(await createOwner(), '/unloaded');
-  const heldRoutes = [];
-  await page.route(SYNC_URL, (route) => heldRoutes.push(route));
+  const { accessToken, refreshToken, member } = await createOwner();
+  const page = await openApp(null);
+  await page.route(SYNC_URL, () => {});
+  await page.evaluate(
+    (credentials) => localStorage.setItem('outlap.credentials', JSON.stringify(credentials)),
+    { accessToken, refreshToken, member },
+  );
   await openPath(page, '/analysis');
+  await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'analysis/tab-loading');
+  await setOffline(page, true);
+  await captureState(page, 'This needs a connection', 'tab-error');
 });
 
 test('a sponsor and a deleted session', async ({ createOwner, openApp }) => {

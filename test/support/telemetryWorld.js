@@ -3,8 +3,11 @@ import { createFakeApi } from '../fakeApi';
 import { addFakeTelemetry } from '../fakeApi/fakeTelemetry';
 
 /** Three laps of 30 s after an out lap. */
-export function createLoggerFile(dialect = 'xrk') {
-  return { fileName: `run.${dialect}`, bytes: writeLoggerFile(dialect, createCircleRecording()) };
+export function createLoggerFile(dialect = 'xrk', recordingOptions) {
+  return {
+    fileName: `run.${dialect}`,
+    bytes: writeLoggerFile(dialect, createCircleRecording(recordingOptions)),
+  };
 }
 
 export const TEXT_FILE = { fileName: 'notes.txt', bytes: Buffer.from('Tire pressures') };

@@ -1,3 +1,4 @@
+import { extractFindings, writeAdvice } from '@outlap/domain/analysis';
 import { formatQuantity } from '@outlap/domain/units';
 import { useMemo } from 'react';
 import { useLapTraces } from '../../hooks/useLapTraces';
@@ -10,17 +11,19 @@ import { Badge, Card, Column, Divider, Row, Text } from '../common';
 import { applyLapColors, createPedalPanel, createSpeedPanel, hasSeries } from './lapPanels';
 
 const SPEED_CLASS_LABELS = { slow: 'Slow', medium: 'Medium', fast: 'Fast' };
-const VALUE_STYLE = { width: '30%' };
+const VALUE_STYLE = { width: '33%' };
+// The charts begin this far before the earlier brake point, as a share of its distance to the apex.
+const BRAKE_MARGIN_RATIO = 1.2;
 
 function PassTable({ corner, hasBrakePoints }) {
   const units = useUnits();
   const { bestPass, typicalPass, isBrakeEstimated, timeLostMs } = corner;
   const passes = timeLostMs > 0 ? [bestPass, typicalPass] : [bestPass];
-  const formatSpeed = (speedKph) => formatQuantity(speedKph, 'speed', units);
+  const formatSpeed = (speedKph) => formatQuantity(speedKph, 'speed', units, 1);
   const rows = [
     ['Min speed', (pass) => formatSpeed(pass.minSpeedKph)],
     hasBrakePoints && [
-      isBrakeEstimated ? 'Brake point (est.)' : 'Brake point',
+      isBrakeEstimated ? 'Brake (est.)' : 'Brake point',
       ({ brakeM }) => (brakeM === null ? 'None' : formatQuantity(brakeM, 'distance', units)),
     ],
     ['Exit speed', (pass) => formatSpeed(pass.exitSpeedKph)],
@@ -61,6 +64,8 @@ function PassCharts({ layout, corner, cursor }) {
   const { zone, bestPassLap: bestLap, typicalPassLap: typicalLap } = corner;
   const [bestTrace, typicalTrace] = useLapTraces([bestLap, typicalLap]).traces;
 
+  const brakeM = Math.max(corner.bestPass.brakeM ?? 0, corner.typicalPass.brakeM ?? 0);
+
   const corners = useMemo(() => [corner], [corner]);
   const panels = useMemo(() => {
     const laps = applyLapColors(
@@ -81,7 +86,7 @@ function PassCharts({ layout, corner, cursor }) {
       panels={panels}
       corners={corners}
       cursor={cursor}
-      startM={Math.min(zone.startM, corner.startM)}
+      startM={Math.min(zone.startM, corner.startM, corner.apexM - brakeM * BRAKE_MARGIN_RATIO)}
       endM={Math.max(zone.endM, corner.endM)}
     />
   );
@@ -90,6 +95,8 @@ function PassCharts({ layout, corner, cursor }) {
 /** One corner of summarizeCorners. `hasBrakePoints` is false for a logger below 5 Hz. */
 export function CornerCard({ layout, corner, tone, cursor, hasBrakePoints }) {
   const { number, name, direction, speedClass, timeLostMs } = corner;
+  const units = useUnits();
+  const [finding] = extractFindings([corner]);
   return (
     <Card>
       <Row align="flex-start">
@@ -103,6 +110,7 @@ export function CornerCard({ layout, corner, tone, cursor, hasBrakePoints }) {
         </Column>
         {timeLostMs > 0 && <Badge label={`${formatDeltaSec(timeLostMs)} a lap`} tone={tone} />}
       </Row>
+      {finding && <Text>{writeAdvice(finding, units)}</Text>}
       <PassTable corner={corner} hasBrakePoints={hasBrakePoints} />
       <Text variant="secondary" color="textMuted">
         {hasBrakePoints

@@ -69,7 +69,7 @@ function CornerBrowser({ sessionId, layout, corners, header, cornerNumber, onSel
       <SectionLabel
         label="Best lap by corner"
         detail="Edit corners"
-        onPressDetail={() => navigation.navigate('TrackLayout', { layoutId: layout.id })}
+        onPressDetail={() => navigation.navigate('TrackLayout', { layoutId: layout.id, sessionId })}
       />
       <CornerTable corners={corners} selectedId={corner.id} onSelect={selectFromTable} />
     </ScrollBody>

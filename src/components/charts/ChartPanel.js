@@ -50,7 +50,7 @@ function Plot({ panel, range, corners, width }) {
           d={formatPathData(valuesBySeries[index].map(toPoint))}
           fill="none"
           stroke={strokeColor}
-          strokeWidth={isReference ? 2.4 : 1.6}
+          strokeWidth={isReference ? 2.8 : 1.4}
           strokeLinejoin="round"
         />
       ))}

@@ -11,7 +11,7 @@ import { pauseUpload, resumeUpload } from '../../store/thunks/uploads';
 import { formatBytes, formatCount, formatDateTime, joinParts } from '../../utils/format';
 import { Badge, Button, Card, Column, Divider, IconButton, Notice, Row, Text } from '../common';
 import { ImportProgress } from './ImportProgress';
-import { describeImportNotice, getStageBadge } from './importStatus';
+import { describeDateMismatch, describeImportNotice, getStageBadge } from './importStatus';
 import { LapSummary } from './LapSummary';
 
 const MIN_SHOWN_BYTES = 1000;
@@ -46,7 +46,7 @@ function chooseTransferAction({ file, upload, stage }, hasSessionLaps) {
     : null;
 }
 
-export function TelemetryFileCard({ fileId, sessionId, timezone }) {
+export function TelemetryFileCard({ fileId, sessionId, event }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { askConfirmation } = useDialogs();
@@ -67,7 +67,8 @@ export function TelemetryFileCard({ fileId, sessionId, timezone }) {
   const badge = getStageBadge(stage);
   const timedLaps = laps.filter(isTimedLap);
   const ownLaps = sessionLaps.filter((lap) => lap.telemetryFileId === fileId && isTimedLap(lap));
-  const notice = describeImportNotice(fileImport, timedLaps.length > 0);
+  const notice =
+    describeImportNotice(fileImport, timedLaps.length > 0) ?? describeDateMismatch(result, event);
   const action = chooseTransferAction(fileImport, sessionLaps.length > 0);
   const isDivisible = laps.length > 1;
   const isSettled = ['ready', 'failed', 'duplicate'].includes(stage);
@@ -83,7 +84,7 @@ export function TelemetryFileCard({ fileId, sessionId, timezone }) {
             {joinParts(
               DIALECT_LABELS[result.dialect],
               formatBytes(Math.max(MIN_SHOWN_BYTES, file.sizeBytes)),
-              result.startedAt && formatDateTime(result.startedAt, timezone),
+              result.startedAt && formatDateTime(result.startedAt, event?.timezone),
             )}
           </Text>
         </Column>

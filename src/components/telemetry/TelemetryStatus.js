@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectOpenImport } from '../../store/selectors/telemetryFiles';
+import { joinParts } from '../../utils/format';
 import { Notice } from '../common';
 import { getStageBadge } from './importStatus';
 
@@ -15,15 +16,12 @@ function describeImport({ file, upload, result, error, stage, localFraction }) {
   }
   const percent =
     stage === 'uploading' && upload && (100 * upload.receivedBytes) / upload.sizeBytes;
-  return {
-    title: percent ? `${label} · ${Math.round(percent)} %` : label,
-    message:
-      result.status === 'ready'
-        ? `Upload of ${file.fileName}. Its laps were read on this phone.`
-        : file.fileName,
-    icon,
-    tone,
-  };
+  const status = percent ? `${label} · ${Math.round(percent)} %` : label;
+  // Above the laps that this phone has read, one line is enough.
+  if (result.status === 'ready') {
+    return { title: joinParts('Logger file', status), icon, tone };
+  }
+  return { title: status, message: file.fileName, icon, tone };
 }
 
 /** Tells of a logger file of the session that is on its way or has failed, and links to it. */

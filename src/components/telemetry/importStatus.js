@@ -1,7 +1,8 @@
 import { MAX_ON_PHONE_FILE_BYTES } from '@outlap/domain/telemetry';
+import moment from 'moment-timezone';
 import { WAITING_FOR_CONNECTION } from '../../config/labels';
 import { getErrorMessage } from '../../config/messages';
-import { formatBytes } from '../../utils/format';
+import { formatBytes, formatDate } from '../../utils/format';
 
 const STAGE_BADGES = {
   queued: { label: 'Queued', icon: 'time-outline', tone: 'warning' },
@@ -56,4 +57,14 @@ export function describeImportNotice({ file, upload, result, error, stage }, has
     return { tone: 'neutral', message: `Files over ${limit} give their laps once uploaded.` };
   }
   return null;
+}
+
+/** Returns the Notice props for a recording from outside the event's days, or null. */
+export function describeDateMismatch({ startedAt }, event) {
+  if (!startedAt || !event) {
+    return null;
+  }
+  const date = moment.tz(startedAt, event.timezone).format('YYYY-MM-DD');
+  const message = `Recorded on ${formatDate(date)}, outside this event. Check that it is the right file.`;
+  return date < event.startDate || date > event.endDate ? { tone: 'warning', message } : null;
 }

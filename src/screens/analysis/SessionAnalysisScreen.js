@@ -48,7 +48,10 @@ function SessionAnalysis({ session, tab, navigation }) {
       createLink('Gearing optimizer', 'speedometer-outline', 'Gearing'),
       layout && createLink('Season comparison', 'git-compare-outline', 'SeasonComparison'),
       layout &&
-        createLink('Corners and start line', 'map-outline', 'TrackLayout', { layoutId: layout.id }),
+        createLink('Corners and start line', 'map-outline', 'TrackLayout', {
+          layoutId: layout.id,
+          sessionId,
+        }),
     ]);
 
   function openCorner(number) {

@@ -20,7 +20,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useRecord } from '../../hooks/useRecords';
 import { useUnits } from '../../hooks/useUnits';
-import { selectLayout } from '../../store/selectors/analysis';
+import { selectLayout, selectSessionLayout } from '../../store/selectors/analysis';
 import { selectLayoutTrackName } from '../../store/selectors/analysisEntries';
 import { updateRecord } from '../../store/thunks/edits';
 import { useTheme } from '../../theme';
@@ -147,7 +147,11 @@ function LayoutEditor({ layout }) {
 }
 
 export function TrackLayoutScreen({ route }) {
-  const layout = useSelector((state) => selectLayout(state, route.params.layoutId));
+  const { layoutId, sessionId } = route.params;
+  // An upload replaces a layout that this phone derived with the server's, which has another ID.
+  const layout = useSelector(
+    (state) => selectLayout(state, layoutId) ?? selectSessionLayout(state, sessionId),
+  );
   return layout ? (
     <LayoutEditor layout={layout} />
   ) : (

@@ -68,12 +68,7 @@ export function TelemetryUploadScreen({ navigation, route }) {
           />
         )}
         {files.map(({ id }) => (
-          <TelemetryFileCard
-            key={id}
-            fileId={id}
-            sessionId={sessionId}
-            timezone={event?.timezone}
-          />
+          <TelemetryFileCard key={id} fileId={id} sessionId={sessionId} event={event} />
         ))}
         {!hasLaps && (
           <>
