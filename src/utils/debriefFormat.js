@@ -39,9 +39,10 @@ export function formatBalance(balance) {
 /** Returns `{ label, text, tone }` for an entry of listBalanceChanges. Nearer to neutral is green. */
 export function formatBalanceChange({ corner, phase, previousBalance, balance }) {
   const magnitudeDelta = Math.abs(balance) - Math.abs(previousBalance);
+  const isSameTendency = getTendency(balance) === getTendency(previousBalance);
   return {
     label: `Turn ${corner.number} ${PHASE_LABELS[phase].toLowerCase()}`,
-    text: `${formatBalance(previousBalance)} → ${formatBalance(balance)}`,
+    text: `${formatBalance(previousBalance)} → ${isSameTendency ? Math.abs(balance) : formatBalance(balance)}`,
     tone: TONES_BY_DELTA_SIGN[Math.sign(magnitudeDelta)],
   };
 }
@@ -133,7 +134,7 @@ export function formatRevertText(changes, setupFormat, maxLength) {
   const texts = changes.map(({ path, oldValue, newValue }) =>
     formatSetupChange({ path, oldValue: newValue, newValue: oldValue }, setupFormat),
   );
-  const text = `Revert ${texts.join(', ')}`;
+  const text = `Revert the setup (${texts.join(', ')})`;
   return text.length <= maxLength ? text : `Revert ${formatCount(changes.length, 'setup change')}`;
 }
 

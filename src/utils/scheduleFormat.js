@@ -15,10 +15,15 @@ export function formatDateRange({ startDate, endDate }, nowMs) {
 /** `2027-05-15` gives `Sat 15`. */
 export const formatShortDay = (date) => moment(date).format('ddd D');
 
-/** Returns the zone's abbreviation at noon of `date`, such as `CEST`, or else `UTC+04:00`. */
+/** Returns the zone's abbreviation at noon of `date`, such as `CEST`, or else `UTC+4`. */
 export function formatTimezone(timezone, date) {
   const noon = moment.tz(`${date}T12:00`, timezone);
-  return /^[A-Z]/.test(noon.zoneAbbr()) ? noon.zoneAbbr() : noon.format('[UTC]Z');
+  return /^[A-Z]/.test(noon.zoneAbbr())
+    ? noon.zoneAbbr()
+    : noon
+        .format('[UTC]Z')
+        .replace(/([+-])0/, '$1')
+        .replace(':00', '');
 }
 
 export const getPhoneTimezone = () => moment.tz.guess() ?? 'UTC';

@@ -12,7 +12,15 @@ import { selectSortedSessions } from '../../store/selectors/timetable';
 import { createRecord, deleteRecord, updateRecord } from '../../store/thunks/edits';
 import { formatDateTime, joinParts } from '../../utils/format';
 import { pickDirtyValues, toOptions } from '../../utils/formValues';
-import { Avatar, FormField, FormSheet, Notice, SegmentedControl, SelectField } from '../common';
+import {
+  Avatar,
+  FormField,
+  FormSheet,
+  IconCircle,
+  Notice,
+  SegmentedControl,
+  SelectField,
+} from '../common';
 
 const MAX_DUE_OPTION_COUNT = 8;
 const { createSchema, defaults } = getEntity('actionItem');
@@ -56,7 +64,10 @@ function useOwnerOptions(kind, currentOwnerId) {
     label: getMemberName(member),
     leading: <Avatar name={getMemberName(member)} />,
   }));
-  return [...options, { value: null, label: 'Anyone' }];
+  return [
+    ...options,
+    { value: null, label: 'Anyone', leading: <IconCircle name="people-outline" tone="neutral" /> },
+  ];
 }
 
 function GoalLimitNotice({ session, itemId }) {

@@ -42,7 +42,7 @@ const useStyles = createUseStyles((colors) => ({
   target: { flex: 1, paddingHorizontal: CELL_GAP / 2 },
   cell: {
     flexGrow: 1,
-    minHeight: MIN_TOUCH_SIZE + 2,
+    minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: 2,
     borderRadius: RADII.input,

@@ -30,7 +30,9 @@ const SCALE_WIDTH = BALANCE_OPTIONS.length * MIN_TOUCH_SIZE;
 const MIN_INSET_WINDOW_WIDTH = SCALE_WIDTH + 4 * SPACING.lg;
 
 const EDGE_TO_EDGE_STYLE = {
+  gap: SPACING.xs,
   marginHorizontal: -SPACING.lg,
+  paddingTop: SPACING.sm,
   paddingHorizontal: SPACING.sm,
   borderLeftWidth: 0,
   borderRightWidth: 0,
@@ -41,7 +43,7 @@ function CornerHeading({ corner: { number, name, stats, notes } }) {
   const units = useUnits();
   const hasBrakePoint = stats && stats.brakeM !== null;
   return (
-    <Column gap="xs">
+    <Column>
       <Row>
         <Text role="heading" variant="heading">
           Turn {number}
@@ -72,7 +74,7 @@ function CornerHeading({ corner: { number, name, stats, notes } }) {
 function BalanceRow({ phase, balance, onChange }) {
   const isRated = balance !== null;
   return (
-    <Column gap="xs">
+    <Column style={{ gap: 2 }}>
       <Row justify="space-between">
         <Text variant="bodyStrong">{PHASE_LABELS[phase]}</Text>
         <Text

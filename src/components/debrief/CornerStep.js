@@ -11,8 +11,8 @@ import { CornerCard } from './CornerCard';
 import { CornerNotes } from './CornerNotes';
 
 const MAP_HEIGHT = 140;
-// On a shorter screen, the map goes below the scales so that they stay in view.
-const MIN_HEIGHT_FOR_TOP_MAP = 740;
+// On a shorter screen, the corner picker goes below the scales so that they stay in view.
+const MIN_HEIGHT_FOR_TOP_PICKER = 740;
 
 function CornerCountCard({ sessionId }) {
   const saveEdit = useInstantSave();
@@ -42,35 +42,34 @@ function CornerCountCard({ sessionId }) {
 export function CornerStep({ sessionId, corners, corner, onSelectCorner }) {
   const layout = useSelector((state) => selectDebriefLayout(state, sessionId));
   const hasMap = layout?.corners.length > 0;
-  const isMapOnTop = useWindowDimensions().height >= MIN_HEIGHT_FOR_TOP_MAP;
+  const isPickerOnTop = useWindowDimensions().height >= MIN_HEIGHT_FOR_TOP_PICKER;
   const selectMapCorner = useCallback(({ number }) => onSelectCorner(number), [onSelectCorner]);
 
-  const map = hasMap && (
-    <Card isFlush>
-      <TrackMap
-        layout={layout}
-        height={MAP_HEIGHT}
-        selectedCornerId={corner.id}
-        onSelectCorner={selectMapCorner}
-      />
-    </Card>
-  );
   const cornerOptions = corners.map(({ number, isRated }) => ({
     value: number,
     label: `T${number}`,
     icon: isRated ? 'checkmark' : undefined,
   }));
+  const cornerPicker = (
+    <Card isFlush>
+      {hasMap ? (
+        <TrackMap
+          layout={layout}
+          height={MAP_HEIGHT}
+          selectedCornerId={corner.id}
+          onSelectCorner={selectMapCorner}
+        />
+      ) : (
+        <ChipTabs options={cornerOptions} value={corner.number} onChange={onSelectCorner} />
+      )}
+    </Card>
+  );
 
   return (
     <>
-      {isMapOnTop && map}
-      {!hasMap && (
-        <Card isFlush>
-          <ChipTabs options={cornerOptions} value={corner.number} onChange={onSelectCorner} />
-        </Card>
-      )}
+      {isPickerOnTop && cornerPicker}
       <CornerCard sessionId={sessionId} corner={corner} />
-      {!isMapOnTop && map}
+      {!isPickerOnTop && cornerPicker}
       {corner.notes.length > 0 && (
         <CornerNotes sessionId={sessionId} corner={corner.number} hasAddButton={false} />
       )}

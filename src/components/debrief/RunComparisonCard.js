@@ -22,7 +22,6 @@ import { Badge, Card, Column, Divider, Icon, Notice, Row, SectionLabel, Text } f
 import { SetupDiffRow } from '../setup/SetupDiffList';
 
 const LISTED_CORNER_COUNT = 3;
-const LISTED_BALANCE_CHANGE_COUNT = 5;
 
 function LapDelta({ comparison }) {
   const { lapDeltaMs, bestLap, previousBestLap } = comparison;
@@ -144,7 +143,7 @@ export function RunComparisonCard({ sessionId }) {
         </ComparisonSection>
         {balanceChanges.length > 0 && (
           <ComparisonSection label="Biggest balance changes">
-            {balanceChanges.slice(0, LISTED_BALANCE_CHANGE_COUNT).map((change) => (
+            {balanceChanges.map((change) => (
               <BalanceChangeRow key={`${change.corner.number}/${change.phase}`} change={change} />
             ))}
           </ComparisonSection>

@@ -98,7 +98,7 @@ export function DayTimetable({ event, slots, date, nowMs, onAddSession, onDelay 
     const index =
       daySlots.filter((slot) => getSessionStatus(slot, nowMs) !== 'upcoming').length - 1;
     if (index > 0 && date === getTrackDate(nowMs, event.timezone)) {
-      listRef.current?.scrollToIndex({ index, viewOffset: -SPACING.md, animated: false });
+      listRef.current?.scrollToIndex({ index, viewOffset: -SPACING.xxl, animated: false });
     }
   }
 

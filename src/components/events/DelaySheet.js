@@ -6,11 +6,11 @@ import { useAction } from '../../hooks/useAction';
 import { useAdapters } from '../../hooks/useAdapters';
 import { delaySessions } from '../../store/thunks/schedule';
 import { formatCount, formatSigned, formatTime } from '../../utils/format';
-import { Button, ChipGroup, Column, Row, Sheet, Stepper, Text } from '../common';
+import { Button, Column, Row, SegmentedControl, Sheet, Stepper, Text } from '../common';
 
 const DEFAULT_DELAY_MIN = 15;
 const MAX_DELAY_MIN = 600;
-const PRESET_OPTIONS = [5, 10, 15, 30, 45, 60].map((value) => ({ value, label: `+${value}` }));
+const PRESET_OPTIONS = [5, 10, 15, 30, 60].map((value) => ({ value, label: `+${value}` }));
 
 /** Moves `firstSlot` and the later `slots` of its day. */
 export function DelaySheet({ event, slots, firstSlot, onClose }) {
@@ -50,7 +50,12 @@ export function DelaySheet({ event, slots, firstSlot, onClose }) {
         formatValue={(value) => `${formatSigned(value)} min`}
         onChange={setDelayMin}
       />
-      <ChipGroup label="Minutes" options={PRESET_OPTIONS} value={delayMin} onChange={setDelayMin} />
+      <SegmentedControl
+        label="Minutes"
+        options={PRESET_OPTIONS}
+        value={delayMin}
+        onChange={setDelayMin}
+      />
       <Column gap="md">
         {moves.map(({ id, gridTime }) => {
           const slot = slots.find((other) => other.id === id);

@@ -15,9 +15,9 @@ import { SessionTasks } from './SessionTasks';
 const ROW_STYLE = {
   minHeight: MIN_TOUCH_SIZE,
   flexDirection: 'row',
-  alignItems: 'center',
+  alignItems: 'flex-start',
   gap: SPACING.sm,
-  paddingTop: SPACING.sm,
+  paddingTop: SPACING.md,
 };
 
 function describeRun(state, sessionId) {

@@ -4,9 +4,9 @@ import { Button, ChipTabs, MissingRecordScreen, Screen, ScrollBody } from '../..
 import { ActionItemSheet } from '../../components/debrief/ActionItemSheet';
 import { ConditionsStep } from '../../components/debrief/ConditionsStep';
 import { CornerStep } from '../../components/debrief/CornerStep';
-import { DebriefSummary } from '../../components/debrief/DebriefSummary';
 import { HandlingStep } from '../../components/debrief/HandlingStep';
 import { NoteSheet } from '../../components/debrief/NoteSheet';
+import { SummaryStep } from '../../components/debrief/SummaryStep';
 import { useShareDebrief } from '../../components/debrief/useShareDebrief';
 import { VerdictStep } from '../../components/debrief/VerdictStep';
 import { getSessionName } from '../../config/labels';
@@ -24,7 +24,7 @@ const STEPS = [
   { value: 'handling', label: 'Car', component: HandlingStep },
   { value: 'corners', label: 'Corners', component: CornerStep },
   { value: 'verdict', label: 'Verdict', component: VerdictStep },
-  { value: 'summary', label: 'Summary', component: DebriefSummary },
+  { value: 'summary', label: 'Summary', component: SummaryStep },
 ];
 
 function Debrief({ session, params, navigation }) {

@@ -1,6 +1,6 @@
 import { getSessionStatus } from '@outlap/domain/schedule';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import {
   Button,
   ChipTabs,
@@ -11,7 +11,6 @@ import {
   ListBody,
   Row,
   Screen,
-  ScrollBody,
   SearchField,
   SectionLabel,
 } from '../../components/common';
@@ -26,15 +25,14 @@ import { usePermission, useSignedInMember } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { useOpenCreateForm } from '../../hooks/useOpenCreateForm';
 import { useRecord, useRecords, useRecordsWhere } from '../../hooks/useRecords';
+import { selectMemberItems } from '../../store/selectors/actionItems';
 import { selectNextSlot, selectRecentSlot } from '../../store/selectors/timetable';
 import { SPACING } from '../../theme';
 import { listEventRows, listSearchRows, listSessionRows } from './eventListRows';
 
-const TABS = [
+const EVENT_TABS = [
   { value: 'upcoming', label: 'Upcoming' },
   { value: 'past', label: 'Past' },
-  { value: 'mySessions', label: 'My sessions' },
-  { value: 'myActionItems', label: 'My jobs' },
 ];
 
 const EMPTY_STATES = {
@@ -52,6 +50,11 @@ const EMPTY_STATES = {
     icon: 'person-outline',
     title: 'No sessions for you',
     message: 'The sessions that you are assigned to drive appear here.',
+  },
+  myActionItems: {
+    icon: 'construct-outline',
+    title: 'No jobs for you',
+    message: 'Jobs from debriefs and the timetable appear here when you are their owner.',
   },
   search: {
     icon: 'search-outline',
@@ -108,6 +111,17 @@ function renderRow(row, nowMs) {
   );
 }
 
+function RowList({ rows, nowMs, ...listProps }) {
+  return (
+    <ListBody
+      data={rows}
+      getItemType={(row) => row.type}
+      renderItem={({ item }) => renderRow(item, nowMs)}
+      {...listProps}
+    />
+  );
+}
+
 /** A session on track comes before the countdown to the next one, and a finished one after it. */
 function SessionCards({ nowMs, onAddNote }) {
   const nextSlot = useSelector((state) => selectNextSlot(state, nowMs));
@@ -120,6 +134,20 @@ function SessionCards({ nowMs, onAddNote }) {
   return isRunning ? [recentCard, nextCard] : [nextCard, recentCard];
 }
 
+/** The member's action items, above the sessions that they drive. */
+function MyWorkList({ memberId, sessions, isDriver, nowMs }) {
+  const entries = useSelector((state) => selectMemberItems(state, memberId, nowMs), shallowEqual);
+  const emptyState = isDriver ? EMPTY_STATES.mySessions : EMPTY_STATES.myActionItems;
+  return (
+    <RowList
+      rows={listSessionRows(sessions, nowMs)}
+      nowMs={nowMs}
+      header={entries.length > 0 && <MyActionItems entries={entries} />}
+      emptyState={entries.length === 0 && <EmptyState {...emptyState} />}
+    />
+  );
+}
+
 export function EventsScreen() {
   const nowMs = useNow();
   const canCreate = usePermission('schedule:write');
@@ -127,25 +155,52 @@ export function EventsScreen() {
   const events = useRecords('event');
   const member = useRecord('member', useSignedInMember()?.id);
   const mySessions = useRecordsWhere('session', 'driverMemberId', member?.id);
-  const [noteSessionId, setNoteSessionId] = useState();
   const [tab, setTab] = useState('upcoming');
   const [query, setQuery] = useState(null);
+  const [noteSessionId, setNoteSessionId] = useState();
 
-  const isDriver = member?.jobTitle === 'driver' || mySessions.length > 0;
-  const tabs = TABS.filter(({ value }) => isDriver || value !== 'mySessions');
   const hasEvents = events.length > 0;
   const view = query === null ? tab : 'search';
-  const firstRunState = canCreate ? EMPTY_STATES.firstForAdmin : EMPTY_STATES.firstForMember;
+  const isDriver = member?.jobTitle === 'driver' || mySessions.length > 0;
+  const tabs = [...EVENT_TABS, { value: 'mine', label: isDriver ? 'My sessions' : 'My jobs' }];
   const createAction = canCreate && { label: 'Create event', onPress: () => openEventForm() };
-  const hasCreateButton = canCreate && hasEvents && view !== 'myActionItems';
 
-  function listRows() {
-    if (view === 'search') {
-      return listSearchRows(events, query, nowMs);
+  function renderBody() {
+    if (!hasEvents) {
+      const firstRunState = canCreate ? EMPTY_STATES.firstForAdmin : EMPTY_STATES.firstForMember;
+      const emptyState = (
+        <Column gap="md">
+          <EmptyState {...firstRunState} action={createAction} />
+          <FirstSteps />
+        </Column>
+      );
+      return <RowList rows={[]} emptyState={emptyState} />;
     }
-    return view === 'mySessions'
-      ? listSessionRows(mySessions, nowMs)
-      : listEventRows(events, view, nowMs);
+    if (view === 'mine') {
+      return (
+        <MyWorkList memberId={member?.id} sessions={mySessions} isDriver={isDriver} nowMs={nowMs} />
+      );
+    }
+    return (
+      <RowList
+        key={view}
+        rows={
+          view === 'search'
+            ? listSearchRows(events, query, nowMs)
+            : listEventRows(events, view, nowMs)
+        }
+        nowMs={nowMs}
+        header={
+          view === 'upcoming' && (
+            <>
+              <SessionCards nowMs={nowMs} onAddNote={setNoteSessionId} />
+              <FirstSteps />
+            </>
+          )
+        }
+        emptyState={<EmptyState {...EMPTY_STATES[view]} />}
+      />
+    );
   }
 
   return (
@@ -162,39 +217,11 @@ export function EventsScreen() {
           />
         )
       }
-      floatingButton={hasCreateButton && <FloatingButton {...createAction} />}
+      floatingButton={
+        hasEvents && view !== 'mine' && createAction && <FloatingButton {...createAction} />
+      }
     >
-      {view === 'myActionItems' && hasEvents ? (
-        <ScrollBody isRefreshable>
-          <MyActionItems nowMs={nowMs} />
-        </ScrollBody>
-      ) : (
-        <ListBody
-          key={view}
-          data={listRows()}
-          getItemType={(row) => row.type}
-          renderItem={({ item }) => renderRow(item, nowMs)}
-          header={
-            view === 'upcoming' &&
-            hasEvents && (
-              <>
-                <SessionCards nowMs={nowMs} onAddNote={setNoteSessionId} />
-                <FirstSteps />
-              </>
-            )
-          }
-          emptyState={
-            hasEvents ? (
-              <EmptyState {...EMPTY_STATES[view]} />
-            ) : (
-              <Column gap="md">
-                <EmptyState {...firstRunState} action={createAction} />
-                <FirstSteps />
-              </Column>
-            )
-          }
-        />
-      )}
+      {renderBody()}
       {noteSessionId && <NoteSheet sessionId={noteSessionId} onClose={() => setNoteSessionId()} />}
     </Screen>
   );

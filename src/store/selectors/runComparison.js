@@ -12,6 +12,8 @@ import {
   selectSheet,
 } from './setups';
 
+const LISTED_BALANCE_CHANGE_COUNT = 5;
+
 const selectSession = (state, sessionId) => selectRecord(state, 'session', sessionId);
 
 const selectRun = createSelector(
@@ -83,10 +85,11 @@ function selectComparableCorners(state, sessionId) {
     : undefined;
 }
 
-/** Returns listBalanceChanges against the car's previous run, if that was on the same track. */
+/** Returns the largest balance changes since the car's previous run, if that was on the same track. */
 export const selectBalanceChanges = createSelector(
   [selectComparableCorners, selectDebriefCorners],
-  (previousCorners, corners) => listBalanceChanges(previousCorners ?? [], corners),
+  (previousCorners, corners) =>
+    listBalanceChanges(previousCorners ?? [], corners).slice(0, LISTED_BALANCE_CHANGE_COUNT),
 );
 
 /** Names the previous run, with its event when that is another one. */

@@ -50,7 +50,7 @@ const renderTable = (title, rows, headers) =>
       }${rows}
     </table>`;
 
-const renderPair = (label, text, tone = '') =>
+const renderPair = ({ label, text, tone }) =>
   html`<tr>
     <td class="muted">${label}</td>
     <td class="right ${tone}">${text}</td>
@@ -86,55 +86,43 @@ function renderLapDelta(comparison) {
   </div>`;
 }
 
-function renderComparison({
-  comparison,
-  balanceChanges,
-  previousRunName,
-  debrief,
-  units,
-  setupFormat,
-}) {
-  const caveat = formatComparisonCaveat(comparison);
+function renderComparison({ comparison, balanceChanges, previousRunName, debrief, setupFormat }) {
   const changeRows = comparison.changes.map(
     (change) =>
       html`<tr>
         <td>${formatSetupChange(change, setupFormat)}</td>
       </tr>`,
   );
-  const balanceRows = balanceChanges
-    .map(formatBalanceChange)
-    .map(({ label, text, tone }) => renderPair(label, text, tone));
-  const conditionRows = comparison.conditions.map((condition) =>
-    renderPair(
-      RUN_CONDITION_FIELDS[condition.name].label,
-      formatConditionChange(condition, units),
-      condition.isSignificant && 'warning',
-    ),
-  );
-  return html`<div class="columns">
-    <div>
-      <h2>Did the change work?</h2>
-      <p class="muted">Against ${previousRunName}</p>
-      ${renderLapDelta(comparison)}
-      <p>Driver’s verdict: <b>${formatVerdict(debrief) || 'None yet'}</b></p>
-      ${renderTable('Setup changes', changeRows) || html`<p>No setup changes are recorded.</p>`}
-      ${renderTable('Balance changes', balanceRows)}
-    </div>
-    <div>
-      ${renderTable('Tires, fuel and temperature', conditionRows)}
-      ${caveat && html`<p class="tint warning">${caveat}</p>`}
-    </div>
-  </div>`;
+  const balanceRows = balanceChanges.map(formatBalanceChange).map(renderPair);
+  return html`<h2>Did the change work?</h2>
+    <p class="muted">Against ${previousRunName}</p>
+    ${renderLapDelta(comparison)}
+    <p>Driver’s verdict: <b>${formatVerdict(debrief) || 'None yet'}</b></p>
+    ${renderTable('Setup changes', changeRows) || html`<p>No setup changes are recorded.</p>`}
+    ${renderTable('Biggest balance changes', balanceRows)}`;
 }
 
-function renderFirstRun({ conditions, debrief, units }) {
+function renderFirstRunVerdict({ debrief }) {
   const verdict = formatVerdict(debrief);
-  const rows = listRunConditions(conditions, units).map(({ label, text }) =>
-    renderPair(label, text),
+  return (
+    Boolean(verdict) &&
+    html`<h2>Verdict on the setup</h2>
+      <p><b>${verdict}</b></p>`
   );
+}
+
+function renderConditions({ comparison, conditions, units }) {
+  const caveat = comparison && formatComparisonCaveat(comparison);
+  const pairs = comparison
+    ? comparison.conditions.map((condition) => ({
+        label: RUN_CONDITION_FIELDS[condition.name].label,
+        text: formatConditionChange(condition, units),
+        tone: condition.isSignificant && 'warning',
+      }))
+    : listRunConditions(conditions, units);
   return [
-    verdict && html`<p>Driver’s verdict on the setup: <b>${verdict}</b></p>`,
-    renderTable('Tires, fuel and temperature', rows),
+    renderTable('Tires, fuel and temperature', pairs.map(renderPair)),
+    caveat && html`<p class="tint warning">${caveat}</p>`,
   ];
 }
 
@@ -230,7 +218,7 @@ function renderNotes({ notes }) {
 
 /** `report` is selectDebriefReport with `units`, `setupFormat` and `logoUri`. */
 export function renderDebriefDocument(report) {
-  const answerRows = listAnswers(report.debrief).map(({ label, text }) => renderPair(label, text));
+  const answerRows = listAnswers(report.debrief).map(renderPair);
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -240,14 +228,17 @@ export function renderDebriefDocument(report) {
       </head>
       <body>
         ${renderHeader(report)}
-        ${report.comparison ? renderComparison(report) : renderFirstRun(report)}
         <div class="columns">
-          <div>${renderTable('From the driver', answerRows)}</div>
           <div>
-            ${renderBalanceSummary(report)} ${report.layout && renderTrackMap(report.layout)}
+            ${report.comparison ? renderComparison(report) : renderFirstRunVerdict(report)}
+            ${renderTable('From the driver', answerRows)}
+          </div>
+          <div>
+            ${renderConditions(report)} ${renderBalanceSummary(report)}
+            ${report.layout && renderTrackMap(report.layout)}
           </div>
         </div>
-        ${renderCorners(report)} ${renderActionItems(report)} ${renderNotes(report)}
+        ${renderActionItems(report)} ${renderNotes(report)} ${renderCorners(report)}
       </body>
     </html>`;
 }
