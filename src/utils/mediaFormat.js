@@ -13,6 +13,9 @@ export function describeProcessingProgress(progress) {
     return 'Reading the file';
   }
   const { fraction, completedPartCount, partCount, remainingSec } = progress;
+  if (fraction >= 1) {
+    return 'Finishing';
+  }
   const partNumber = Math.min(completedPartCount + 1, partCount);
   const timeLeft =
     remainingSec < 60 ? `${Math.ceil(remainingSec)} s` : formatTimeSpan(remainingSec * 1000);

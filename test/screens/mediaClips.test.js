@@ -250,3 +250,14 @@ test('a confirmed delete removes the marker', async () => {
 
   await expectMarkers(world, []);
 });
+
+test('exporting a marker that runs past the end of the video says what is left out', async () => {
+  const world = createSessionWorld();
+  const { sessionId } = world;
+  world.seed('clipMarker', { sessionId, inMs: 390_000, outMs: 430_000, label: 'In lap' });
+  await openVideoTab(world);
+
+  await pressButton('Export In lap');
+
+  await expectText('0:30 of this clip is outside the video, and is left out.');
+});

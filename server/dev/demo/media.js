@@ -1,5 +1,5 @@
 import { createAlignment } from '@outlap/domain/media';
-import { createReadyAsset, uploadLogo, waitForAsset } from '../media-client.js';
+import { createReadyAsset, uploadLogo } from '../media-client.js';
 import { loadArtwork } from './artwork/cache.js';
 import * as artwork from './artwork/index.js';
 
@@ -59,21 +59,23 @@ function listAssets({ cars, events: { past, live } }) {
   };
 }
 
-/** Returns the ready assets: `{ onboard, briefing, pitStop, paddock, gridWalk, podium, radio }`. */
+/**
+ * Returns the ready assets: `{ onboard, briefing, pitStop, paddock, gridWalk, podium, radio }`. Their
+ * proxies may still be rendering.
+ */
 export async function seedMedia(demo) {
   const { owner, media, driver } = demo.users;
   await uploadLogo(owner, await artwork.createTeamLogo());
   const entries = await Promise.all(
-    Object.entries(listAssets(demo)).map(async ([key, { createFile, ...fields }]) => {
-      const { id } = await createReadyAsset(media, await loadArtwork(createFile), fields);
-      return [key, await waitForAsset(media, id, (asset) => asset.hasProxy)];
-    }),
+    Object.entries(listAssets(demo)).map(async ([key, { createFile, ...fields }]) => [
+      key,
+      await createReadyAsset(media, await loadArtwork(createFile), fields),
+    ]),
   );
   const assets = Object.fromEntries(entries);
 
-  const { id: mediaAssetId, sessionId } = assets.onboard;
   for (const marker of ONBOARD_MARKERS) {
-    await driver.createRecord('clipMarker', { ...marker, sessionId, mediaAssetId });
+    await driver.createRecord('clipMarker', { ...marker, mediaAssetId: assets.onboard.id });
   }
   return assets;
 }

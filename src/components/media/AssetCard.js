@@ -14,7 +14,7 @@ export const AssetCard = memo(function AssetCard({ asset }) {
       onPress={() => navigation.navigate('MediaAsset', { assetId: asset.id })}
       style={styles.card}
     >
-      <AssetThumbnail asset={asset} aspectRatio={1.55} />
+      <AssetThumbnail asset={asset} />
       <Column style={styles.caption}>
         <Text variant="bodyStrong" numberOfLines={1}>
           {asset.name}

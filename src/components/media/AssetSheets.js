@@ -87,7 +87,7 @@ export function ProcessingSheet({ asset, onClose }) {
         onChange={setOptions}
         onLeave={onClose}
       />
-      <WaitingNotice />
+      {asset.isUploaded && <WaitingNotice />}
     </Sheet>
   );
 }

@@ -21,6 +21,7 @@ import { WatermarkRow } from './ProcessingOptions';
 import { WaitingNotice } from './WaitingNotice';
 
 const PREVIEW_SIZE = 72;
+const MIN_REPORTED_MISSING_MS = 1000;
 const DEFAULT_FRAME = { width: 1920, height: 1080 };
 
 function FramingOption({ asset, framing, isSelected, onSelect }) {
@@ -83,6 +84,7 @@ export function ClipExportSheet({ asset, marker, onClose }) {
     return null;
   }
   const errorCode = findExportErrorCode(asset, range);
+  const missingMs = marker.outMs - marker.inMs - (range.outMs - range.inMs);
   const buttonProps = { isFlexible: true, disabled: isExporting || Boolean(errorCode) };
 
   return (
@@ -109,6 +111,12 @@ export function ClipExportSheet({ asset, marker, onClose }) {
       <Text color="textMuted">
         {joinParts(getMarkerName(marker), formatDuration((range.outMs - range.inMs) / 1000))}
       </Text>
+      {missingMs >= MIN_REPORTED_MISSING_MS && (
+        <Notice
+          tone="warning"
+          message={`${formatDuration(missingMs / 1000)} of this clip is outside the video, and is left out.`}
+        />
+      )}
       <Row role="radiogroup" aria-label="Framing" align="stretch">
         {CLIP_FRAMINGS.map((option) => (
           <FramingOption

@@ -32,6 +32,7 @@ function PlaybackFailure({ isOnline, onRetry }) {
   const styles = useStyles();
   return (
     <Column gap="sm" role="alert" style={[styles.overlay, styles.failure]}>
+      {!isOnline && <Icon name="cloud-offline-outline" size={24} color="onAction" />}
       <Text variant="secondaryStrong" color="onAction" align="center">
         {isOnline ? 'This couldn’t be played.' : 'Playback needs a connection.'}
       </Text>

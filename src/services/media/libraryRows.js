@@ -1,7 +1,10 @@
 const COLUMN_COUNT = 2;
 
+// Assets that sync together share one `createdAt`.
 const compareNewestFirst = (a, b) =>
-  b.createdAt.localeCompare(a.createdAt) || a.id.localeCompare(b.id);
+  b.createdAt.localeCompare(a.createdAt) ||
+  a.name.localeCompare(b.name) ||
+  a.id.localeCompare(b.id);
 
 /**
  * Returns the library as list rows: for each event `{ id, type: 'heading', event }`, followed by

@@ -42,8 +42,8 @@ async function animateScene({ drawScene, size = LANDSCAPE, loopSec, durationSec,
   return generateFile(
     'video.mp4',
     [
-      ...['-stream_loop', durationSec / loopSec - 1, '-i', 'loop.mp4', ...SOUND_INPUT],
-      ...['-c:v', 'copy', ...SOUND_ENCODER],
+      ...['-stream_loop', -1, '-i', 'loop.mp4', ...SOUND_INPUT],
+      ...['-t', durationSec, '-c:v', 'copy', ...SOUND_ENCODER],
     ],
     { 'loop.mp4': loop, 'sound.pcm': sound ?? createEngineSound(durationSec) },
   );
@@ -60,22 +60,23 @@ export function createOnboardVideo() {
   return animateScene({ drawScene: drawOnboard, loopSec: 4, durationSec: 88 });
 }
 
+/** Each network gets its own encode of this video, so it is short. */
 export function createPitStopVideo() {
-  return animateScene({ drawScene: drawPitStop, loopSec: 3, durationSec: 6 });
+  return animateScene({ drawScene: drawPitStop, loopSec: 3, durationSec: 4 });
 }
 
 export function createGridWalkVideo() {
-  return animateScene({ drawScene: drawGridWalk, size: [540, 960], loopSec: 2, durationSec: 6 });
+  return animateScene({ drawScene: drawGridWalk, size: [540, 960], loopSec: 2, durationSec: 4 });
 }
 
 export function createBriefingVideo() {
   const silences = [
-    [6, 10],
-    [18, 21],
-    [28, 33],
+    [3, 6],
+    [9, 12],
+    [16, 21],
   ];
-  const sound = createVoiceSound(40, silences);
-  return animateScene({ drawScene: drawBriefing, loopSec: 1, durationSec: 40, sound });
+  const sound = createVoiceSound(24, silences);
+  return animateScene({ drawScene: drawBriefing, loopSec: 1, durationSec: 24, sound });
 }
 
 export function createRadioRecording() {

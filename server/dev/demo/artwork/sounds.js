@@ -18,11 +18,13 @@ function synthesizeSound(durationSec, describeTone) {
   return Buffer.from(samples.buffer);
 }
 
+/** Repeats the sound of one gear, which holds a whole number of cycles and so has no click. */
 export function createEngineSound(durationSec) {
-  return synthesizeSound(durationSec, (timeSec) => {
-    const revRatio = (timeSec / GEAR_DURATION_SEC) % 1;
+  const gearSound = synthesizeSound(GEAR_DURATION_SEC, (timeSec) => {
+    const revRatio = timeSec / GEAR_DURATION_SEC;
     return { frequencyHz: 110 + 70 * revRatio, amplitude: 0.06 + 0.16 * revRatio };
   });
+  return Buffer.alloc((gearSound.length * durationSec) / GEAR_DURATION_SEC, gearSound);
 }
 
 /** A murmur with the rhythm of speech, except in the `[startSec, endSec]` pairs of `silences`. */
