@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEV_PASSWORD } from '../../server/dev/api-client.js';
-import { getButton, getInput } from './fixtures.mjs';
+import { getButton, getDevToolsSession, getInput } from './fixtures.mjs';
 
 /** Starts on Sign-in, and returns the new account's email. */
 export async function signUpThroughScreens(
@@ -31,7 +31,7 @@ export async function signInThroughScreens(page, { email, password }) {
 }
 
 export async function addVirtualAuthenticator(page) {
-  const session = await page.context().newCDPSession(page);
+  const session = getDevToolsSession(page);
   await session.send('WebAuthn.enable');
   await session.send('WebAuthn.addVirtualAuthenticator', {
     options: {

@@ -5,6 +5,13 @@ export { expect };
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
+const devToolsSessions = new WeakMap();
+
+/** Returns the page's only DevTools session. A second one resets the safe area on navigation. */
+export function getDevToolsSession(page) {
+  return devToolsSessions.get(page);
+}
+
 // Runs in the page. The credentials are stored once, so that a reload restarts the same device.
 function prepareDevice({ apiUrl, credentials }) {
   globalThis.OUTLAP_API_URL = apiUrl;
@@ -94,6 +101,7 @@ export const test = baseTest.extend({
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));
       const session = await context.newCDPSession(page);
+      devToolsSessions.set(page, session);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
       await page.goto(process.env.APP_URL + path);
       return page;

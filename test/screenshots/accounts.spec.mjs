@@ -77,8 +77,8 @@ test('a new team with long names', async ({ createOwner, openApp }) => {
   await captureWhenVisible(page, LONG_TEAM_NAME, 'accounts/team-long-names');
   await setOffline(page, true);
   await getButton(page, 'Rename team').click();
+  await captureWhenVisible(page, 'Save name', 'accounts/rename-team');
   await getInput(page, 'Team name').fill(`${LONG_TEAM_NAME} GT`);
-  await captureScreen(page, 'accounts/rename-team');
   await getButton(page, 'Save name').click();
   await captureWhenVisible(page, 'Waiting to sync', 'accounts/team-pending');
   await setOffline(page, false);

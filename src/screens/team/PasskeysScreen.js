@@ -75,7 +75,6 @@ export function PasskeysScreen() {
             {passkeys.map((passkey) => (
               <ListRow
                 key={passkey.id}
-                icon="finger-print"
                 title="Passkey"
                 subtitle={describePasskey(passkey)}
                 trailing={

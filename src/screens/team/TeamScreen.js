@@ -41,7 +41,10 @@ function TeamCard({ team, canManage }) {
       <Row gap="md">
         <TeamLogo name={team.name} />
         <Column isFlexible gap="xs">
-          <Text variant={team.name.length > MAX_HEADING_LENGTH ? 'cardTitle' : 'heading'}>
+          <Text
+            numberOfLines={3}
+            variant={team.name.length > MAX_HEADING_LENGTH ? 'cardTitle' : 'heading'}
+          >
             {team.name}
           </Text>
           <Row isWrapping>
