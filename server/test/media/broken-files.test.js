@@ -87,3 +87,22 @@ for (const [name, createReference] of [
       });
     }));
 }
+
+/** Returns 30 s of video in which the frames of `damagedSec` in the middle are zeros. */
+async function createPartlyZeroedVideo(damagedSec) {
+  const encoder = [...FAST_H264, '-g', 1, ...FAST_START];
+  const video = await createIndexedVideo({ durationSec: 30, encoder });
+  const middleOffset = Math.floor((video.indexOf('mdat') + video.length) / 2);
+  const bytesPerSec = (video.length - middleOffset) / 15;
+  return video.fill(0, middleOffset, Math.round(middleOffset + damagedSec * bytesPerSec));
+}
+
+test('a glitch of one second keeps the length of the video', async () => {
+  const { durationSec } = await processBytes(await createPartlyZeroedVideo(1));
+
+  assert.equal(durationSec, 30);
+});
+
+test('four undecodable seconds fail as damaged', async () => {
+  await assert.rejects(processBytes(await createPartlyZeroedVideo(4)), { code: 'damaged_media' });
+});

@@ -12,6 +12,8 @@ const MAX_DECODED_GAP_MS = 5000;
 const MAX_SEGMENT_RANGE_COUNT = 500;
 // Leaves room for the container and for the encoder's buffer.
 const BYTE_BUDGET_RATIO = 0.9;
+// In a tiny frame, the headers alone would use up a limit that follows the pixel count.
+const MIN_BIT_RATE_LIMIT = 200_000;
 
 export function countFrames(ranges) {
   return ranges.reduce((total, { startFrame, endFrame }) => total + endFrame - startFrame, 0);
@@ -91,9 +93,8 @@ function planParts(ranges, { durationMs, frameRate }, split) {
 function calculateMaxBitRate({ profile, frame, frameRate, durationMs, maxBytes = Infinity }) {
   const pixelRate = frame.width * frame.height * convertMsToFrames(1000, frameRate);
   const budgetBitRate = (maxBytes * BYTE_BUDGET_RATIO * 8000) / durationMs - profile.audioBitRate;
-  return Math.round(
-    Math.min(pixelRate * profile.maxBitsPerPixel, profile.maxBitRate ?? Infinity, budgetBitRate),
-  );
+  const pixelBitRate = Math.max(pixelRate * profile.maxBitsPerPixel, MIN_BIT_RATE_LIMIT);
+  return Math.round(Math.min(pixelBitRate, profile.maxBitRate ?? Infinity, budgetBitRate));
 }
 
 function canRemux([probe, ...otherProbes], { frame, cuts, watermark, split }) {
