@@ -5,7 +5,7 @@ const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
 /** The format of device/cipher.js on Node's crypto, because Jest's expo-crypto is an empty mock. */
-export const nodeCipher = {
+const nodeCipher = {
   generateKey: async () => randomBytes(32).toString('base64'),
   importKey: async (encodedKey) => Buffer.from(encodedKey, 'base64'),
   async encrypt(text, key, additionalText) {

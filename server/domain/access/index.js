@@ -8,7 +8,7 @@ export const JOB_TITLES = ['driver', 'engineer', 'spotter', 'media', 'none'];
 const CREW_ROLES = ['owner', 'admin', 'member'];
 const MANAGER_ROLES = ['owner', 'admin'];
 
-export const ROLES_BY_PERMISSION = {
+const ROLES_BY_PERMISSION = {
   'account:use': ROLES,
   'track:read': CREW_ROLES,
   'track:write': CREW_ROLES,

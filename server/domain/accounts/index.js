@@ -32,7 +32,7 @@ function createCodeSchema(emptyMessage) {
     .pipe(z.string().min(1, emptyMessage).max(40, emptyMessage));
 }
 
-export const inviteCodeSchema = createCodeSchema('Enter your invite code');
+const inviteCodeSchema = createCodeSchema('Enter your invite code');
 
 export const signInSchema = z.object({
   email: emailSchema,

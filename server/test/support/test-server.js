@@ -3,7 +3,7 @@ import { createTeamOwner, sendRequest } from '../../dev/api-client.js';
 import { startTemporaryServer } from '../../dev/dev-server.js';
 
 /** A clock that follows real time until a test moves it. */
-export function createTestClock() {
+function createTestClock() {
   let offsetMs = 0;
   return {
     now: () => Date.now() + offsetMs,

@@ -1,6 +1,15 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Button, Notice, Screen, ScrollBody, Text, TextField } from '../../components/common';
+import {
+  Button,
+  ListGroup,
+  Notice,
+  Screen,
+  ScrollBody,
+  Text,
+  TextField,
+} from '../../components/common';
+import { ExportRow } from '../../components/team/ExportRow';
 import { useAction } from '../../hooks/useAction';
 import { useTeam } from '../../hooks/useMember';
 import { deleteTeam } from '../../store/thunks/account';
@@ -34,10 +43,10 @@ export function DeleteTeamScreen() {
           title="This can’t be undone"
           message="Every event, setup, lap, debrief, video and scheduled post is deleted, for all members and sponsors."
         />
-        <Text color="textMuted">
-          Posts that are already live stay on their networks. To keep a copy of your records, export
-          the team’s data first.
-        </Text>
+        <Text color="textMuted">Posts that are already live stay on their networks.</Text>
+        <ListGroup>
+          <ExportRow />
+        </ListGroup>
         <TextField
           label="Team name"
           hint={`Type “${teamName}” to confirm.`}

@@ -19,16 +19,13 @@ import {
   Text,
 } from '../../components/common';
 import { DangerRow, DeleteAccountRow } from '../../components/team/AccountActions';
+import { ExportRow } from '../../components/team/ExportRow';
 import { MemberList } from '../../components/team/MemberList';
 import { TeamLogo } from '../../components/team/TeamLogo';
 import { TIER_LABELS } from '../../config/labels';
-import { useAction } from '../../hooks/useAction';
-import { useAdapters } from '../../hooks/useAdapters';
 import { usePermission, useTeam } from '../../hooks/useMember';
 import { useRecordsWhere } from '../../hooks/useRecords';
-import { exportTeam } from '../../services/api/team';
 import { updateRecord } from '../../store/thunks/edits';
-import { callApi } from '../../store/thunks/sessionThunk';
 
 // A longer name is set smaller, so that its words fit beside the logo.
 const MAX_HEADING_LENGTH = 20;
@@ -72,24 +69,6 @@ function TeamCard({ team, canManage }) {
         />
       )}
     </Card>
-  );
-}
-
-function ExportRow() {
-  const dispatch = useDispatch();
-  const { sharing, apiUrl } = useAdapters();
-  const [shareExport, isExporting] = useAction(async () => {
-    const { path, fileName } = await dispatch(callApi(exportTeam));
-    await sharing.shareRemoteFile({ url: apiUrl + path, fileName, mimeType: 'application/zip' });
-  });
-  return (
-    <ListRow
-      icon="download-outline"
-      tone="neutral"
-      title="Export team data"
-      subtitle={isExporting ? 'Preparing the export…' : 'As JSON and CSV'}
-      onPress={shareExport}
-    />
   );
 }
 

@@ -5,7 +5,7 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 // The pinning library reports a mismatch in its own event, which may follow the failed request.
 const PIN_EVENT_GRACE_MS = 200;
 
-export class ApiError extends DomainError {
+class ApiError extends DomainError {
   constructor(status, { code, message, details }) {
     super(code, message, details);
     this.status = status;
