@@ -141,7 +141,7 @@ test('long names, two files and pending edits', async ({ createOwner, openApp })
   await setOffline(page, true);
   await getButton(page, /^Lap 4 /).click();
   await getButton(page, /^Exclude this lap/).click();
-  await scrollToText(page, 'Excluded', 'start');
+  await scrollToText(page, /^Hillcrest_/, 'start');
   await captureState(page, 'Excluded', 'laps-pending');
 });
 

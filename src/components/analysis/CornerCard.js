@@ -1,5 +1,5 @@
 import { extractFindings, writeAdvice } from '@outlap/domain/analysis';
-import { formatQuantity } from '@outlap/domain/units';
+import { getUnit, toDisplayValue } from '@outlap/domain/units';
 import { useMemo } from 'react';
 import { useLapTraces } from '../../hooks/useLapTraces';
 import { useUnits } from '../../hooks/useUnits';
@@ -11,7 +11,7 @@ import { Badge, Card, Column, Divider, Row, Text } from '../common';
 import { applyLapColors, createPedalPanel, createSpeedPanel, hasSeries } from './lapPanels';
 
 const SPEED_CLASS_LABELS = { slow: 'Slow', medium: 'Medium', fast: 'Fast' };
-const VALUE_STYLE = { width: '33%' };
+const VALUE_STYLE = { width: '26%' };
 // The charts begin this far before the earlier brake point, as a share of its distance to the apex.
 const BRAKE_MARGIN_RATIO = 1.2;
 
@@ -19,17 +19,22 @@ function PassTable({ corner, hasBrakePoints }) {
   const units = useUnits();
   const { bestPass, typicalPass, isBrakeEstimated, timeLostMs } = corner;
   const passes = timeLostMs > 0 ? [bestPass, typicalPass] : [bestPass];
-  const formatSpeed = (speedKph) => formatQuantity(speedKph, 'speed', units, 1);
+  const createRow = (label, field, quantity, digitCount) => ({
+    label,
+    symbol: getUnit(quantity, units).symbol,
+    formatValue: (pass) =>
+      pass[field] === null
+        ? 'None'
+        : toDisplayValue(pass[field], quantity, units).toFixed(digitCount),
+  });
   const rows = [
-    ['Min speed', (pass) => formatSpeed(pass.minSpeedKph)],
-    hasBrakePoints && [
-      isBrakeEstimated ? 'Brake (est.)' : 'Brake point',
-      ({ brakeM }) => (brakeM === null ? 'None' : formatQuantity(brakeM, 'distance', units)),
-    ],
-    ['Exit speed', (pass) => formatSpeed(pass.exitSpeedKph)],
-    ['Time', (pass) => `${(pass.timeMs / 1000).toFixed(2)} s`],
+    createRow('Min speed', 'minSpeedKph', 'speed', 1),
+    hasBrakePoints &&
+      createRow(isBrakeEstimated ? 'Brake (est.)' : 'Brake point', 'brakeM', 'distance', 0),
+    createRow('Exit speed', 'exitSpeedKph', 'speed', 1),
+    { label: 'Time', symbol: 's', formatValue: ({ timeMs }) => (timeMs / 1000).toFixed(2) },
   ].filter(Boolean);
-  const headings = [`Best · L${bestPass.lapNumber}`, 'Typical'];
+  const headings = [`Lap ${bestPass.lapNumber}`, 'Typical'];
   const tones = ['best', 'primary'];
 
   return (
@@ -41,11 +46,14 @@ function PassTable({ corner, hasBrakePoints }) {
           </Text>
         ))}
       </Row>
-      {rows.map(([label, formatValue]) => (
+      {rows.map(({ label, symbol, formatValue }) => (
         <Row key={label} accessible gap="xs">
-          <Text color="textMuted" style={{ flex: 1 }}>
-            {label}
-          </Text>
+          <Row gap="xs" align="baseline" isWrapping isFlexible>
+            <Text>{label}</Text>
+            <Text variant="secondary" color="textMuted">
+              {symbol}
+            </Text>
+          </Row>
           {passes.map((pass, index) => (
             <Text key={index} variant="bodyStrong" align="right" style={VALUE_STYLE}>
               {formatValue(pass)}
@@ -99,17 +107,17 @@ export function CornerCard({ layout, corner, tone, cursor, hasBrakePoints }) {
   const [finding] = extractFindings([corner]);
   return (
     <Card>
-      <Row align="flex-start">
-        <Column isFlexible>
+      <Column>
+        <Row justify="space-between">
           <Text role="heading" variant="heading">
             Turn {number}
           </Text>
-          <Text variant="secondary" color="textMuted">
-            {joinParts(name, `${SPEED_CLASS_LABELS[speedClass]} ${direction}`)}
-          </Text>
-        </Column>
-        {timeLostMs > 0 && <Badge label={`${formatDeltaSec(timeLostMs)} a lap`} tone={tone} />}
-      </Row>
+          {timeLostMs > 0 && <Badge label={`${formatDeltaSec(timeLostMs)} a lap`} tone={tone} />}
+        </Row>
+        <Text variant="secondary" color="textMuted">
+          {joinParts(name, `${SPEED_CLASS_LABELS[speedClass]} ${direction}`)}
+        </Text>
+      </Column>
       {finding && <Text>{writeAdvice(finding, units)}</Text>}
       <PassTable corner={corner} hasBrakePoints={hasBrakePoints} />
       <Text variant="secondary" color="textMuted">

@@ -1,15 +1,21 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectRecordSyncStatus } from '../../store/selectors/sync';
 import { createUseStyles, RADII, SPACING } from '../../theme';
 import { getLapStatusLabel } from '../../utils/analysisFormat';
 import { formatLapTime, formatSigned, joinParts } from '../../utils/format';
 import { Badge, Icon, RecordSyncBadge, Row, Text, Touchable } from '../common';
 
-const MAX_SECTOR_COLUMN_COUNT = 5;
+// The width of `S10 12.62` at the default text size, and the margins of its card.
+const SECTOR_WIDTH = 64;
+const CARD_INSET = 58;
 
 /** Shows sector times in even rows. A time equal to its `bestTimesMs` is bold and purple. */
 export function SectorTimes({ timesMs, bestTimesMs }) {
   const styles = useStyles();
-  const rowCount = Math.ceil(timesMs.length / MAX_SECTOR_COLUMN_COUNT);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const maxColumnCount = Math.floor((windowWidth - CARD_INSET) / (SECTOR_WIDTH * fontScale));
+  const rowCount = Math.ceil(timesMs.length / Math.max(1, maxColumnCount));
   const width = `${100 / Math.ceil(timesMs.length / rowCount)}%`;
   return (
     <View style={styles.sectors}>
@@ -38,6 +44,7 @@ export function SectorTimes({ timesMs, bestTimesMs }) {
 
 export function LapRow({ lap, bestLap, sectorTimesMs, bestTimesMs, onPress }) {
   const styles = useStyles();
+  const syncStatus = useSelector((state) => selectRecordSyncStatus(state, 'lap', lap.id));
   const status = getLapStatusLabel(lap);
   const isBest = lap === bestLap;
   const time = formatLapTime(lap.timeMs);
@@ -63,7 +70,6 @@ export function LapRow({ lap, bestLap, sectorTimesMs, bestTimesMs, onPress }) {
         >
           {time}
         </Text>
-        <RecordSyncBadge entity="lap" id={lap.id} />
         {isBest && <Badge label="Best" icon="stopwatch" tone="best" />}
         {status && <Badge label={status} tone={lap.invalidReason ? 'warning' : 'neutral'} />}
         {gap && <Text color="textMuted">{gap}</Text>}
@@ -71,6 +77,11 @@ export function LapRow({ lap, bestLap, sectorTimesMs, bestTimesMs, onPress }) {
       </Row>
       {sectorTimesMs?.length > 1 && !status && (
         <SectorTimes timesMs={sectorTimesMs} bestTimesMs={bestTimesMs} />
+      )}
+      {syncStatus && (
+        <Row>
+          <RecordSyncBadge entity="lap" id={lap.id} />
+        </Row>
       )}
     </Touchable>
   );

@@ -32,14 +32,16 @@ const STATUS_EXPLANATIONS = {
 
 const renderSeparator = () => <View style={{ height: 6 }} />;
 
-/** Returns `S1 T1–2 · S2 T3 · …`. */
 function describeSectors(layout) {
   const corners = listCorners(layout);
-  return listSectors(layout)
-    .map(({ startM, endM }, index) => {
-      const numbers = corners
-        .filter(({ apexM }) => apexM >= startM && apexM < endM)
-        .map((corner) => corner.number);
+  const numbersBySector = listSectors(layout).map(({ startM, endM }) =>
+    corners.filter(({ apexM }) => apexM >= startM && apexM < endM).map(({ number }) => number),
+  );
+  if (numbersBySector.every((numbers) => numbers.length === 1)) {
+    return 'Each sector holds the corner of the same number.';
+  }
+  return numbersBySector
+    .map((numbers, index) => {
       const turns = numbers.length > 1 ? `T${numbers[0]}–${numbers.at(-1)}` : `T${numbers[0]}`;
       return `S${index + 1}:\u00a0${numbers.length > 0 ? turns : 'straight'}`;
     })

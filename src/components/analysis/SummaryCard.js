@@ -5,7 +5,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useUnits } from '../../hooks/useUnits';
 import { selectSessionFindings } from '../../store/selectors/analysis';
 import { SPACING } from '../../theme';
-import { formatCornerTitle, formatDeltaSec, listDeltaTones } from '../../utils/analysisFormat';
+import { formatDeltaSec, listDeltaTones } from '../../utils/analysisFormat';
 import { Badge, Card, Column, Icon, Row, SectionLabel, Text, Touchable } from '../common';
 import { SummaryStatus } from './SummaryStatus';
 
@@ -16,12 +16,17 @@ function FindingRow({ finding, tone, onPress }) {
   return (
     <Touchable onPress={onPress} style={{ gap: 2 }}>
       <Row>
-        <Text variant="cardTitle" numberOfLines={2} style={{ flex: 1 }}>
-          {formatCornerTitle({ number: finding.cornerNumber, name: finding.cornerName })}
+        <Text variant="cardTitle" style={{ flex: 1 }}>
+          Turn {finding.cornerNumber}
         </Text>
         <Badge label={`${formatDeltaSec(finding.timeLostSec * 1000)} a lap`} tone={tone} />
         <Icon name="chevron-forward" size={16} color="textMuted" />
       </Row>
+      {finding.cornerName ? (
+        <Text variant="secondary" color="textMuted">
+          {finding.cornerName}
+        </Text>
+      ) : null}
       <Text>{writeAdvice(finding, units)}</Text>
     </Touchable>
   );

@@ -7,22 +7,34 @@ const MAX_ZOOM = 20;
 const NICE_FACTORS = [1, 2, 5, 10];
 const VERTICAL_PADDING = 7;
 
+function listMultiples(step, min, max) {
+  const firstIndex = Math.ceil(min / step - 1e-6);
+  return Array.from({ length: Math.floor(max / step + 1e-6) - firstIndex + 1 }, (_, index) =>
+    Number(((firstIndex + index) * step).toPrecision(10)),
+  );
+}
+
+/** Returns up to about `tickCount` round values, and at least two, since one shows no scale. */
+function listTicks(min, max, tickCount) {
+  const magnitude = 10 ** Math.floor(Math.log10((max - min) / tickCount));
+  const steps = NICE_FACTORS.map((factor) => factor * magnitude);
+  const index = steps.findIndex((step) => step * tickCount >= (max - min) * 0.999);
+  const ticks = listMultiples(steps[index], min, max);
+  if (ticks.length > 1) {
+    return ticks;
+  }
+  const finerTicks = listMultiples(steps[index - 1], min, max);
+  return [finerTicks[0], finerTicks.at(-1)];
+}
+
 /** Returns `toY(value)` for a chart of `height`, and the round `ticks` within `values`. */
-export function createValueScale(values, { height, minSpan, tickCount = 3 }) {
+export function createValueScale(values, { height, minSpan, tickCount }) {
   const extent = getExtent(values);
   const margin = Math.max(0, minSpan - (extent.max - extent.min)) / 2;
   const [min, max] = [extent.min - margin, extent.max + margin];
-  const magnitude = 10 ** Math.floor(Math.log10((max - min) / tickCount));
-  const step =
-    magnitude *
-    NICE_FACTORS.find((factor) => factor * magnitude * tickCount >= (max - min) * 0.999);
-  const firstIndex = Math.ceil(min / step - 1e-6);
-  const ticks = Array.from({ length: Math.floor(max / step + 1e-6) - firstIndex + 1 }, (_, index) =>
-    Number(((firstIndex + index) * step).toPrecision(10)),
-  );
   const toY = (value) =>
     VERTICAL_PADDING + ((max - value) / (max - min)) * (height - 2 * VERTICAL_PADDING);
-  return { ticks, toY };
+  return { ticks: listTicks(min, max, tickCount), toY };
 }
 
 /** Returns where `distanceM` lies in `range`, from 0 to 1. */

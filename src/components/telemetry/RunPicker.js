@@ -11,8 +11,8 @@ import { IconCircle, SelectSheet } from '../common';
 
 const NEW_RUN = 'new';
 
-/** Picks a session of the same car and event as `session`, or adds a run to it for any driver. */
-export function RunPicker({ session, timezone, isOpen, onPick, onClose }) {
+/** Picks a session of the same car and event as `session`, but not `excludedId`, or adds a run. */
+export function RunPicker({ session, excludedId, timezone, isOpen, onPick, onClose }) {
   const dispatch = useDispatch();
   const [isPickingDriver, setIsPickingDriver] = useState(false);
   const eventSessions = useRecordsWhere('session', 'eventId', session.eventId);
@@ -40,7 +40,9 @@ export function RunPicker({ session, timezone, isOpen, onPick, onClose }) {
       subtitle: 'For another driver or setup',
       leading: <IconCircle name="add" />,
     },
-    ...sortSessions(eventSessions.filter(({ carId }) => carId === session.carId)).map(describeRun),
+    ...sortSessions(
+      eventSessions.filter(({ id, carId }) => carId === session.carId && id !== excludedId),
+    ).map(describeRun),
   ];
 
   return (

@@ -38,6 +38,7 @@ export function TelemetryLapsScreen({ route }) {
   const [selectedIds, setSelectedIds] = useState([]);
   const [isPickingRun, setIsPickingRun] = useState(false);
   const selectedLaps = laps.filter((lap) => selectedIds.includes(lap.id));
+  const selectedRunIds = [...new Set(selectedLaps.map((lap) => lap.sessionId))];
   const lapText = formatCount(selectedLaps.length, 'lap');
 
   const [moveLaps, isMoving] = useAction(async (sessionId) => {
@@ -85,6 +86,7 @@ export function TelemetryLapsScreen({ route }) {
       />
       <RunPicker
         session={session}
+        excludedId={selectedRunIds.length === 1 ? selectedRunIds[0] : null}
         timezone={event?.timezone}
         isOpen={isPickingRun}
         onPick={moveLaps}
