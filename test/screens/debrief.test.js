@@ -80,6 +80,19 @@ test('a corner note shows its author', async () => {
   await expectText('Luca Dorn');
 });
 
+test('without a track layout, a note can be on a corner beyond the default count', async () => {
+  await renderDebrief({ query: 'step=summary' });
+
+  await pressButton('Add a note');
+  await pressButton('Where: The whole run');
+  await pressControl('radio', 'Turn 14');
+  await fillInput('Note', 'Early apex');
+  await pressButton('Save note');
+
+  await findButton('Edit note');
+  await expectText('Turn 14');
+});
+
 test('a note moves to another corner', async () => {
   const world = createScheduleWorld();
   const note = world.seed('cornerNote', {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { EVENT } from '../../server/test/support/records';
 import {
   chooseMenuItem,
   expectText,
@@ -7,7 +8,7 @@ import {
   pressButton,
   pressControl,
 } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { createFakeWorld, renderApp } from '../support/renderApp';
 import { createScheduleWorld, FIXED_CLOCK } from '../support/scheduleWorld';
 
 const adapters = { clock: FIXED_CLOCK };
@@ -168,4 +169,17 @@ test('a session added on a day outside the event’s dates starts on that day', 
   await pressButton('Add session');
 
   expect(await screen.findByRole('radio', { name: 'Thu 13' })).toBeChecked();
+});
+
+test('a first car that is added from the session form is entered in the session', async () => {
+  const world = createFakeWorld();
+  await renderEvent({ world: { ...world, event: world.seed('event', EVENT) } });
+  await pressButton('Add session');
+
+  await pressButton(/Add your first car/);
+  await fillInput('Number', '5');
+  await fillInput('Name', 'MX-5');
+  await pressButton('Save car');
+
+  expect(await screen.findByRole('checkbox', { name: /MX-5/ })).toBeChecked();
 });

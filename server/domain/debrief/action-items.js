@@ -1,4 +1,4 @@
-import { compareSessions, getStartMs } from '../schedule/index.js';
+import { compareSessions, compareText, getStartMs } from '../schedule/index.js';
 import { MAX_DRIVING_GOAL_COUNT } from './choices.js';
 
 /** A driving goal follows its driver. Any other item follows the car. */
@@ -11,19 +11,48 @@ function isSameSubject(kind, source, session) {
     : !session.carId && session.eventId === source.eventId;
 }
 
+/** Returns the index of the first session after `source`, by binary search. */
+function findIndexAfter(source, sortedSessions) {
+  let [low, high] = [0, sortedSessions.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (compareSessions(sortedSessions[middle], source) > 0) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
+  }
+  return low;
+}
+
 /** Returns the sessions after `source` that an item of `kind` can be due before. */
 export function listDueCandidates(kind, source, sortedSessions) {
   return sortedSessions
-    .slice(sortedSessions.findIndex(({ id }) => id === source.id) + 1)
+    .slice(findIndexAfter(source, sortedSessions))
     .filter((session) => isSameSubject(kind, source, session));
+}
+
+/** Returns the first of listDueCandidates that `isAccepted`, without listing the rest. */
+function findDueCandidate(kind, source, sortedSessions, isAccepted = () => true) {
+  for (
+    let index = findIndexAfter(source, sortedSessions);
+    index < sortedSessions.length;
+    index += 1
+  ) {
+    const session = sortedSessions[index];
+    if (isSameSubject(kind, source, session) && isAccepted(session)) {
+      return session;
+    }
+  }
+  return undefined;
 }
 
 /** Done goals come first, and then the oldest. Every device sorts synced goals alike. */
 function compareGoals({ item: a }, { item: b }) {
   return (
     Number(b.isDone) - Number(a.isDone) ||
-    Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
-    (a.id < b.id ? -1 : 1)
+    compareText(a.createdAt, b.createdAt) ||
+    compareText(a.id, b.id)
   );
 }
 
@@ -46,7 +75,7 @@ function deferExcessGoals(entries, sortedSessions) {
   const deferredSessionsByGoal = new Map(
     excessGoals.map((goal) => [
       goal,
-      listDueCandidates('driving', goal.dueSession, sortedSessions).find(reserveGoal),
+      findDueCandidate('driving', goal.dueSession, sortedSessions, reserveGoal),
     ]),
   );
   return entries.map((entry) =>
@@ -64,8 +93,7 @@ export function scheduleActionItems(items, sortedSessions) {
     .map((item) => {
       const source = sessionsById.get(item.sessionId);
       const dueSession =
-        sessionsById.get(item.dueSessionId) ??
-        listDueCandidates(item.kind, source, sortedSessions)[0];
+        sessionsById.get(item.dueSessionId) ?? findDueCandidate(item.kind, source, sortedSessions);
       return { item, source, dueSession };
     });
   return deferExcessGoals(entries, sortedSessions);
@@ -97,7 +125,10 @@ export function findCurrentDueSession(entry, sortedSessions, nowMs) {
   if (!isCarriedOver(entry, nowMs)) {
     return entry.dueSession;
   }
-  return listDueCandidates(entry.item.kind, entry.dueSession, sortedSessions).find(
+  return findDueCandidate(
+    entry.item.kind,
+    entry.dueSession,
+    sortedSessions,
     (session) => getStartMs(session) > nowMs,
   );
 }

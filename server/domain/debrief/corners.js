@@ -1,5 +1,6 @@
 import { v5 as createNameBasedId } from 'uuid';
 import { findCornerAt, listCorners } from '../analysis/index.js';
+import { compareText } from '../schedule/index.js';
 import { CORNER_TAGS, PHASES } from './choices.js';
 
 const RATING_ID_NAMESPACE = '6f1c0f0e-52a3-4c5e-9d0b-3b7e1a8c4d27';
@@ -8,11 +9,9 @@ const RATING_FIELDS = [
   'confidence',
 ];
 
-const compareBy = (getKey) => (a, b) =>
-  Number(getKey(a) > getKey(b)) - Number(getKey(a) < getKey(b));
-
 export const getNoteTime = (note) => note.notedAt ?? note.createdAt;
-export const sortNotes = (notes) => [...notes].sort(compareBy(getNoteTime));
+export const sortNotes = (notes) =>
+  [...notes].sort((a, b) => compareText(getNoteTime(a), getNoteTime(b)));
 
 /** Returns the fields that tie a record to `corner` through a renumbering, or to no corner. */
 export function getCornerAnchor(corner) {
@@ -37,7 +36,7 @@ function resolveCornerNumber({ corner, lat, lon }, layout) {
 
 /** A corner has several records after a merge of corners. The latest answer per field counts. */
 function combineRatings(ratings) {
-  const latestFirst = [...ratings].sort(compareBy((rating) => rating.updatedAt)).reverse();
+  const latestFirst = [...ratings].sort((a, b) => compareText(b.updatedAt, a.updatedAt));
   const getAnswer = (field) =>
     latestFirst.find((rating) => rating[field] !== null)?.[field] ?? null;
   return Object.fromEntries([

@@ -2,7 +2,8 @@ import { getTrackDate, moveGridTime } from './track-time.js';
 
 export const MS_PER_MINUTE = 60_000;
 
-const compareText = (a, b) => Number(a > b) - Number(a < b);
+/** Orders by code unit, which is the same on every device and sorts ISO times by time. */
+export const compareText = (a, b) => Number(a > b) - Number(a < b);
 
 export const getStartMs = (session) => Date.parse(session.gridTime);
 export const getEndMs = (session) => getStartMs(session) + session.durationMin * MS_PER_MINUTE;

@@ -52,13 +52,10 @@ export function CornerNotes({ sessionId, corner: cornerNumber, hasAddButton }) {
   );
 }
 
-/** The notes on the whole run. `hasCornerNotes` adds those of every corner. */
-export function RunNotes({ sessionId, hasCornerNotes = false }) {
+/** The notes on the whole run, and then those of every corner. */
+export function SessionNotes({ sessionId }) {
   const corners = useSelector((state) => selectDebriefCorners(state, sessionId));
   const runNotes = useSelector((state) => selectRunNotes(state, sessionId));
-  const entries = [
-    ...runNotes.map((note) => ({ note })),
-    ...(hasCornerNotes ? corners.flatMap(listCornerEntries) : []),
-  ];
+  const entries = [...runNotes.map((note) => ({ note })), ...corners.flatMap(listCornerEntries)];
   return <NoteList sessionId={sessionId} entries={entries} />;
 }

@@ -9,7 +9,7 @@ import { Card, SectionLabel } from '../common';
 import { RaisedActionItemList } from './ActionItemList';
 import { AnswerGrid } from './AnswerGrid';
 import { BalanceSummary, CornerBalanceTable } from './BalanceTables';
-import { RunNotes } from './CornerNotes';
+import { SessionNotes } from './CornerNotes';
 import { RunComparisonCard } from './RunComparisonCard';
 
 /** A car's first run has no comparison to show its verdict and readings, so they join the answers. */
@@ -58,7 +58,7 @@ export function DebriefSummary({ sessionId, onSelectCorner }) {
       )}
       <RaisedActionItemList sessionId={sessionId} />
       <SectionLabel label="Notes" icon="chatbubble-outline" />
-      <RunNotes sessionId={sessionId} hasCornerNotes />
+      <SessionNotes sessionId={sessionId} />
     </>
   );
 }

@@ -3,14 +3,17 @@ import { getCornerAnchor } from '@outlap/domain/debrief';
 import { getEntity } from '@outlap/domain/entities';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
+import { getSessionName } from '../../config/labels';
 import { useAdapters } from '../../hooks/useAdapters';
-import { useRecordsWhere } from '../../hooks/useRecords';
+import { useRecord, useRecordsWhere } from '../../hooks/useRecords';
 import { selectDebriefCorners } from '../../store/selectors/debriefs';
 import { addNote } from '../../store/thunks/debriefs';
 import { deleteRecord, updateRecord } from '../../store/thunks/edits';
 import { formatCornerTitle } from '../../utils/analysisFormat';
 import { formatClipMarker } from '../../utils/debriefFormat';
+import { joinParts } from '../../utils/format';
 import { pickDirtyValues } from '../../utils/formValues';
+import { formatCarLabel } from '../../utils/scheduleFormat';
 import { FormField, FormSheet, SelectField } from '../common';
 
 const formSchema = getEntity('cornerNote').createSchema.pick({
@@ -19,11 +22,24 @@ const formSchema = getEntity('cornerNote').createSchema.pick({
   clipMarkerId: true,
 });
 
+// Without a track layout the corner count is a guess, so a note can name a higher number.
+const NUMBERED_CORNERS = Array.from({ length: 25 }, (_, index) => ({ number: index + 1 }));
+
+function useNoteCorners(sessionId) {
+  const corners = useSelector((state) => selectDebriefCorners(state, sessionId));
+  const hasLayout = corners.some((corner) => corner.id);
+  return hasLayout
+    ? corners
+    : [...NUMBERED_CORNERS, ...corners.filter(({ number }) => number > NUMBERED_CORNERS.length)];
+}
+
 /** Edits `note`, or writes a new one. `corner` is the initial choice; without it, the whole run. */
 export function NoteSheet({ sessionId, corner: initialCorner, note, onClose }) {
   const dispatch = useDispatch();
   const { showToast } = useAdapters();
-  const corners = useSelector((state) => selectDebriefCorners(state, sessionId));
+  const session = useRecord('session', sessionId);
+  const car = useRecord('car', session?.carId);
+  const corners = useNoteCorners(sessionId);
   const markers = useRecordsWhere('clipMarker', 'sessionId', sessionId);
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -73,6 +89,7 @@ export function NoteSheet({ sessionId, corner: initialCorner, note, onClose }) {
         name="corner"
         component={SelectField}
         label="Where"
+        hint={session && joinParts(getSessionName(session), formatCarLabel(car))}
         options={[{ value: null, label: 'The whole run' }, ...cornerOptions]}
       />
       <FormField

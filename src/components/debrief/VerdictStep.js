@@ -11,7 +11,7 @@ import { formatRevertText } from '../../utils/debriefFormat';
 import { Button, Column, Divider, SectionLabel, Text } from '../common';
 import { SetupDiffRow } from '../setup/SetupDiffList';
 import { RaisedActionItemList } from './ActionItemList';
-import { RunNotes } from './CornerNotes';
+import { SessionNotes } from './CornerNotes';
 import { QuestionCard } from './QuestionCard';
 
 const MAX_ITEM_TEXT_LENGTH = getEntity('actionItem').createSchema.shape.text.maxLength;
@@ -62,7 +62,7 @@ export function VerdictStep({ sessionId }) {
       )}
       <RaisedActionItemList sessionId={sessionId} />
       <SectionLabel label="Notes" icon="chatbubble-outline" />
-      <RunNotes sessionId={sessionId} />
+      <SessionNotes sessionId={sessionId} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { getTrackDate, listEventDates } from '@outlap/domain/schedule';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -72,7 +73,7 @@ function SessionForm({ title, event, slot, requestedDate, navigation }) {
   const dates = listEventDates(event, slots);
   const date = dates.includes(requestedDate) ? requestedDate : event.startDate;
   const schema = createSessionFormSchema(timezone);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, getValues, setValue } = useForm({
     resolver: zodResolver(schema),
     defaultValues: slot
       ? getSlotFormValues(slot, timezone)
@@ -84,6 +85,14 @@ function SessionForm({ title, event, slot, requestedDate, navigation }) {
   const defaultName = slot
     ? SESSION_TYPE_LABELS[formValues.type]
     : suggestSlotName(formValues.type, slots);
+
+  // The team's first car can be added from this form, and is then entered.
+  const onlyCarId = !slot && cars.length === 1 && cars[0].id;
+  useEffect(() => {
+    if (onlyCarId && getValues('entries').length === 0) {
+      setValue('entries', [{ carId: onlyCarId, driverMemberId: null }]);
+    }
+  }, [onlyCarId, getValues, setValue]);
 
   const [saveSlot, isSaving] = useAction(async ({ entries, ...values }) => {
     if (slot) {
@@ -124,7 +133,9 @@ function SessionForm({ title, event, slot, requestedDate, navigation }) {
           />
         </Field>
         <FormField control={control} name="name" label="Name" placeholder={defaultName} />
-        <FormField control={control} name="date" component={DayField} dates={dates} />
+        {dates.length > 1 && (
+          <FormField control={control} name="date" component={DayField} dates={dates} />
+        )}
         <FormField
           control={control}
           name="time"

@@ -4,7 +4,7 @@ import {
   isDueBefore,
   scheduleActionItems,
 } from '@outlap/domain/debrief';
-import { getStartMs } from '@outlap/domain/schedule';
+import { compareText, getStartMs } from '@outlap/domain/schedule';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRecord, selectRecords } from './records';
 import { selectSortedSessions } from './timetable';
@@ -12,7 +12,8 @@ import { selectSortedSessions } from './timetable';
 // Neither key changes when an item is ticked or synced, so a row stays under the user's thumb.
 function compareItems(a, b) {
   return (
-    ACTION_KINDS.indexOf(a.kind) - ACTION_KINDS.indexOf(b.kind) || a.text.localeCompare(b.text)
+    ACTION_KINDS.indexOf(a.kind) - ACTION_KINDS.indexOf(b.kind) ||
+    compareText(a.text.toLowerCase(), b.text.toLowerCase())
   );
 }
 
@@ -62,12 +63,12 @@ export function selectRaisedItems(state, sessionId, nowMs) {
 const getDueMs = ({ dueSession }) =>
   dueSession ? getStartMs(dueSession) : Number.MAX_SAFE_INTEGER;
 
-/** Returns the current items whose session has not started, soonest first, as a new array. */
-function selectUpcomingItems(state, nowMs) {
-  return selectCurrentItems(state, nowMs)
-    .filter((entry) => getDueMs(entry) > nowMs)
-    .sort((a, b) => getDueMs(a) - getDueMs(b));
-}
+/** Returns the current items whose session has not started, soonest first. */
+const selectUpcomingItems = createSelector(
+  [selectCurrentItems, (_state, nowMs) => nowMs],
+  (entries, nowMs) =>
+    entries.filter((entry) => getDueMs(entry) > nowMs).sort((a, b) => getDueMs(a) - getDueMs(b)),
+);
 
 export function selectMemberItems(state, memberId, nowMs) {
   return selectUpcomingItems(state, nowMs).filter(({ item }) => item.ownerMemberId === memberId);
