@@ -81,6 +81,7 @@ export function usePostComposer(post, defaultValues) {
   const chosenOutput = useRecord('mediaOutput', values.outputId);
   const latestOutput = useRecord('mediaOutput', asset?.outputId);
   const output = chosenOutput ?? latestOutput;
+  const onlySponsorId = sponsors.length === 1 ? sponsors[0].id : null;
 
   const draft = {
     ...values,
@@ -89,7 +90,7 @@ export function usePostComposer(post, defaultValues) {
     outputId: output?.id ?? null,
     media: output,
     networkOptions: mapOptions(values),
-    sponsorMemberId: values.needsApproval ? values.sponsorMemberId : null,
+    sponsorMemberId: values.needsApproval ? (values.sponsorMemberId ?? onlySponsorId) : null,
     scheduledAt: getScheduledAt(values.timing),
     timezone: values.timing.timezone,
   };
@@ -125,9 +126,6 @@ export function usePostComposer(post, defaultValues) {
     setField('needsApproval', needsApproval);
     if (needsApproval) {
       setField('networkOptions', mapOptions(values, presetDisclosure));
-    }
-    if (needsApproval && sponsors.length === 1) {
-      setField('sponsorMemberId', sponsors[0].id);
     }
   }
 

@@ -61,7 +61,7 @@ const EVENT_FORMATTERS = {
   delivery_failed: (details) =>
     createText(
       'alert',
-      'danger',
+      details.errorCode === 'stopped' ? 'warning' : 'danger',
       `Didn’t go out on ${details.networkName}`,
       describeDeliveryError(details),
     ),

@@ -24,7 +24,8 @@ export function describePostStatus(
   { deliveries, nowMs, hasSponsorLeft, isWaitingForConnection },
 ) {
   if (isWaitingForConnection) {
-    return { label: WAITING_FOR_CONNECTION, icon: 'cloud-offline-outline', tone: 'neutral' };
+    const label = post.state === 'draft' ? 'Draft on this phone' : WAITING_FOR_CONNECTION;
+    return { label, icon: 'cloud-offline-outline', tone: 'neutral' };
   }
   if (hasSponsorLeft) {
     return { label: 'Sponsor left', icon: 'alert-circle', tone: 'danger' };

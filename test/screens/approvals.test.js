@@ -114,3 +114,18 @@ test('the picture of a post still shows after a restart without a connection', a
     expect(screen.UNSAFE_getByType(Image).props.source.uri).toMatch(/rendition\.jpg$/),
   );
 });
+
+test('a decision on the new version clears the notice of the refused one', async () => {
+  const world = createPublishingWorld();
+  const post = world.seedPost();
+  const { device } = await openScreen(world, 'approvals');
+  await pressButton('Approve');
+  world.seed('post', { id: post.id, contentVersion: 2 });
+  await pressButton('Approve post');
+  await expectText('Your approval wasn’t recorded');
+
+  await pressButton('Approve');
+  await pressButton('Approve post');
+
+  await waitFor(() => expect(device.getState().queue).toEqual([]));
+});

@@ -1,6 +1,12 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { chooseMenuItem, expectText, findButton, pressButton } from '../support/interactions';
+import {
+  chooseMenuItem,
+  expectText,
+  fillInput,
+  findButton,
+  pressButton,
+} from '../support/interactions';
 import { APPROVED_VALUES, createPublishingWorld } from '../support/publishingWorld';
 import { renderApp } from '../support/renderApp';
 
@@ -93,4 +99,16 @@ test('a withdrawn post can be edited and submitted', async () => {
   await pressButton('Withdraw post');
 
   expect(await findButton('Edit and submit')).toBeOnTheScreen();
+});
+
+test('a draft that is saved offline does not claim that it will run', async () => {
+  const world = createPublishingWorld();
+  const post = world.seedPost({ state: 'draft' });
+  const { device } = await openScreen(world, `compose?postId=${post.id}`);
+  await fillInput('Caption', 'Written in the pit lane');
+  await act(async () => device.adapters.setIsOnline(false));
+
+  await pressButton('Save draft');
+
+  await expectText('Draft on this phone');
 });

@@ -19,7 +19,7 @@ import { WAITING_FOR_CONNECTION } from '../../config/labels';
 import { useNow } from '../../hooks/useNow';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { selectPostsToReview } from '../../store/selectors/posts';
-import { selectIsOnline } from '../../store/selectors/sync';
+import { selectIsOnline, selectIsSyncPending, selectQueue } from '../../store/selectors/sync';
 import { formatDateTime, joinParts } from '../../utils/format';
 import { describePostTime } from '../../utils/postFormat';
 import { formatComment } from '../../utils/postHistory';
@@ -99,7 +99,12 @@ function PastDecisions() {
   );
 }
 
+/** A small phone has room for one badge beside the title, and the tab shows the count too. */
+const selectIsSyncBadgeHidden = (state) =>
+  selectIsOnline(state) && !selectIsSyncPending(state) && selectQueue(state).length === 0;
+
 export function ApprovalsScreen() {
+  const isSyncBadgeHidden = useSelector(selectIsSyncBadgeHidden);
   const nowMs = useNow();
   const posts = sortByUrgency(useSelector(selectPostsToReview, shallowEqual), nowMs);
   // The open card stays in position when a more urgent post arrives, so that no tap lands on another.
@@ -112,7 +117,9 @@ export function ApprovalsScreen() {
   return (
     <Screen
       title="Approvals"
-      accessory={openPost && <Badge tone="warning" label={`${posts.length} waiting`} />}
+      accessory={
+        openPost && isSyncBadgeHidden && <Badge tone="warning" label={`${posts.length} waiting`} />
+      }
     >
       <FirstSyncGate>
         <ScrollBody isRefreshable>

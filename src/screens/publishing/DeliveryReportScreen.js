@@ -97,8 +97,16 @@ function ReportSummary({ report, isCrew, onOpenPost }) {
   return (
     <>
       <Row gap="md">
-        <StatTile tone="primary" label="Posts" value={report.entries.length} />
-        <StatTile tone="success" label="Live links" value={report.deliveryCount} />
+        <StatTile
+          tone="primary"
+          label={report.entries.length === 1 ? 'Post' : 'Posts'}
+          value={report.entries.length}
+        />
+        <StatTile
+          tone="success"
+          label={report.deliveryCount === 1 ? 'Live link' : 'Live links'}
+          value={report.deliveryCount}
+        />
       </Row>
       <ListGroup>
         {report.entries.slice(0, MAX_LISTED_POST_COUNT).map(({ post, deliveries }) => (
@@ -124,6 +132,7 @@ export function DeliveryReportScreen({ navigation }) {
   const team = useTeam();
   const logoUri = useTeamLogo();
   const isCrew = usePermission('media:read');
+  const canInvite = usePermission('team:manage');
   const posts = useRecords('post');
   const deliveries = useRecords('delivery');
   const sponsors = useRecords('member')
@@ -182,7 +191,13 @@ export function DeliveryReportScreen({ navigation }) {
           <EmptyState
             icon="people-outline"
             title="No sponsors yet"
-            message="A report lists the posts that one sponsor approved. An owner or admin can invite a sponsor from the Team tab."
+            message={`A report lists the posts that one sponsor approved.${canInvite ? '' : ' An owner or admin can invite one.'}`}
+            action={
+              canInvite && {
+                label: 'Invite a sponsor',
+                onPress: () => navigation.navigate('Invites'),
+              }
+            }
           />
         )}
       </FirstSyncGate>

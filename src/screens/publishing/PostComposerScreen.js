@@ -136,7 +136,7 @@ function Composer({ title, currentPost, initialValues, navigation }) {
           tone="neutral"
           title="This post can’t be edited"
           message={message}
-          action={{ label: 'Go back', variant: 'secondary', onPress: () => navigation.goBack() }}
+          action={{ label: 'Go back', variant: 'tinted', onPress: () => navigation.goBack() }}
         />
       </Screen>
     );

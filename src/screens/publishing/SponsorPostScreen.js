@@ -63,7 +63,7 @@ function PostContent({ postId, onClose }) {
       tone="neutral"
       title="This post isn’t waiting for you"
       message="You have decided on it already, or the team has withdrawn it. If it belongs to another of your teams, switch team in your profile."
-      action={{ label: 'Go back', variant: 'secondary', onPress: onClose }}
+      action={{ label: 'Go back', variant: 'tinted', onPress: onClose }}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { isSameValue, listContentChanges } from '@outlap/domain/posts';
-import { createRecord, saveEdits } from './edits';
+import { selectRefusedPostOps } from '../selectors/posts';
+import { createRecord, discardOp, saveEdits } from './edits';
 import { createSessionThunk } from './sessionThunk';
 
 const getSubmitType = (post) => (post.needsApproval ? 'requestApproval' : 'schedule');
@@ -10,14 +11,19 @@ export function sendPostIntent(post, type, fields) {
   return createRecord('postIntent', { postId, contentVersion, type, ...fields });
 }
 
-/** Sends a draft on its way, or gives a submitted post another time. A null time means now. */
+/** Submits a draft, or gives a submitted post another time. A null time means now. */
 export function submitPost(post, { scheduledAt, timezone }) {
   return sendPostIntent(post, getSubmitType(post), { scheduledAt, timezone });
 }
 
-export function reviewPost({ id: postId, contentVersion }, decision, fields) {
-  return createRecord('postReview', { postId, contentVersion, decision, ...fields });
-}
+/** The new decision supersedes those on the same post that the server refused. */
+export const reviewPost = createSessionThunk(
+  async ({ dispatch, getState }, { id: postId, contentVersion }, decision, fields) => {
+    const refusedOps = selectRefusedPostOps(getState(), postId);
+    await dispatch(createRecord('postReview', { postId, contentVersion, decision, ...fields }));
+    await Promise.all(refusedOps.map((op) => dispatch(discardOp(op.key))));
+  },
+);
 
 function createUpdate(post, values) {
   // Only an intent changes the time of a submitted post.

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useRecord, useRecords } from '../../../hooks/useRecords';
 import { SPACING } from '../../../theme';
@@ -16,7 +17,7 @@ function describeMedia({ kind, durationSec, hasWatermark }) {
   );
 }
 
-function toOption(asset) {
+function createAssetOption(asset) {
   return {
     value: asset.id,
     label: asset.name,
@@ -27,34 +28,38 @@ function toOption(asset) {
 
 /** `onChange` receives an asset, whose latest output the post then uses. */
 export function MediaField({ assetId, output, error, onChange }) {
+  const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const asset = useRecord('mediaAsset', assetId);
   const assets = useRecords('mediaAsset')
     .filter(({ kind }) => kind !== 'audio')
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  const hasAssets = assets.length > 0;
+  const title = asset?.name ?? `${hasAssets ? 'Choose' : 'Upload'} a video or photo`;
+  const libraryText = hasAssets ? 'From the team’s library' : 'The library is empty';
 
   return (
     <Field error={error}>
       <Card
-        label={`Media: ${asset?.name ?? 'Choose a video or photo'}`}
-        onPress={() => setIsOpen(true)}
+        label={`Media: ${title}`}
+        onPress={() => (hasAssets ? setIsOpen(true) : navigation.navigate('MediaUpload'))}
         style={{ paddingHorizontal: SPACING.md, paddingVertical: SPACING.md }}
       >
         <Row gap="md">
           <AssetThumbnail asset={asset} {...ROW_THUMBNAIL_PROPS} />
           <Column isFlexible>
             <Text variant="cardTitle" numberOfLines={2}>
-              {asset?.name ?? 'Choose a video or photo'}
+              {title}
             </Text>
             {asset && !output ? (
               <AssetStatus asset={asset} />
             ) : (
               <Text variant="secondary" color="textMuted">
-                {output ? describeMedia(output) : 'From the team’s library'}
+                {output ? describeMedia(output) : libraryText}
               </Text>
             )}
           </Column>
-          <Icon name="chevron-down" size={18} color="textMuted" />
+          <Icon name={hasAssets ? 'chevron-down' : 'chevron-forward'} size={18} color="textMuted" />
         </Row>
       </Card>
       {output && asset && output.id !== asset.outputId && (
@@ -67,9 +72,8 @@ export function MediaField({ assetId, output, error, onChange }) {
       )}
       <SelectSheet
         title="Choose media"
-        options={isOpen ? assets.map(toOption) : []}
+        options={isOpen ? assets.map(createAssetOption) : []}
         value={assetId}
-        emptyMessage="Upload a video or photo in the Library first."
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         onChange={(id) => onChange(assets.find((entry) => entry.id === id))}

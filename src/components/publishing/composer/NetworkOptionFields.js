@@ -14,13 +14,14 @@ import {
   TextField,
 } from '../../common';
 
-const toOptions = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
+const createOptions = (labels) =>
+  Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 const KIDS_OPTIONS = [
   { value: false, label: 'No' },
   { value: true, label: 'Yes' },
 ];
-const MODE_OPTIONS = toOptions({ direct: 'Post directly', inbox: 'Send to inbox' });
+const MODE_OPTIONS = createOptions({ direct: 'Post directly', inbox: 'Send to inbox' });
 const TIKTOK_INTERACTIONS = [
   { name: 'allowsComments', title: 'Allow comments', capability: 'isCommentDisabled' },
   { name: 'allowsDuet', title: 'Allow Duet', capability: 'isDuetDisabled', isVideoOnly: true },
@@ -189,11 +190,11 @@ export function NetworkOptionFields({ network, options, account, media, getError
     <Column gap="md">
       <ChoiceField
         label="Framing"
-        options={toOptions(FRAMING_LABELS)}
+        options={createOptions(FRAMING_LABELS)}
         {...getFieldProps('framing')}
       />
       {isReframed && (
-        <ChoiceField label="Fit" options={toOptions(FIT_LABELS)} {...getFieldProps('fit')} />
+        <ChoiceField label="Fit" options={createOptions(FIT_LABELS)} {...getFieldProps('fit')} />
       )}
       <NetworkFields
         options={options}

@@ -4,6 +4,11 @@ import { usePermission } from '../../../hooks/useMember';
 import { Chip, Column, Field, Notice, Row } from '../../common';
 
 const CELL_STYLE = { flexBasis: '40%', flexGrow: 1 };
+// For a member who can link accounts, by refusal code.
+const LINK_PROMPTS = {
+  not_linked: (name) => `No ${name} account is linked. Link one now.`,
+  link_revoked: (name) => `${name} has ended the link. Link it again now.`,
+};
 
 /** Shows at once what a chosen network refuses about the account or the media. */
 export function NetworksField({ networks, problems, error, onToggle }) {
@@ -29,14 +34,18 @@ export function NetworksField({ networks, problems, error, onToggle }) {
           </Column>
         ))}
       </Row>
-      {refusals.map(({ field, message }) => (
-        <Notice
-          key={message}
-          tone="danger"
-          message={message}
-          onPress={field === 'account' && canLinkAccounts ? openAccounts : undefined}
-        />
-      ))}
+      {refusals.map(({ network, code, message }) =>
+        canLinkAccounts && LINK_PROMPTS[code] ? (
+          <Notice
+            key={message}
+            tone="danger"
+            message={LINK_PROMPTS[code](NETWORK_LABELS[network])}
+            onPress={openAccounts}
+          />
+        ) : (
+          <Notice key={message} tone="danger" message={message} />
+        ),
+      )}
     </Field>
   );
 }
