@@ -94,6 +94,7 @@ test('upload', async ({ createOwner, openApp }) => {
 test('upload that the server refuses', async ({ createOwner, openApp }) => {
   const owner = await createOwner({ tier: 'free' });
   const page = await openApp(owner, '/media/upload');
+  await expect(getButton(page, 'Files')).toBeVisible();
   await setOffline(page, true);
   await pickPhoto(page);
   await captureScreen(page, 'media/upload-offline');
