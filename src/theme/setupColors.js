@@ -15,3 +15,6 @@ export const RPM_COLORS = [
   '#1ed3a9',
   '#22d98b',
 ];
+
+/** The light theme's warning color is too near its red to tell the two apart on the map. */
+export const UPSHIFT_COLORS = { background: '#fbbf24', icon: '#422006' };

@@ -52,6 +52,12 @@ test('the inputs come from the session’s sheet', async () => {
   expect(screen.getByLabelText('Peak rpm: 6,316')).toBeOnTheScreen();
 });
 
+test('a sheet without gear ratios says what the simulation assumes', async () => {
+  await renderGearing();
+
+  await expectText(/^This assumes a single 1:1 gear/);
+});
+
 test('an added candidate starts at the final drive that fits best', async () => {
   await renderGearing();
 
@@ -107,7 +113,7 @@ test('the sheet of a session without laps opens the optimizer on the previous ru
 
   await pressButton(/^Gearing optimizer/);
 
-  await expectText(/^Practice · lap 1/);
+  await expectText('No. 27 · Practice · lap 1');
 });
 
 test('a session without laps offers those of the previous run', async () => {
@@ -116,7 +122,7 @@ test('a session without laps offers those of the previous run', async () => {
 
   await pressButton('Use the laps of Practice');
 
-  await expectText(/^Practice · lap 1/);
+  await expectText('No. 27 · Practice · lap 1');
 });
 
 test('a car without laps asks for a logger file', async () => {

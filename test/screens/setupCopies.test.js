@@ -111,7 +111,7 @@ test('a sheet moves to the car that its session has now', async () => {
   world.seed('session', { id: world.practice.id, carId: otherCar.id });
   const { device } = await renderSheet({ world });
 
-  await pressButton(/^This sheet was written for No. 27/);
+  await pressButton(/^This sheet was written for No.\s27/);
   await pressButton('Move sheet');
 
   await waitFor(() =>

@@ -32,6 +32,12 @@ test('three keystrokes with a decimal comma are saved as one change', async () =
   expect(listLoggedChanges(device)).toEqual([['tires.coldPressure.fl', 1.6, 1.7]]);
 });
 
+test('an empty input selects nothing on focus, which could replace a first digit', async () => {
+  await renderSheet();
+
+  expect(getInput('Hot pressure FL')).toHaveProp('selectTextOnFocus', false);
+});
+
 test('mirroring steps both wheels of an axle', async () => {
   await renderSheet();
 

@@ -30,6 +30,7 @@ test('gearing', async ({ demo, openApp }) => {
   await captureScreen(page, 'gearing/apply');
   await getButton(page, 'Close').click();
   await page.getByText('Engine and tires').click();
+  await getInput(page, 'Tire circumference').click();
   await getInput(page, 'Tire circumference').fill('0.86');
   await getInput(page, 'Tire circumference').blur();
   await captureScreen(page, 'gearing/engine-and-tires');

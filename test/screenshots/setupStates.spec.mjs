@@ -106,7 +106,7 @@ test('a first sheet', async ({ createOwner, openApp }) => {
   const page = await openApp(owner, `/sheets/${carlessSession.id}`);
   await captureWhenVisible(page, 'This session has no car yet', 'setups/start-without-car');
   await openPath(page, `/sheets/${session.id}`);
-  await captureWhenVisible(page, 'Empty sheet', 'setups/start-first');
+  await captureWhenVisible(page, 'This car’s first sheet', 'setups/start-first');
   await getButton(page, 'Start sheet').click();
   await captureWhenVisible(page, 'Cold pressure', 'setups/empty');
   await getButton(page, 'Changes').click();
@@ -122,8 +122,7 @@ test('a sheet that cannot be shown', async ({ createOwner, openApp }) => {
   const owner = await createOwner();
   const { sheet } = await createWeekendWithCopy(owner);
   const page = await openApp(await owner.addMember('member'), '/setup-fields');
-  await expect(page.getByRole('heading').first()).toBeVisible();
-  await captureScreen(page, 'setups/fields-denied');
+  await captureWhenVisible(page, 'Access denied', 'setups/fields-denied');
   await openPath(page, `/sheets/${sheet.id}`);
   await expect(getInput(page, 'Cold pressure FL')).toBeVisible();
   await owner.deleteRecord('session', sheet.id);
@@ -169,6 +168,7 @@ test('a kart with long names', async ({ createOwner, openApp }) => {
   await getInput(page, label).fill('2.5');
   await captureScreen(page, 'setups/kart-team-field');
   await getButton(page, '2 changes').click();
+  await getInput(page, 'Reason (optional)').click();
   await getInput(page, 'Reason (optional)').fill('Hopping through the fast left after the bridge');
   await getButton(page, 'Save changes').click();
   await captureWhenVisible(page, 'Hopping through', 'setups/changes-long-names');

@@ -10,6 +10,7 @@ const findSession = (demo, name, carIndex = 0) =>
 test('setup sheet', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.admin, `/sheets/${findSession(demo, 'Qualifying').id}`);
   await expect(getInput(page, 'Cold pressure FL')).toBeVisible();
+  await expect(getButton(page, /^Sync status/)).toBeHidden();
   await captureScreen(page, 'setups/tires');
   await page.getByText(/the hot target/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'setups/pressure-suggestion');
@@ -19,6 +20,10 @@ test('setup sheet', async ({ demo, openApp }) => {
   }
   await getInput(page, 'Wheel nut torque').scrollIntoViewIfNeeded();
   await captureScreen(page, 'setups/safety-dates');
+});
+
+test('setup sheet panels', async ({ demo, openApp }) => {
+  const page = await openApp(demo.users.admin, `/sheets/${findSession(demo, 'Qualifying').id}`);
   await openTab(page, 'Scales');
   await getInput(page, 'Fuel when weighed').scrollIntoViewIfNeeded();
   await captureScreen(page, 'setups/weigh-in');
@@ -42,6 +47,7 @@ test('setup sheet', async ({ demo, openApp }) => {
 test('a sheet after its run', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.admin, `/sheets/${findSession(demo, 'Practice 2').id}`);
   await expect(getInput(page, 'Hot pressure FL')).toBeVisible();
+  await expect(getButton(page, /^Sync status/)).toBeHidden();
   await captureScreen(page, 'setups/tire-readings');
   await getButton(page, /^Compound/).click();
   await captureScreen(page, 'setups/tire-set');

@@ -3,7 +3,7 @@ import { formatInteger } from '@outlap/domain/units';
 import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { createUseStyles, RADII, useTheme } from '../../theme';
-import { RPM_COLORS } from '../../theme/setupColors';
+import { RPM_COLORS, UPSHIFT_COLORS } from '../../theme/setupColors';
 import { formatCount } from '../../utils/format';
 import { TrackMap } from '../charts/TrackMap';
 import { Card, Icon, Row, Text } from '../common';
@@ -22,7 +22,7 @@ function UpshiftMarker({ point }) {
   };
   return (
     <View testID={point && 'upshift-marker'} style={[styles.marker, position]}>
-      <Icon name="caret-up" size={9} color="card" />
+      <Icon name="caret-up" size={9} style={{ color: UPSHIFT_COLORS.icon }} />
     </View>
   );
 }
@@ -68,7 +68,7 @@ export function RpmMap({ layout, drivenLap, result, revLimit }) {
           {formatInteger(minRpm)}
         </Text>
         <Text variant="secondary" color="textMuted">
-          {formatInteger(revLimit)}
+          {formatInteger(revLimit)} rpm
         </Text>
         <Text variant="secondaryStrong" color="danger">
           Over-rev
@@ -78,7 +78,7 @@ export function RpmMap({ layout, drivenLap, result, revLimit }) {
         <Row style={{ marginTop: -4 }}>
           <UpshiftMarker />
           <Text variant="secondary" color="textMuted" style={{ flex: 1 }}>
-            {upshiftText}, in a corner or just before braking
+            {upshiftText}
           </Text>
         </Row>
       )}
@@ -86,7 +86,7 @@ export function RpmMap({ layout, drivenLap, result, revLimit }) {
   );
 }
 
-const useStyles = createUseStyles((colors) => ({
+const useStyles = createUseStyles(() => ({
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
@@ -94,7 +94,7 @@ const useStyles = createUseStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADII.pill,
     borderWidth: 1,
-    borderColor: colors.card,
-    backgroundColor: colors.warning,
+    borderColor: UPSHIFT_COLORS.icon,
+    backgroundColor: UPSHIFT_COLORS.background,
   },
 }));

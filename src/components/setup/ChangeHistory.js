@@ -2,7 +2,7 @@ import { getFieldValue } from '@outlap/domain/setup';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, Divider, Text } from '../common';
+import { Button, Divider, EmptyState } from '../common';
 import { selectChangeDetail } from './changeDetails';
 import { RevertButton } from './RevertButton';
 import { SetupDiffRow } from './SetupDiffList';
@@ -27,7 +27,13 @@ function HistoryRow({ change, isRevertible }) {
 export function ChangeHistory({ changes, sections }) {
   const [visibleCount, setVisibleCount] = useState(HISTORY_PAGE_SIZE);
   if (changes.length === 0) {
-    return <Text color="textMuted">Nothing has been changed on this sheet yet.</Text>;
+    return (
+      <EmptyState
+        icon="time-outline"
+        title="No changes yet"
+        message="Each saved change appears here, with who made it, when and why."
+      />
+    );
   }
   return (
     <View>

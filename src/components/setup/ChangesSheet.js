@@ -106,7 +106,9 @@ export function ChangesSheet({ onSave, onSharePdf, onClose }) {
           label={formatCount(view.changes.length, isHistory ? 'edit' : 'field')}
         />
       }
-      header={<ChipTabs options={views} value={view.value} onChange={setViewValue} />}
+      header={
+        views.length > 1 && <ChipTabs options={views} value={view.value} onChange={setViewValue} />
+      }
       footer={
         hasDraft ? (
           <Button isFlexible label="Save changes" onPress={onSave} />

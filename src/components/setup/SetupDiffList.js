@@ -91,7 +91,7 @@ export function SetupDiffList({
 const useStyles = createUseStyles(() => ({
   content: { flex: 1, minHeight: 48, justifyContent: 'center', paddingVertical: SPACING.sm },
   line: { rowGap: 0 },
-  label: { flexGrow: 1, flexBasis: 110 },
+  label: { flexGrow: 1, flexShrink: 1 },
   values: { maxWidth: '100%' },
   value: { flexShrink: 1 },
   replaced: { textDecorationLine: 'line-through' },

@@ -86,10 +86,10 @@ function CarChangeNotice({ sheetId }) {
     <Notice
       tone="danger"
       icon="swap-horizontal"
-      title={`This sheet was written for No. ${sheetCar?.number}`}
+      title={`This sheet was written for No.\u00a0${sheetCar?.number}`}
       message={
         sessionCar
-          ? `The session now uses No. ${sessionCar.number}. Move the sheet to that car.`
+          ? `The session now uses No.\u00a0${sessionCar.number}. Move the sheet to that car.`
           : 'The session has no car now. An admin can assign one on the event.'
       }
       onPress={sessionCar && moveSheet}

@@ -5,15 +5,22 @@ import {
   selectRecentSheets,
   selectSheetTitle,
 } from '../../store/selectors/setups';
-import { formatDay, formatTime, joinParts } from '../../utils/format';
+import { formatDateTime, formatDay, formatTime, joinParts } from '../../utils/format';
 
-/** Returns `Rina Endo · 12:41`, with the day unless the change is from the day of its session. */
-export function selectChangeAuthorText(state, { sheetId, memberId, at }, timezone) {
+/** Returns `{ name, timeText }`. The time has its day unless that is the day of the session. */
+export function selectChangeAuthor(state, { sheetId, memberId, at }, timezone) {
   const gridTime = selectRecord(state, 'session', sheetId)?.gridTime;
-  const day = formatDay(at, timezone);
-  const isSessionDay = gridTime && formatDay(gridTime, timezone) === day;
-  const time = `${isSessionDay ? '' : `${day}, `}${formatTime(at, timezone)}`;
-  return joinParts(getMemberName(selectRecord(state, 'member', memberId)), time);
+  const isSessionDay = gridTime && formatDay(gridTime, timezone) === formatDay(at, timezone);
+  return {
+    name: getMemberName(selectRecord(state, 'member', memberId)),
+    timeText: (isSessionDay ? formatTime : formatDateTime)(at, timezone),
+  };
+}
+
+/** Returns `Rina Endo · 12:41`. */
+export function selectChangeAuthorText(state, change, timezone) {
+  const { name, timeText } = selectChangeAuthor(state, change, timezone);
+  return joinParts(name, timeText);
 }
 
 /** Returns a change's author, time and reason, and marks a queued one, whose `version` is 0. */

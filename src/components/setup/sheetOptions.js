@@ -7,16 +7,35 @@ import { selectSheet } from '../../store/selectors/setups';
 import { formatDay, joinParts } from '../../utils/format';
 import { formatCarLabel } from '../../utils/scheduleFormat';
 
+// Formatting a day in its timezone is slow, and a list can hold many seasons.
+const MAX_DATED_OPTION_COUNT = 60;
+
 export const compareLabels = (a, b) => a.label.localeCompare(b.label);
 
-function createOption({ id, name, session, event, car }) {
+/** Without `hasDay`, a session shows its year, which needs no timezone conversion. */
+function createOption({ id, name, session, event, car, hasDay = true }) {
+  const dateText =
+    event && (hasDay ? formatDay(session.gridTime, event.timezone) : event.startDate.slice(0, 4));
   return {
     value: id,
     label: joinParts(formatCarLabel(car), session ? getSessionName(session) : name || 'Baseline'),
-    subtitle: event
-      ? joinParts(event.name, formatDay(session.gridTime, event.timezone))
-      : 'Baseline',
+    subtitle: event ? joinParts(event.name, dateText) : 'Baseline',
   };
+}
+
+function listSessionOptions(sessions, events, cars) {
+  const [eventsById, carsById] = [events, cars].map(
+    (records) => new Map(records.map((record) => [record.id, record])),
+  );
+  return sessions.map((session, index) =>
+    createOption({
+      id: session.id,
+      session,
+      event: eventsById.get(session.eventId),
+      car: carsById.get(session.carId),
+      hasDay: index < MAX_DATED_OPTION_COUNT,
+    }),
+  );
 }
 
 /** Describes a baseline, or a session with or without a sheet, as a new object. */
@@ -34,25 +53,15 @@ export const selectSheetOptions = createSelector(
     (entity) => (state) => selectRecords(state, entity),
   ),
   (sheets, sessions, events, cars) => {
-    const [eventsById, carsById] = [events, cars].map(
-      (records) => new Map(records.map((record) => [record.id, record])),
-    );
     const sheetIds = new Set(sheets.map((sheet) => sheet.id));
     const baselineOptions = sheets
       .filter((sheet) => sheet.isBaseline)
-      .map(({ id, name, carId }) => createOption({ id, name, car: carsById.get(carId) }))
+      .map(({ id, name, carId }) =>
+        createOption({ id, name, car: cars.find((car) => car.id === carId) }),
+      )
       .sort(compareLabels);
-    const sessionOptions = sortSessions(sessions.filter(({ id }) => sheetIds.has(id)))
-      .reverse()
-      .map((session) =>
-        createOption({
-          id: session.id,
-          session,
-          event: eventsById.get(session.eventId),
-          car: carsById.get(session.carId),
-        }),
-      );
-    return [...baselineOptions, ...sessionOptions];
+    const sheetSessions = sortSessions(sessions.filter(({ id }) => sheetIds.has(id))).reverse();
+    return [...baselineOptions, ...listSessionOptions(sheetSessions, events, cars)];
   },
 );
 
@@ -65,8 +74,8 @@ export function selectCopyTargetOptions(state, { sheetId, nowMs, includesBaselin
     selectRecords(state, 'session').filter(({ id, carId }) => carId && id !== sheetId),
   );
   const hasEnded = (session) => getEndMs(session) < nowMs;
-  const getSessionOption = ({ id }) => selectSheetOption(state, id);
-  const carOptions = selectRecords(state, 'car')
+  const [events, cars] = ['event', 'car'].map((entity) => selectRecords(state, entity));
+  const carOptions = cars
     .filter((car) => includesBaselines && !car.isRetired)
     .filter((car) => car.id !== selectSheet(state, sheetId).carId)
     .map((car) => ({
@@ -76,8 +85,12 @@ export function selectCopyTargetOptions(state, { sheetId, nowMs, includesBaselin
       isCar: true,
     }));
   return [
-    ...sessions.filter((session) => !hasEnded(session)).map(getSessionOption),
+    ...listSessionOptions(
+      sessions.filter((session) => !hasEnded(session)),
+      events,
+      cars,
+    ),
     ...carOptions.sort(compareLabels),
-    ...sessions.filter(hasEnded).reverse().map(getSessionOption),
+    ...listSessionOptions(sessions.filter(hasEnded).reverse(), events, cars),
   ];
 }

@@ -2,10 +2,10 @@ import { sortSessions } from '@outlap/domain/schedule';
 import { selectRecord, selectRecordsWhere } from '../../store/selectors/records';
 import {
   selectCarBaselines,
-  selectEarlierSheets,
-  selectIsSameTrack,
+  selectPreviousSheet,
   selectSheet,
   selectSheetName,
+  selectTrackSessions,
 } from '../../store/selectors/setups';
 import { formatDay } from '../../utils/format';
 import { compareLabels, selectSheetOption } from './sheetOptions';
@@ -38,12 +38,12 @@ function selectOtherCarOptions(state, session) {
 
 /** Returns `{ label, options }` groups of the sheets to start from. The first option is the default. */
 export function selectSourceGroups(state, session) {
-  const earlierSheets = selectEarlierSheets(state, session.id);
-  const [previousSheet] = earlierSheets;
-  const isOfOtherEvent = ({ id }) => selectRecord(state, 'session', id).eventId !== session.eventId;
-  const lastVisitSheet = earlierSheets.find(
-    (sheet) => isOfOtherEvent(sheet) && selectIsSameTrack(state, sheet.id, session.id),
+  const previousSheet = selectPreviousSheet(state, session.id);
+  const lastVisit = selectTrackSessions(state, session.id).find(
+    ({ id, eventId }) =>
+      eventId !== session.eventId && selectSheet(state, id)?.carId === session.carId,
   );
+  const lastVisitSheet = selectSheet(state, lastVisit?.id);
   const listOwnOptions = (sheet) =>
     sheet
       ? [{ ...selectSheetOption(state, sheet.id), label: selectSheetName(state, sheet.id) }]

@@ -53,7 +53,7 @@ function InputRows({ simulation: { lap, topSpeedLap, drivenLap }, candidate, onO
           drive && `Drive ${drive}`,
           gearRatios.length > 1
             ? gearRatios.filter(Boolean).map(formatRatio).join(', ')
-            : 'one gear',
+            : !candidate.isRatioAssumed && 'one gear',
         )}
         onPress={() => onOpenPanel('candidate')}
       />
@@ -106,6 +106,14 @@ export function GearingResults({
 
   return (
     <>
+      {!invalidInput && candidate.isRatioAssumed && (
+        <Notice
+          tone="warning"
+          title="No gear ratios yet"
+          message="This assumes a single 1:1 gear. Enter the gearbox’s ratios."
+          onPress={() => onOpenPanel('candidate')}
+        />
+      )}
       {invalidInput ? (
         <EmptyState
           icon="cog-outline"

@@ -1,5 +1,5 @@
 import { CANDIDATE_NAMES } from '@outlap/domain/gearing';
-import { formatInteger, formatQuantity } from '@outlap/domain/units';
+import { formatQuantity } from '@outlap/domain/units';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -27,6 +27,7 @@ import { selectGearingSource } from '../../store/selectors/gearing';
 import { selectSheetTitle } from '../../store/selectors/setups';
 import { addCandidate } from '../../store/thunks/gearing';
 import { formatLapTime, joinParts } from '../../utils/format';
+import { formatCarLabel } from '../../utils/scheduleFormat';
 import { GearingResults } from './GearingResults';
 import { useGearingSimulation } from './useGearingSimulation';
 
@@ -59,11 +60,22 @@ function NoLapsState({ sessionId }) {
   );
 }
 
-function MissingTrace({ sessionId, simulation: { lap, error, reload } }) {
+/** Offline, another lap's trace may be on the phone. */
+function MissingTrace({ sessionId, simulation: { lap, laps, error, reload }, onChooseLap }) {
   if (!lap) {
     return <NoLapsState sessionId={sessionId} />;
   }
-  return error ? <ErrorState error={error} onRetry={reload} /> : <SkeletonCards />;
+  if (!error) {
+    return <SkeletonCards />;
+  }
+  return (
+    <>
+      <ErrorState error={error} onRetry={reload} />
+      {laps.length > 1 && (
+        <Button variant="tinted" label="Choose another lap" onPress={onChooseLap} />
+      )}
+    </>
+  );
 }
 
 function LapPicker({ simulation: { laps, lap }, onChange, onClose }) {
@@ -93,7 +105,7 @@ function GearingOptimizer({ session, targetId }) {
   const simulation = useGearingSimulation(session.id, lapId);
   const { lap, drivenLap, candidates } = simulation;
   const candidate = candidates.find(({ name }) => name === selectedName) ?? candidates[0];
-  const { revLimit } = candidate.gearing;
+  const car = useRecord('car', session.carId);
   const panelProps = { session, onClose: () => setPanel(null) };
 
   const [addAndSelectCandidate] = useAction(async () =>
@@ -114,11 +126,7 @@ function GearingOptimizer({ session, targetId }) {
   return (
     <Screen
       title="Gearing"
-      subtitle={joinParts(
-        getSessionName(session),
-        lap && `lap ${lap.number}`,
-        revLimit && `limit ${formatInteger(revLimit)} rpm`,
-      )}
+      subtitle={joinParts(formatCarLabel(car), getSessionName(session), lap && `lap ${lap.number}`)}
       toolbar={drivenLap && <ChipTabs options={tabs} value={candidate.name} onChange={selectTab} />}
       footer={
         drivenLap && (
@@ -150,7 +158,11 @@ function GearingOptimizer({ session, targetId }) {
             onOpenPanel={setPanel}
           />
         ) : (
-          <MissingTrace sessionId={session.id} simulation={simulation} />
+          <MissingTrace
+            sessionId={session.id}
+            simulation={simulation}
+            onChooseLap={() => setPanel('lap')}
+          />
         )}
       </ScrollBody>
       {panel === 'candidate' && (

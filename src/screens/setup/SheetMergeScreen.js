@@ -177,7 +177,7 @@ export function SheetMergeScreen({ route, navigation }) {
           tone="success"
           title="Nothing to merge"
           message="This sheet has no conflicting changes."
-          action={{ label: 'Go back', variant: 'secondary', onPress: () => navigation.goBack() }}
+          action={{ label: 'Go back', variant: 'tinted', onPress: () => navigation.goBack() }}
         />
       </ScrollBody>
     </Screen>

@@ -20,6 +20,34 @@ import { isJsonEqual } from '../../utils/equality';
 import { joinParts } from '../../utils/format';
 import { formatCarLabel } from '../../utils/scheduleFormat';
 
+function SourceList({ groups, sourceId, onChange }) {
+  return (
+    <>
+      <Notice
+        title="Where does this setup start?"
+        message="Settings are copied. Readings and the safety sign-off never are."
+      />
+      {groups.map((group) => (
+        <Fragment key={group.label}>
+          <SectionLabel label={group.label} />
+          <ListGroup>
+            {group.options.map((option) => (
+              <CheckRow
+                key={String(option.value)}
+                role="radio"
+                title={option.label}
+                subtitle={option.subtitle}
+                isChecked={option.value === sourceId}
+                onChange={() => onChange(option.value)}
+              />
+            ))}
+          </ListGroup>
+        </Fragment>
+      ))}
+    </>
+  );
+}
+
 /** Shown for a session that has no sheet yet. */
 export function StartSheetScreen({ session }) {
   const dispatch = useDispatch();
@@ -42,7 +70,7 @@ export function StartSheetScreen({ session }) {
             message="An owner or admin assigns one on the event. Its setup sheet can start then."
             action={{
               label: 'Open the event',
-              variant: 'secondary',
+              variant: 'tinted',
               onPress: () => navigation.navigate('EventDetail', { eventId: session.eventId }),
             }}
           />
@@ -60,27 +88,15 @@ export function StartSheetScreen({ session }) {
       }
     >
       <ScrollBody isRefreshable>
-        <Notice
-          title="Where does this setup start?"
-          message="Settings are copied. Readings and the safety sign-off never are."
-        />
-        {groups.map((group) => (
-          <Fragment key={group.label}>
-            <SectionLabel label={group.label} />
-            <ListGroup>
-              {group.options.map((option) => (
-                <CheckRow
-                  key={String(option.value)}
-                  role="radio"
-                  title={option.label}
-                  subtitle={option.subtitle}
-                  isChecked={option.value === sourceId}
-                  onChange={() => setChosenId(option.value)}
-                />
-              ))}
-            </ListGroup>
-          </Fragment>
-        ))}
+        {options.length > 1 ? (
+          <SourceList groups={groups} sourceId={sourceId} onChange={setChosenId} />
+        ) : (
+          <EmptyState
+            icon="clipboard-outline"
+            title="This car’s first sheet"
+            message="Fill in what you know now. Later sessions start from these values."
+          />
+        )}
       </ScrollBody>
     </Screen>
   );

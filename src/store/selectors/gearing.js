@@ -1,10 +1,16 @@
 // Each candidate is a variant (see sheetDrafts.js) of the sheet that the session ran with. One more
 // variant holds the inputs that all candidates share.
 import { findInvalidGearingInput } from '@outlap/domain/gearing';
-import { getFieldValue, getGearing, getSprocketTeeth, SETUP_FIELDS } from '@outlap/domain/setup';
+import {
+  getFieldValue,
+  getGearing,
+  getSprocketTeeth,
+  listGearRatios,
+  SETUP_FIELDS,
+} from '@outlap/domain/setup';
 import { selectSessionLaps } from './laps';
 import { selectRecord } from './records';
-import { selectCarSessions, selectIsSameTrack, selectLatestCarSheet, selectSheet } from './setups';
+import { selectLatestCarSheet, selectSheet, selectTrackSessions } from './setups';
 import { selectNewSheet } from './sheetCopies';
 import {
   createVariantId,
@@ -20,6 +26,7 @@ export const SHARED_FIELDS = listFields(/^gearing\.(revLimit|shiftRpm|tireCircum
 export const CANDIDATE_FIELDS = listFields(/^gearing\.(final|primary|gearCount|ratios|\w+Teeth)/);
 const SHARED_PATHS = SHARED_FIELDS.map((field) => field.path);
 
+const MAX_SEARCHED_SESSION_COUNT = 24;
 const DEFAULT_SETTINGS = { names: ['A'], isFirstGearLaunchOnly: false };
 
 export const getGearingSettingsName = (sessionId) => `gearing/${sessionId}`;
@@ -50,7 +57,10 @@ function createSharedReader(state, sessionId, getOtherValue) {
     SHARED_PATHS.includes(path) ? selectFieldValue(state, sharedId, path) : getOtherValue(path);
 }
 
-/** Returns `{ name, gearing, teeth, invalidInput }` for each candidate, as a new array. */
+/**
+ * Returns `{ name, gearing, teeth, isRatioAssumed, invalidInput }` for each candidate, as a new array.
+ * `isRatioAssumed` marks one that says nothing about its gearbox, and runs with a single 1:1 gear.
+ */
 export function selectCandidates(state, sessionId) {
   return selectGearingSettings(state, sessionId).names.map((name) => {
     const variantId = selectVariantId(state, sessionId, name);
@@ -59,7 +69,8 @@ export function selectCandidates(state, sessionId) {
     );
     const gearing = getGearing(getValue);
     const teeth = getSprocketTeeth(getValue);
-    return { name, gearing, teeth, invalidInput: findInvalidGearingInput(gearing) };
+    const isRatioAssumed = !teeth && listGearRatios(getValue).length === 0;
+    return { name, gearing, teeth, isRatioAssumed, invalidInput: findInvalidGearingInput(gearing) };
   });
 }
 
@@ -74,15 +85,9 @@ export function selectFittedGearing(state, sessionId) {
 
 /** Returns the car's latest session at this track, up to `sessionId`, that has a lap trace. */
 export function selectGearingSource(state, sessionId) {
-  const sessions = selectCarSessions(state, selectRecord(state, 'session', sessionId)?.carId);
-  return sessions
-    .slice(0, sessions.findIndex(({ id }) => id === sessionId) + 1)
-    .reverse()
-    .find(
-      ({ id }) =>
-        selectIsSameTrack(state, id, sessionId) &&
-        selectSessionLaps(state, id).some((lap) => lap.traceKey),
-    );
+  return selectTrackSessions(state, sessionId)
+    .slice(0, MAX_SEARCHED_SESSION_COUNT)
+    .find(({ id }) => selectSessionLaps(state, id).some((lap) => lap.traceKey));
 }
 
 /** Returns the target's sheet, or the payload that starts it from the car's latest sheet. */

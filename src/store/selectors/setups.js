@@ -4,7 +4,7 @@ import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { getSessionName } from '../../config/labels';
 import { createComparator } from '../../utils/sorting';
-import { selectRecord, selectRecordsWhere } from './records';
+import { selectRecord, selectRecords, selectRecordsWhere } from './records';
 
 const NO_CHANGES = [];
 const MAX_RECENT_SHEET_COUNT = 12;
@@ -35,10 +35,11 @@ export function selectPreviousSession(state, sessionId) {
 }
 
 /**
- * Returns up to `maxCount` sheets of the `sessions` before `endIndex`, latest first, without those
- * still written for another car.
+ * Returns up to `maxCount` sheets of the car's sessions before this one, latest first, as a new
+ * array. It leaves out the sheets that are still written for another car.
  */
-function listSessionSheets(state, sessions, endIndex, maxCount = Infinity) {
+export function selectEarlierSheets(state, sessionId, maxCount) {
+  const { sessions, index: endIndex } = locateSession(state, sessionId);
   const sheets = [];
   for (let index = endIndex - 1; index >= 0 && sheets.length < maxCount; index -= 1) {
     const sheet = selectSheet(state, sessions[index].id);
@@ -47,12 +48,6 @@ function listSessionSheets(state, sessions, endIndex, maxCount = Infinity) {
     }
   }
   return sheets;
-}
-
-/** Returns the sheets of the car's sessions before this one, latest first, as a new array. */
-export function selectEarlierSheets(state, sessionId, maxCount) {
-  const { sessions, index } = locateSession(state, sessionId);
-  return listSessionSheets(state, sessions, index, maxCount);
 }
 
 /** Returns the first MAX_RECENT_SHEET_COUNT earlier sheets, as a stable array. */
@@ -65,34 +60,47 @@ export function selectPreviousSheet(state, sessionId) {
   return selectEarlierSheets(state, sessionId, 1)[0];
 }
 
-/** Returns the car's baselines, last edited first, as a new array. */
-export function selectCarBaselines(state, carId) {
-  return selectRecordsWhere(state, 'setupSheet', 'carId', carId)
+const selectSheetsOfCar = (state, carId) => selectRecordsWhere(state, 'setupSheet', 'carId', carId);
+
+/** Returns the car's baselines, last edited first. */
+export const selectCarBaselines = createSelector([selectSheetsOfCar], (sheets) =>
+  sheets
     .filter((sheet) => sheet.isBaseline)
     .sort(createComparator('updatedAt', 'id'))
-    .reverse();
-}
+    .reverse(),
+);
 
-/** Returns the car's session sheets, latest first, and then its baselines, as a new array. */
-export function selectCarSheets(state, carId) {
-  const sessions = selectCarSessions(state, carId);
-  return [
-    ...listSessionSheets(state, sessions, sessions.length),
-    ...selectCarBaselines(state, carId),
-  ];
-}
+/** Returns the car's session sheets, latest first, and then its baselines. */
+export const selectCarSheets = createSelector(
+  [selectCarSessions, selectSheetsOfCar, selectCarBaselines],
+  (sessions, sheets, baselines) => {
+    const sheetsById = new Map(sheets.map((sheet) => [sheet.id, sheet]));
+    const sessionSheets = sessions.map(({ id }) => sheetsById.get(id)).filter(Boolean);
+    return [...sessionSheets.reverse(), ...baselines];
+  },
+);
 
 /** Returns the sheet that holds the latest values of the session's car, before the session. */
 export function selectLatestCarSheet(state, session) {
   return selectPreviousSheet(state, session.id) ?? selectCarBaselines(state, session.carId)[0];
 }
 
-/** Returns whether the events of two sessions have the same track name, ignoring case. */
-export function selectIsSameTrack(state, sessionId, otherSessionId) {
-  const [track, otherTrack] = [sessionId, otherSessionId].map((id) =>
-    selectRecord(state, 'event', selectRecord(state, 'session', id)?.eventId)?.track.toLowerCase(),
+/**
+ * Returns this session and the car's earlier ones at events with the same track name, ignoring case,
+ * latest first, as a new array.
+ */
+export function selectTrackSessions(state, sessionId) {
+  const { sessions, index } = locateSession(state, sessionId);
+  const track = selectRecord(state, 'event', sessions[index]?.eventId)?.track.toLowerCase();
+  const eventIds = new Set(
+    selectRecords(state, 'event')
+      .filter((event) => event.track.toLowerCase() === track)
+      .map((event) => event.id),
   );
-  return track === otherTrack;
+  return sessions
+    .slice(0, index + 1)
+    .filter((session) => eventIds.has(session.eventId))
+    .reverse();
 }
 
 /** Returns a baseline's name, or the name of the sheet's session. */

@@ -18,6 +18,7 @@ import { selectFieldValue } from './sheetDrafts';
 const WEIGHED_AT_PATH = 'scales.weighedAt';
 // `weighedAt` is entered in whole minutes.
 const WEIGHED_AT_RESOLUTION_MS = 60_000;
+const MAX_WEIGH_IN_AGE_SHEETS = 100;
 const WET_COMPOUND_PATTERN = /\b(wet|rain|inter)/;
 
 const normalizeName = (name) => name?.trim().toLowerCase();
@@ -78,7 +79,7 @@ export function selectStaleWeightCause(state, sheetId) {
   if (weighedAt === null) {
     return null;
   }
-  const earlierSheetIds = selectEarlierSheets(state, sheetId)
+  const earlierSheetIds = selectEarlierSheets(state, sheetId, MAX_WEIGH_IN_AGE_SHEETS)
     .filter((sheet) => getFieldValue(sheet.sections, WEIGHED_AT_PATH) === weighedAt)
     .map((sheet) => sheet.id);
   const sheetIds = [sheetId, ...earlierSheetIds];

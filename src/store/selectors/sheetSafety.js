@@ -5,7 +5,7 @@ import {
   isSignedPath,
   reviewChecklist,
 } from '@outlap/domain/setup';
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { createComparator } from '../../utils/sorting';
 import { selectRecord, selectRecordsWhere } from './records';
 import { selectCarSheets, selectChangeLog, selectSheet } from './setups';
@@ -83,22 +83,18 @@ export function selectContentHash(state, sheetId) {
   return hashSignedContent({ carId, sections: selectDraftedSections(state, sheetId) });
 }
 
-const getExpiryItem = weakMapMemoize(({ path, itemLabel }, date) => ({
-  path,
-  label: itemLabel,
-  date,
-}));
+/** Returns `{ path, label, date }` for each expiry date, from the car's latest sheet that has it. */
+const selectExpiryDates = createSelector([selectCarSheets], (sheets) =>
+  EXPIRY_FIELDS.flatMap(({ path, itemLabel }) => {
+    const sheet = sheets.find(({ sections }) => getFieldValue(sections, path));
+    return sheet ? { path, label: itemLabel, date: getFieldValue(sheet.sections, path) } : [];
+  }).sort(createComparator('date')),
+);
 
 /**
- * Returns `{ path, label, date }` for the car's safety items that expire before `date`
- * (`YYYY-MM-DD`), soonest first. The array is new and its items are stable: use `shallowEqual`.
+ * Returns the car's safety items that expire before `date` (`YYYY-MM-DD`), soonest first. The array
+ * is new and its items are stable: use `shallowEqual`.
  */
 export function selectExpiringSafetyItems(state, carId, date) {
-  const sheets = selectCarSheets(state, carId);
-  return EXPIRY_FIELDS.flatMap((field) => {
-    const expiryDate = sheets
-      .map((sheet) => getFieldValue(sheet.sections, field.path))
-      .find(Boolean);
-    return expiryDate < date ? getExpiryItem(field, expiryDate) : [];
-  }).sort(createComparator('date'));
+  return selectExpiryDates(state, carId).filter((item) => item.date < date);
 }

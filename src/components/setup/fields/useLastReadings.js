@@ -23,6 +23,7 @@ export function useLastReadings(fields) {
   return {
     getLastValue: (path) => getFieldValue(sheet?.sections, path),
     sourceText:
-      session && `${getSessionName(session)}, ${formatDay(session.gridTime, event?.timezone)}`,
+      session &&
+      `${getSessionName(session)}, ${formatDay(session.gridTime, event?.timezone).replace(/ /g, '\u00a0')}`,
   };
 }

@@ -128,9 +128,9 @@ export function useNumberField({ field, position, isMirrored = false, nextPath }
       inputMode: 'decimal',
       returnKeyType: 'next',
       submitBehavior: 'submit',
-      // Android selects at its next layout, which may follow a key press. The next digit would
-      // then replace what was typed.
-      selectTextOnFocus: typedInput === null && text !== '−',
+      // The selection follows the focus asynchronously, and may follow a key press too. The next
+      // digit would then replace what was typed, so it is off unless there is a value to replace.
+      selectTextOnFocus: typedInput === null && value !== null,
       maxLength: 10,
       readOnly: !isEditable,
       onChangeText: editText,

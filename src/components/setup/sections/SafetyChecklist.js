@@ -6,7 +6,7 @@ import {
   STATUS_LABELS,
 } from '@outlap/domain/setup';
 import { Fragment, memo } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { selectChangeLog } from '../../../store/selectors/setups';
 import { createUseStyles, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../../theme';
 import {
@@ -19,7 +19,7 @@ import {
   TextField,
   Touchable,
 } from '../../common';
-import { selectChangeAuthorText } from '../changeDetails';
+import { selectChangeAuthor } from '../changeDetails';
 import { useFieldValue, useSheetEditor } from '../SheetEditorContext';
 
 const CHOICES = [
@@ -52,6 +52,19 @@ function StatusButton({ item, choice: { status, tone, icon }, isSelected, onPres
   );
 }
 
+/** A long name is cut short, and the time moves to a second line. */
+function CheckAuthor({ name, timeText }) {
+  return (
+    <Row isWrapping style={{ rowGap: 0 }}>
+      {[name, timeText].map((text) => (
+        <Text key={text} variant="secondary" color="textMuted" numberOfLines={1}>
+          {text}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
 const ChecklistRow = memo(function ChecklistRow({ item }) {
   const styles = useStyles();
   const { sheetId, timezone, editFields } = useSheetEditor();
@@ -59,19 +72,23 @@ const ChecklistRow = memo(function ChecklistRow({ item }) {
   const status = useFieldValue(statusPath);
   const note = useFieldValue(notePath);
   // The author and time come from the change log, so no payload can name another member.
-  const checkedBy = useSelector((state) => {
+  const author = useSelector((state) => {
     const change = selectChangeLog(state, sheetId).find(({ path }) => path === statusPath);
-    return status && change?.newValue === status && selectChangeAuthorText(state, change, timezone);
-  });
+    return status && change?.newValue === status && selectChangeAuthor(state, change, timezone);
+  }, shallowEqual);
 
   return (
     <Column gap="sm" style={styles.row}>
       <Row>
         <Column isFlexible>
           <Text variant="bodyStrong">{item.label}</Text>
-          <Text variant="secondary" color="textMuted" numberOfLines={checkedBy ? 2 : undefined}>
-            {checkedBy || item.detail}
-          </Text>
+          {author ? (
+            <CheckAuthor {...author} />
+          ) : (
+            <Text variant="secondary" color="textMuted">
+              {item.detail}
+            </Text>
+          )}
         </Column>
         <Row gap="xs" role="radiogroup" aria-label={item.label}>
           {CHOICES.map((choice) => (

@@ -1,4 +1,9 @@
-import { formatFieldNumber, getLeafPath, POSITIONS_BY_SCOPE } from '@outlap/domain/setup';
+import {
+  formatFieldNumber,
+  getFieldSymbol,
+  getLeafPath,
+  POSITIONS_BY_SCOPE,
+} from '@outlap/domain/setup';
 import { View } from 'react-native';
 import { useUnits } from '../../../hooks/useUnits';
 import { createUseStyles, MIN_TOUCH_SIZE, RADII, useTheme } from '../../../theme';
@@ -18,7 +23,7 @@ const BACKGROUND_INSET = 2;
 
 export const isTreadField = (field) => field.path in PLACEHOLDERS;
 
-/** While it is empty, it shows the edge's name and `lastValue`, which may be null. */
+/** While it is empty, it shows the edge's name, and `lastValue` or else the unit. */
 function TreadInput({ field, position, nextPath, lastValue }) {
   const styles = useStyles();
   const units = useUnits();
@@ -41,7 +46,8 @@ function TreadInput({ field, position, nextPath, lastValue }) {
             style={styles.placeholder}
           >
             {PLACEHOLDERS[field.path]}
-            {lastText && `\n(${lastText})`}
+            {'\n'}
+            {lastText ? `(${lastText})` : getFieldSymbol(field, units)}
           </Text>
         )}
       </View>
