@@ -6,15 +6,17 @@ import { getLapStatusLabel } from '../../utils/analysisFormat';
 import { formatLapTime, formatSigned, joinParts } from '../../utils/format';
 import { Badge, Icon, RecordSyncBadge, Row, Text, Touchable } from '../common';
 
-// The width of `S10 12.62` at the default text size, and the margins of its card.
+// The widths of a bold `S9 12.62` and `S10 12.62` at the default text size, and the card's margins.
 const SECTOR_WIDTH = 64;
+const TWO_DIGIT_SECTOR_WIDTH = 72;
 const CARD_INSET = 58;
 
 /** Shows sector times in even rows. A time equal to its `bestTimesMs` is bold and purple. */
 export function SectorTimes({ timesMs, bestTimesMs }) {
   const styles = useStyles();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const maxColumnCount = Math.floor((windowWidth - CARD_INSET) / (SECTOR_WIDTH * fontScale));
+  const sectorWidth = timesMs.length > 9 ? TWO_DIGIT_SECTOR_WIDTH : SECTOR_WIDTH;
+  const maxColumnCount = Math.floor((windowWidth - CARD_INSET) / (sectorWidth * fontScale));
   const rowCount = Math.ceil(timesMs.length / Math.max(1, maxColumnCount));
   const width = `${100 / Math.ceil(timesMs.length / rowCount)}%`;
   return (
