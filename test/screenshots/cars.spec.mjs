@@ -14,8 +14,8 @@ test('cars', async ({ demo, openApp }) => {
   await captureWhenVisible(page, 'Cayman GT4', 'cars/list');
   await getVisibleText(page, 'Cayman GT4').first().click();
   await captureWhenVisible(page, 'Setup history', 'cars/detail');
-  await getVisibleText(page, 'Setup history').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'cars/detail-jobs');
+  await getVisibleText(page, 'Practice 1').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'cars/detail-history');
   await getButton(page, 'More actions').click();
   await getButton(page, /Edit car/).click();
   await getButton(page, 'Pick model from the catalog').click();

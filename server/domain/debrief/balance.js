@@ -1,6 +1,6 @@
 import { PHASES } from './choices.js';
 
-export const SPEED_CLASSES = ['slow', 'medium', 'fast'];
+const SPEED_CLASSES = ['slow', 'medium', 'fast'];
 
 const sumMagnitudes = (values) => values.reduce((sum, value) => sum + Math.abs(value), 0);
 

@@ -42,22 +42,25 @@ function RevertButton({ sessionId, changes }) {
 export function VerdictStep({ sessionId }) {
   const changes = useSelector((state) => selectSessionChanges(state, sessionId));
   const previousRunName = useSelector((state) => selectPreviousRunName(state, sessionId));
-  const shouldRevert = useRecord('debrief', sessionId)?.decision === 'revert';
+  const decision = useRecord('debrief', sessionId)?.decision;
+  const hasChanges = changes.length > 0;
+  const questions =
+    hasChanges || decision ? [VERDICT_QUESTION, DECISION_QUESTION] : [VERDICT_QUESTION];
   const title = previousRunName ? `Changed since ${previousRunName}` : 'Changed for this run';
 
   return (
     <>
-      <QuestionCard sessionId={sessionId} questions={[VERDICT_QUESTION, DECISION_QUESTION]}>
+      <QuestionCard sessionId={sessionId} questions={questions}>
         <Column gap="xs">
           <Text variant="cardTitle">{title}</Text>
           {changes.map((change) => (
             <SetupDiffRow key={change.path} change={change} />
           ))}
-          {changes.length === 0 && <Text color="textMuted">No setup changes are recorded.</Text>}
+          {!hasChanges && <Text color="textMuted">No setup changes are recorded.</Text>}
         </Column>
         <Divider />
       </QuestionCard>
-      {shouldRevert && changes.length > 0 && (
+      {decision === 'revert' && hasChanges && (
         <RevertButton sessionId={sessionId} changes={changes} />
       )}
       <RaisedActionItemList sessionId={sessionId} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { getSessionName } from '../../config/labels';
@@ -28,6 +29,7 @@ function SessionSheet({ kind, session, name, onClose }) {
 
 /** Returns `[openMenu(session), sheetElement]` for one car's run. Render the element. */
 export function useSessionMenu() {
+  const navigation = useNavigation();
   const { showMenu } = useDialogs();
   const member = useSignedInMember();
   const canSchedule = usePermission('schedule:write');
@@ -58,6 +60,12 @@ export function useSessionMenu() {
         label: 'Jobs before this run',
         icon: 'construct-outline',
         onPress: showSheet('actionItems'),
+      },
+      {
+        label: 'Video and clips',
+        icon: 'videocam-outline',
+        onPress: () =>
+          navigation.navigate('SessionAnalysis', { sessionId: session.id, tab: 'video' }),
       },
       (canSchedule || (isAddedRun && session.createdBy === member.id)) && {
         label: 'Delete run',

@@ -6,11 +6,12 @@ import { ExpiringSafetySection } from '../../components/cars/ExpiringSafetySecti
 import { SetupHistoryCard } from '../../components/cars/SetupHistoryCard';
 import {
   ListBody,
+  ListGroup,
+  ListRow,
   MissingRecordScreen,
   Notice,
   Screen,
   SectionLabel,
-  Text,
 } from '../../components/common';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -104,9 +105,13 @@ function CarDetail({ car, navigation }) {
             <CarActionItemSection car={car} nowMs={nowMs} />
             <SectionLabel label="Setup history" icon="time-outline" />
             {sessionSheets.length === 0 && (
-              <Text color="textMuted">
-                Each session’s setup sheet is listed here, latest first.
-              </Text>
+              <ListGroup>
+                <ListRow
+                  title="No setup sheets"
+                  titleColor="textMuted"
+                  subtitle="Each session’s sheet is listed here."
+                />
+              </ListGroup>
             )}
           </>
         }

@@ -123,7 +123,7 @@ function CarForm({ car, navigation }) {
             control={control}
             name="name"
             label="Name"
-            placeholder="What the crew calls it"
+            placeholder="Crew’s name for it"
             hint={carWithSameNumber && `${carWithSameNumber.name} also has number ${number}.`}
           />
         </Row>

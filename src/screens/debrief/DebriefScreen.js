@@ -68,17 +68,18 @@ function Debrief({ session, params, navigation }) {
     showStep('summary');
   });
 
+  const openAnalysis = () => navigation.navigate('SessionAnalysis', { sessionId });
+  const isReviewing = step.value === 'summary' && isFinished;
+  const secondaryAction = isReviewing
+    ? { label: 'Share PDF', icon: 'share-outline', isLoading: isSharing, onPress: shareDebrief }
+    : { label: 'Add job', icon: 'construct-outline', onPress: () => setOpenSheet('actionItem') };
+
   function getMainAction() {
     if (nextCorner) {
       return { label: 'Next corner', onPress: () => showCorner(nextCorner.number) };
     }
-    if (step.value === 'summary' && isFinished) {
-      return {
-        label: 'Share PDF',
-        icon: 'share-outline',
-        isLoading: isSharing,
-        onPress: shareDebrief,
-      };
+    if (isReviewing) {
+      return { label: 'See analysis', onPress: openAnalysis };
     }
     if (step.value === 'summary' || step.value === 'verdict') {
       return { label: 'Finish', isLoading: isFinishing, onPress: finishDebrief };
@@ -102,7 +103,7 @@ function Debrief({ session, params, navigation }) {
       {
         label: 'Open the analysis',
         icon: 'analytics-outline',
-        onPress: () => navigation.navigate('SessionAnalysis', { sessionId }),
+        onPress: openAnalysis,
       },
     ]);
 
@@ -118,13 +119,7 @@ function Debrief({ session, params, navigation }) {
       toolbar={<ChipTabs options={STEPS} value={step.value} onChange={showStep} />}
       footer={
         <>
-          <Button
-            isFlexible
-            variant="secondary"
-            icon="construct-outline"
-            label="Add job"
-            onPress={() => setOpenSheet('actionItem')}
-          />
+          <Button isFlexible variant="secondary" {...secondaryAction} />
           <Button isFlexible {...getMainAction()} />
         </>
       }
