@@ -59,6 +59,17 @@ async function uploadQueuedFiles({ device, setIsOnline }) {
   await device.sync();
 }
 
+/** Reads a file offline, and moves its last two laps to a second `run`. */
+async function divideLapsOffline() {
+  const phone = await startPhone();
+  const run = phone.addSession('Second run');
+  await phone.device.sync();
+  await phone.setIsOnline(false);
+  await phone.addFile();
+  await phone.device.dispatch(updateLaps(phone.listLaps().slice(2), { sessionId: run.id }));
+  return { phone, run };
+}
+
 const listTimes = (laps) => laps.map((lap) => lap.timeMs);
 
 test('an offline phone finds the laps itself', async () => {
@@ -176,12 +187,7 @@ test('an exclusion made offline reaches the server’s lap', async () => {
 });
 
 test('laps divided offline stay divided on the server', async () => {
-  const phone = await startPhone();
-  const run = phone.addSession('Second run');
-  await phone.device.sync();
-  await phone.setIsOnline(false);
-  await phone.addFile();
-  await phone.device.dispatch(updateLaps(phone.listLaps().slice(2), { sessionId: run.id }));
+  const { phone, run } = await divideLapsOffline();
 
   await uploadQueuedFiles(phone);
 
@@ -192,12 +198,7 @@ test('laps divided offline stay divided on the server', async () => {
 });
 
 test('local laps of a deleted run return to the session of their file', async () => {
-  const phone = await startPhone();
-  const run = phone.addSession('Second run');
-  await phone.device.sync();
-  await phone.setIsOnline(false);
-  await phone.addFile();
-  await phone.device.dispatch(updateLaps(phone.listLaps().slice(2), { sessionId: run.id }));
+  const { phone, run } = await divideLapsOffline();
 
   await phone.device.dispatch(deleteRecord('session', run.id));
 
