@@ -35,7 +35,7 @@ function listFailedPostActions(deliveries, handlers) {
     : { buttons: [skip, retry], menuItems: [editCopy] };
 }
 
-function listStateActions(post, deliveries, handlers) {
+function listStateActions(post, { deliveries, hasSponsorLeft }, handlers) {
   const edit = createAction('Edit', 'create-outline', handlers.editPost);
   const reschedule = createAction('Reschedule', 'calendar-outline', handlers.reschedulePost);
   const publishNow = createAction('Publish now', 'paper-plane-outline', handlers.publishNow);
@@ -46,6 +46,9 @@ function listStateActions(post, deliveries, handlers) {
       buttons: [{ ...edit, label: 'Edit and submit' }],
       menuItems: [createDestructiveAction('Delete', 'trash-outline', handlers.deletePost)],
     };
+  }
+  if (hasSponsorLeft) {
+    return { buttons: [edit], menuItems: [withdraw] };
   }
   if (isMissingTime(post)) {
     return {
@@ -62,9 +65,12 @@ function listStateActions(post, deliveries, handlers) {
   return post.state === 'failed' ? listFailedPostActions(deliveries, handlers) : {};
 }
 
-/** Returns the footer's `buttons`, the main one last, and the `menuItems` of a post. */
-export function listPostActions(post, deliveries, handlers) {
-  const { buttons = [], menuItems = [] } = listStateActions(post, deliveries, handlers);
+/**
+ * Returns the footer's `buttons`, the main one last, and the `menuItems` of a post. `context` is
+ * `{ deliveries, hasSponsorLeft }`.
+ */
+export function listPostActions(post, context, handlers) {
+  const { buttons = [], menuItems = [] } = listStateActions(post, context, handlers);
   const duplicate = createAction('Duplicate', 'copy-outline', () => handlers.duplicatePost());
   return { buttons: buttons.filter(Boolean), menuItems: [duplicate, ...menuItems.filter(Boolean)] };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { expectText, fillInput, pressButton } from '../support/interactions';
 import { createPublishingWorld } from '../support/publishingWorld';
@@ -104,7 +104,7 @@ test('the picture of a post still shows after a restart without a connection', a
   world.seedPost();
   const { device } = await openScreen(world, 'approvals');
   await waitFor(() => expect(device.getState().local.postThumbnailUrls).toBeDefined());
-  screen.unmount();
+  await cleanupAsync();
   world.api.addRoute('GET', '/posts/:id/renditions', () => ({ status: 503 }));
 
   const adapters = { storage: device.adapters.storage };

@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   chooseMenuItem,
@@ -20,6 +20,17 @@ test('a post whose sponsor has left says what to do next', async () => {
   await openScreen(world, `posts/${post.id}`);
 
   await expectText(/choose another sponsor or remove the approval/);
+});
+
+test('a post whose sponsor has left offers no new time', async () => {
+  const world = createPublishingWorld();
+  const post = world.seedPost();
+  world.seed('member', { id: world.sponsor.member.id, isActive: false });
+
+  await openScreen(world, `posts/${post.id}`);
+
+  await findButton('Edit');
+  expect(screen.queryByRole('button', { name: 'Reschedule' })).toBeNull();
 });
 
 test('a late-approved post can be published now', async () => {

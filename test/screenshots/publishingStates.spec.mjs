@@ -106,6 +106,14 @@ test('long names, and an account that changed', async ({ createOwner, openApp })
   await capturePostScreen(sponsorPage, 'Delivery report', 'sponsor-media-long');
 });
 
+test('a sponsor who left', async ({ createOwner, openApp }) => {
+  const { owner, sponsor, asset } = await preparePublishing(await createOwner());
+  const post = await submitPost(owner, asset, { sponsor });
+  await owner.call('DELETE', `/members/${sponsor.member.id}`);
+  const page = await openApp(owner, `/posts/${post.id}`);
+  await capturePostScreen(page, 'no longer a sponsor', 'post-sponsor-left');
+});
+
 test('a stopped post', async ({ createOwner, openApp }) => {
   const { owner, asset, account } = await preparePublishing(await createOwner());
   await injectFault(owner.baseUrl, account, { type: 'throttle' });

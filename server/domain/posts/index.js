@@ -14,7 +14,6 @@ export {
   isActiveSponsor,
   isApproved,
   isClearedToPublish,
-  isDelivered,
   isEditable,
   isMissingTime,
   isOverdue,

@@ -1,5 +1,6 @@
 import { isApproved } from '@outlap/domain/posts';
 import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
 import {
   Badge,
   Button,
@@ -22,6 +23,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { usePostActions } from '../../hooks/usePostActions';
 import { usePostDeliveries, usePostStatus } from '../../hooks/usePosts';
 import { useRecord } from '../../hooks/useRecords';
+import { selectHasSponsorLeft } from '../../store/selectors/posts';
 import { listPostActions } from '../../utils/postActions';
 import { describePostTime } from '../../utils/postFormat';
 
@@ -42,13 +44,14 @@ function PostDetail({ post }) {
   const { showMenu } = useDialogs();
   const sponsor = useRecord('member', post.sponsorMemberId);
   const deliveries = usePostDeliveries(post);
+  const hasSponsorLeft = useSelector((state) => selectHasSponsorLeft(state, post));
   const status = usePostStatus(post);
   const [network, setNetwork] = useSelectedNetwork(post.networks);
   const [isRescheduling, setIsRescheduling] = useState(false);
   const playerRef = useRef(null);
   const actions = { ...usePostActions(post), reschedulePost: () => setIsRescheduling(true) };
 
-  const { buttons, menuItems } = listPostActions(post, deliveries, actions);
+  const { buttons, menuItems } = listPostActions(post, { deliveries, hasSponsorLeft }, actions);
   const canPlayComment = post.isMediaReady && post.rejectAtSec !== null;
   const playComment = () => playerRef.current?.playFrom(post.rejectAtSec);
   const media = post.isMediaReady ? (

@@ -6,7 +6,7 @@ import { getCurrentTime, runTransition } from './transitions.js';
 const CHECK_CONCURRENCY = 4;
 
 /** Under the team lock: claims a due post, flags an overdue one, or sends its reminder. */
-export function checkPost(context, { teamId, id }) {
+function checkPost(context, { teamId, id }) {
   return context.database.runInTeamTransaction(teamId, async (transaction) => {
     const post = await selectRecord(transaction, 'post', id);
     if (post) {
