@@ -50,6 +50,17 @@ test('a sheet can start from the other car’s latest session', async () => {
   expect(sections.chassis.brakeBias).toBe(54);
 });
 
+test('an admin assigns a missing car without leaving the sheet', async () => {
+  const world = createSetupWorld();
+  world.seed('session', { id: world.qualifying.id, carId: null });
+  await renderSheet({ world, session: world.qualifying });
+
+  await pressButton('Assign a car');
+  await pressControl('radio', /Cayman/);
+
+  await expectText('Start sheet');
+});
+
 test('marking a sheet as a baseline copies its settings without its readings', async () => {
   const { device } = await renderSheet({ world: createChangedWorld() });
 

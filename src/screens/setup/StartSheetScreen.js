@@ -11,9 +11,11 @@ import {
   ScrollBody,
   SectionLabel,
 } from '../../components/common';
+import { AssignmentSheet } from '../../components/events/AssignmentSheet';
 import { selectSourceGroups } from '../../components/setup/sheetSources';
 import { getSessionName } from '../../config/labels';
 import { useAction } from '../../hooks/useAction';
+import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { startSheet } from '../../store/thunks/sheets';
 import { isJsonEqual } from '../../utils/equality';
@@ -48,10 +50,35 @@ function SourceList({ groups, sourceId, onChange }) {
   );
 }
 
+function NoCarScreen({ session, title }) {
+  const navigation = useNavigation();
+  const canAssign = usePermission('schedule:write');
+  const [isAssigning, setIsAssigning] = useState(false);
+  const openEvent = () => navigation.navigate('EventDetail', { eventId: session.eventId });
+  const nextStep = canAssign
+    ? {
+        message: 'Its setup sheet can start once it has one.',
+        action: { label: 'Assign a car', onPress: () => setIsAssigning(true) },
+      }
+    : {
+        message: 'An owner or admin assigns one on the event. Its setup sheet can start then.',
+        action: { label: 'Open the event', variant: 'tinted', onPress: openEvent },
+      };
+  return (
+    <Screen title={title}>
+      <ScrollBody isRefreshable>
+        <EmptyState icon="car-sport-outline" title="This session has no car yet" {...nextStep} />
+      </ScrollBody>
+      {isAssigning && (
+        <AssignmentSheet kind="car" session={session} onClose={() => setIsAssigning(false)} />
+      )}
+    </Screen>
+  );
+}
+
 /** Shown for a session that has no sheet yet. */
 export function StartSheetScreen({ session }) {
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const car = useRecord('car', session.carId);
   const groups = useSelector((state) => selectSourceGroups(state, session), isJsonEqual);
   const [chosenId, setChosenId] = useState(undefined);
@@ -61,22 +88,7 @@ export function StartSheetScreen({ session }) {
   const title = `${getSessionName(session)} setup`;
 
   if (!car) {
-    return (
-      <Screen title={title}>
-        <ScrollBody isRefreshable>
-          <EmptyState
-            icon="car-sport-outline"
-            title="This session has no car yet"
-            message="An owner or admin assigns one on the event. Its setup sheet can start then."
-            action={{
-              label: 'Open the event',
-              variant: 'tinted',
-              onPress: () => navigation.navigate('EventDetail', { eventId: session.eventId }),
-            }}
-          />
-        </ScrollBody>
-      </Screen>
-    );
+    return <NoCarScreen session={session} title={title} />;
   }
 
   return (
