@@ -1,5 +1,5 @@
 import { sumDurationsMs } from '@outlap/domain/media';
-import { formatDuration } from '../utils/format';
+import { formatCutDuration } from '../utils/mediaFormat';
 import { WAITING_FOR_CONNECTION } from './labels';
 
 export const KIND_LABELS = { video: 'Video', image: 'Photo', audio: 'Audio' };
@@ -41,11 +41,10 @@ const TRIM_OUTCOME_LABELS = {
   all_silent: 'Silent throughout, so nothing was cut',
 };
 
-export function describeTrimOutcome({ trimOutcome, cuts }) {
-  return (
-    TRIM_OUTCOME_LABELS[trimOutcome] ??
-    `${formatDuration(sumDurationsMs(cuts) / 1000)} of silence cut`
-  );
+export function describeTrimOutcome({ trimOutcome, cuts, durationSec }) {
+  const outputDurationMs = durationSec * 1000;
+  const cutDuration = formatCutDuration(outputDurationMs + sumDurationsMs(cuts), outputDurationMs);
+  return TRIM_OUTCOME_LABELS[trimOutcome] ?? `${cutDuration} of silence cut`;
 }
 
 export function getMarkerName(marker) {

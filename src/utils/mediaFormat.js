@@ -1,9 +1,14 @@
-import { formatDate, formatSigned, formatTimeSpan, joinParts } from './format';
+import { formatDate, formatDuration, formatSigned, formatTimeSpan, joinParts } from './format';
 
 export const formatLevel = (levelDb) => `${formatSigned(levelDb)} dB`;
 
 /** 2500 gives `2.5 s`. */
 export const formatSeconds = (durationMs) => `${Number((durationMs / 1000).toFixed(1))} s`;
+
+/** Subtracts whole seconds, so that the three durations that the user sees add up. */
+export function formatCutDuration(sourceDurationMs, outputDurationMs) {
+  return formatDuration(Math.round(sourceDurationMs / 1000) - Math.round(outputDurationMs / 1000));
+}
 
 export const formatProgress = (fraction) => `${Math.floor(fraction * 100)}%`;
 

@@ -47,6 +47,7 @@ export function addFakeMedia({ api, team, seed }, initialSettings) {
     processingMs: 20,
     maxFileBytes: DEFAULT_MAX_MEDIA_FILE_BYTES,
     failure: null,
+    levelsErrorCode: null,
     ...initialSettings,
   };
   const uploadsById = new Map();
@@ -206,9 +207,12 @@ export function addFakeMedia({ api, team, seed }, initialSettings) {
       }),
     };
   });
-  api.addRoute('GET', '/media/:id/levels', ({ params }) => ({
-    body: { windowMs: LEVEL_WINDOW_MS, levelsDb: getRecording(params.id).levelsDb },
-  }));
+  api.addRoute('GET', '/media/:id/levels', ({ params }) => {
+    if (settings.levelsErrorCode) {
+      throw createHttpError(409, settings.levelsErrorCode, `mediaAsset ${params.id} has no levels`);
+    }
+    return { body: { windowMs: LEVEL_WINDOW_MS, levelsDb: getRecording(params.id).levelsDb } };
+  });
   api.addRoute('POST', '/media/urls', ({ body }) => {
     const assets = body.assetIds.map((id) => team.getRecord('mediaAsset', id)).filter(Boolean);
     const describeUrls = ({ id, kind, source, hasProxy, outputId }) => ({

@@ -100,3 +100,14 @@ test('leaving with unprocessed choices asks first', async () => {
 
   await expectText('Discard your changes?');
 });
+
+test('a waveform that fails to load can be requested again', async () => {
+  const world = createMediaWorld({ levelsErrorCode: 'media_not_ready' });
+  await renderApp({ world, path: `media/assets/${world.media.seedReadyAsset().id}/trim` });
+  await expectText('The waveform couldn’t be loaded');
+
+  world.media.settings.levelsErrorCode = null;
+  await pressButton('Try again');
+
+  await expectText('Nothing to cut');
+});

@@ -124,7 +124,7 @@ test('silence trim while the waveform loads', async ({ demo, openApp }) => {
   await getButton(page, /Trim silence/).click();
   await waitForVideo(page);
   await captureScreen(page, 'media/trim-loading');
-  await (await heldRoute).fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
+  await (await heldRoute).abort();
   await captureWhenVisible(page, 'The waveform couldn’t be loaded', 'media/trim-error');
 });
 

@@ -11,12 +11,15 @@ export function AssetThumbnail({ asset, ...props }) {
   const { thumbnailUrl, thumbnailCacheKey } = useAssetUrls(asset);
   const [upload] = useSelector((state) => selectAssetUploads(state, asset?.id));
   const queuedUri = useQueuedFileUri(asset?.kind === 'image' ? upload : undefined);
+  const url = thumbnailUrl ?? queuedUri;
+  // Without a picture, the icon already names the kind.
+  const kindTag = url && KIND_LABELS[asset?.kind];
   return (
     <MediaThumbnail
-      url={thumbnailUrl ?? queuedUri}
+      url={url}
       cacheKey={thumbnailUrl ? thumbnailCacheKey : undefined}
       kind={asset?.kind}
-      tag={asset?.durationSec ? formatDuration(asset.durationSec) : KIND_LABELS[asset?.kind]}
+      tag={asset?.durationSec ? formatDuration(asset.durationSec) : kindTag}
       {...props}
     />
   );

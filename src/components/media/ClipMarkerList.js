@@ -60,7 +60,7 @@ function MarkerRow({ marker, range, laps, assetPlayback, onPlay, onExport }) {
       <Touchable
         label={`Edit ${name}`}
         onPress={() => navigation.navigate('ClipMarker', editParams)}
-        style={{ flex: 1, paddingVertical: 10 }}
+        style={{ flex: 1, paddingVertical: 10, paddingRight: SPACING.sm }}
       >
         <Text variant="bodyStrong" numberOfLines={2}>
           {name}

@@ -13,7 +13,7 @@ const KIND_OPTIONS = [
 const STAGE_GROUP_OPTIONS = [
   { value: null, label: 'Any' },
   { value: 'ready', label: 'Ready' },
-  { value: 'active', label: 'Active' },
+  { value: 'active', label: 'In progress' },
   { value: 'waiting', label: 'Waiting' },
   { value: 'failed', label: 'Failed' },
 ];

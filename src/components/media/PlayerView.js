@@ -123,7 +123,7 @@ export function PlayerView({
           </Pressable>
         )}
       </View>
-      {(hasStarted || !isVideo) && (
+      {!hasFailed && (hasStarted || !isVideo) && (
         <PlayerControls
           playback={playback}
           durationSec={loadedDurationSec || expectedDurationSec || 0}

@@ -2,7 +2,7 @@ import { MIN_SILENCE_MS, SILENCE_THRESHOLD_DB } from '@outlap/domain/media';
 import { useState } from 'react';
 import { SPACING } from '../../theme';
 import { formatCount, formatDuration, joinParts } from '../../utils/format';
-import { formatLevel, formatSeconds } from '../../utils/mediaFormat';
+import { formatCutDuration, formatLevel, formatSeconds } from '../../utils/mediaFormat';
 import { Badge, Button, Card, Column, Divider, Icon, Row, Text } from '../common';
 import { StepperRow } from './StepperRow';
 import { Waveform } from './Waveform';
@@ -12,7 +12,7 @@ const MIN_SILENCE_STEP_MS = 500;
 
 function describeCuts({ outcome, cuts, sourceDurationMs, outputDurationMs }) {
   if (cuts.length > 0) {
-    const cutDuration = formatDuration((sourceDurationMs - outputDurationMs) / 1000);
+    const cutDuration = formatCutDuration(sourceDurationMs, outputDurationMs);
     return { tone: 'danger', label: joinParts(formatCount(cuts.length, 'silence'), cutDuration) };
   }
   return outcome === 'all_silent' ? { tone: 'warning', label: 'All silent' } : { label: 'No cuts' };

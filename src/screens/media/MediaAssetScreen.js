@@ -29,6 +29,7 @@ import { useAssetPlayback } from '../../hooks/useAssetPlayback';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { useScrollToPlayer } from '../../hooks/useScrollToPlayer';
+import { FAILED_STAGES } from '../../services/media/assetStage';
 import { selectAssetStage } from '../../store/selectors/media';
 import { formatDuration, joinParts } from '../../utils/format';
 
@@ -65,7 +66,7 @@ function AssetView({ asset }) {
   const OpenSheet = SHEETS[sheetName];
   const hasResult = asset.outputId !== null;
   // A post can be written while its media still uploads or is processed.
-  const canPost = asset.kind !== 'audio' && (hasResult || stage !== 'failed');
+  const canPost = asset.kind !== 'audio' && (hasResult || !FAILED_STAGES.includes(stage));
 
   const openMenu = () =>
     showMenu(asset.name, [

@@ -1,7 +1,7 @@
 import { planTrim, toggleKeptSilence } from '@outlap/domain/media';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
   Card,
@@ -24,6 +24,7 @@ import { useAssetPlayback } from '../../hooks/useAssetPlayback';
 import { useAudioLevels } from '../../hooks/useAudioLevels';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRecord } from '../../hooks/useRecords';
+import { selectIsOnline } from '../../store/selectors/sync';
 import { requestProcessing } from '../../store/thunks/mediaAssets';
 import { isJsonEqual } from '../../utils/equality';
 import { formatDuration, joinParts } from '../../utils/format';
@@ -49,12 +50,13 @@ function previewTrim({ levelsDb, source, options }) {
 }
 
 function LevelsPlaceholder({ asset, error, onRetry }) {
+  const isOnline = useSelector(selectIsOnline);
   if (!asset.source) {
     return (
       <Notice title="No waveform yet" message="It appears once the server has read this file." />
     );
   }
-  if (error?.code === 'offline') {
+  if (error && !isOnline) {
     return <Notice title="No waveform yet" message="It appears once this phone is online." />;
   }
   if (error) {

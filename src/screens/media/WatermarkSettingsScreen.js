@@ -144,7 +144,7 @@ export function WatermarkSettingsScreen() {
   return (
     <Screen
       title="Team logo"
-      subtitle="The watermark on videos and photos"
+      subtitle="Watermark"
       footer={
         hasLogo && (
           <Button

@@ -1,3 +1,5 @@
+export const FAILED_STAGES = ['uploadFailed', 'failed'];
+
 function getUploadStage(uploads, isOnline) {
   const hasStatus = (status) => uploads.some((upload) => upload.status === status);
   if (hasStatus('failed')) {

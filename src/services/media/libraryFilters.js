@@ -1,8 +1,10 @@
+import { FAILED_STAGES } from './assetStage';
+
 const STAGES_BY_GROUP = {
   ready: ['ready'],
   active: ['queued', 'uploading', 'awaitingFile', 'starting', 'processing'],
   waiting: ['offline', 'paused', 'unprocessed'],
-  failed: ['uploadFailed', 'failed'],
+  failed: FAILED_STAGES,
 };
 
 /** A null filter matches every asset. */
