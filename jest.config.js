@@ -31,6 +31,7 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/screens'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/unmountAfterEach.js'],
 }));
 
 // Store and service tests need no renderer, and some of them reach a real server.

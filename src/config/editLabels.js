@@ -24,6 +24,18 @@ export const ENTITY_NOUNS = {
   postReview: 'decision on a post',
 };
 
+/** Titles of the ops that act on a post, by their `type` or `decision`. */
+export const POST_COMMAND_TITLES = {
+  postIntent: {
+    requestApproval: 'Post sent to its sponsor',
+    schedule: 'Post to publish',
+    withdraw: 'Withdrawn post',
+    stop: 'Stopped post',
+    retry: 'Retried post',
+  },
+  postReview: { approve: 'Approval', reject: 'Rejection' },
+};
+
 /** These name the content that a person saw, so they are made again and never sent again. */
 export const ATTESTATION_ENTITIES = ['safetySignOff', 'postIntent', 'postReview'];
 

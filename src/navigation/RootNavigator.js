@@ -48,13 +48,14 @@ export function RootNavigator() {
     [linkPrefixes, member, launchPath],
   );
 
-  // The launch link opens once: before sign-in if a signed-out route matches it, else after it.
+  // The launch link waits for a sign-in, and opens for that first member only. A sign-up discards
+  // it, because an invite link would otherwise offer to join the same team again.
   const navigationRef = useNavigationContainerRef();
   const [isLaunchLinkUsed, setIsLaunchLinkUsed] = useState(false);
   const homeRoute = member ? listVisibleTabs(member)[0] : authRoutes[0];
 
-  function handleReady() {
-    if (member || navigationRef.getCurrentRoute().name !== homeRoute.name) {
+  function handleNavigation() {
+    if (member || navigationRef.getCurrentRoute().name === 'SignUp') {
       setIsLaunchLinkUsed(true);
     }
   }
@@ -66,7 +67,8 @@ export function RootNavigator() {
       ref={navigationRef}
       linking={linking}
       initialState={isLaunchLinkUsed ? { routes: [{ name: homeRoute.name }] } : undefined}
-      onReady={handleReady}
+      onReady={handleNavigation}
+      onStateChange={handleNavigation}
       theme={createNavigationTheme(theme)}
       documentTitle={DOCUMENT_TITLE}
     >

@@ -7,7 +7,14 @@ import { ROLE_LABELS } from '../config/labels';
 import { usePermission, useSignedInMember } from '../hooks/useMember';
 import { listVisibleTabs } from './visibleTabs';
 
-function AccessDeniedScreen({ member }) {
+function describeDenial(member, permission) {
+  if (permission === 'post:review') {
+    return 'Only a sponsor can open this screen.';
+  }
+  return `The ${ROLE_LABELS[member.role]} role can’t open this screen. Ask the team’s owner if you need it.`;
+}
+
+function AccessDeniedScreen({ member, permission }) {
   const navigation = useNavigation();
   const [homeTab] = listVisibleTabs(member);
   const openHomeTab = () => navigation.getParent().reset({ routes: [{ name: homeTab.name }] });
@@ -18,7 +25,7 @@ function AccessDeniedScreen({ member }) {
           icon="lock-closed-outline"
           tone="warning"
           title="Access denied"
-          message={`The ${ROLE_LABELS[member.role]} role can’t open this screen. Ask the team’s owner if you need it.`}
+          message={describeDenial(member, permission)}
           action={{ label: `Go to ${homeTab.label}`, onPress: openHomeTab }}
         />
       </ScrollBody>
@@ -43,7 +50,9 @@ export function RouteGuard({ routeOptions, children }) {
   return (
     <RouteOptionsContext value={routeOptions}>
       <ErrorBoundary Fallback={FailedScreen}>
-        {isAllowed ? children : member && <AccessDeniedScreen member={member} />}
+        {isAllowed
+          ? children
+          : member && <AccessDeniedScreen member={member} permission={routeOptions.permission} />}
       </ErrorBoundary>
     </RouteOptionsContext>
   );

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { CAR } from '../../server/test/support/records';
 import { expectText, findButton, pressButton } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { createFakeWorld, renderApp } from '../support/renderApp';
 
 async function listTabLabels() {
   const tabs = await screen.findAllByRole('tab', {
@@ -25,6 +26,32 @@ test('a link to a route that the role may not open shows Access denied', async (
   await renderApp({ role: 'sponsor', path: 'cars' });
 
   await expectText('Access denied');
+});
+
+test('an owner who opens a sponsor’s link is told that it is for sponsors', async () => {
+  await renderApp({ path: 'approvals' });
+
+  await expectText('Only a sponsor can open this screen.');
+});
+
+test('the list beneath a linked screen is not rendered', async () => {
+  const world = createFakeWorld();
+  world.seed('car', CAR);
+
+  await renderApp({ world, path: 'car-form' });
+
+  await findButton('Save car');
+  expect(screen.queryByText(CAR.name, { includeHiddenElements: true })).toBeNull();
+});
+
+test('the list beneath a linked screen appears on Back', async () => {
+  const world = createFakeWorld();
+  world.seed('car', CAR);
+  await renderApp({ world, path: 'car-form' });
+
+  await pressButton('Back');
+
+  await expectText(CAR.name);
 });
 
 test('an open sheet does not cover the screen that a reminder opens', async () => {

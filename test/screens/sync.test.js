@@ -6,7 +6,17 @@ import { syncFailed } from '../../src/store/slices/syncSlice';
 import { createRecord, updateRecord } from '../../src/store/thunks/edits';
 import { openSession } from '../../src/store/thunks/session';
 import { expectText, pressButton } from '../support/interactions';
+import { createPublishingWorld } from '../support/publishingWorld';
 import { createFakeWorld, renderApp } from '../support/renderApp';
+
+let releasePulls;
+afterEach(() => releasePulls?.());
+
+/** Leaves pulls unanswered until the test has ended. A round that never ends would leak its timer. */
+function suspendPulls(api) {
+  const response = new Promise((resolve) => (releasePulls = () => resolve({ status: 503 })));
+  api.addRoute('GET', '/sync', () => response);
+}
 
 /** Opens Sync offline, with one queued edit of an event. */
 async function renderWithQueuedEdit(payload) {
@@ -32,7 +42,7 @@ test('every entity that users can edit has a noun', () => {
 test('Sync does not claim to be synced before the first pull of a launch has ended', async () => {
   const { api, device } = await renderApp({ role: null });
   await expectText('Create an account');
-  api.addRoute('GET', '/sync', () => new Promise(() => {}));
+  suspendPulls(api);
   await act(() => device.dispatch(openSession(api.addMember(api.createTeam(), { role: 'owner' }))));
 
   await pressButton('Sync status: Pending');
@@ -60,6 +70,21 @@ test('the waiting answers of a debrief share one card, in the user’s words', a
 
   await expectText('Practice · No. 27');
   await expectText('Track temperature: 31 °C · Biggest limitation: Top speed');
+});
+
+test('a sponsor’s waiting rejection names its post', async () => {
+  const world = createPublishingWorld();
+  const { id: postId, contentVersion } = world.seedPost();
+  const { device } = await renderApp({ world, credentials: world.sponsor, path: 'sync' });
+  const review = { postId, contentVersion, decision: 'reject', comment: 'Logo is cut off' };
+
+  await act(() => {
+    device.adapters.setIsOnline(false);
+    return device.dispatch(createRecord('postReview', review));
+  });
+
+  await expectText('Rejection');
+  await expectText('Pit stop');
 });
 
 test('an edit of a deleted record stays, with the reason and its content', async () => {
@@ -101,7 +126,7 @@ test('a refused edit can be fixed and sent again', async () => {
 test('a pin mismatch is shown in its own words', async () => {
   const { device, api } = await renderApp({ path: 'sync' });
   await expectText('Everything is synced');
-  api.addRoute('GET', '/sync', () => new Promise(() => {}));
+  suspendPulls(api);
 
   act(() => void device.dispatch(syncFailed('insecure_connection')));
 

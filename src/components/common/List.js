@@ -31,7 +31,8 @@ export function ListGroup({ children, ...props }) {
 
 /**
  * `icon` draws a circle in `tone`; `leading` replaces it. `value` is text at the right,
- * `badge` follows it, and `trailing` replaces the chevron that a pressable row has.
+ * `badge` follows it, and `trailing` replaces the chevron that a pressable row has. `children`
+ * stand below the subtitle.
  */
 export function ListRow({
   title,
@@ -43,6 +44,7 @@ export function ListRow({
   leading,
   badge,
   trailing,
+  children,
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
@@ -59,6 +61,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {children}
       </Column>
       {value ? (
         <Text color="textMuted" numberOfLines={1} style={{ maxWidth: '38%' }}>

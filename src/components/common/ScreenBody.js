@@ -9,6 +9,7 @@ import { syncNow } from '../../store/thunks/sync';
 import { SPACING, useTheme } from '../../theme';
 import { ErrorState } from './EmptyState';
 import { SkeletonCards } from './Skeleton';
+import { useRowLimit } from './useRowLimit';
 
 export const ScreenLayoutContext = createContext({ bottomPadding: 0, footerHeight: 0 });
 
@@ -84,11 +85,15 @@ function ItemSeparator() {
 export function ListBody({ data, header, emptyState, needsRecords = true, ...listProps }) {
   const padding = useContentPadding();
   const refreshControl = useRefreshControl();
+  const { rowLimit, viewabilityProps } = useRowLimit();
   const Gate = needsRecords ? FirstSyncGate : Fragment;
+  if (rowLimit === 0) {
+    return null;
+  }
   return (
     <Gate>
       <FlashList
-        data={data}
+        data={data.length > rowLimit ? data.slice(0, rowLimit) : data}
         keyExtractor={(item) => item.id}
         ListHeaderComponent={
           header && <View style={{ gap: SPACING.md, marginBottom: SPACING.md }}>{header}</View>
@@ -102,6 +107,7 @@ export function ListBody({ data, header, emptyState, needsRecords = true, ...lis
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={padding}
+        {...viewabilityProps}
         {...listProps}
       />
     </Gate>

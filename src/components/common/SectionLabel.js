@@ -15,7 +15,13 @@ export function SectionLabel({ label, icon, detail, onPressDetail }) {
   return (
     <Row gap="sm" style={{ marginTop: 4 }}>
       {icon && <Icon name={icon} size={15} color="textMuted" />}
-      <Text role="heading" variant="label" color="textMuted" style={{ flex: 1, fontSize: 12 }}>
+      <Text
+        role="heading"
+        variant="label"
+        color="textMuted"
+        numberOfLines={2}
+        style={{ flex: 1, fontSize: 12 }}
+      >
         {label}
       </Text>
       {onPressDetail ? (

@@ -1,5 +1,10 @@
 import { formatQuantity } from '@outlap/domain/units';
-import { CHOSEN_FIELD_LABELS, ENTITY_NOUNS, TYPED_FIELD_LABELS } from '../../config/editLabels';
+import {
+  CHOSEN_FIELD_LABELS,
+  ENTITY_NOUNS,
+  POST_COMMAND_TITLES,
+  TYPED_FIELD_LABELS,
+} from '../../config/editLabels';
 import { formatBalance } from '../../utils/debriefFormat';
 import { formatDate, formatDateTime } from '../../utils/format';
 
@@ -22,8 +27,9 @@ const FORMATTERS_BY_FIELD = {
   fuelLiters: (value, { units }) => formatQuantity(value, 'volume', units),
 };
 
-export function getOpTitle(op) {
-  return `${OP_VERBS[op.op]} ${ENTITY_NOUNS[op.entity]}`;
+export function getOpTitle({ op, entity, payload }) {
+  const commandTitle = POST_COMMAND_TITLES[entity]?.[payload.type ?? payload.decision];
+  return commandTitle ?? `${OP_VERBS[op]} ${ENTITY_NOUNS[entity]}`;
 }
 
 /** `topSpeed` gives `Top speed`, and true gives `Yes`. */
@@ -50,6 +56,7 @@ export function listOpContent({ op, entity, payload }, options) {
   const emptyValues = [undefined, null, '', ...(op === 'create' ? [false] : [])];
   const fieldLines = Object.keys(FIELD_LABELS)
     .filter((field) => !emptyValues.includes(payload[field]))
+    .filter((field) => !(entity === 'postReview' && field === 'decision'))
     .map((field) => ({
       label: FIELD_LABELS[field],
       text: formatField(field, payload[field], options),

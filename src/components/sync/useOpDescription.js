@@ -6,7 +6,7 @@ import { joinParts } from '../../utils/format';
 import { listOpContent } from './describeOp';
 
 /**
- * Returns `{ subject, lines }`: the name of the op's record, or else of its session and car, and
+ * Returns `{ subject, lines }`: the name of the op's record or post, or else of its session and car, and
  * what the user entered (see listOpContent).
  */
 export function useOpDescription(op) {
@@ -18,9 +18,12 @@ export function useOpDescription(op) {
   const timezone = useRecord('event', session?.eventId)?.timezone ?? record.timezone;
   const options = { units: useUnits(), timezone, setupFormat: useSetupFormat(timezone) };
 
-  const name = record.name || record.displayName || record.title || record.label || record.fileName;
+  const post = useRecord('post', record.postId);
+  const { name, displayName, title, label, fileName } = post ?? record;
+  const recordName = name || displayName || title || label || fileName;
   return {
-    subject: name || joinParts(session && getSessionName(session), car && `No. ${car.number}`),
+    subject:
+      recordName || joinParts(session && getSessionName(session), car && `No. ${car.number}`),
     lines: listOpContent(op, options),
   };
 }

@@ -2,7 +2,7 @@ import { ROLES } from '@outlap/domain/access';
 import { Fragment } from 'react';
 import { useSignedInMember } from '../../hooks/useMember';
 import { useRecordsWhere } from '../../hooks/useRecords';
-import { Avatar, ListGroup, ListRow, RecordSyncBadge, SectionLabel } from '../common';
+import { Avatar, ListGroup, ListRow, RecordSyncBadge, Row, SectionLabel } from '../common';
 import { describeRole } from './roles';
 
 const GROUPS = [
@@ -27,9 +27,12 @@ export function MemberList({ onSelect }) {
       leading={<Avatar name={member.displayName} />}
       title={member.id === ownId ? `${member.displayName} (you)` : member.displayName}
       subtitle={describeRole(member)}
-      badge={<RecordSyncBadge entity="member" id={member.id} />}
       onPress={onSelect && (() => onSelect(member.id))}
-    />
+    >
+      <Row>
+        <RecordSyncBadge entity="member" id={member.id} />
+      </Row>
+    </ListRow>
   );
 
   return GROUPS.filter(({ isIncluded }) => members.some(isIncluded)).map(
