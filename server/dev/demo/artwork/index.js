@@ -1,7 +1,7 @@
 // The demo's media files. Each function resolves to a Buffer.
 import sharp from 'sharp';
 import { generateFile } from '../../media-fixtures.js';
-import { drawLogo } from './shapes.js';
+import { drawLogo, transformShape } from './shapes.js';
 import { createEngineSound, createVoiceSound, SOUND_SAMPLE_RATE } from './sounds.js';
 import { drawBriefing, drawPitStop, drawPodium } from './team-scenes.js';
 import { drawGridWalk, drawOnboard, drawPaddock } from './track-scenes.js';
@@ -49,7 +49,12 @@ async function animateScene({ drawScene, size = LANDSCAPE, loopSec, durationSec,
   );
 }
 
-const createPhoto = (shapes) => rasterizeScene(shapes, [960, 640], 1.5).jpeg().toBuffer();
+/** A photo's scene is 640 high. Its lower 540 fill a library thumbnail without cropping the logo. */
+function createPhoto(shapes) {
+  return rasterizeScene(transformShape('translate(0 -100)', shapes), LANDSCAPE, 1.5)
+    .jpeg()
+    .toBuffer();
+}
 
 export const createTeamLogo = () => rasterizeScene(drawLogo(), [600, 150], 1).png().toBuffer();
 export const createPodiumPhoto = () => createPhoto(drawPodium());
