@@ -16,12 +16,6 @@ function parsePayload(entity, op) {
   return {};
 }
 
-/** Returns `op` with its payload completed and normalized. It reads no records. */
-export function normalizeOp(op) {
-  const entityId = parseInput(idSchema, op.entityId);
-  return { ...op, entityId, payload: parsePayload(getEntity(op.entity), op) };
-}
-
 /** Checks that `member`'s role may send `op` at all, and returns it normalized. */
 export function parseOp(op, member) {
   const entity = getEntity(op.entity);
@@ -33,5 +27,5 @@ export function parseOp(op, member) {
     throw new DomainError('forbidden', `entity ${op.entity} does not accept op ${op.op}`);
   }
   assertPermission(member, permission);
-  return normalizeOp(op);
+  return { ...op, entityId: parseInput(idSchema, op.entityId), payload: parsePayload(entity, op) };
 }

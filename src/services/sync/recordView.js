@@ -27,7 +27,7 @@ export function listVisibleRecordsWhere(table, overlayTable, field, value) {
 }
 
 /** Returns the domain's op context for `tables`, with `addOp` to put one more op on top. */
-export function createRecordView(tables, member) {
+function createRecordView(tables, member) {
   const overlay = {};
   const getRecord = (entity, id) =>
     id ? getVisibleRecord(tables[entity], overlay[entity], id) : undefined;

@@ -31,7 +31,7 @@ function setUploadStatus(scope, id, status, error = null) {
 }
 
 /** Forgets the upload and its copy of the file, and leaves its record as it is. */
-export const removeUpload = createSessionThunk((scope, id) =>
+const removeUpload = createSessionThunk((scope, id) =>
   scope.runExclusive(async () => {
     const upload = getUpload(scope, id);
     if (upload) {

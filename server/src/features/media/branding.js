@@ -81,12 +81,6 @@ export async function loadBranding(context, teamId) {
   };
 }
 
-/** Returns the signed path of the team's logo, or null. */
-export async function getLogoUrl(context, teamId) {
-  const logoId = (await loadSettings(context, teamId))?.logoId;
-  return logoId ? context.fileSigner.createSignedPath(getLogoKey(teamId, logoId)) : null;
-}
-
 export async function getLogo(context, { teamId }) {
   const branding = await loadBranding(context, teamId);
   if (!branding) {

@@ -4,29 +4,19 @@ import { getAssetKeys, getOutputKeys } from './storage-keys.js';
 // A player keeps reading one URL, so it must outlast a full race.
 const URL_LIFETIME_SEC = 4 * 60 * 60;
 
-/** Returns signed paths of an output `{ id, assetId, kind }`. The caller checks who may see it. */
-export function getOutputUrls({ fileSigner }, teamId, output) {
-  const keys = getOutputKeys(teamId, output);
-  const signKey = (key) => fileSigner.createSignedPath(key, URL_LIFETIME_SEC);
-  return {
-    url: signKey(keys.file),
-    thumbnailUrl: output.kind === 'audio' ? null : signKey(keys.thumbnail),
-  };
-}
-
 function describeAssetUrls(context, teamId, { id, kind, source, hasProxy, outputId }) {
   const keys = getAssetKeys(teamId, id);
   const signKey = (key) => context.fileSigner.createSignedPath(key, URL_LIFETIME_SEC);
   const proxyUrl = hasProxy ? signKey(keys.getProxy(kind)) : null;
   const sourceThumbnailUrls = { video: source && signKey(keys.thumbnail), image: proxyUrl };
-  const outputUrls =
-    outputId && getOutputUrls(context, teamId, { id: outputId, assetId: id, kind });
+  const outputKeys = outputId && getOutputKeys(teamId, { id: outputId, assetId: id, kind });
+  const outputThumbnailUrl = outputKeys && kind !== 'audio' ? signKey(outputKeys.thumbnail) : null;
   return {
     id,
-    thumbnailUrl: outputUrls?.thumbnailUrl ?? sourceThumbnailUrls[kind] ?? null,
+    thumbnailUrl: outputThumbnailUrl ?? sourceThumbnailUrls[kind] ?? null,
     proxyUrl,
     outputId,
-    outputUrl: outputUrls?.url ?? null,
+    outputUrl: outputKeys && signKey(outputKeys.file),
   };
 }
 
