@@ -2,12 +2,7 @@ import { useSelector } from 'react-redux';
 import { selectHasSponsorLeft, selectIsPostWaitingForConnection } from '../store/selectors/posts';
 import { describePostStatus } from '../utils/postStatus';
 import { useNow } from './useNow';
-import { useRecords, useRecordsWhere } from './useRecords';
-
-/** Counts the posts that have not gone out yet. */
-export function usePublishQueueCount() {
-  return useRecords('post').filter((post) => post.state !== 'published').length;
-}
+import { useRecordsWhere } from './useRecords';
 
 /** Returns Badge props for the state of `post` as the crew sees it. */
 export function usePostStatus(post) {

@@ -21,6 +21,7 @@ import {
   holdLaterChunks,
   readVideoState,
   toPickedFile,
+  waitForImage,
   waitForVideo,
 } from '../browser/media.mjs';
 
@@ -172,6 +173,28 @@ test('a broken file fails with its reason, beside a photo that succeeds', async 
   await getButton(page, /Broken.*Failed/).click();
   await expect(getVisibleText(page, /^This file is/)).toBeVisible();
   await expect(getButton(page, 'Try again')).toBeVisible();
+});
+
+test('a thumbnail that failed to load offline appears on reconnect', async ({
+  createOwner,
+  openApp,
+}) => {
+  const owner = await createOwner();
+  await createReadyAsset(owner, await createPhoto(), { kind: 'image' });
+  const page = await openApp(owner, '/media');
+  await waitForImage(page);
+  await setOffline(page, true);
+  const failedRequest = page.waitForEvent(
+    'requestfailed',
+    (request) => request.resourceType() === 'image',
+  );
+  await page.reload();
+  await failedRequest;
+  await expect(getButton(page, 'Sync status: Offline')).toBeVisible();
+
+  await setOffline(page, false);
+
+  await waitForImage(page);
 });
 
 test('a trim chosen offline waits, and then gives the previewed length', async ({

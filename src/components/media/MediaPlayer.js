@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFileUrl } from '../../hooks/useFileUrl';
@@ -6,6 +5,7 @@ import { usePlayback } from '../../hooks/usePlayback';
 import { RADII } from '../../theme';
 import { MediaThumbnail } from './MediaThumbnail';
 import { getFrameAspectRatio, PlayButton, PlayerView } from './PlayerView';
+import { RemoteImage } from './RemoteImage';
 
 const FRAME_STYLE = { overflow: 'hidden', borderRadius: RADII.card };
 
@@ -13,7 +13,7 @@ const FRAME_STYLE = { overflow: 'hidden', borderRadius: RADII.card };
 function FullImage({ url }) {
   const uri = useFileUrl(url);
   return (
-    uri && <Image source={{ uri }} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+    uri && <RemoteImage source={{ uri }} contentFit="contain" style={StyleSheet.absoluteFill} />
   );
 }
 

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { KIND_ICONS } from '../../config/mediaLabels';
 import { useFileUrl } from '../../hooks/useFileUrl';
 import { createUseStyles, RADII, SPACING } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { Icon, Text } from '../common';
+import { RemoteImage } from './RemoteImage';
 
 function MediaTag({ label }) {
   const styles = useStyles();
@@ -39,11 +39,10 @@ export function MediaThumbnail({
     <View style={[styles.frame, isAudio && styles.audio, { aspectRatio }, style]}>
       <Icon name={KIND_ICONS[kind]} size={28} color={isAudio ? 'primary' : 'textMuted'} />
       {uri && (
-        <Image
+        <RemoteImage
           source={{ uri, cacheKey }}
           recyclingKey={cacheKey ?? uri}
           contentFit={contentFit}
-          alt=""
           style={[StyleSheet.absoluteFill, contentFit === 'contain' && styles.letterbox]}
         />
       )}

@@ -6,7 +6,7 @@ import { MediaLibrary } from '../../components/media/MediaLibrary';
 import { PublishQueue } from '../../components/publishing/PublishQueue';
 import { DeliveryReportButton, NewPostButton } from '../../components/publishing/QueueButtons';
 import { useBackgroundRefresh } from '../../hooks/useBackgroundRefresh';
-import { usePublishQueueCount } from '../../hooks/usePosts';
+import { useTabBadges } from '../../hooks/useTabBadges';
 import { hasActiveFilter, NO_FILTERS } from '../../services/media/libraryFilters';
 import { selectRecords } from '../../store/selectors/records';
 import { refreshMediaLimits } from '../../store/thunks/mediaUploads';
@@ -16,7 +16,7 @@ import { joinParts } from '../../utils/format';
 export function MediaScreen({ navigation, route }) {
   const isLibrary = route.params?.tab !== 'queue';
   const hasAssets = useSelector((state) => selectRecords(state, 'mediaAsset').length > 0);
-  const queueCount = usePublishQueueCount();
+  const attentionCount = useTabBadges().MediaTab;
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const isFiltered = hasActiveFilter(filters);
@@ -38,7 +38,7 @@ export function MediaScreen({ navigation, route }) {
         <ChipTabs
           options={[
             { value: 'library', label: 'Library' },
-            { value: 'queue', label: joinParts('Publish queue', queueCount) },
+            { value: 'queue', label: joinParts('Publish queue', attentionCount) },
           ]}
           value={isLibrary ? 'library' : 'queue'}
           onChange={(tab) => navigation.setParams({ tab })}
