@@ -21,10 +21,15 @@ const EMPTY_DRAFT = { fields: {}, reason: '' };
 const NO_SECTIONS = {};
 const LRU_OPTIONS = { memoize: lruMemoize, memoizeOptions: { maxSize: 4 } };
 
-export const createVariantId = (sheetId, variantName) => `${sheetId}#${variantName}`;
+/** A variant is stored under `variantName` alone, so it outlasts a change of `baseSheetId`. */
+export const createVariantId = (baseSheetId, variantName) => `${baseSheetId}#${variantName}`;
 
-export const getDraftName = (sheetId) =>
-  (sheetId.includes('#') ? VARIANT_PREFIX : DRAFT_PREFIX) + sheetId;
+export function getDraftName(sheetId) {
+  const separatorIndex = sheetId.indexOf('#');
+  return separatorIndex < 0
+    ? DRAFT_PREFIX + sheetId
+    : VARIANT_PREFIX + sheetId.slice(separatorIndex + 1);
+}
 
 export const selectDraft = (state, sheetId) => state.local[getDraftName(sheetId)] ?? EMPTY_DRAFT;
 export const selectHasDraft = (state, sheetId) => selectDraft(state, sheetId) !== EMPTY_DRAFT;

@@ -56,11 +56,12 @@ function StatusButton({ item, choice: { status, tone, icon }, isSelected, onPres
 function CheckAuthor({ name, timeText }) {
   return (
     <Row isWrapping style={{ rowGap: 0 }}>
-      {[name, timeText].map((text) => (
-        <Text key={text} variant="secondary" color="textMuted" numberOfLines={1}>
-          {text}
-        </Text>
-      ))}
+      <Text variant="secondary" color="textMuted" numberOfLines={1}>
+        {name}
+      </Text>
+      <Text variant="secondary" color="textMuted" style={{ flexShrink: 1 }}>
+        {timeText}
+      </Text>
     </Row>
   );
 }
