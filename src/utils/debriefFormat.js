@@ -129,13 +129,9 @@ export function formatSetupChange({ path, oldValue, newValue }, { getLabel, form
   return `${getLabel(path)}: ${oldText} → ${formatValue(path, newValue)}`;
 }
 
-/** Returns the text of the action item that undoes `changes`, within `maxLength`. */
-export function formatRevertText(changes, setupFormat, maxLength) {
-  const texts = changes.map(({ path, oldValue, newValue }) =>
-    formatSetupChange({ path, oldValue: newValue, newValue: oldValue }, setupFormat),
-  );
-  const text = `Revert the setup (${texts.join(', ')})`;
-  return text.length <= maxLength ? text : `Revert ${formatCount(changes.length, 'setup change')}`;
+/** Returns the text of the action item that undoes a setup change. */
+export function formatRevertText({ path, oldValue, newValue }, setupFormat) {
+  return `Revert ${formatSetupChange({ path, oldValue: newValue, newValue: oldValue }, setupFormat)}`;
 }
 
 export const formatDueSession = (session) =>

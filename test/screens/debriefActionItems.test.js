@@ -43,14 +43,14 @@ test('the driver stops being the owner when a goal becomes a repair', async () =
   expect(await findButton('Owner: Anyone')).toBeOnTheScreen();
 });
 
-test('the decision to revert becomes a job that names the old values', async () => {
+test('the decision to revert becomes a job per setup change', async () => {
   const world = createChangedWorld();
   await renderDebrief({ world, session: world.qualifying, query: 'step=verdict' });
 
   await pressControl('radio', /Revert it$/);
-  await pressButton('Add a job to revert it');
+  await pressButton('Add 1 job to revert it');
 
-  await expectText(/^Revert .*Front anti-roll bar: 3 → 5/);
+  await expectText('Revert Front anti-roll bar: 3 → 5');
 });
 
 test('ticking a setup job links the change that closed it', async () => {

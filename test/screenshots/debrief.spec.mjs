@@ -55,9 +55,9 @@ test('a verdict to revert, offline', async ({ demo, openApp }) => {
   // Offline, the edits never reach the demo team that the other tests share.
   await setOffline(page, true);
   await chooseOption(page, 'Revert it');
-  await scrollToText(page, 'Add a job to revert it');
+  await scrollToText(page, 'Add 2 jobs to revert it');
   await captureScreen(page, 'debrief/verdict-revert');
-  await getButton(page, 'Add a job to revert it').click();
+  await getButton(page, 'Add 2 jobs to revert it').click();
   await scrollToText(page, 'Waiting to sync');
   await captureScreen(page, 'debrief/job-pending');
 });

@@ -6,8 +6,9 @@ import { useRecord, useRecordsWhere } from '../../hooks/useRecords';
 import { useSetupFormat } from '../../hooks/useSetupFormat';
 import { selectPreviousRunName } from '../../store/selectors/runComparison';
 import { selectSessionChanges } from '../../store/selectors/setups';
-import { createRecord } from '../../store/thunks/edits';
+import { saveEdits } from '../../store/thunks/edits';
 import { formatRevertText } from '../../utils/debriefFormat';
+import { formatCount } from '../../utils/format';
 import { Button, Column, Divider, SectionLabel, Text } from '../common';
 import { SetupDiffRow } from '../setup/SetupDiffList';
 import { RaisedActionItemList } from './ActionItemList';
@@ -16,24 +17,24 @@ import { QuestionCard } from './QuestionCard';
 
 const MAX_ITEM_TEXT_LENGTH = getEntity('actionItem').createSchema.shape.text.maxLength;
 
-/** Turns the decision to revert `changes` into an action item, unless the run already has it. */
+/** Adds an action item for each of `changes` that the run has none to revert yet. */
 function RevertButton({ sessionId, changes }) {
   const dispatch = useDispatch();
-  const text = formatRevertText(changes, useSetupFormat(), MAX_ITEM_TEXT_LENGTH);
-  const hasItem = useRecordsWhere('actionItem', 'sessionId', sessionId).some(
-    (item) => item.text === text,
-  );
-  const [addItem] = useAction(() =>
-    dispatch(createRecord('actionItem', { sessionId, kind: 'setup', text })),
-  );
+  const setupFormat = useSetupFormat();
+  const items = useRecordsWhere('actionItem', 'sessionId', sessionId);
+  const edits = changes
+    .map((change) => formatRevertText(change, setupFormat).slice(0, MAX_ITEM_TEXT_LENGTH).trim())
+    .filter((text) => !items.some((item) => item.text === text))
+    .map((text) => ({
+      entity: 'actionItem',
+      op: 'create',
+      payload: { sessionId, kind: 'setup', text },
+    }));
+  const [addItems] = useAction(() => dispatch(saveEdits(edits)));
+  const label = `Add ${formatCount(edits.length, 'job')} to revert it`;
   return (
-    !hasItem && (
-      <Button
-        variant="tinted"
-        icon="arrow-undo-outline"
-        label="Add a job to revert it"
-        onPress={addItem}
-      />
+    edits.length > 0 && (
+      <Button variant="tinted" icon="arrow-undo-outline" label={label} onPress={addItems} />
     )
   );
 }

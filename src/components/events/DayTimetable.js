@@ -91,7 +91,9 @@ export function DayTimetable({ event, slots, date, nowMs, onAddSession, onDelay 
 
   const trackTime = formatTime(nowMs, event.timezone);
   const hasTimezoneNotice =
-    trackTime !== formatTime(nowMs) && getEventStatus(event, nowMs) !== 'past';
+    daySlots.length > 0 &&
+    trackTime !== formatTime(nowMs) &&
+    getEventStatus(event, nowMs) !== 'past';
 
   /** Today's list opens on the latest slot that has started, with the next one below it. */
   function scrollToCurrentSlot() {
@@ -116,7 +118,7 @@ export function DayTimetable({ event, slots, date, nowMs, onAddSession, onDelay 
             <Notice
               tone="neutral"
               icon="globe-outline"
-              message={`Times are track time. It is ${trackTime} there now.`}
+              message={`Times are track time, now ${trackTime}.`}
             />
           )
         }
