@@ -1,5 +1,5 @@
 import { DomainError } from '@outlap/domain/errors';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createAnalysisWorld } from '../support/analysisWorld';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -36,9 +36,9 @@ test('the setup differences between the two sessions are listed', async () => {
 });
 
 test('another session can become the reference', async () => {
-  const { user } = await renderApp({ world: createSeason(), path: PATH });
+  await renderApp({ world: createSeason(), path: PATH });
 
-  await user.press(await findSessionRow('Qualifying · 15 May'));
+  await userEvent.press(await findSessionRow('Qualifying · 15 May'));
   await pressButton('Use as the reference');
 
   expect(await findSessionRow('Practice · 14 May')).toHaveTextContent(/−1\.\d{3} s/);

@@ -1,4 +1,4 @@
-import { configure, render, userEvent } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { Linking, TextInput } from 'react-native';
 import { createApp } from '../../src/App';
 import { createFakeApi } from '../fakeApi';
@@ -38,5 +38,5 @@ export async function renderApp({
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`outlap://${path}`);
   const App = createApp(device.adapters, device);
   render(<App />);
-  return { ...world, device, member: credentials?.member, user: userEvent.setup() };
+  return { ...world, device, member: credentials?.member };
 }

@@ -38,16 +38,16 @@ export function Chip({
 export function ChipTabs({ options, value, onChange }) {
   const styles = useStyles();
   const scrollRef = useRef(null);
-  const [offsetsByValue, setOffsetsByValue] = useState({});
+  const [layoutsByValue, setLayoutsByValue] = useState({});
   const { width } = useWindowDimensions();
-  const selectedOffset = offsetsByValue[value] ?? 0;
+  const { x: selectedOffset = 0, width: selectedWidth } = layoutsByValue[value] ?? {};
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) });
-  }, [selectedOffset, width]);
+  }, [selectedOffset, selectedWidth, width]);
 
-  const recordOffset = (optionValue, offset) =>
-    setOffsetsByValue((offsets) => ({ ...offsets, [optionValue]: offset }));
+  const recordLayout = (optionValue, layout) =>
+    setLayoutsByValue((layouts) => ({ ...layouts, [optionValue]: layout }));
 
   return (
     <ScrollView
@@ -68,7 +68,7 @@ export function ChipTabs({ options, value, onChange }) {
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          onLayout={(event) => recordOffset(option.value, event.nativeEvent.layout.x)}
+          onLayout={(event) => recordLayout(option.value, event.nativeEvent.layout)}
         />
       ))}
     </ScrollView>
