@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { EVENT } from '../../server/test/support/records';
+import { updateRecord } from '../../src/store/thunks/edits';
 import {
   chooseMenuItem,
   expectText,
@@ -182,4 +183,16 @@ test('a first car that is added from the session form is entered in the session'
   await pressButton('Save car');
 
   expect(await screen.findByRole('checkbox', { name: /MX-5/ })).toBeChecked();
+});
+
+test('a job that is being typed is kept when its session starts', async () => {
+  const world = createScheduleWorld();
+  const { device } = await renderEvent({ world });
+  await pressButton(/Add a job/);
+  await fillInput('What needs doing', 'Bleed the brakes');
+
+  const gridTime = '2027-05-15T11:20:00.000Z';
+  await act(() => device.dispatch(updateRecord('session', world.qualifying.id, { gridTime })));
+
+  expect(screen.getByDisplayValue('Bleed the brakes')).toBeOnTheScreen();
 });

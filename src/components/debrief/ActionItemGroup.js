@@ -40,9 +40,13 @@ export function toDueRow({ item, dueSession }) {
   return { item, detail: `before ${formatDueSession(dueSession)}`, dueSessionId: dueSession?.id };
 }
 
-/** A checklist of `rows`, each `{ item, detail, dueSessionId }`. A `newItem` enables adding. */
-export function ActionItemGroup({ label, rows, newItem }) {
+/**
+ * A checklist of `rows`, each `{ item, detail, dueSessionId }`. A `newItem` enables adding. A parent
+ * that may unmount the list during an edit passes `onEditItem`, and renders the form itself.
+ */
+export function ActionItemGroup({ label, rows, newItem, onEditItem }) {
   const [editedItem, setEditedItem] = useState();
+  const editItem = onEditItem ?? setEditedItem;
   const [linkedItemId, setLinkedItemId] = useState();
   const doneCount = rows.filter(({ item }) => item.isDone).length;
 
@@ -58,7 +62,7 @@ export function ActionItemGroup({ label, rows, newItem }) {
           <ActionItemRow
             key={row.item.id}
             {...row}
-            onEdit={() => setEditedItem(row.item)}
+            onEdit={() => editItem(row.item)}
             onLinkChange={() => setLinkedItemId(row.item.id)}
           />
         ))}
@@ -68,7 +72,7 @@ export function ActionItemGroup({ label, rows, newItem }) {
             titleColor="primary"
             leading={<Icon name="add" size={24} color="primary" />}
             trailing={null}
-            onPress={() => setEditedItem(newItem)}
+            onPress={() => editItem(newItem)}
           />
         )}
       </ListGroup>

@@ -14,7 +14,7 @@ function describeOrigin({ source, dueSession }, session) {
 }
 
 /** The action items to do before a session, with those carried over from earlier ones. */
-export function ActionItemList({ sessionId, labelPrefix, isHiddenWhenEmpty = false }) {
+export function ActionItemList({ sessionId, labelPrefix, isHiddenWhenEmpty = false, onEditItem }) {
   const nowMs = useNow();
   const session = useRecord('session', sessionId);
   const entries = useSelector((state) => selectDueItems(state, sessionId, nowMs), shallowEqual);
@@ -25,6 +25,7 @@ export function ActionItemList({ sessionId, labelPrefix, isHiddenWhenEmpty = fal
     <ActionItemGroup
       label={joinParts(labelPrefix, `Before ${getSessionName(session)}`)}
       newItem={{ sessionId, dueSessionId: sessionId }}
+      onEditItem={onEditItem}
       rows={entries.map((entry) => ({
         item: entry.item,
         detail: describeOrigin(entry, session),

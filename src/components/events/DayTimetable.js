@@ -5,7 +5,7 @@ import {
   listFirstSessionPerCar,
 } from '@outlap/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { getSessionName } from '../../config/labels';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -16,6 +16,7 @@ import { formatTime } from '../../utils/format';
 import { formatCarLabel } from '../../utils/scheduleFormat';
 import { Column, EmptyState, ListBody, Notice } from '../common';
 import { ActionItemList } from '../debrief/ActionItemList';
+import { ActionItemSheet } from '../debrief/ActionItemSheet';
 import { SlotCard } from './SlotCard';
 import { useDeleteSessions } from './useDeleteSessions';
 import { useSessionMenu } from './useSessionMenu';
@@ -29,6 +30,7 @@ export function DayTimetable({ event, slots, date, nowMs, onAddSession, onDelay 
   const cars = useSelector(selectSortedCars);
   const requestDeletion = useDeleteSessions();
   const [openSessionMenu, sessionSheet] = useSessionMenu();
+  const [editedItem, setEditedItem] = useState();
 
   const daySlots = slots.filter((slot) => getTrackDate(slot.gridTime, event.timezone) === date);
   const upcomingSlots = slots.filter((slot) => getSessionStatus(slot, nowMs) === 'upcoming');
@@ -70,6 +72,7 @@ export function DayTimetable({ event, slots, date, nowMs, onAddSession, onDelay 
           sessionId={session.id}
           labelPrefix={getCarLabel(session)}
           isHiddenWhenEmpty={!isNext}
+          onEditItem={setEditedItem}
         />
       )
     );
@@ -136,6 +139,7 @@ export function DayTimetable({ event, slots, date, nowMs, onAddSession, onDelay 
         }
       />
       {sessionSheet}
+      {editedItem && <ActionItemSheet item={editedItem} onClose={() => setEditedItem()} />}
     </>
   );
 }
