@@ -1,6 +1,7 @@
 // The fixture is a phone's storage as release 1.0.0 wrote it. It never changes: a release with a
 // new format adds a migration, and a fixture of its own.
 import { selectCacheDamage, selectUploads } from '../../src/store/selectors/sync';
+import { saveLocalValue } from '../../src/store/thunks/localValues';
 import releasedStorage from '../fixtures/cache-1.0.0.json';
 import { createDeviceStorage } from '../support/testAdapters';
 import { startDevice } from '../support/testDevice';
@@ -45,4 +46,23 @@ test('the waiting upload, the local values and the preferences are kept', async 
   expect(selectUploads(state)).toMatchObject([{ fileName: 'pit-stop.mp4', status: 'queued' }]);
   expect(state.local['firstSteps/isHidden']).toBe(true);
   expect(state.preferences.theme).toBe('dark');
+});
+
+/** Returns the candidate A of `session` after a restart, given its drafts by base sheet ID. */
+async function reopenCandidate(draftsBySheetId) {
+  const device = await openReleasedCache();
+  for (const [sheetId, draft] of Object.entries(draftsBySheetId)) {
+    await device.dispatch(saveLocalValue(`sheetVariant/${sheetId}#session/A`, draft));
+  }
+  return (await device.restart()).getState().local['sheetVariant/session/A'];
+}
+
+test('a gearing candidate on another session’s sheet is kept', async () => {
+  expect(await reopenCandidate({ earlier: { reason: 'Long' } })).toEqual({ reason: 'Long' });
+});
+
+test('a gearing candidate on the session’s own sheet replaces an earlier one', async () => {
+  const drafts = { session: { reason: 'Short' }, earlier: { reason: 'Long' } };
+
+  expect(await reopenCandidate(drafts)).toEqual({ reason: 'Short' });
 });

@@ -6,6 +6,7 @@ import {
   PARTITION_PREFIX,
   UPLOAD_PREFIX,
 } from './cacheNames';
+import { migrateCache } from './migrateCache';
 
 /** Names the local value that reports unreadable entries: `{ lostEditCount }`. */
 export const CACHE_DAMAGE_NAME = 'cacheDamage';
@@ -32,7 +33,7 @@ async function readAndRepair(cache, names) {
 
 /** Reads a member's cache. `loadHistory()` reads the partitions that were left for later. */
 export async function loadMemberCache(cache) {
-  const names = await cache.listNames();
+  const names = await migrateCache(cache);
   const firstNames = filterNames(
     names.filter((name) => !name.startsWith(HISTORY_PREFIX)),
     ...[CURSOR_NAME, PARTITION_PREFIX, OP_PREFIX, UPLOAD_PREFIX, LOCAL_PREFIX],

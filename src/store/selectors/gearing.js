@@ -38,8 +38,7 @@ export const selectGearingSettings = (state, sessionId) =>
 export function selectVariantId(state, sessionId, name) {
   const session = selectRecord(state, 'session', sessionId);
   const sheet = selectSheet(state, sessionId) ?? (session && selectLatestCarSheet(state, session));
-  // The name has the format in which release 1.0.0 stored it.
-  return createVariantId(sheet?.id ?? sessionId, `${sessionId}#${sessionId}/${name}`);
+  return createVariantId(sheet?.id ?? sessionId, `${sessionId}/${name}`);
 }
 
 /** Returns `{ path, newValue }` for every field that a candidate can vary. */
