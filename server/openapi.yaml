@@ -2079,6 +2079,24 @@ components:
           $ref: "#/components/schemas/Id"
         version:
           type: integer
+    SyncChange:
+      type: object
+      required:
+        - entity
+        - id
+        - deleted
+        - record
+      properties:
+        entity:
+          type: string
+        id:
+          $ref: "#/components/schemas/Id"
+        deleted:
+          type: boolean
+        record:
+          oneOf:
+            - $ref: "#/components/schemas/SyncRecord"
+            - type: "null"
     SyncPage:
       type: object
       required:
@@ -2097,23 +2115,7 @@ components:
         changes:
           type: array
           items:
-            type: object
-            required:
-              - entity
-              - id
-              - deleted
-              - record
-            properties:
-              entity:
-                type: string
-              id:
-                $ref: "#/components/schemas/Id"
-              deleted:
-                type: boolean
-              record:
-                oneOf:
-                  - $ref: "#/components/schemas/SyncRecord"
-                  - type: "null"
+            $ref: "#/components/schemas/SyncChange"
     SyncOp:
       type: object
       required:
@@ -2165,8 +2167,18 @@ components:
                 description: The version that the op produced.
               record:
                 $ref: "#/components/schemas/SyncRecord"
+              sideEffects:
+                type: array
+                description: The other records that the op wrote, such as the post of a review.
+                items:
+                  $ref: "#/components/schemas/SyncChange"
               error:
                 $ref: "#/components/schemas/Error"
+        deletions:
+          type: array
+          description: Every record that this request deleted, descendants included.
+          items:
+            $ref: "#/components/schemas/SyncChange"
         conflict:
           type: object
           required:

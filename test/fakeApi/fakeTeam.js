@@ -13,7 +13,7 @@ export function createFakeTeam(teamId, clock) {
   const listRecords = (entity) =>
     [...rowsByKey.values()]
       .filter((row) => row.entity === entity && row.record)
-      .map((r) => r.record);
+      .map((row) => row.record);
   const listRecordsWhere = (entity, field, value) =>
     listRecords(entity).filter((record) => record[field] === value);
 
@@ -62,7 +62,7 @@ export function createFakeTeam(teamId, clock) {
       }
       const writes = decision === 'apply' ? applyOp(op, context) : [];
       const [record] = writes.map((write) => writeRecord(write.entity, write.id, write.record));
-      return { status: 'applied', version: record?.version };
+      return { status: 'applied', version: record?.version, sideEffectWrites: writes.slice(1) };
     } catch (error) {
       if (!(error instanceof DomainError)) {
         throw error;
@@ -71,25 +71,42 @@ export function createFakeTeam(teamId, clock) {
     }
   }
 
+  function getVisibleRecord(member, entity, id) {
+    const record = getRecord(entity, id);
+    return record ? projectRecord(entity, record, member) : null;
+  }
+
   function pushOps(member, ops) {
     const results = [];
+    const initialRevision = revision;
+    const listDeletions = () =>
+      [...rowsByKey.values()]
+        .filter((row) => row.revision > initialRevision && row.record === null)
+        .map(({ entity, id }) => ({ entity, id, deleted: true, record: null }));
     for (const op of ops) {
       const ownVersions = new Set(
         results
-          .filter((_result, i) => ops[i].entityId === op.entityId && ops[i].entity === op.entity)
-          .map((r) => r.version),
+          .filter(
+            (_result, index) =>
+              ops[index].entityId === op.entityId && ops[index].entity === op.entity,
+          )
+          .map((result) => result.version),
       );
       const outcomeKey = `${member.id}/${op.id}`;
       const outcome = outcomesByKey.get(outcomeKey) ?? attemptOp(op, member, ownVersions);
-      const storedRecord = getRecord(op.entity, op.entityId);
-      const record = (storedRecord && projectRecord(op.entity, storedRecord, member)) ?? undefined;
+      const record = getVisibleRecord(member, op.entity, op.entityId) ?? undefined;
       if (outcome.status === 'conflict') {
-        return { results, conflict: { id: op.id, record } };
+        return { results, deletions: listDeletions(), conflict: { id: op.id, record } };
       }
       outcomesByKey.set(outcomeKey, outcome);
-      results.push({ id: op.id, ...outcome, record });
+      const { sideEffectWrites = [], ...result } = outcome;
+      const sideEffects = sideEffectWrites.map(({ entity, id }) => {
+        const sideEffect = getVisibleRecord(member, entity, id);
+        return { entity, id, deleted: !sideEffect, record: sideEffect };
+      });
+      results.push({ id: op.id, ...result, record, sideEffects });
     }
-    return { results };
+    return { results, deletions: listDeletions() };
   }
 
   function pullChanges(member, since) {

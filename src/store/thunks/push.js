@@ -1,25 +1,16 @@
 import { MAX_OPS_PER_REQUEST } from '@outlap/domain/sync';
 import { sendOps } from '../../services/api/sync';
 import { listSendableOps, planAcknowledgement } from '../../services/sync/opQueue';
+import { listResultChanges } from '../../services/sync/resultChanges';
 import { selectTables } from '../selectors/records';
 import { selectQueue } from '../selectors/sync';
 import { handleConflict } from './conflicts';
 import { storeChanges, storeQueueChanges } from './persistence';
 
-/** A delete's result has no record, and neither has one whose record was deleted since. */
-function listResultChanges(ops, results) {
-  return results.flatMap(({ status, record }, index) => {
-    const { entity, entityId: id } = ops[index];
-    if (record) {
-      return { entity, id, record };
-    }
-    return status === 'applied' ? { entity, id, deleted: true } : [];
-  });
-}
-
-function acknowledge(scope, ops, { results, conflict }) {
+function acknowledge(scope, ops, response) {
+  const { results, conflict } = response;
   return scope.runExclusive(async () => {
-    await storeChanges(scope, listResultChanges(ops, results));
+    await storeChanges(scope, listResultChanges(ops, response));
     await storeQueueChanges(scope, planAcknowledgement(selectQueue(scope.getState()), results));
     if (conflict) {
       const op = selectQueue(scope.getState()).find(({ id }) => id === conflict.id);

@@ -84,6 +84,32 @@ describe.each([
     ]);
   });
 
+  test.each([
+    ['first', 0],
+    ['repeated', 1],
+  ])('the %s result of an op holds its side effects', async (_name, earlierPushCount) => {
+    const { owner, sessionId } = await createWeekend();
+    const change = createPressureChange(1.6, 1.7);
+    const op = createOp('update', 'setupSheet', sessionId, { changes: [change] }, 1);
+    await owner.push(...Array(earlierPushCount).fill(op));
+
+    expect((await owner.push(op)).body.results[0].sideEffects).toMatchObject([
+      { entity: 'setupChange', id: change.id, deleted: false, record: { newValue: 1.7 } },
+    ]);
+  });
+
+  test('the response to a delete names the descendants that went with it', async () => {
+    const { owner, eventId } = await createWeekend();
+
+    const { deletions } = (await owner.push(createOp('delete', 'event', eventId))).body;
+
+    expect(deletions.map(({ entity }) => entity).sort()).toEqual([
+      'event',
+      'session',
+      'setupSheet',
+    ]);
+  });
+
   test('a stale op stops the batch with 409 and the current record', async () => {
     const { owner, carId, eventId } = await createWeekend();
     await owner.pushOne('update', 'car', carId, { name: 'Theirs' }, 1);

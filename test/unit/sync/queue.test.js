@@ -165,3 +165,35 @@ test('an edit during a push is sent afterwards without a conflict', async () => 
   expect(world.getServerPressures().fl).toBe(1.8);
   expect(statuses).not.toContain(409);
 });
+
+/** Returns a synced device whose pushes still arrive, while its pulls fail. */
+async function addDeviceWithoutPulls(world) {
+  let isPullBlocked = false;
+  const httpAdapter = (config) =>
+    isPullBlocked && config.method === 'get'
+      ? Promise.reject(new Error('Network Error'))
+      : world.api.httpAdapter(config);
+  const device = await world.addDevice({ httpAdapter });
+  isPullBlocked = true;
+  return device;
+}
+
+test('an applied op keeps its side effects when the pull after it fails', async () => {
+  const world = createSyncWorld();
+  const device = await addDeviceWithoutPulls(world);
+  await world.changePressure(device, 1.6, 1.7);
+
+  await device.sync();
+
+  expect(device.listRecords('setupChange')).toMatchObject([{ newValue: 1.7, version: 1 }]);
+});
+
+test('an applied deletion removes its descendants when the pull after it fails', async () => {
+  const world = createSyncWorld();
+  const device = await addDeviceWithoutPulls(world);
+  await device.dispatch(deleteRecord('event', world.event.id));
+
+  await device.sync();
+
+  expect(device.listRecords('session')).toEqual([]);
+});

@@ -58,6 +58,15 @@ schemas:
     properties:
       id: { $ref: '#/components/schemas/Id' }
       version: { type: integer }
+  SyncChange:
+    type: object
+    required: [entity, id, deleted, record]
+    properties:
+      entity: { type: string }
+      id: { $ref: '#/components/schemas/Id' }
+      deleted: { type: boolean }
+      record:
+        oneOf: [{ $ref: '#/components/schemas/SyncRecord' }, { type: 'null' }]
   SyncPage:
     type: object
     required: [cursor, hasMore, reset, changes]
@@ -69,15 +78,7 @@ schemas:
         description: This page starts a snapshot that replaces every record on the device.
       changes:
         type: array
-        items:
-          type: object
-          required: [entity, id, deleted, record]
-          properties:
-            entity: { type: string }
-            id: { $ref: '#/components/schemas/Id' }
-            deleted: { type: boolean }
-            record:
-              oneOf: [{ $ref: '#/components/schemas/SyncRecord' }, { type: 'null' }]
+        items: { $ref: '#/components/schemas/SyncChange' }
   SyncOp:
     type: object
     required: [id, entity, entityId, op]
@@ -102,7 +103,15 @@ schemas:
             status: { type: string, enum: [applied, rejected] }
             version: { type: integer, description: The version that the op produced. }
             record: { $ref: '#/components/schemas/SyncRecord' }
+            sideEffects:
+              type: array
+              description: The other records that the op wrote, such as the post of a review.
+              items: { $ref: '#/components/schemas/SyncChange' }
             error: { $ref: '#/components/schemas/Error' }
+      deletions:
+        type: array
+        description: Every record that this request deleted, descendants included.
+        items: { $ref: '#/components/schemas/SyncChange' }
       conflict:
         type: object
         required: [id]

@@ -4,7 +4,7 @@ import { applyOp, evaluateOp, parseOp } from '@outlap/domain/sync';
 import { translateDatabaseError } from '../../http/errors.js';
 import { reloadMember } from '../teams/membership.js';
 import { loadOpContext, loadTargetStates, namesRecord } from './op-context.js';
-import { insertOpOutcomes, selectOpOutcomes } from './queries.js';
+import { insertOpOutcomes, selectOpOutcomes, selectTombstones } from './queries.js';
 import { selectRecord } from './record-queries.js';
 import { storeWrites, UnisolatedWriteError } from './writes.js';
 
@@ -15,7 +15,7 @@ function getOwnVersions(batch, entity, id) {
   return batch.ownVersionsByKey.get(entity + id);
 }
 
-/** Returns the op's outcome, and its record when that is already loaded. */
+/** Returns the op's outcome, and the `records` that are already loaded, the op's own first. */
 async function executeOp(batch, rawOp) {
   const { context, member } = batch;
   const op = parseOp(rawOp, member);
@@ -24,15 +24,20 @@ async function executeOp(batch, rawOp) {
 
   const decision = evaluateOp(op, opContext, getOwnVersions(batch, op.entity, op.entityId));
   if (decision === 'conflict') {
-    return { outcome: { status: 'conflict' }, record: opContext.getRecord(op.entity, op.entityId) };
+    return {
+      outcome: { status: 'conflict' },
+      records: [opContext.getRecord(op.entity, op.entityId)],
+    };
   }
   const writes = decision === 'apply' ? applyOp(op, opContext) : [];
   const records = await storeWrites(batch, op, opContext, writes);
 
-  const producedVersions = writes
-    .map(({ entity, id }, index) => ({ entity, id, version: records[index]?.version }))
-    .filter((_produced, index) => index === 0 || !writes[index].isNew);
-  return { outcome: { status: 'applied', producedVersions }, record: records[0] };
+  const producedVersions = writes.map(({ entity, id }, index) => ({
+    entity,
+    id,
+    version: records[index]?.version,
+  }));
+  return { outcome: { status: 'applied', producedVersions }, records };
 }
 
 async function attemptOp(batch, op) {
@@ -47,13 +52,24 @@ async function attemptOp(batch, op) {
   }
 }
 
-/** Returns the op's record as it is now, if the caller's role may see it. */
-async function getVisibleRecord({ transaction, member }, op, loadedRecord) {
-  if (!namesRecord(op)) {
-    return undefined;
-  }
-  const record = loadedRecord ?? (await selectRecord(transaction, op.entity, op.entityId));
-  return (record && projectRecord(op.entity, record, member)) ?? undefined;
+/** Returns the record as it is now, or null when it is gone or the caller's role may not see it. */
+async function getVisibleRecord({ transaction, member }, { entity, id }, loadedRecord) {
+  const record = loadedRecord ?? (await selectRecord(transaction, entity, id));
+  return record ? projectRecord(entity, record, member) : null;
+}
+
+/** Returns the op's `record`, and its `sideEffects` on other records in the format of a pull. */
+async function describeRecords(batch, op, { outcome, records = [] }) {
+  const [, ...sideEffectLinks] = outcome.producedVersions ?? [];
+  const ownLink = { entity: op.entity, id: op.entityId };
+  const ownRecord = namesRecord(op) ? await getVisibleRecord(batch, ownLink, records[0]) : null;
+  const sideEffects = await Promise.all(
+    sideEffectLinks.map(async ({ entity, id }, index) => {
+      const record = await getVisibleRecord(batch, { entity, id }, records[index + 1]);
+      return { entity, id, deleted: !record, record };
+    }),
+  );
+  return { record: ownRecord ?? undefined, sideEffects };
 }
 
 async function runBatch(batch, ops) {
@@ -67,7 +83,7 @@ async function runBatch(batch, ops) {
     const knownOutcome = storedOutcomes.get(opId) ?? newOutcomes.get(opId);
     const attempt = knownOutcome ? { outcome: knownOutcome } : await attemptOp(batch, op);
     const { status, error, producedVersions = [] } = attempt.outcome;
-    const record = await getVisibleRecord(batch, op, attempt.record);
+    const { record, sideEffects } = await describeRecords(batch, op, attempt);
 
     if (status === 'conflict') {
       conflict = { id: op.id, record };
@@ -79,11 +95,19 @@ async function runBatch(batch, ops) {
     for (const { entity, id, version } of producedVersions) {
       getOwnVersions(batch, entity, id).add(version);
     }
-    results.push({ id: op.id, status, error, version: producedVersions[0]?.version, record });
+    const version = producedVersions[0]?.version;
+    results.push({ id: op.id, status, error, version, record, sideEffects });
   }
 
-  await Promise.all([insertOpOutcomes(transaction, member.id, newOutcomes), transaction.commit()]);
-  return { results, conflict };
+  const hasDeleted = results.some(
+    ({ status }, index) => status === 'applied' && ops[index].op === 'delete',
+  );
+  const [deletions] = await Promise.all([
+    hasDeleted ? selectTombstones(transaction, member.teamRevision) : [],
+    insertOpOutcomes(transaction, member.id, newOutcomes),
+    transaction.commit(),
+  ]);
+  return { results, deletions, conflict };
 }
 
 /** The team's other writers wait for each round trip, so these reads share one. */

@@ -7,6 +7,15 @@ export function selectRevisionsAfter(transaction, { revision, entity, id }, limi
   );
 }
 
+/** Returns the records that `revision` deleted, cascades included, in the format of a pull. */
+export function selectTombstones(transaction, revision) {
+  return transaction.query(
+    `SELECT entity, id, true AS deleted, NULL AS record FROM record_revisions
+     WHERE team_id = $1 AND revision = $2 AND is_deleted`,
+    [transaction.teamId, revision],
+  );
+}
+
 /** LATERAL forces one key lookup per ID. With ANY, stale statistics give a scan of the member. */
 export async function selectOpOutcomes(transaction, memberId, opIds) {
   const rows = await transaction.query(

@@ -10,12 +10,12 @@ export function createRouter(context) {
   });
 
   router.post('/sync/ops', async (request, response) => {
-    const { results, conflict } = await pushOps(context, request.member, request.body.ops);
+    const { conflict, ...body } = await pushOps(context, request.member, request.body.ops);
     if (!conflict) {
-      return response.json({ results });
+      return response.json(body);
     }
     const error = { code: 'conflict', message: `op ${conflict.id} is based on an older record` };
-    response.status(409).json({ error, results, conflict });
+    response.status(409).json({ ...body, error, conflict });
   });
 
   return router;
