@@ -2,7 +2,7 @@ import { extractFindings, getFindingsKey, summarizeCorners } from '@outlap/domai
 import { act, screen } from '@testing-library/react-native';
 import { simulateLog } from '../../server/dev/simulator/index.js';
 import { EVENT, SESSION } from '../../server/test/support/records.js';
-import { createAnalysisWorld } from '../support/analysisWorld';
+import { createAnalysisFixture } from '../support/analysisFixture';
 import {
   expectText,
   fillInput,
@@ -14,24 +14,24 @@ import { renderApp } from '../support/renderApp';
 
 /** `analysis` holds the values of a server summary for the session's own findings. */
 async function openSession({ tab = 'overview', analysis, ...sessionValues } = {}) {
-  const world = createAnalysisWorld();
-  const { session, layout, laps, path } = world.seedSession(sessionValues);
+  const fixture = createAnalysisFixture();
+  const { session, layout, laps, path } = fixture.seedSession(sessionValues);
   if (analysis) {
     const findingsKey = getFindingsKey(extractFindings(summarizeCorners(layout, laps)));
-    world.seed('analysis', { id: session.id, sessionId: session.id, findingsKey, ...analysis });
+    fixture.seed('analysis', { id: session.id, sessionId: session.id, findingsKey, ...analysis });
   }
-  return { session, ...(await renderApp({ world, path: `${path}?tab=${tab}` })) };
+  return { session, ...(await renderApp({ fixture, path: `${path}?tab=${tab}` })) };
 }
 
 async function openLayout() {
-  const world = createAnalysisWorld();
-  return renderApp({ world, path: `layouts/${world.seedSession().layout.id}` });
+  const fixture = createAnalysisFixture();
+  return renderApp({ fixture, path: `layouts/${fixture.seedSession().layout.id}` });
 }
 
 test('the Analysis tab leads to the latest session', async () => {
-  const world = createAnalysisWorld();
-  world.seedSession({ name: 'Practice 2' });
-  await renderApp({ world, path: 'analysis' });
+  const fixture = createAnalysisFixture();
+  fixture.seedSession({ name: 'Practice 2' });
+  await renderApp({ fixture, path: 'analysis' });
 
   await pressButton(/Latest · Practice 2/);
 
@@ -39,12 +39,12 @@ test('the Analysis tab leads to the latest session', async () => {
 });
 
 test('an earlier event lists its sessions on request', async () => {
-  const world = createAnalysisWorld();
-  world.seedSession();
-  const event = world.seed('event', { ...EVENT, name: 'Winter test' });
+  const fixture = createAnalysisFixture();
+  fixture.seedSession();
+  const event = fixture.seed('event', { ...EVENT, name: 'Winter test' });
   const gridTime = '2020-02-01T09:00:00.000Z';
-  world.seed('session', { ...SESSION, eventId: event.id, name: 'Shakedown', gridTime });
-  await renderApp({ world, path: 'analysis' });
+  fixture.seed('session', { ...SESSION, eventId: event.id, name: 'Shakedown', gridTime });
+  await renderApp({ fixture, path: 'analysis' });
 
   await pressButton(/Show 1 session/);
 
@@ -69,9 +69,9 @@ test('offline, a summary that the server has not written waits for a connection'
 });
 
 test('a lap is compared with the best lap of the car’s other session, by its name', async () => {
-  const world = createAnalysisWorld();
-  world.seedSession({ name: 'Warm-up', pace: 1.02 });
-  await renderApp({ world, path: world.seedSession().path });
+  const fixture = createAnalysisFixture();
+  fixture.seedSession({ name: 'Warm-up', pace: 1.02 });
+  await renderApp({ fixture, path: fixture.seedSession().path });
 
   await pressButton(/^Compared lap/);
   await pressControl('radio', /Warm-up/);

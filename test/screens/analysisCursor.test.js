@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Svg from 'react-native-svg';
-import { createAnalysisWorld } from '../support/analysisWorld';
+import { createAnalysisFixture } from '../support/analysisFixture';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
@@ -13,8 +13,8 @@ const PLOT_START_X = 34;
 const MID_PLOT_X = 360;
 
 async function openCharts() {
-  const world = createAnalysisWorld();
-  await renderApp({ world, path: world.seedSession().path });
+  const fixture = createAnalysisFixture();
+  await renderApp({ fixture, path: fixture.seedSession().path });
   await pressButton('Show pedals and RPM');
   renderSvg.mockClear();
 }

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createAnalysisWorld } from '../support/analysisWorld';
+import { createAnalysisFixture } from '../support/analysisFixture';
 import {
   chooseMenuItem,
   expectText,
@@ -8,8 +8,8 @@ import {
   pressButton,
   pressControl,
 } from '../support/interactions';
-import { createChangedWorld, renderDebrief } from '../support/renderDebrief';
-import { createScheduleWorld } from '../support/scheduleWorld';
+import { createChangedFixture, renderDebrief } from '../support/renderDebrief';
+import { createScheduleFixture } from '../support/scheduleFixture';
 
 test('a corner is rated without telemetry', async () => {
   await renderDebrief({ query: 'cornerNumber=3' });
@@ -68,14 +68,14 @@ test('without a track layout, a note can be on a corner beyond the default count
 });
 
 test('a note moves to another corner', async () => {
-  const world = createScheduleWorld();
-  const note = world.seed('cornerNote', {
-    sessionId: world.practice.id,
+  const fixture = createScheduleFixture();
+  const note = fixture.seed('cornerNote', {
+    sessionId: fixture.practice.id,
     corner: 3,
     text: 'Early apex',
-    memberId: world.driver.member.id,
+    memberId: fixture.driver.member.id,
   });
-  const { device } = await renderDebrief({ world, query: 'cornerNumber=3' });
+  const { device } = await renderDebrief({ fixture, query: 'cornerNumber=3' });
 
   await pressButton('Edit note');
   await pressButton('Where: Turn 3');
@@ -97,8 +97,8 @@ test('a closed note keeps its text when the user keeps editing', async () => {
 });
 
 test('finishing shows the verdict on the summary', async () => {
-  const world = createChangedWorld();
-  await renderDebrief({ world, session: world.qualifying, query: 'step=verdict' });
+  const fixture = createChangedFixture();
+  await renderDebrief({ fixture, session: fixture.qualifying, query: 'step=verdict' });
 
   await pressControl('radio', 'The car felt: Better');
   await pressButton('Finish');
@@ -115,42 +115,42 @@ test('a run without setup changes asks for no decision on them', async () => {
 });
 
 test('the summary of a car’s first run shows its verdict', async () => {
-  const world = createScheduleWorld();
-  const { id } = world.practice;
-  world.seed('debrief', { id, sessionId: id, verdict: 'worse' });
+  const fixture = createScheduleFixture();
+  const { id } = fixture.practice;
+  fixture.seed('debrief', { id, sessionId: id, verdict: 'worse' });
 
-  await renderDebrief({ world, query: 'step=summary' });
+  await renderDebrief({ fixture, query: 'step=summary' });
 
   await expectText('Worse');
 });
 
 test('the summary names what else differed from the previous run', async () => {
-  const world = createChangedWorld();
+  const fixture = createChangedFixture();
 
-  await renderDebrief({ world, session: world.qualifying, query: 'step=summary' });
+  await renderDebrief({ fixture, session: fixture.qualifying, query: 'step=summary' });
 
   await expectText('Also different: fuel. That can outweigh a setup change.');
 });
 
 test('the summary shows how the balance changed since the previous run', async () => {
-  const world = createChangedWorld();
-  world.seed('cornerRating', { sessionId: world.practice.id, corner: 3, midBalance: -2 });
-  world.seed('cornerRating', { sessionId: world.qualifying.id, corner: 3, midBalance: 0 });
+  const fixture = createChangedFixture();
+  fixture.seed('cornerRating', { sessionId: fixture.practice.id, corner: 3, midBalance: -2 });
+  fixture.seed('cornerRating', { sessionId: fixture.qualifying.id, corner: 3, midBalance: 0 });
 
-  await renderDebrief({ world, session: world.qualifying, query: 'step=summary' });
+  await renderDebrief({ fixture, session: fixture.qualifying, query: 'step=summary' });
 
   await expectText('Understeer 2 → Neutral');
 });
 
 test('the PDF shows a note’s markup as text', async () => {
-  const world = createScheduleWorld();
-  world.seed('cornerNote', {
-    sessionId: world.practice.id,
+  const fixture = createScheduleFixture();
+  fixture.seed('cornerNote', {
+    sessionId: fixture.practice.id,
     corner: 3,
     text: '<b>Loose</b>',
-    memberId: world.driver.member.id,
+    memberId: fixture.driver.member.id,
   });
-  const { sharePdf } = await renderDebrief({ world });
+  const { sharePdf } = await renderDebrief({ fixture });
 
   await chooseMenuItem('Share as PDF');
 
@@ -164,13 +164,13 @@ test('the PDF shows a note’s markup as text', async () => {
 
 /** Qualifying is 1 % faster than practice, on simulated laps of about 84 s. */
 function renderMeasuredDebrief(query) {
-  const world = createAnalysisWorld();
-  world.seedSession({ pace: 1.01 });
-  const { session } = world.seedSession({
+  const fixture = createAnalysisFixture();
+  fixture.seedSession({ pace: 1.01 });
+  const { session } = fixture.seedSession({
     type: 'qualifying',
     gridTime: '2027-05-15T12:10:00.000Z',
   });
-  return renderDebrief({ world, session, query });
+  return renderDebrief({ fixture, session, query });
 }
 
 test('with telemetry, the summary shows the time gained and where', async () => {

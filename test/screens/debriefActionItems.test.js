@@ -6,8 +6,8 @@ import {
   pressButton,
   pressControl,
 } from '../support/interactions';
-import { createChangedWorld, renderDebrief } from '../support/renderDebrief';
-import { createScheduleWorld } from '../support/scheduleWorld';
+import { createChangedFixture, renderDebrief } from '../support/renderDebrief';
+import { createScheduleFixture } from '../support/scheduleFixture';
 
 test('a new job is due before the car’s next session', async () => {
   await renderDebrief({ query: 'step=verdict' });
@@ -20,11 +20,11 @@ test('a new job is due before the car’s next session', async () => {
 });
 
 test('a fourth driving goal warns that it moves to a later run', async () => {
-  const world = createScheduleWorld();
+  const fixture = createScheduleFixture();
   for (const text of ['Brake later', 'Use the curb', 'Short-shift']) {
-    world.seed('actionItem', { sessionId: world.practice.id, kind: 'driving', text });
+    fixture.seed('actionItem', { sessionId: fixture.practice.id, kind: 'driving', text });
   }
-  await renderDebrief({ world });
+  await renderDebrief({ fixture });
 
   await pressButton('Add job');
   await pressControl('radio', 'Driving');
@@ -44,8 +44,8 @@ test('the driver stops being the owner when a goal becomes a repair', async () =
 });
 
 test('the decision to revert becomes a job per setup change', async () => {
-  const world = createChangedWorld();
-  await renderDebrief({ world, session: world.qualifying, query: 'step=verdict' });
+  const fixture = createChangedFixture();
+  await renderDebrief({ fixture, session: fixture.qualifying, query: 'step=verdict' });
 
   await pressControl('radio', /Revert it$/);
   await pressButton('Add 1 job to revert it');
@@ -54,19 +54,19 @@ test('the decision to revert becomes a job per setup change', async () => {
 });
 
 test('ticking a setup job links the change that closed it', async () => {
-  const world = createChangedWorld();
-  const item = world.seed('actionItem', {
-    sessionId: world.practice.id,
+  const fixture = createChangedFixture();
+  const item = fixture.seed('actionItem', {
+    sessionId: fixture.practice.id,
     kind: 'setup',
     text: 'Soften the bar',
   });
-  const change = world.seed('setupChange', {
-    sheetId: world.qualifying.id,
+  const change = fixture.seed('setupChange', {
+    sheetId: fixture.qualifying.id,
     path: 'suspension.antiRollBarPosition.front',
     oldValue: 5,
     newValue: 3,
   });
-  const { device } = await renderDebrief({ world, query: 'step=verdict' });
+  const { device } = await renderDebrief({ fixture, query: 'step=verdict' });
 
   await pressControl('checkbox', 'Soften the bar');
   await pressControl('radio', /5 → 3/);

@@ -8,7 +8,7 @@ import {
   pressControl,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createSetupWorld, listLoggedChanges, renderSheet } from '../support/setupWorld';
+import { createSetupFixture, listLoggedChanges, renderSheet } from '../support/setupFixture';
 
 const TRACE = {
   timeMs: [0, 1000, 2000],
@@ -19,18 +19,18 @@ const TRACE = {
 };
 
 /** The practice has one lap, a final drive of 4.0, a 1.9 m tire and a limit of 6000 rpm. */
-function createGearingWorld({ valuesByPath, trace = TRACE } = {}) {
-  const world = createSetupWorld(valuesByPath);
-  const sessionId = world.practice.id;
-  const file = world.seed('telemetryFile', { sessionId, status: 'ready', lapCount: 1 });
+function createGearingFixture({ valuesByPath, trace = TRACE } = {}) {
+  const fixture = createSetupFixture(valuesByPath);
+  const sessionId = fixture.practice.id;
+  const file = fixture.seed('telemetryFile', { sessionId, status: 'ready', lapCount: 1 });
   const lap = { number: 1, type: 'flying', timeMs: 2000, maxSpeedKph: 180, traceKey: 'trace' };
-  world.seed('lap', { ...lap, sessionId, telemetryFileId: file.id });
-  world.api.addRoute('GET', '/telemetry/:id/traces/:key', () => ({ body: encodeTrace(trace) }));
-  return world;
+  fixture.seed('lap', { ...lap, sessionId, telemetryFileId: file.id });
+  fixture.api.addRoute('GET', '/telemetry/:id/traces/:key', () => ({ body: encodeTrace(trace) }));
+  return fixture;
 }
 
-async function renderGearing(world = createGearingWorld()) {
-  const app = await renderApp({ world, path: `sessions/${world.practice.id}/gearing` });
+async function renderGearing(fixture = createGearingFixture()) {
+  const app = await renderApp({ fixture, path: `sessions/${fixture.practice.id}/gearing` });
   await findButton('Edit A');
   return app;
 }
@@ -79,7 +79,7 @@ test('an upshift just before braking is marked on the map', async () => {
   const valuesByPath = { 'gearing.ratios.gear1': 1.15, 'gearing.ratios.gear2': 1 };
   const trace = { ...TRACE, speedKph: [130, 150, 130] };
 
-  await renderGearing(createGearingWorld({ valuesByPath, trace }));
+  await renderGearing(createGearingFixture({ valuesByPath, trace }));
 
   expect(screen.getAllByTestId('upshift-marker')).toHaveLength(1);
 });
@@ -107,9 +107,9 @@ test('Apply also writes a rev limit that was edited for the simulation', async (
 });
 
 test('the sheet of a session without laps opens the optimizer on the previous run', async () => {
-  const world = createGearingWorld();
-  world.seedSheet(world.qualifying);
-  await renderSheet({ world, session: world.qualifying, section: 'gearing' });
+  const fixture = createGearingFixture();
+  fixture.seedSheet(fixture.qualifying);
+  await renderSheet({ fixture, session: fixture.qualifying, section: 'gearing' });
 
   await pressButton(/^Gearing optimizer/);
 
@@ -117,8 +117,8 @@ test('the sheet of a session without laps opens the optimizer on the previous ru
 });
 
 test('a session without laps offers those of the previous run', async () => {
-  const world = createGearingWorld();
-  await renderApp({ world, path: `sessions/${world.qualifying.id}/gearing` });
+  const fixture = createGearingFixture();
+  await renderApp({ fixture, path: `sessions/${fixture.qualifying.id}/gearing` });
 
   await pressButton('Use the laps of Practice');
 
@@ -126,9 +126,9 @@ test('a session without laps offers those of the previous run', async () => {
 });
 
 test('a car without laps asks for a logger file', async () => {
-  const world = createSetupWorld();
+  const fixture = createSetupFixture();
 
-  await renderApp({ world, path: `sessions/${world.practice.id}/gearing` });
+  await renderApp({ fixture, path: `sessions/${fixture.practice.id}/gearing` });
 
   expect(await findButton('Add logger file')).toBeOnTheScreen();
 });

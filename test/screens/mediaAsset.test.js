@@ -9,20 +9,20 @@ import {
   pressButton,
   pressControl,
 } from '../support/interactions';
-import { createMediaWorld, loadPlayer, seedSession } from '../support/mediaWorld';
-import { createPublishingWorld } from '../support/publishingWorld';
+import { createMediaFixture, loadPlayer, seedSession } from '../support/mediaFixture';
+import { createPublishingFixture } from '../support/publishingFixture';
 import { renderApp } from '../support/renderApp';
 
-const openAsset = (world, asset, adapters) =>
-  renderApp({ world, path: `media/assets/${asset.id}`, adapters });
+const openAsset = (fixture, asset, adapters) =>
+  renderApp({ fixture, path: `media/assets/${asset.id}`, adapters });
 
 test('switching from the trimmed result to the original keeps the moment', async () => {
-  const world = createMediaWorld();
-  const asset = world.media.seedReadyAsset(
+  const fixture = createMediaFixture();
+  const asset = fixture.media.seedReadyAsset(
     { trimSilence: true },
     createRecording({ silencesSec: [[20, 30]] }),
   );
-  await openAsset(world, asset);
+  await openAsset(fixture, asset);
   const resultPlayer = await loadPlayer('/result', 50.24);
   await pressButton('Play Onboard');
   act(() => resultPlayer.advanceTo(30.24));
@@ -33,8 +33,8 @@ test('switching from the trimmed result to the original keeps the moment', async
 });
 
 test('a playback error offers another attempt', async () => {
-  const world = createMediaWorld();
-  await openAsset(world, world.media.seedReadyAsset());
+  const fixture = createMediaFixture();
+  await openAsset(fixture, fixture.media.seedReadyAsset());
   const player = await loadPlayer('/result', 60);
 
   act(() => player.fail());
@@ -45,23 +45,23 @@ test('a playback error offers another attempt', async () => {
 });
 
 test('renaming an asset syncs its new name', async () => {
-  const world = createMediaWorld();
-  const asset = world.media.seedReadyAsset();
-  await openAsset(world, asset);
+  const fixture = createMediaFixture();
+  const asset = fixture.media.seedReadyAsset();
+  await openAsset(fixture, asset);
 
   await chooseMenuItem('Rename');
   await fillInput('Name', 'Pole lap');
   await pressButton('Save name');
 
-  await waitFor(() => expect(world.team.getRecord('mediaAsset', asset.id).name).toBe('Pole lap'));
+  await waitFor(() => expect(fixture.team.getRecord('mediaAsset', asset.id).name).toBe('Pole lap'));
 });
 
 test('linking an asset to a session moves its markers there too', async () => {
-  const world = createMediaWorld();
-  const session = seedSession(world);
-  const asset = world.media.seedReadyAsset({ eventId: session.eventId });
-  const marker = world.seed('clipMarker', { mediaAssetId: asset.id, inMs: 0, outMs: 5000 });
-  await openAsset(world, asset);
+  const fixture = createMediaFixture();
+  const session = seedSession(fixture);
+  const asset = fixture.media.seedReadyAsset({ eventId: session.eventId });
+  const marker = fixture.seed('clipMarker', { mediaAssetId: asset.id, inMs: 0, outMs: 5000 });
+  await openAsset(fixture, asset);
 
   await chooseMenuItem('Link to a session');
   await pressButton('Session: No session');
@@ -69,16 +69,16 @@ test('linking an asset to a session moves its markers there too', async () => {
   await pressButton('Save');
 
   await waitFor(() =>
-    expect(world.team.getRecord('clipMarker', marker.id).sessionId).toBe(session.id),
+    expect(fixture.team.getRecord('clipMarker', marker.id).sessionId).toBe(session.id),
   );
-  expect(world.team.getRecord('mediaAsset', asset.id).sessionId).toBe(session.id);
+  expect(fixture.team.getRecord('mediaAsset', asset.id).sessionId).toBe(session.id);
 });
 
 test('sharing hands over the result, and never the original', async () => {
-  const world = createMediaWorld();
-  const asset = world.media.seedReadyAsset({ name: 'Pole lap' });
+  const fixture = createMediaFixture();
+  const asset = fixture.media.seedReadyAsset({ name: 'Pole lap' });
   const sharing = { shareRemoteFile: jest.fn() };
-  await openAsset(world, asset, { sharing });
+  await openAsset(fixture, asset, { sharing });
 
   await pressButton('Share');
 
@@ -92,8 +92,8 @@ test('sharing hands over the result, and never the original', async () => {
 });
 
 test('a confirmed delete removes the asset', async () => {
-  const world = createMediaWorld();
-  await openAsset(world, world.media.seedReadyAsset());
+  const fixture = createMediaFixture();
+  await openAsset(fixture, fixture.media.seedReadyAsset());
 
   await chooseMenuItem('Delete');
   await pressButton('Delete');
@@ -102,8 +102,8 @@ test('a confirmed delete removes the asset', async () => {
 });
 
 test('an asset that a pending post uses cannot be deleted', async () => {
-  const world = createMediaWorld();
-  await openAsset(world, world.media.seedReadyAsset({ isInUse: true }));
+  const fixture = createMediaFixture();
+  await openAsset(fixture, fixture.media.seedReadyAsset({ isInUse: true }));
 
   await chooseMenuItem('Delete');
 
@@ -112,25 +112,25 @@ test('an asset that a pending post uses cannot be deleted', async () => {
 
 test('a failed asset shows its reason and can be retried', async () => {
   const error = 'Processing stopped unexpectedly. Try again.';
-  const world = createMediaWorld({ failure: { errorCode: 'processing_failed', error } });
-  await openAsset(world, world.media.seedReadyAsset({ isUploaded: true }));
+  const fixture = createMediaFixture({ failure: { errorCode: 'processing_failed', error } });
+  await openAsset(fixture, fixture.media.seedReadyAsset({ isUploaded: true }));
   await expectText(error);
 
-  world.media.settings.failure = null;
+  fixture.media.settings.failure = null;
   await pressButton('Try again');
 
   expect(await findButton('Share')).toBeOnTheScreen();
 });
 
 test('stopped processing can be started again', async () => {
-  const world = createMediaWorld();
-  const asset = world.seed('mediaAsset', {
+  const fixture = createMediaFixture();
+  const asset = fixture.seed('mediaAsset', {
     name: 'Race',
     kind: 'video',
     status: 'processing',
     isUploaded: true,
   });
-  await openAsset(world, asset);
+  await openAsset(fixture, asset);
 
   await pressButton('Stop processing');
   await pressButton('Process');
@@ -139,18 +139,18 @@ test('stopped processing can be started again', async () => {
 });
 
 test('a result without a watermark says so', async () => {
-  const world = createMediaWorld();
+  const fixture = createMediaFixture();
 
-  await openAsset(world, world.media.seedReadyAsset({ kind: 'image' }));
+  await openAsset(fixture, fixture.media.seedReadyAsset({ kind: 'image' }));
 
   await expectText('Not added, because the team has no logo yet');
 });
 
 test('processing again adds a logo that the team uploaded later', async () => {
-  const world = createMediaWorld();
-  const asset = world.media.seedReadyAsset({ kind: 'image' });
-  world.media.storeLogo('logo');
-  await openAsset(world, asset);
+  const fixture = createMediaFixture();
+  const asset = fixture.media.seedReadyAsset({ kind: 'image' });
+  fixture.media.storeLogo('logo');
+  await openAsset(fixture, asset);
 
   await chooseMenuItem('Process again');
   await pressButton('Process');
@@ -159,28 +159,28 @@ test('processing again adds a logo that the team uploaded later', async () => {
 });
 
 test('an audio recording cannot be posted', async () => {
-  const world = createMediaWorld();
+  const fixture = createMediaFixture();
 
-  await openAsset(world, world.media.seedReadyAsset({ kind: 'audio' }));
+  await openAsset(fixture, fixture.media.seedReadyAsset({ kind: 'audio' }));
 
   await expectText('Share');
   expect(screen.queryByText('Create post')).toBeNull();
 });
 
 test('an asset lists its posts with their state', async () => {
-  const world = createPublishingWorld();
-  world.seedPost();
+  const fixture = createPublishingFixture();
+  fixture.seedPost();
 
-  await openAsset(world, world.asset);
+  await openAsset(fixture, fixture.asset);
 
   expect(await findButton('Four tires in 21.8 seconds')).toHaveTextContent(/With sponsor/);
 });
 
 test('a refused delete leads to the post that uses the asset', async () => {
-  const world = createPublishingWorld();
-  world.seedPost({ state: 'draft', caption: 'A draft' });
-  world.seedPost();
-  await openAsset(world, world.seed('mediaAsset', { id: world.asset.id, isInUse: true }));
+  const fixture = createPublishingFixture();
+  fixture.seedPost({ state: 'draft', caption: 'A draft' });
+  fixture.seedPost();
+  await openAsset(fixture, fixture.seed('mediaAsset', { id: fixture.asset.id, isInUse: true }));
 
   await chooseMenuItem('Delete');
   await pressButton('Open the post');
@@ -189,9 +189,9 @@ test('a refused delete leads to the post that uses the asset', async () => {
 });
 
 test('an exported clip leads to the video that it was cut from', async () => {
-  const world = createMediaWorld();
-  const clip = { assetId: world.media.seedReadyAsset().id, inMs: 8000, outMs: 15_000 };
-  await openAsset(world, world.media.seedReadyAsset({ name: 'Pass', clip }));
+  const fixture = createMediaFixture();
+  const clip = { assetId: fixture.media.seedReadyAsset().id, inMs: 8000, outMs: 15_000 };
+  await openAsset(fixture, fixture.media.seedReadyAsset({ name: 'Pass', clip }));
 
   await pressButton('Cut from Onboard');
 
@@ -199,12 +199,12 @@ test('an exported clip leads to the video that it was cut from', async () => {
 });
 
 test('a video whose logger file was deleted is no longer called aligned', async () => {
-  const world = createMediaWorld();
+  const fixture = createMediaFixture();
   const alignment = { telemetryFileId: randomUUID(), offsetMs: 0 };
 
   await openAsset(
-    world,
-    world.media.seedReadyAsset({ sessionId: seedSession(world).id, alignment }),
+    fixture,
+    fixture.media.seedReadyAsset({ sessionId: seedSession(fixture).id, alignment }),
   );
 
   await expectText('Not aligned yet');

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { simulateLog } from '../../server/dev/simulator';
 import { createRecording } from '../fakeApi/fakeMedia';
 import { expectText, fillInput, pressButton, pressControl } from '../support/interactions';
-import { createMediaWorld, loadPlayer, seedSession } from '../support/mediaWorld';
+import { createMediaFixture, loadPlayer, seedSession } from '../support/mediaFixture';
 import { renderApp } from '../support/renderApp';
 
 const VIDEO_DURATION_SEC = 400;
@@ -14,11 +14,11 @@ const analysis = runSteps(
 );
 
 /** The laps start at 0, 100, 193 and 285 s of the log. An aligned video starts 10 s before it. */
-function createSessionWorld({ hasVideo = true, isAligned = true } = {}) {
-  const world = createMediaWorld();
-  const { id: sessionId, eventId } = seedSession(world);
-  const { id: layoutId } = world.seed('trackLayout', analysis.layout);
-  const { id: telemetryFileId } = world.seed('telemetryFile', {
+function createSessionFixture({ hasVideo = true, isAligned = true } = {}) {
+  const fixture = createMediaFixture();
+  const { id: sessionId, eventId } = seedSession(fixture);
+  const { id: layoutId } = fixture.seed('trackLayout', analysis.layout);
+  const { id: telemetryFileId } = fixture.seed('telemetryFile', {
     sessionId,
     layoutId,
     fileName: 'run.vbo',
@@ -27,32 +27,32 @@ function createSessionWorld({ hasVideo = true, isAligned = true } = {}) {
   let startMs = 0;
   analysis.laps.forEach(({ trace, ...lap }, index) => {
     const timeMs = LAP_TIMES_MS[index];
-    world.seed('lap', { ...lap, sessionId, telemetryFileId, layoutId, startMs, timeMs });
+    fixture.seed('lap', { ...lap, sessionId, telemetryFileId, layoutId, startMs, timeMs });
     startMs += timeMs;
   });
   const alignment = isAligned ? { telemetryFileId, offsetMs: 10_000 } : null;
   const asset =
     hasVideo &&
-    world.media.seedReadyAsset(
+    fixture.media.seedReadyAsset(
       { sessionId, eventId, alignment },
       createRecording({ durationSec: VIDEO_DURATION_SEC, hasAudio: false }),
     );
-  return { ...world, sessionId, telemetryFileId, asset };
+  return { ...fixture, sessionId, telemetryFileId, asset };
 }
 
-const openVideoTab = (world) =>
-  renderApp({ world, path: `sessions/${world.sessionId}/analysis?tab=video` });
+const openVideoTab = (fixture) =>
+  renderApp({ fixture, path: `sessions/${fixture.sessionId}/analysis?tab=video` });
 const loadOriginal = () => loadPlayer('/original', VIDEO_DURATION_SEC);
-const expectMarkers = (world, expectedMarkers) =>
-  waitFor(() => expect(world.team.listRecords('clipMarker')).toMatchObject(expectedMarkers));
+const expectMarkers = (fixture, expectedMarkers) =>
+  waitFor(() => expect(fixture.team.listRecords('clipMarker')).toMatchObject(expectedMarkers));
 
 test('a marker set while the trimmed result plays is stored in source time', async () => {
-  const world = createMediaWorld();
-  const asset = world.media.seedReadyAsset(
+  const fixture = createMediaFixture();
+  const asset = fixture.media.seedReadyAsset(
     { trimSilence: true },
     createRecording({ silencesSec: [[20, 30]] }),
   );
-  await renderApp({ world, path: `media/assets/${asset.id}` });
+  await renderApp({ fixture, path: `media/assets/${asset.id}` });
   const resultPlayer = await loadPlayer('/result', 50.24);
   act(() => resultPlayer.advanceTo(30.24));
 
@@ -62,17 +62,22 @@ test('a marker set while the trimmed result plays is stored in source time', asy
   await pressButton('End here');
   await pressButton('Save');
 
-  await expectMarkers(world, [{ mediaAssetId: asset.id, inMs: 40_000, outMs: 44_500 }]);
+  await expectMarkers(fixture, [{ mediaAssetId: asset.id, inMs: 40_000, outMs: 44_500 }]);
 });
 
 test('a marker plays the same moment in the trimmed result', async () => {
-  const world = createMediaWorld();
-  const asset = world.media.seedReadyAsset(
+  const fixture = createMediaFixture();
+  const asset = fixture.media.seedReadyAsset(
     { trimSilence: true },
     createRecording({ silencesSec: [[20, 30]] }),
   );
-  world.seed('clipMarker', { mediaAssetId: asset.id, inMs: 40_000, outMs: 45_000, label: 'Pass' });
-  await renderApp({ world, path: `media/assets/${asset.id}` });
+  fixture.seed('clipMarker', {
+    mediaAssetId: asset.id,
+    inMs: 40_000,
+    outMs: 45_000,
+    label: 'Pass',
+  });
+  await renderApp({ fixture, path: `media/assets/${asset.id}` });
   const player = await loadPlayer('/result', 50.24);
 
   await pressButton('Play Pass');
@@ -85,10 +90,10 @@ test.each([
   ['soon', 'Enter a time such as 1:32.4'],
   ['2:00', 'The video ends at 1:00.0'],
 ])('the time out "%s" is refused beside its field', async (timeOut, expectedMessage) => {
-  const world = createMediaWorld();
+  const fixture = createMediaFixture();
   await renderApp({
-    world,
-    path: `media/clip?assetId=${world.media.seedReadyAsset().id}`,
+    fixture,
+    path: `media/clip?assetId=${fixture.media.seedReadyAsset().id}`,
   });
 
   await fillInput('Time out', timeOut);
@@ -98,8 +103,8 @@ test.each([
 });
 
 test('before a video exists, a marker is set within a lap', async () => {
-  const world = createSessionWorld({ hasVideo: false });
-  await openVideoTab(world);
+  const fixture = createSessionFixture({ hasVideo: false });
+  await openVideoTab(fixture);
 
   await pressButton('Mark a clip');
   await pressButton('Lap: No lap');
@@ -109,15 +114,15 @@ test('before a video exists, a marker is set within a lap', async () => {
   await pressButton('Save');
 
   await expectText('Lap 2 · 0:30 – 0:42 · no video yet');
-  await expectMarkers(world, [
-    { telemetryFileId: world.telemetryFileId, inMs: 130_000, outMs: 142_000 },
+  await expectMarkers(fixture, [
+    { telemetryFileId: fixture.telemetryFileId, inMs: 130_000, outMs: 142_000 },
   ]);
 });
 
 test('a video from the library is linked to a session that has none', async () => {
-  const world = createSessionWorld({ hasVideo: false });
-  world.media.seedReadyAsset({ name: 'GX010023' });
-  await openVideoTab(world);
+  const fixture = createSessionFixture({ hasVideo: false });
+  fixture.media.seedReadyAsset({ name: 'GX010023' });
+  await openVideoTab(fixture);
 
   await pressButton('From the library');
   await pressControl('radio', /GX010023/);
@@ -126,27 +131,27 @@ test('a video from the library is linked to a session that has none', async () =
 });
 
 test("changing only a marker's label keeps its exact times", async () => {
-  const world = createSessionWorld();
-  const { sessionId, telemetryFileId } = world;
-  world.seed('clipMarker', {
+  const fixture = createSessionFixture();
+  const { sessionId, telemetryFileId } = fixture;
+  fixture.seed('clipMarker', {
     sessionId,
     telemetryFileId,
     inMs: 130_017,
     outMs: 142_042,
     label: 'Spin',
   });
-  await openVideoTab(world);
+  await openVideoTab(fixture);
 
   await pressButton('Edit Spin');
   await fillInput('Label', 'Save of the day');
   await pressButton('Save');
 
-  await expectMarkers(world, [{ label: 'Save of the day', mediaAssetId: null, inMs: 130_017 }]);
+  await expectMarkers(fixture, [{ label: 'Save of the day', mediaAssetId: null, inMs: 130_017 }]);
 });
 
 test('marking one start-line crossing aligns the video', async () => {
-  const world = createSessionWorld({ isAligned: false });
-  await renderApp({ world, path: `media/assets/${world.asset.id}/align` });
+  const fixture = createSessionFixture({ isAligned: false });
+  await renderApp({ fixture, path: `media/assets/${fixture.asset.id}/align` });
   const player = await loadOriginal();
   act(() => player.advanceTo(112));
 
@@ -154,15 +159,15 @@ test('marking one start-line crossing aligns the video', async () => {
   await pressButton('Lap 2 starts here');
 
   await waitFor(() =>
-    expect(world.team.getRecord('mediaAsset', world.asset.id).alignment).toEqual({
-      telemetryFileId: world.telemetryFileId,
+    expect(fixture.team.getRecord('mediaAsset', fixture.asset.id).alignment).toEqual({
+      telemetryFileId: fixture.telemetryFileId,
       offsetMs: 12_040,
     }),
   );
 });
 
 test('a lap jumps to its video', async () => {
-  await openVideoTab(createSessionWorld());
+  await openVideoTab(createSessionFixture());
   const player = await loadOriginal();
 
   await pressControl('tab', 'Lap 3');
@@ -171,7 +176,7 @@ test('a lap jumps to its video', async () => {
 });
 
 test('a corner jumps to its video within the lap that is playing', async () => {
-  await openVideoTab(createSessionWorld());
+  await openVideoTab(createSessionFixture());
   const player = await loadOriginal();
   await pressControl('tab', 'Lap 2');
 
@@ -182,7 +187,7 @@ test('a corner jumps to its video within the lap that is playing', async () => {
 });
 
 test('the lap and its time follow playback', async () => {
-  await openVideoTab(createSessionWorld());
+  await openVideoTab(createSessionFixture());
   const player = await loadOriginal();
 
   act(() => player.advanceTo(245.5));
@@ -192,24 +197,24 @@ test('the lap and its time follow playback', async () => {
 });
 
 test('the best lap is exported as a tall, watermarked clip', async () => {
-  const world = createSessionWorld();
-  await openVideoTab(world);
+  const fixture = createSessionFixture();
+  await openVideoTab(fixture);
 
   await pressButton('Clip the best lap');
   await pressControl('radio', 'Tall 9:16');
   await pressButton('Export only');
 
   await waitFor(() =>
-    expect(world.team.listRecords('mediaAsset')[1]).toMatchObject({
+    expect(fixture.team.listRecords('mediaAsset')[1]).toMatchObject({
       name: 'Best lap 1:32.000',
       watermark: true,
-      clip: { assetId: world.asset.id, inMs: 203_000, outMs: 295_000, framing: '9:16' },
+      clip: { assetId: fixture.asset.id, inMs: 203_000, outMs: 295_000, framing: '9:16' },
     }),
   );
 });
 
 test('clipping the best lap twice keeps one marker', async () => {
-  const { device } = await openVideoTab(createSessionWorld({ hasVideo: false }));
+  const { device } = await openVideoTab(createSessionFixture({ hasVideo: false }));
 
   await pressButton('Clip the best lap');
   await screen.findByText('Best lap 1:32.000');
@@ -220,9 +225,12 @@ test('clipping the best lap twice keeps one marker', async () => {
 });
 
 test('"Watch with laps" shows that video, when its session has several', async () => {
-  const world = createSessionWorld();
-  const { id } = world.media.seedReadyAsset({ name: 'Rear camera', sessionId: world.sessionId });
-  await renderApp({ world, path: `media/assets/${id}` });
+  const fixture = createSessionFixture();
+  const { id } = fixture.media.seedReadyAsset({
+    name: 'Rear camera',
+    sessionId: fixture.sessionId,
+  });
+  await renderApp({ fixture, path: `media/assets/${id}` });
 
   await pressButton(/Watch with laps/);
 
@@ -230,32 +238,32 @@ test('"Watch with laps" shows that video, when its session has several', async (
 });
 
 test('a link to a marker in log time opens it in the aligned video', async () => {
-  const world = createSessionWorld();
-  const { sessionId, telemetryFileId } = world;
-  const { id } = world.seed('clipMarker', { sessionId, telemetryFileId, inMs: 0, outMs: 5000 });
+  const fixture = createSessionFixture();
+  const { sessionId, telemetryFileId } = fixture;
+  const { id } = fixture.seed('clipMarker', { sessionId, telemetryFileId, inMs: 0, outMs: 5000 });
 
-  await renderApp({ world, path: `media/clip?markerId=${id}` });
+  await renderApp({ fixture, path: `media/clip?markerId=${id}` });
 
   expect((await loadOriginal()).currentTime).toBe(10);
 });
 
 test('a confirmed delete removes the marker', async () => {
-  const world = createSessionWorld();
-  world.seed('clipMarker', { sessionId: world.sessionId, inMs: 0, outMs: 5000, label: 'Spin' });
-  await openVideoTab(world);
+  const fixture = createSessionFixture();
+  fixture.seed('clipMarker', { sessionId: fixture.sessionId, inMs: 0, outMs: 5000, label: 'Spin' });
+  await openVideoTab(fixture);
 
   await pressButton('Edit Spin');
   await pressButton('Delete clip');
   await pressButton('Delete');
 
-  await expectMarkers(world, []);
+  await expectMarkers(fixture, []);
 });
 
 test('exporting a marker that runs past the end of the video says what is left out', async () => {
-  const world = createSessionWorld();
-  const { sessionId } = world;
-  world.seed('clipMarker', { sessionId, inMs: 390_000, outMs: 430_000, label: 'In lap' });
-  await openVideoTab(world);
+  const fixture = createSessionFixture();
+  const { sessionId } = fixture;
+  fixture.seed('clipMarker', { sessionId, inMs: 390_000, outMs: 430_000, label: 'In lap' });
+  await openVideoTab(fixture);
 
   await pressButton('Export In lap');
 

@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { expectText, pressButton, pressControl } from '../support/interactions';
-import { createMediaWorld, createPickerAdapters, setIsOnline } from '../support/mediaWorld';
+import { createMediaFixture, createPickerAdapters, setIsOnline } from '../support/mediaFixture';
 import { renderApp } from '../support/renderApp';
 
-function openLogoScreen(world, { fileName = 'logo.png', role } = {}) {
+function openLogoScreen(fixture, { fileName = 'logo.png', role } = {}) {
   const adapters = createPickerAdapters([{ name: fileName }]);
-  return renderApp({ world, role, path: 'team/logo', adapters });
+  return renderApp({ fixture, role, path: 'team/logo', adapters });
 }
 
 test('a logo picked offline is previewed at once, and uploaded on reconnect', async () => {
-  const { device } = await openLogoScreen(createMediaWorld());
+  const { device } = await openLogoScreen(createMediaFixture());
   await setIsOnline(device, false);
 
   await pressButton('Files');
@@ -21,7 +21,7 @@ test('a logo picked offline is previewed at once, and uploaded on reconnect', as
 });
 
 test('a file that is not a picture is refused as a logo', async () => {
-  await openLogoScreen(createMediaWorld(), { fileName: 'logo.pdf' });
+  await openLogoScreen(createMediaFixture(), { fileName: 'logo.pdf' });
 
   await pressButton('Files');
 
@@ -29,9 +29,9 @@ test('a file that is not a picture is refused as a logo', async () => {
 });
 
 test('corner, size and opacity are saved for the team', async () => {
-  const world = createMediaWorld();
-  world.media.storeLogo('logo');
-  await openLogoScreen(world);
+  const fixture = createMediaFixture();
+  fixture.media.storeLogo('logo');
+  await openLogoScreen(fixture);
 
   await pressControl('radio', 'Top left');
   await pressButton('Increase Size');
@@ -39,7 +39,7 @@ test('corner, size and opacity are saved for the team', async () => {
   await pressButton('Save');
 
   await waitFor(() =>
-    expect(world.team.getRecord('watermarkSettings', world.team.id)).toMatchObject({
+    expect(fixture.team.getRecord('watermarkSettings', fixture.team.id)).toMatchObject({
       corner: 'topLeft',
       sizePercent: 16,
       opacityPercent: 90,
@@ -48,9 +48,9 @@ test('corner, size and opacity are saved for the team', async () => {
 });
 
 test('a removed logo is no longer previewed', async () => {
-  const world = createMediaWorld();
-  world.media.storeLogo('logo');
-  await openLogoScreen(world);
+  const fixture = createMediaFixture();
+  fixture.media.storeLogo('logo');
+  await openLogoScreen(fixture);
 
   await pressButton('Remove logo');
   await pressButton('Remove');
@@ -60,7 +60,7 @@ test('a removed logo is no longer previewed', async () => {
 });
 
 test('a member cannot open the logo settings', async () => {
-  await openLogoScreen(createMediaWorld(), { role: 'member' });
+  await openLogoScreen(createMediaFixture(), { role: 'member' });
 
   await expectText('Access denied');
 });

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createRecording } from '../fakeApi/fakeMedia';
 import { expectText, pressButton } from '../support/interactions';
-import { createMediaWorld, loadPlayer } from '../support/mediaWorld';
+import { createMediaFixture, loadPlayer } from '../support/mediaFixture';
 import { renderApp } from '../support/renderApp';
 
 const TWO_SILENCES = {
@@ -12,9 +12,9 @@ const TWO_SILENCES = {
 };
 
 async function openTrimScreen(recordingOptions, assetValues) {
-  const world = createMediaWorld();
-  const asset = world.media.seedReadyAsset(assetValues, createRecording(recordingOptions));
-  return { ...(await renderApp({ world, path: `media/assets/${asset.id}/trim` })), asset };
+  const fixture = createMediaFixture();
+  const asset = fixture.media.seedReadyAsset(assetValues, createRecording(recordingOptions));
+  return { ...(await renderApp({ fixture, path: `media/assets/${asset.id}/trim` })), asset };
 }
 
 test('it shows the length before and after, and each silence', async () => {
@@ -102,11 +102,11 @@ test('leaving with unprocessed choices asks first', async () => {
 });
 
 test('a waveform that fails to load can be requested again', async () => {
-  const world = createMediaWorld({ levelsErrorCode: 'media_not_ready' });
-  await renderApp({ world, path: `media/assets/${world.media.seedReadyAsset().id}/trim` });
+  const fixture = createMediaFixture({ levelsErrorCode: 'media_not_ready' });
+  await renderApp({ fixture, path: `media/assets/${fixture.media.seedReadyAsset().id}/trim` });
   await expectText('The waveform couldn’t be loaded');
 
-  world.media.settings.levelsErrorCode = null;
+  fixture.media.settings.levelsErrorCode = null;
   await pressButton('Try again');
 
   await expectText('Nothing to cut');

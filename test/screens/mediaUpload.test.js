@@ -1,23 +1,23 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { chooseMenuItem, expectText, findButton, pressButton } from '../support/interactions';
-import { createMediaWorld, createPickerAdapters, setIsOnline } from '../support/mediaWorld';
+import { createMediaFixture, createPickerAdapters, setIsOnline } from '../support/mediaFixture';
 import { renderApp } from '../support/renderApp';
 
-async function openUploadScreen(world, files, { isDenied, role } = {}) {
+async function openUploadScreen(fixture, files, { isDenied, role } = {}) {
   const adapters = createPickerAdapters(files, { isDenied });
-  const app = await renderApp({ world, role, path: 'media/upload', adapters });
+  const app = await renderApp({ fixture, role, path: 'media/upload', adapters });
   await pressButton('Camera roll');
   return app;
 }
 
 test('several files become separate assets, with the watermark on', async () => {
-  const world = createMediaWorld();
-  await openUploadScreen(world, [{ name: 'Pit stop.mov' }, { name: 'Podium.HEIC' }]);
+  const fixture = createMediaFixture();
+  await openUploadScreen(fixture, [{ name: 'Pit stop.mov' }, { name: 'Podium.HEIC' }]);
 
   await pressButton(/^Upload 2 files/);
 
   await waitFor(() =>
-    expect(world.team.listRecords('mediaAsset')).toMatchObject([
+    expect(fixture.team.listRecords('mediaAsset')).toMatchObject([
       { name: 'Pit stop', kind: 'video', watermark: true, status: 'ready' },
       { name: 'Podium', kind: 'image', watermark: true, status: 'ready' },
     ]),
@@ -25,17 +25,17 @@ test('several files become separate assets, with the watermark on', async () => 
 });
 
 test('chapters are joined in the order that the user arranges', async () => {
-  const world = createMediaWorld();
-  await openUploadScreen(world, [{ name: 'GX02.mp4' }, { name: 'GX01.mp4' }]);
+  const fixture = createMediaFixture();
+  await openUploadScreen(fixture, [{ name: 'GX02.mp4' }, { name: 'GX01.mp4' }]);
 
   fireEvent(await screen.findByLabelText('Join into one'), 'valueChange', true);
   await pressButton('Move GX01.mp4 up');
   await pressButton(/^Upload 2 files/);
 
   await waitFor(() =>
-    expect(world.team.listRecords('mediaAsset')).toMatchObject([{ isUploaded: true }]),
+    expect(fixture.team.listRecords('mediaAsset')).toMatchObject([{ isUploaded: true }]),
   );
-  const uploads = world.media.listUploads(world.team.listRecords('mediaAsset')[0]);
+  const uploads = fixture.media.listUploads(fixture.team.listRecords('mediaAsset')[0]);
   expect(uploads.map(({ bytes }) => bytes.toString().trim())).toEqual(['GX01.mp4', 'GX02.mp4']);
 });
 
@@ -44,14 +44,14 @@ test.each([
   [{ name: 'race.mp4', sizeBytes: 0 }, 'This file is empty.'],
   [{ name: 'notes.txt' }, 'This file is not a video, photo or recording that Outlap can read.'],
 ])('%j is refused before uploading', async (file, expectedMessage) => {
-  await openUploadScreen(createMediaWorld(), [file]);
+  await openUploadScreen(createMediaFixture(), [file]);
 
   await expectText(expectedMessage);
   expect(screen.queryByRole('button', { name: /^Upload/ })).toBeNull();
 });
 
 test('one tap removes the files that cannot be uploaded', async () => {
-  await openUploadScreen(createMediaWorld(), [{ name: 'lap.mp4' }, { name: 'notes.txt' }]);
+  await openUploadScreen(createMediaFixture(), [{ name: 'lap.mp4' }, { name: 'notes.txt' }]);
 
   await pressButton('Remove 1 file to continue');
 
@@ -59,9 +59,9 @@ test('one tap removes the files that cannot be uploaded', async () => {
 });
 
 test('files beyond the storage quota show the upgrade prompt and create nothing', async () => {
-  const world = createMediaWorld({ tier: 'free' });
-  world.media.seedReadyAsset({ sizeBytes: 5e9 - 150 });
-  const { device } = await openUploadScreen(world, [{ name: '1.mp4' }, { name: '2.mp4' }]);
+  const fixture = createMediaFixture({ tier: 'free' });
+  fixture.media.seedReadyAsset({ sizeBytes: 5e9 - 150 });
+  const { device } = await openUploadScreen(fixture, [{ name: '1.mp4' }, { name: '2.mp4' }]);
 
   await pressButton(/^Upload 2 files/);
 
@@ -70,7 +70,7 @@ test('files beyond the storage quota show the upgrade prompt and create nothing'
 });
 
 test('a denied camera roll is explained, and the file picker still works', async () => {
-  await openUploadScreen(createMediaWorld(), [{ name: 'lap.mp4' }], {
+  await openUploadScreen(createMediaFixture(), [{ name: 'lap.mp4' }], {
     isDenied: true,
   });
   await expectText('Outlap can’t see your camera roll');
@@ -81,7 +81,7 @@ test('a denied camera roll is explained, and the file picker still works', async
 });
 
 test('an upload made offline says that it waits, and runs on reconnect', async () => {
-  const { device } = await openUploadScreen(createMediaWorld(), [{ name: 'lap.mp4' }]);
+  const { device } = await openUploadScreen(createMediaFixture(), [{ name: 'lap.mp4' }]);
   await setIsOnline(device, false);
 
   await pressButton(/^Upload 1 file/);
@@ -93,13 +93,13 @@ test('an upload made offline says that it waits, and runs on reconnect', async (
 });
 
 test('without a team logo, the upload options promise no watermark', async () => {
-  await openUploadScreen(createMediaWorld(), [{ name: 'lap.mp4' }], { role: 'member' });
+  await openUploadScreen(createMediaFixture(), [{ name: 'lap.mp4' }], { role: 'member' });
 
   await expectText('Nothing is watermarked until an admin adds one.');
 });
 
-async function openQueuedAsset(world) {
-  const { device } = await openUploadScreen(world, [{ name: 'lap.mp4' }]);
+async function openQueuedAsset(fixture) {
+  const { device } = await openUploadScreen(fixture, [{ name: 'lap.mp4' }]);
   await setIsOnline(device, false);
   await pressButton(/^Upload 1 file/);
   await pressButton('lap');
@@ -107,8 +107,8 @@ async function openQueuedAsset(world) {
 }
 
 test('options that are changed while a file waits apply to its first processing', async () => {
-  const world = createMediaWorld();
-  const device = await openQueuedAsset(world);
+  const fixture = createMediaFixture();
+  const device = await openQueuedAsset(fixture);
 
   await chooseMenuItem('Processing options');
   fireEvent(await screen.findByLabelText('Trim silence'), 'valueChange', true);
@@ -119,7 +119,7 @@ test('options that are changed while a file waits apply to its first processing'
 });
 
 test('a post can be started while its file waits', async () => {
-  await openQueuedAsset(createMediaWorld());
+  await openQueuedAsset(createMediaFixture());
 
   await pressButton('Create post');
 

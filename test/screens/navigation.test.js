@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { CAR } from '../../server/test/support/records';
 import { expectText, findButton, pressButton } from '../support/interactions';
-import { createFakeWorld, renderApp } from '../support/renderApp';
+import { createFakeFixture, renderApp } from '../support/renderApp';
 
 async function listTabLabels() {
   const tabs = await screen.findAllByRole('tab', {
@@ -35,19 +35,19 @@ test('an owner who opens a sponsor’s link is told that it is for sponsors', as
 });
 
 test('the list beneath a linked screen is not rendered', async () => {
-  const world = createFakeWorld();
-  world.seed('car', CAR);
+  const fixture = createFakeFixture();
+  fixture.seed('car', CAR);
 
-  await renderApp({ world, path: 'car-form' });
+  await renderApp({ fixture, path: 'car-form' });
 
   await findButton('Save car');
   expect(screen.queryByText(CAR.name, { includeHiddenElements: true })).toBeNull();
 });
 
 test('the list beneath a linked screen appears on Back', async () => {
-  const world = createFakeWorld();
-  world.seed('car', CAR);
-  await renderApp({ world, path: 'car-form' });
+  const fixture = createFakeFixture();
+  fixture.seed('car', CAR);
+  await renderApp({ fixture, path: 'car-form' });
 
   await pressButton('Back');
 

@@ -1,30 +1,30 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expectText, fillInput, pressButton, pressControl } from '../support/interactions';
-import { APPROVED_VALUES, createPublishingWorld } from '../support/publishingWorld';
+import { APPROVED_VALUES, createPublishingFixture } from '../support/publishingFixture';
 import { renderApp } from '../support/renderApp';
 
-const openScreen = (world, path) => renderApp({ world, role: 'member', path });
+const openScreen = (fixture, path) => renderApp({ fixture, role: 'member', path });
 
 test('the composer sends a post to the only sponsor, marked as a paid partnership', async () => {
-  const world = createPublishingWorld();
-  await openScreen(world, `compose?assetId=${world.asset.id}`);
+  const fixture = createPublishingFixture();
+  await openScreen(fixture, `compose?assetId=${fixture.asset.id}`);
 
   await pressControl('checkbox', 'Facebook');
   fireEvent(screen.getByLabelText('Needs sponsor approval'), 'valueChange', true);
   await pressButton('Send to sponsor');
 
   await waitFor(() =>
-    expect(world.getStoredPost()).toMatchObject({
+    expect(fixture.getStoredPost()).toMatchObject({
       state: 'awaiting_approval',
-      sponsorMemberId: world.sponsor.member.id,
+      sponsorMemberId: fixture.sponsor.member.id,
       networkOptions: { facebook: { isPaidPartnership: true } },
     }),
   );
 });
 
 test('the composer says at once that a network is not linked', async () => {
-  const world = createPublishingWorld();
-  await openScreen(world, `compose?assetId=${world.asset.id}`);
+  const fixture = createPublishingFixture();
+  await openScreen(fixture, `compose?assetId=${fixture.asset.id}`);
 
   await pressControl('checkbox', 'Instagram');
 
@@ -32,7 +32,7 @@ test('the composer says at once that a network is not linked', async () => {
 });
 
 test('the composer counts a caption that is too long', async () => {
-  await openScreen(createPublishingWorld(), 'compose');
+  await openScreen(createPublishingFixture(), 'compose');
 
   await fillInput('Caption', 'x'.repeat(2201));
 
@@ -41,7 +41,7 @@ test('the composer counts a caption that is too long', async () => {
 });
 
 test('scheduling on the free tier shows the upgrade prompt', async () => {
-  await openScreen(createPublishingWorld({ tier: 'free' }), 'compose');
+  await openScreen(createPublishingFixture({ tier: 'free' }), 'compose');
 
   await pressControl('radio', 'Schedule');
 
@@ -49,9 +49,9 @@ test('scheduling on the free tier shows the upgrade prompt', async () => {
 });
 
 test('the composer warns before an edit voids an approval', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPost(APPROVED_VALUES);
-  await openScreen(world, `compose?postId=${post.id}`);
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPost(APPROVED_VALUES);
+  await openScreen(fixture, `compose?postId=${post.id}`);
 
   await fillInput('Caption', 'Another caption');
 
@@ -59,16 +59,16 @@ test('the composer warns before an edit voids an approval', async () => {
 });
 
 test('the composer saves, but does not submit, a draft that a teammate changed meanwhile', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPost({
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPost({
     state: 'draft',
     needsApproval: false,
     sponsorMemberId: null,
     scheduledAt: null,
   });
-  const { device } = await openScreen(world, `compose?postId=${post.id}`);
+  const { device } = await openScreen(fixture, `compose?postId=${post.id}`);
   await screen.findByLabelText('Caption');
-  world.seed('post', { id: post.id, caption: 'From a teammate', contentVersion: 2 });
+  fixture.seed('post', { id: post.id, caption: 'From a teammate', contentVersion: 2 });
   await act(() => device.sync());
 
   await pressButton('Publish');
@@ -78,23 +78,23 @@ test('the composer saves, but does not submit, a draft that a teammate changed m
 });
 
 test('a submit with an open choice shows the error at its field, and saves nothing', async () => {
-  const world = createPublishingWorld();
-  world.seed('socialAccount', { network: 'youtube', displayName: 'Apex TV' });
-  await openScreen(world, `compose?assetId=${world.asset.id}`);
+  const fixture = createPublishingFixture();
+  fixture.seed('socialAccount', { network: 'youtube', displayName: 'Apex TV' });
+  await openScreen(fixture, `compose?assetId=${fixture.asset.id}`);
   await pressControl('checkbox', 'YouTube');
   await pressControl('checkbox', 'Facebook');
 
   await pressButton('Publish');
 
   await expectText('Choose who can see the video on YouTube.');
-  expect(world.getStoredPost()).toBeUndefined();
+  expect(fixture.getStoredPost()).toBeUndefined();
 });
 
 test('a copy of a post whose media was deleted asks for media before it is saved', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPublishedPost();
-  world.team.writeRecord('mediaAsset', world.asset.id, null);
-  await openScreen(world, `compose?sourcePostId=${post.id}`);
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPublishedPost();
+  fixture.team.writeRecord('mediaAsset', fixture.asset.id, null);
+  await openScreen(fixture, `compose?sourcePostId=${post.id}`);
 
   await pressButton('Save draft');
 
@@ -102,18 +102,18 @@ test('a copy of a post whose media was deleted asks for media before it is saved
 });
 
 test('a member sees, but cannot change, the approver of a submitted post', async () => {
-  const world = createPublishingWorld();
+  const fixture = createPublishingFixture();
 
-  await openScreen(world, `compose?postId=${world.seedPost().id}`);
+  await openScreen(fixture, `compose?postId=${fixture.seedPost().id}`);
 
   await expectText('Needs approval from Sofia Petrov');
   expect(screen.queryByLabelText('Needs sponsor approval')).toBeNull();
 });
 
 test('a TikTok link that cannot post directly starts on the inbox', async () => {
-  const world = createPublishingWorld();
-  world.seed('socialAccount', { network: 'tiktok', capabilities: { canPostDirectly: false } });
-  await openScreen(world, `compose?assetId=${world.asset.id}`);
+  const fixture = createPublishingFixture();
+  fixture.seed('socialAccount', { network: 'tiktok', capabilities: { canPostDirectly: false } });
+  await openScreen(fixture, `compose?assetId=${fixture.asset.id}`);
 
   await pressControl('checkbox', 'TikTok');
 
@@ -121,7 +121,7 @@ test('a TikTok link that cannot post directly starts on the inbox', async () => 
 });
 
 test('media that is chosen after YouTube gives it a title', async () => {
-  await openScreen(createPublishingWorld(), 'compose');
+  await openScreen(createPublishingFixture(), 'compose');
   await pressControl('checkbox', 'YouTube');
 
   await pressButton(/^Media:/);

@@ -7,60 +7,60 @@ import {
   findButton,
   pressButton,
 } from '../support/interactions';
-import { APPROVED_VALUES, createPublishingWorld } from '../support/publishingWorld';
+import { APPROVED_VALUES, createPublishingFixture } from '../support/publishingFixture';
 import { renderApp } from '../support/renderApp';
 
-const openScreen = (world, path) => renderApp({ world, role: 'member', path });
+const openScreen = (fixture, path) => renderApp({ fixture, role: 'member', path });
 
 test('a post whose sponsor has left says what to do next', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPost();
-  world.seed('member', { id: world.sponsor.member.id, isActive: false });
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPost();
+  fixture.seed('member', { id: fixture.sponsor.member.id, isActive: false });
 
-  await openScreen(world, `posts/${post.id}`);
+  await openScreen(fixture, `posts/${post.id}`);
 
   await expectText(/choose another sponsor or remove the approval/);
 });
 
 test('a post whose sponsor has left offers no new time', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPost();
-  world.seed('member', { id: world.sponsor.member.id, isActive: false });
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPost();
+  fixture.seed('member', { id: fixture.sponsor.member.id, isActive: false });
 
-  await openScreen(world, `posts/${post.id}`);
+  await openScreen(fixture, `posts/${post.id}`);
 
   await findButton('Edit');
   expect(screen.queryByRole('button', { name: 'Reschedule' })).toBeNull();
 });
 
 test('a late-approved post can be published now', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPost({ ...APPROVED_VALUES, scheduledAt: null });
-  await openScreen(world, `posts/${post.id}`);
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPost({ ...APPROVED_VALUES, scheduledAt: null });
+  await openScreen(fixture, `posts/${post.id}`);
 
   await pressButton('Publish now');
   await pressButton('Publish');
 
-  await waitFor(() => expect(world.getStoredPost().isPublishNow).toBe(true));
+  await waitFor(() => expect(fixture.getStoredPost().isPublishNow).toBe(true));
 });
 
 test('an unconfirmed delivery can be marked as live', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPost({ ...APPROVED_VALUES, state: 'failed' });
-  world.seedDelivery(post, 'facebook', { state: 'unconfirmed', errorCode: 'outcome_unknown' });
-  await openScreen(world, `posts/${post.id}`);
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPost({ ...APPROVED_VALUES, state: 'failed' });
+  fixture.seedDelivery(post, 'facebook', { state: 'unconfirmed', errorCode: 'outcome_unknown' });
+  await openScreen(fixture, `posts/${post.id}`);
 
   await pressButton('It’s live');
 
-  await waitFor(() => expect(world.getStoredPost().state).toBe('published'));
+  await waitFor(() => expect(fixture.getStoredPost().state).toBe('published'));
 });
 
 test('an unconfirmed delivery links to the account', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPost({ ...APPROVED_VALUES, state: 'failed' });
-  world.seedDelivery(post, 'facebook', { state: 'unconfirmed', errorCode: 'outcome_unknown' });
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPost({ ...APPROVED_VALUES, state: 'failed' });
+  fixture.seedDelivery(post, 'facebook', { state: 'unconfirmed', errorCode: 'outcome_unknown' });
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
-  await openScreen(world, `posts/${post.id}`);
+  await openScreen(fixture, `posts/${post.id}`);
 
   await pressButton('Look on Facebook');
 
@@ -68,43 +68,43 @@ test('an unconfirmed delivery links to the account', async () => {
 });
 
 test('a post that is going out can be stopped', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPost({ ...APPROVED_VALUES, state: 'publishing' });
-  world.seedDelivery(post, 'facebook', { state: 'sending' });
-  await openScreen(world, `posts/${post.id}`);
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPost({ ...APPROVED_VALUES, state: 'publishing' });
+  fixture.seedDelivery(post, 'facebook', { state: 'sending' });
+  await openScreen(fixture, `posts/${post.id}`);
 
   await pressButton('Stop publishing');
   await pressButton('Stop');
 
-  await waitFor(() => expect(world.getStoredPost().isStopped).toBe(true));
+  await waitFor(() => expect(fixture.getStoredPost().isStopped).toBe(true));
 });
 
 test('a post that was approved for another account leads to a new approval', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPost({ ...APPROVED_VALUES, state: 'failed' });
-  world.seedDelivery(post, 'facebook', { state: 'failed', errorCode: 'account_changed' });
-  await openScreen(world, `posts/${post.id}`);
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPost({ ...APPROVED_VALUES, state: 'failed' });
+  fixture.seedDelivery(post, 'facebook', { state: 'failed', errorCode: 'account_changed' });
+  await openScreen(fixture, `posts/${post.id}`);
 
   await pressButton('Edit and submit');
   await pressButton('Send to sponsor');
 
-  await waitFor(() => expect(world.getStoredPost().state).toBe('awaiting_approval'));
+  await waitFor(() => expect(fixture.getStoredPost().state).toBe('awaiting_approval'));
 });
 
 test('a published post names the account that it went to, not the current one', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPublishedPost();
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPublishedPost();
   const destinations = { facebook: { remoteId: '0', displayName: 'Old Page' } };
-  world.seed('post', { id: post.id, destinations });
+  fixture.seed('post', { id: post.id, destinations });
 
-  await openScreen(world, `posts/${post.id}`);
+  await openScreen(fixture, `posts/${post.id}`);
 
   await expectText('Old Page on Facebook');
 });
 
 test('a withdrawn post can be edited and submitted', async () => {
-  const world = createPublishingWorld();
-  await openScreen(world, `posts/${world.seedPost().id}`);
+  const fixture = createPublishingFixture();
+  await openScreen(fixture, `posts/${fixture.seedPost().id}`);
 
   await chooseMenuItem('Withdraw');
   await pressButton('Withdraw post');
@@ -113,9 +113,9 @@ test('a withdrawn post can be edited and submitted', async () => {
 });
 
 test('a draft that is saved offline does not claim that it will run', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPost({ state: 'draft' });
-  const { device } = await openScreen(world, `compose?postId=${post.id}`);
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPost({ state: 'draft' });
+  const { device } = await openScreen(fixture, `compose?postId=${post.id}`);
   await fillInput('Caption', 'Written in the pit lane');
   await act(async () => device.adapters.setIsOnline(false));
 

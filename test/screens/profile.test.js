@@ -1,10 +1,10 @@
 import { act } from '@testing-library/react-native';
 import { updateRecord } from '../../src/store/thunks/edits';
 import { editDraft } from '../../src/store/thunks/sheetDrafts';
-import { createAccountWorld } from '../support/accountWorld';
+import { createAccountFixture } from '../support/accountFixture';
 import { expectText, pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createSetupWorld } from '../support/setupWorld';
+import { createSetupFixture } from '../support/setupFixture';
 
 const ONE_UNSENT_CHANGE = '1 change hasn’t reached the server and will be lost.';
 
@@ -14,7 +14,7 @@ test.each([
   ['profile/passkeys', 'No passkeys yet'],
   ['profile/add-team', 'Join team'],
 ])('%s opens', async (path, expectedText) => {
-  await renderApp({ world: createAccountWorld(), path });
+  await renderApp({ fixture: createAccountFixture(), path });
 
   await expectText(expectedText);
 });
@@ -41,10 +41,10 @@ test('sign-out says how much work is unsent', async () => {
 });
 
 test('leaving the team counts an unsaved setup value as unsent work', async () => {
-  const world = createSetupWorld();
-  const { device } = await renderApp({ world, role: 'member', path: 'profile' });
+  const fixture = createSetupFixture();
+  const { device } = await renderApp({ fixture, role: 'member', path: 'profile' });
   const edit = { path: 'tires.coldPressure.fl', newValue: 1.7 };
-  await act(() => device.dispatch(editDraft(world.practice.id, [edit])));
+  await act(() => device.dispatch(editDraft(fixture.practice.id, [edit])));
 
   await pressButton('Leave this team');
 
@@ -52,9 +52,9 @@ test('leaving the team counts an unsaved setup value as unsent work', async () =
 });
 
 test('an owner who wants to delete their data is led to the members', async () => {
-  const world = createAccountWorld();
-  world.api.addMember(world.team, { role: 'admin' });
-  await renderApp({ world, path: 'profile' });
+  const fixture = createAccountFixture();
+  fixture.api.addMember(fixture.team, { role: 'admin' });
+  await renderApp({ fixture, path: 'profile' });
 
   await pressButton('Delete my data');
   await pressButton('Choose a new owner');

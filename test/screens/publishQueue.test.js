@@ -1,26 +1,27 @@
 import { screen } from '@testing-library/react-native';
 import { expectText, pressButton, pressControl } from '../support/interactions';
-import { APPROVED_VALUES, createPublishingWorld } from '../support/publishingWorld';
+import { APPROVED_VALUES, createPublishingFixture } from '../support/publishingFixture';
 import { renderApp } from '../support/renderApp';
 
-const openScreen = (world, path, options) => renderApp({ world, role: 'member', path, ...options });
+const openScreen = (fixture, path, options) =>
+  renderApp({ fixture, role: 'member', path, ...options });
 
 test('the Media tab counts the posts that need attention', async () => {
-  const world = createPublishingWorld();
-  world.seedPost({ isOverdue: true });
-  world.seedPost({ state: 'draft', draftReason: 'rejected' });
-  world.seedPost(APPROVED_VALUES);
+  const fixture = createPublishingFixture();
+  fixture.seedPost({ isOverdue: true });
+  fixture.seedPost({ state: 'draft', draftReason: 'rejected' });
+  fixture.seedPost(APPROVED_VALUES);
 
-  await openScreen(world, 'media?tab=queue');
+  await openScreen(fixture, 'media?tab=queue');
 
   expect(await screen.findByRole('tab', { name: 'Media, 2 waiting' })).toBeOnTheScreen();
 });
 
 test('a filter lists only the posts in its state', async () => {
-  const world = createPublishingWorld();
-  world.seedPost({ caption: 'With Sofia' });
-  world.seedPost({ state: 'draft', caption: 'Still being written' });
-  await openScreen(world, 'media?tab=queue');
+  const fixture = createPublishingFixture();
+  fixture.seedPost({ caption: 'With Sofia' });
+  fixture.seedPost({ state: 'draft', caption: 'Still being written' });
+  await openScreen(fixture, 'media?tab=queue');
 
   await pressControl('tab', 'Drafts');
 
@@ -29,20 +30,20 @@ test('a filter lists only the posts in its state', async () => {
 });
 
 test('a post that may be live is called unconfirmed, not failed', async () => {
-  const world = createPublishingWorld();
-  const post = world.seedPost({ ...APPROVED_VALUES, state: 'failed' });
-  world.seedDelivery(post, 'facebook', { state: 'unconfirmed', errorCode: 'outcome_unknown' });
+  const fixture = createPublishingFixture();
+  const post = fixture.seedPost({ ...APPROVED_VALUES, state: 'failed' });
+  fixture.seedDelivery(post, 'facebook', { state: 'unconfirmed', errorCode: 'outcome_unknown' });
 
-  await openScreen(world, 'media?tab=queue');
+  await openScreen(fixture, 'media?tab=queue');
 
   await expectText('Unconfirmed');
 });
 
 test('the delivery report is shared as a PDF with its links', async () => {
-  const world = createPublishingWorld();
-  world.seedPublishedPost();
+  const fixture = createPublishingFixture();
+  fixture.seedPublishedPost();
   const sharing = { sharePdf: jest.fn() };
-  await openScreen(world, 'delivery-report', { adapters: { sharing } });
+  await openScreen(fixture, 'delivery-report', { adapters: { sharing } });
 
   await pressButton('Share PDF');
 

@@ -7,7 +7,7 @@ import {
   pressButton,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createScheduleWorld, FIXED_CLOCK } from '../support/scheduleWorld';
+import { createScheduleFixture, FIXED_CLOCK } from '../support/scheduleFixture';
 
 async function renderCarForm() {
   const app = await renderApp({ path: 'car-form' });
@@ -16,8 +16,8 @@ async function renderCarForm() {
   return app;
 }
 
-function renderCar(world) {
-  return renderApp({ world, path: `cars/${world.car.id}`, adapters: { clock: FIXED_CLOCK } });
+function renderCar(fixture) {
+  return renderApp({ fixture, path: `cars/${fixture.car.id}`, adapters: { clock: FIXED_CLOCK } });
 }
 
 test('a build spec mixes catalog picks and typed names', async () => {
@@ -45,34 +45,34 @@ test('a year that is not a number shows its error', async () => {
 });
 
 test('a teammate’s edit during the form survives the save', async () => {
-  const world = createScheduleWorld();
-  const { device } = await renderApp({ world, path: `car-form?carId=${world.car.id}` });
+  const fixture = createScheduleFixture();
+  const { device } = await renderApp({ fixture, path: `car-form?carId=${fixture.car.id}` });
   await fillInput('Name', 'Spare car');
-  world.seed('car', { id: world.car.id, chassisId: 'GT4-0227' });
+  fixture.seed('car', { id: fixture.car.id, chassisId: 'GT4-0227' });
 
   await pressButton('Save car');
-  await waitFor(() => expect(device.getRecord('car', world.car.id).name).toBe('Spare car'));
+  await waitFor(() => expect(device.getRecord('car', fixture.car.id).name).toBe('Spare car'));
   await act(device.sync);
 
-  expect(world.team.getRecord('car', world.car.id)).toMatchObject({
+  expect(fixture.team.getRecord('car', fixture.car.id)).toMatchObject({
     name: 'Spare car',
     chassisId: 'GT4-0227',
   });
 });
 
 test('the list warns of an expired safety item', async () => {
-  const world = createScheduleWorld();
-  world.seedSheet(world.practice, { safety: { harnessExpiry: '2027-04-30' } });
+  const fixture = createScheduleFixture();
+  fixture.seedSheet(fixture.practice, { safety: { harnessExpiry: '2027-04-30' } });
 
-  await renderApp({ world, path: 'cars', adapters: { clock: FIXED_CLOCK } });
+  await renderApp({ fixture, path: 'cars', adapters: { clock: FIXED_CLOCK } });
 
   await expectText('Harness expired');
 });
 
 test('a retired car keeps its setup history', async () => {
-  const world = createScheduleWorld();
-  world.seedSheet(world.practice, {});
-  await renderCar(world);
+  const fixture = createScheduleFixture();
+  fixture.seedSheet(fixture.practice, {});
+  await renderCar(fixture);
 
   await chooseMenuItem('Retire car');
   await pressButton('Retire car');
@@ -82,7 +82,7 @@ test('a retired car keeps its setup history', async () => {
 });
 
 test('a car with sessions offers no delete', async () => {
-  await renderCar(createScheduleWorld());
+  await renderCar(createScheduleFixture());
 
   await pressButton('More actions');
 
@@ -91,20 +91,20 @@ test('a car with sessions offers no delete', async () => {
 });
 
 test('a car lists a job whose next session is not scheduled yet', async () => {
-  const world = createScheduleWorld();
-  world.seed('actionItem', {
-    sessionId: world.qualifying.id,
+  const fixture = createScheduleFixture();
+  fixture.seed('actionItem', {
+    sessionId: fixture.qualifying.id,
     kind: 'repair',
     text: 'New splitter',
   });
 
-  await renderCar(world);
+  await renderCar(fixture);
 
   await expectText('Repair · before the next session');
 });
 
 test('a job added on a car is due before its next session', async () => {
-  await renderCar(createScheduleWorld());
+  await renderCar(createScheduleFixture());
 
   await pressButton(/Add a job/);
   await fillInput('What needs doing', 'Bleed the brakes');

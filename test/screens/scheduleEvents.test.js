@@ -8,12 +8,16 @@ import {
   pressControl,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createScheduleWorld, FIXED_CLOCK } from '../support/scheduleWorld';
+import { createScheduleFixture, FIXED_CLOCK } from '../support/scheduleFixture';
 
 const PRACTICE_CLOCK = { now: () => Date.parse('2027-05-15T07:18:00.000Z') };
 
-function renderEvents({ world = createScheduleWorld(), clock = FIXED_CLOCK, credentials } = {}) {
-  return renderApp({ world, credentials, path: 'events', adapters: { clock } });
+function renderEvents({
+  fixture = createScheduleFixture(),
+  clock = FIXED_CLOCK,
+  credentials,
+} = {}) {
+  return renderApp({ fixture, credentials, path: 'events', adapters: { clock } });
 }
 
 test('the empty list invites an admin to create an event', async () => {
@@ -30,10 +34,14 @@ test('the empty list offers a member no create button', async () => {
 });
 
 test('the next session shows its countdown and what is open on the car', async () => {
-  const world = createScheduleWorld();
-  world.seed('actionItem', { sessionId: world.practice.id, kind: 'repair', text: 'Bleed brakes' });
+  const fixture = createScheduleFixture();
+  fixture.seed('actionItem', {
+    sessionId: fixture.practice.id,
+    kind: 'repair',
+    text: 'Bleed brakes',
+  });
 
-  await renderEvents({ world });
+  await renderEvents({ fixture });
 
   expect(
     await screen.findByLabelText('Next on track: Qualifying in 42 min, at 14:10'),
@@ -44,15 +52,15 @@ test('the next session shows its countdown and what is open on the car', async (
 });
 
 test('search finds a past event without its accents', async () => {
-  const world = createScheduleWorld();
-  world.seed('event', {
+  const fixture = createScheduleFixture();
+  fixture.seed('event', {
     ...EVENT,
     name: 'Opener',
     track: 'Nürburgring',
     startDate: '2027-03-01',
     endDate: '2027-03-02',
   });
-  await renderEvents({ world });
+  await renderEvents({ fixture });
 
   await pressButton('Search events');
   await fillInput('Name, track or year', 'nurb');
@@ -62,9 +70,9 @@ test('search finds a past event without its accents', async () => {
 });
 
 test('My sessions lists only what the member drives', async () => {
-  const world = createScheduleWorld();
-  world.seedSession({ name: 'Guest laps', driverMemberId: null });
-  await renderEvents({ world, credentials: world.driver });
+  const fixture = createScheduleFixture();
+  fixture.seedSession({ name: 'Guest laps', driverMemberId: null });
+  await renderEvents({ fixture, credentials: fixture.driver });
 
   await pressControl('tab', 'My sessions');
 
@@ -73,16 +81,16 @@ test('My sessions lists only what the member drives', async () => {
 });
 
 test('My jobs lists only what the member owns', async () => {
-  const world = createScheduleWorld();
-  const spotter = world.api.addMember(world.team, { role: 'member', jobTitle: 'spotter' });
-  const item = { sessionId: world.practice.id, kind: 'repair' };
-  world.seed('actionItem', {
+  const fixture = createScheduleFixture();
+  const spotter = fixture.api.addMember(fixture.team, { role: 'member', jobTitle: 'spotter' });
+  const item = { sessionId: fixture.practice.id, kind: 'repair' };
+  fixture.seed('actionItem', {
     ...item,
     text: 'Charge the radios',
     ownerMemberId: spotter.member.id,
   });
-  world.seed('actionItem', { ...item, text: 'Bleed the brakes' });
-  await renderEvents({ world, credentials: spotter });
+  fixture.seed('actionItem', { ...item, text: 'Bleed the brakes' });
+  await renderEvents({ fixture, credentials: spotter });
 
   await pressControl('tab', 'My jobs');
 
@@ -121,11 +129,11 @@ test('a finished session offers its debrief', async () => {
 });
 
 test('a finished debrief is no longer offered', async () => {
-  const world = createScheduleWorld();
-  const { id } = world.practice;
-  world.seed('debrief', { id, sessionId: id, completedAt: '2027-05-15T07:40:00.000Z' });
+  const fixture = createScheduleFixture();
+  const { id } = fixture.practice;
+  fixture.seed('debrief', { id, sessionId: id, completedAt: '2027-05-15T07:40:00.000Z' });
 
-  await renderEvents({ world });
+  await renderEvents({ fixture });
 
   await findButton(/^Next on track/);
   expect(screen.queryByText('To debrief · Practice')).toBeNull();

@@ -9,18 +9,18 @@ import {
   pressButton,
   pressControl,
 } from '../support/interactions';
-import { createFakeWorld, renderApp } from '../support/renderApp';
-import { createScheduleWorld, FIXED_CLOCK } from '../support/scheduleWorld';
+import { createFakeFixture, renderApp } from '../support/renderApp';
+import { createScheduleFixture, FIXED_CLOCK } from '../support/scheduleFixture';
 
 const adapters = { clock: FIXED_CLOCK };
 
-function renderEvent({ world = createScheduleWorld(), role, query = '' } = {}) {
-  return renderApp({ world, role, adapters, path: `events/${world.event.id}?${query}` });
+function renderEvent({ fixture = createScheduleFixture(), role, query = '' } = {}) {
+  return renderApp({ fixture, role, adapters, path: `events/${fixture.event.id}?${query}` });
 }
 
 function renderEventForm() {
-  const world = createScheduleWorld();
-  return renderApp({ world, adapters, path: `event-form?eventId=${world.event.id}` });
+  const fixture = createScheduleFixture();
+  return renderApp({ fixture, adapters, path: `event-form?eventId=${fixture.event.id}` });
 }
 
 /** Answers the open date or time picker. The form validates asynchronously afterwards. */
@@ -79,9 +79,9 @@ test('a duplicate gets the timetable a week later', async () => {
 });
 
 test('one new session is created for each checked car', async () => {
-  const world = createScheduleWorld();
-  world.seed('car', { number: '72', name: 'M4 GT4' });
-  const { device } = await renderEvent({ world });
+  const fixture = createScheduleFixture();
+  fixture.seed('car', { number: '72', name: 'M4 GT4' });
+  const { device } = await renderEvent({ fixture });
 
   await pressButton('Add session');
   await pressControl('radio', 'Race');
@@ -104,10 +104,10 @@ test('the session form warns of a double-booked car before saving', async () => 
 });
 
 test('editing a session’s duration changes it for every car of the slot', async () => {
-  const world = createScheduleWorld();
-  const otherCar = world.seed('car', { number: '72', name: 'M4 GT4' });
-  const otherSession = world.seedSession({ carId: otherCar.id, driverMemberId: null });
-  const { device } = await renderEvent({ world });
+  const fixture = createScheduleFixture();
+  const otherCar = fixture.seed('car', { number: '72', name: 'M4 GT4' });
+  const otherSession = fixture.seedSession({ carId: otherCar.id, driverMemberId: null });
+  const { device } = await renderEvent({ fixture });
 
   await pressButton('Options for Practice');
   await pressButton(/Edit session/);
@@ -115,7 +115,7 @@ test('editing a session’s duration changes it for every car of the slot', asyn
   await pressButton('Save session');
 
   const listDurations = () =>
-    [world.practice, otherSession].map(({ id }) => device.getRecord('session', id).durationMin);
+    [fixture.practice, otherSession].map(({ id }) => device.getRecord('session', id).durationMin);
   await waitFor(() => expect(listDurations()).toEqual([45, 45]));
 });
 
@@ -140,11 +140,11 @@ test('a member adds a run', async () => {
 });
 
 test('a session shows which of its tasks are done', async () => {
-  const world = createScheduleWorld();
-  world.seedSheet(world.practice, {});
-  world.seed('debrief', { id: world.practice.id, sessionId: world.practice.id });
+  const fixture = createScheduleFixture();
+  fixture.seedSheet(fixture.practice, {});
+  fixture.seed('debrief', { id: fixture.practice.id, sessionId: fixture.practice.id });
 
-  await renderEvent({ world });
+  await renderEvent({ fixture });
 
   expect(await findButton('Setup of Practice · No. 27: done')).toBeOnTheScreen();
   expect(await findButton('Safety of Practice · No. 27: not done')).toBeOnTheScreen();
@@ -163,9 +163,9 @@ test('a denied notification permission offers the phone’s settings', async () 
 });
 
 test('a session added on a day outside the event’s dates starts on that day', async () => {
-  const world = createScheduleWorld();
-  world.seedSession({ gridTime: '2027-05-13T07:00:00.000Z' });
-  await renderEvent({ world, query: 'tab=2027-05-13' });
+  const fixture = createScheduleFixture();
+  fixture.seedSession({ gridTime: '2027-05-13T07:00:00.000Z' });
+  await renderEvent({ fixture, query: 'tab=2027-05-13' });
 
   await pressButton('Add session');
 
@@ -173,8 +173,8 @@ test('a session added on a day outside the event’s dates starts on that day', 
 });
 
 test('a first car that is added from the session form is entered in the session', async () => {
-  const world = createFakeWorld();
-  await renderEvent({ world: { ...world, event: world.seed('event', EVENT) } });
+  const fixture = createFakeFixture();
+  await renderEvent({ fixture: { ...fixture, event: fixture.seed('event', EVENT) } });
   await pressButton('Add session');
 
   await pressButton(/Add your first car/);
@@ -186,13 +186,13 @@ test('a first car that is added from the session form is entered in the session'
 });
 
 test('a job that is being typed is kept when its session starts', async () => {
-  const world = createScheduleWorld();
-  const { device } = await renderEvent({ world });
+  const fixture = createScheduleFixture();
+  const { device } = await renderEvent({ fixture });
   await pressButton(/Add a job/);
   await fillInput('What needs doing', 'Bleed the brakes');
 
   const gridTime = '2027-05-15T11:20:00.000Z';
-  await act(() => device.dispatch(updateRecord('session', world.qualifying.id, { gridTime })));
+  await act(() => device.dispatch(updateRecord('session', fixture.qualifying.id, { gridTime })));
 
   expect(screen.getByDisplayValue('Bleed the brakes')).toBeOnTheScreen();
 });

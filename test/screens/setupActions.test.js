@@ -8,18 +8,21 @@ import {
   pressControl,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createSetupWorld, getInput, renderSheet } from '../support/setupWorld';
+import { createSetupFixture, getInput, renderSheet } from '../support/setupFixture';
 
 async function getSharedHtml(valuesByPath) {
   const sharePdf = jest.fn();
-  await renderSheet({ world: createSetupWorld(valuesByPath), adapters: { sharing: { sharePdf } } });
+  await renderSheet({
+    fixture: createSetupFixture(valuesByPath),
+    adapters: { sharing: { sharePdf } },
+  });
   await chooseMenuItem('Share as PDF');
   await waitFor(() => expect(sharePdf).toHaveBeenCalled());
   return sharePdf.mock.calls[0][0].html;
 }
 
 test('a comparison lists the fields that differ from the baseline', async () => {
-  await renderSheet({ world: createSetupWorld({ 'chassis.brakeBias': 56 }) });
+  await renderSheet({ fixture: createSetupFixture({ 'chassis.brakeBias': 56 }) });
 
   await chooseMenuItem('Compare with another sheet');
 
@@ -54,8 +57,8 @@ test.each(['psi', 'US'])('the unit choice %s shows 1.6 bar as 23.2', async (choi
 });
 
 test('a baseline is renamed', async () => {
-  const world = createSetupWorld();
-  await renderApp({ world, path: `sheets/${world.baseline.id}` });
+  const fixture = createSetupFixture();
+  await renderApp({ fixture, path: `sheets/${fixture.baseline.id}` });
 
   await chooseMenuItem('Rename');
   await fillInput('Name', 'Low downforce');
@@ -65,7 +68,7 @@ test('a baseline is renamed', async () => {
 });
 
 test('a team adds a field of its own', async () => {
-  const { device } = await renderApp({ world: createSetupWorld(), path: 'setup-fields' });
+  const { device } = await renderApp({ fixture: createSetupFixture(), path: 'setup-fields' });
 
   await pressButton('Add a field');
   await fillInput('Name', 'Boost');
@@ -77,7 +80,7 @@ test('a team adds a field of its own', async () => {
 });
 
 test('a team hides a field', async () => {
-  const { device } = await renderApp({ world: createSetupWorld(), path: 'setup-fields' });
+  const { device } = await renderApp({ fixture: createSetupFixture(), path: 'setup-fields' });
 
   fireEvent(await screen.findByLabelText('Main jet'), 'valueChange', false);
 
@@ -89,20 +92,20 @@ test('a team hides a field', async () => {
 });
 
 test('a sheet shows the team’s own fields', async () => {
-  const world = createSetupWorld();
-  world.seed('setupField', { section: 'build', label: 'Boost' });
+  const fixture = createSetupFixture();
+  fixture.seed('setupField', { section: 'build', label: 'Boost' });
 
-  await renderSheet({ world, section: 'build' });
+  await renderSheet({ fixture, section: 'build' });
 
   expect(await screen.findByLabelText('Boost')).toBeOnTheScreen();
 });
 
 test('a sheet leaves out a hidden field', async () => {
-  const world = createSetupWorld();
+  const fixture = createSetupFixture();
   const path = 'build.mainJet';
-  world.seed('setupFieldVisibility', { id: getVisibilityId(path), path, isHidden: true });
+  fixture.seed('setupFieldVisibility', { id: getVisibilityId(path), path, isHidden: true });
 
-  await renderSheet({ world, section: 'build' });
+  await renderSheet({ fixture, section: 'build' });
 
   await screen.findByLabelText('Air restrictor');
   expect(screen.queryByLabelText('Main jet')).toBeNull();

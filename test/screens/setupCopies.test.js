@@ -6,54 +6,59 @@ import {
   pressButton,
   pressControl,
 } from '../support/interactions';
-import { createSetupWorld, getInput, listLoggedChanges, renderSheet } from '../support/setupWorld';
+import {
+  createSetupFixture,
+  getInput,
+  listLoggedChanges,
+  renderSheet,
+} from '../support/setupFixture';
 
 const COPY_ITEM = 'Copy to another car or session';
 
-const createChangedWorld = () =>
-  createSetupWorld({ 'chassis.brakeBias': 56, 'tires.hotPressure.fl': 2.05 });
+const createChangedFixture = () =>
+  createSetupFixture({ 'chassis.brakeBias': 56, 'tires.hotPressure.fl': 2.05 });
 
 /** Starts the qualifying's sheet from the option `sourceName`, and resolves to its sections. */
-async function startQualifyingSheet(world, sourceName) {
-  const { device } = await renderSheet({ world, session: world.qualifying });
+async function startQualifyingSheet(fixture, sourceName) {
+  const { device } = await renderSheet({ fixture, session: fixture.qualifying });
   await pressControl('radio', sourceName);
   await pressButton('Start sheet');
   await expectText('Cold pressure');
-  return device.getRecord('setupSheet', world.qualifying.id).sections;
+  return device.getRecord('setupSheet', fixture.qualifying.id).sections;
 }
 
 test('a sheet from a baseline keeps the harness that the car has now', async () => {
-  const world = createSetupWorld({ 'safety.harnessExpiry': '2031-12-31' });
+  const fixture = createSetupFixture({ 'safety.harnessExpiry': '2031-12-31' });
 
-  const sections = await startQualifyingSheet(world, /^Dry baseline/);
+  const sections = await startQualifyingSheet(fixture, /^Dry baseline/);
 
   expect(sections.safety.harnessExpiry).toBe('2031-12-31');
 });
 
 test('a sheet can start from the car’s last visit to the track', async () => {
-  const world = createSetupWorld();
-  world.seedEarlierRace('lakeside', { 'chassis.brakeBias': 54 });
+  const fixture = createSetupFixture();
+  fixture.seedEarlierRace('lakeside', { 'chassis.brakeBias': 54 });
 
-  const sections = await startQualifyingSheet(world, /^Race/);
+  const sections = await startQualifyingSheet(fixture, /^Race/);
 
   expect(sections.chassis.brakeBias).toBe(54);
 });
 
 test('a sheet can start from the other car’s latest session', async () => {
-  const world = createSetupWorld();
-  const { id: _id, ...practice } = world.practice;
-  const carId = world.seed('car', { number: '72', name: 'M4' }).id;
-  world.seedSheet(world.seed('session', { ...practice, carId }), { 'chassis.brakeBias': 54 });
+  const fixture = createSetupFixture();
+  const { id: _id, ...practice } = fixture.practice;
+  const carId = fixture.seed('car', { number: '72', name: 'M4' }).id;
+  fixture.seedSheet(fixture.seed('session', { ...practice, carId }), { 'chassis.brakeBias': 54 });
 
-  const sections = await startQualifyingSheet(world, /^No. 72 · Practice/);
+  const sections = await startQualifyingSheet(fixture, /^No. 72 · Practice/);
 
   expect(sections.chassis.brakeBias).toBe(54);
 });
 
 test('an admin assigns a missing car without leaving the sheet', async () => {
-  const world = createSetupWorld();
-  world.seed('session', { id: world.qualifying.id, carId: null });
-  await renderSheet({ world, session: world.qualifying });
+  const fixture = createSetupFixture();
+  fixture.seed('session', { id: fixture.qualifying.id, carId: null });
+  await renderSheet({ fixture, session: fixture.qualifying });
 
   await pressButton('Assign a car');
   await pressControl('radio', /Cayman/);
@@ -62,7 +67,7 @@ test('an admin assigns a missing car without leaving the sheet', async () => {
 });
 
 test('marking a sheet as a baseline copies its settings without its readings', async () => {
-  const { device } = await renderSheet({ world: createChangedWorld() });
+  const { device } = await renderSheet({ fixture: createChangedFixture() });
 
   await chooseMenuItem('Mark as baseline');
   await fillInput('Name', 'Lakeside dry');
@@ -82,7 +87,7 @@ test('a baseline from a session is named after the track by default', async () =
 });
 
 test('a sheet is copied to a session that has none', async () => {
-  const { device, qualifying } = await renderSheet({ world: createChangedWorld() });
+  const { device, qualifying } = await renderSheet({ fixture: createChangedFixture() });
 
   await chooseMenuItem(COPY_ITEM);
   await pressControl('radio', /^No. 27 · Qualifying/);
@@ -93,9 +98,9 @@ test('a sheet is copied to a session that has none', async () => {
 });
 
 test('a copy onto an existing sheet logs each difference', async () => {
-  const world = createChangedWorld();
-  world.seedSheet(world.qualifying);
-  const { device } = await renderSheet({ world });
+  const fixture = createChangedFixture();
+  fixture.seedSheet(fixture.qualifying);
+  const { device } = await renderSheet({ fixture });
 
   await chooseMenuItem(COPY_ITEM);
   await pressControl('radio', /^No. 27 · Qualifying/);
@@ -105,9 +110,9 @@ test('a copy onto an existing sheet logs each difference', async () => {
 });
 
 test('a sheet is copied to a car without sessions as its baseline', async () => {
-  const world = createChangedWorld();
-  world.seed('car', { number: '72', name: 'M4' });
-  await renderSheet({ world });
+  const fixture = createChangedFixture();
+  fixture.seed('car', { number: '72', name: 'M4' });
+  await renderSheet({ fixture });
 
   await chooseMenuItem(COPY_ITEM);
   await pressControl('radio', /^No. 72 · New baseline/);
@@ -117,15 +122,15 @@ test('a sheet is copied to a car without sessions as its baseline', async () => 
 });
 
 test('a sheet moves to the car that its session has now', async () => {
-  const world = createSetupWorld();
-  const otherCar = world.seed('car', { number: '72', name: 'M4' });
-  world.seed('session', { id: world.practice.id, carId: otherCar.id });
-  const { device } = await renderSheet({ world });
+  const fixture = createSetupFixture();
+  const otherCar = fixture.seed('car', { number: '72', name: 'M4' });
+  fixture.seed('session', { id: fixture.practice.id, carId: otherCar.id });
+  const { device } = await renderSheet({ fixture });
 
   await pressButton(/^This sheet was written for No.\s27/);
   await pressButton('Move sheet');
 
   await waitFor(() =>
-    expect(device.getRecord('setupSheet', world.practice.id).carId).toBe(otherCar.id),
+    expect(device.getRecord('setupSheet', fixture.practice.id).carId).toBe(otherCar.id),
   );
 });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { expectText, pressButton } from '../support/interactions';
-import { createSetupWorld, getInput, renderSheet } from '../support/setupWorld';
+import { createSetupFixture, getInput, renderSheet } from '../support/setupFixture';
 
 /** Renders the qualifying's sheet, which follows the practice's. */
 function renderNextSheet({ practiceValues, qualifyingValues, section }) {
-  const world = createSetupWorld(practiceValues);
-  world.seedSheet(world.qualifying, qualifyingValues);
-  return renderSheet({ world, session: world.qualifying, section });
+  const fixture = createSetupFixture(practiceValues);
+  fixture.seedSheet(fixture.qualifying, qualifyingValues);
+  return renderSheet({ fixture, session: fixture.qualifying, section });
 }
 
 test('an empty reading shows its last value, session and date', async () => {
@@ -43,10 +43,12 @@ test.each([
 });
 
 test('scrutineering at an earlier event gives no hint', async () => {
-  const world = createSetupWorld();
-  world.seedEarlierRace('Lakeside', { 'safety.scrutineeringPassedAt': '2027-04-03T08:00:00.000Z' });
+  const fixture = createSetupFixture();
+  fixture.seedEarlierRace('Lakeside', {
+    'safety.scrutineeringPassedAt': '2027-04-03T08:00:00.000Z',
+  });
 
-  await renderSheet({ world, section: 'safety' });
+  await renderSheet({ fixture, section: 'safety' });
 
   await screen.findByLabelText('Passed scrutineering: not set');
   expect(screen.queryByText(/^Last /)).toBeNull();

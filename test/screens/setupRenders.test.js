@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Input } from '../../src/components/common/Input';
 import { Text } from '../../src/components/common/Text';
-import { renderSheet, syncDevice } from '../support/setupWorld';
+import { renderSheet, syncDevice } from '../support/setupFixture';
 
 // Everything on the sheet is drawn through these two, so their calls are its renders.
 jest.mock('../../src/components/common/Input', () => {

@@ -1,17 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { expectText, pressButton, pressControl } from '../support/interactions';
 import {
-  createSetupWorld,
+  createSetupFixture,
   listLoggedChanges,
   PASSED_CHECKLIST,
   renderSheet,
   saveSheet,
   syncDevice,
-} from '../support/setupWorld';
+} from '../support/setupFixture';
 
 function renderChecklist(valuesByPath) {
-  const world = createSetupWorld({ ...PASSED_CHECKLIST, ...valuesByPath });
-  return renderSheet({ world, section: 'safety' });
+  const fixture = createSetupFixture({ ...PASSED_CHECKLIST, ...valuesByPath });
+  return renderSheet({ fixture, section: 'safety' });
 }
 
 async function signOff() {

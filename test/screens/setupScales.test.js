@@ -6,13 +6,18 @@ import {
   pressButton,
   pressControl,
 } from '../support/interactions';
-import { createSetupWorld, listLoggedChanges, renderSheet, saveSheet } from '../support/setupWorld';
+import {
+  createSetupFixture,
+  listLoggedChanges,
+  renderSheet,
+  saveSheet,
+} from '../support/setupFixture';
 
 const WEIGHED_AT = '2020-05-15T07:00:00.000Z';
 const STALE_TITLE = /^These weights may be out of date/;
 
-function renderScales(world = createSetupWorld({ 'scales.weighedAt': WEIGHED_AT })) {
-  return renderSheet({ world, section: 'scales' });
+function renderScales(fixture = createSetupFixture({ 'scales.weighedAt': WEIGHED_AT })) {
+  return renderSheet({ fixture, section: 'scales' });
 }
 
 async function pickValue(label, value) {
@@ -25,13 +30,13 @@ async function pickValue(label, value) {
 }
 
 function renderStaleScales() {
-  const world = createSetupWorld({ 'scales.weighedAt': WEIGHED_AT });
-  world.saveTeammateChange('chassis.rideHeight.rl', null, 80);
-  return renderScales(world);
+  const fixture = createSetupFixture({ 'scales.weighedAt': WEIGHED_AT });
+  fixture.saveTeammateChange('chassis.rideHeight.rl', null, 80);
+  return renderScales(fixture);
 }
 
 test('an earlier weigh-in is entered in the event’s timezone', async () => {
-  const { device } = await renderScales(createSetupWorld());
+  const { device } = await renderScales(createSetupFixture());
 
   await pressButton('Weighed: not set');
   await pickValue(/^Date: /, '2020-05-15');

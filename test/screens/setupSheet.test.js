@@ -11,13 +11,13 @@ import {
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import {
-  createSetupWorld,
+  createSetupFixture,
   getInput,
   listLoggedChanges,
   renderSheet,
   saveSheet,
   syncDevice,
-} from '../support/setupWorld';
+} from '../support/setupFixture';
 
 function typeKeystrokes(label, texts) {
   texts.forEach((text) => fireEvent.changeText(getInput(label), text));
@@ -92,27 +92,27 @@ test('text that is not a number stops the save and names the field', async () =>
 });
 
 test('a changed compound is highlighted on the tire set row', async () => {
-  await renderSheet({ world: createSetupWorld({ 'tires.compound': 'Soft' }) });
+  await renderSheet({ fixture: createSetupFixture({ 'tires.compound': 'Soft' }) });
 
   await expectText('was Medium');
 });
 
 test('the Build tab names the car’s model and chassis', async () => {
-  const world = createSetupWorld();
-  world.seed('car', { id: world.car.id, make: 'Porsche', model: '718', chassisId: 'C-114' });
+  const fixture = createSetupFixture();
+  fixture.seed('car', { id: fixture.car.id, make: 'Porsche', model: '718', chassisId: 'C-114' });
 
-  await renderSheet({ world, section: 'build' });
+  await renderSheet({ fixture, section: 'build' });
 
   expect(await findButton('Porsche 718')).toHaveTextContent(/Chassis C-114/);
 });
 
 test('the fuel used is divided among the logged laps', async () => {
-  const world = createSetupWorld({ 'build.fuelStart': 55, 'build.fuelEnd': 50 });
-  const sessionId = world.practice.id;
-  const file = world.seed('telemetryFile', { sessionId, status: 'ready', lapCount: 2 });
-  [1, 2].forEach((number) => world.seed('lap', { number, sessionId, telemetryFileId: file.id }));
+  const fixture = createSetupFixture({ 'build.fuelStart': 55, 'build.fuelEnd': 50 });
+  const sessionId = fixture.practice.id;
+  const file = fixture.seed('telemetryFile', { sessionId, status: 'ready', lapCount: 2 });
+  [1, 2].forEach((number) => fixture.seed('lap', { number, sessionId, telemetryFileId: file.id }));
 
-  await renderSheet({ world, section: 'build' });
+  await renderSheet({ fixture, section: 'build' });
 
   expect(screen.getByLabelText('Per lap · 2 laps: 2.50 L')).toBeOnTheScreen();
 });
@@ -212,9 +212,9 @@ test('a draft saved over a teammate’s change is merged by choice', async () =>
 });
 
 test('a member sees a baseline without a way to save', async () => {
-  const world = createSetupWorld();
+  const fixture = createSetupFixture();
 
-  await renderApp({ world, role: 'member', path: `sheets/${world.baseline.id}` });
+  await renderApp({ fixture, role: 'member', path: `sheets/${fixture.baseline.id}` });
 
   await expectText('Only an owner or admin can edit a baseline.');
   expect(screen.queryByLabelText('Save')).toBeNull();

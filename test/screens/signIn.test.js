@@ -1,15 +1,15 @@
 import { DomainError } from '@outlap/domain/errors';
 import { screen } from '@testing-library/react-native';
 import { expectText, fillInput, findButton, pressButton } from '../support/interactions';
-import { createFakeWorld, renderApp } from '../support/renderApp';
+import { createFakeFixture, renderApp } from '../support/renderApp';
 
 const INVITE_PATH = 'sign-up?inviteCode=ABCD-EFGH';
 
-/** Signs in against a login route that answers with `handleLogin(world)`. */
+/** Signs in against a login route that answers with `handleLogin(fixture)`. */
 async function signIn(handleLogin, path) {
-  const world = createFakeWorld();
-  world.api.addRoute('POST', '/auth/login', async () => handleLogin(world), { isPublic: true });
-  await renderApp({ world, role: null, path });
+  const fixture = createFakeFixture();
+  fixture.api.addRoute('POST', '/auth/login', async () => handleLogin(fixture), { isPublic: true });
+  await renderApp({ fixture, role: null, path });
   await fillInput('Email', 'mara@example.com');
   await fillInput('Password', 'flying-lap');
   await pressButton('Sign in');

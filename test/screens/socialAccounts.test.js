@@ -2,7 +2,7 @@ import { DomainError } from '@outlap/domain/errors';
 import { NETWORKS } from '@outlap/domain/networks';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { expectText, pressButton, pressControl } from '../support/interactions';
-import { createFakeWorld, renderApp } from '../support/renderApp';
+import { createFakeFixture, renderApp } from '../support/renderApp';
 
 const DAY_MS = 24 * 3_600_000;
 const CHANNEL = { remoteId: 'UC1', displayName: 'Apex TV', handle: 'apextv' };
@@ -21,8 +21,8 @@ async function renderAccounts({
   availability,
   authorize = async () => ({ ticket: 'ticket' }),
 } = {}) {
-  const world = createFakeWorld();
-  const { api, team, seed } = world;
+  const fixture = createFakeFixture();
+  const { api, team, seed } = fixture;
   if (account) {
     seed('socialAccount', { network: 'youtube', ...CHANNEL, ...account });
   }
@@ -41,7 +41,7 @@ async function renderAccounts({
     return { status: 204 };
   });
   const authBrowser = { getReturnUrl: () => 'outlap://oauth/complete', authorize };
-  return renderApp({ world, role, path: 'team/social-accounts', adapters: { authBrowser } });
+  return renderApp({ fixture, role, path: 'team/social-accounts', adapters: { authBrowser } });
 }
 
 test('the only account of an authorization is linked at once', async () => {

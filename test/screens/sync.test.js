@@ -6,8 +6,8 @@ import { syncFailed } from '../../src/store/slices/syncSlice';
 import { createRecord, updateRecord } from '../../src/store/thunks/edits';
 import { openSession } from '../../src/store/thunks/session';
 import { expectText, pressButton } from '../support/interactions';
-import { createPublishingWorld } from '../support/publishingWorld';
-import { createFakeWorld, renderApp } from '../support/renderApp';
+import { createPublishingFixture } from '../support/publishingFixture';
+import { createFakeFixture, renderApp } from '../support/renderApp';
 
 let releasePulls;
 afterEach(() => releasePulls?.());
@@ -20,9 +20,9 @@ function suspendPulls(api) {
 
 /** Opens Sync offline, with one queued edit of an event. */
 async function renderWithQueuedEdit(payload) {
-  const world = createFakeWorld();
-  const event = world.seed('event', EVENT);
-  const app = await renderApp({ world, path: 'sync' });
+  const fixture = createFakeFixture();
+  const event = fixture.seed('event', EVENT);
+  const app = await renderApp({ fixture, path: 'sync' });
   await expectText('Everything is synced');
   await act(async () => {
     app.device.adapters.setIsOnline(false);
@@ -57,10 +57,10 @@ test('a waiting edit shows its attempts', async () => {
 });
 
 test('the waiting answers of a debrief share one card, in the user’s words', async () => {
-  const world = createFakeWorld();
-  const [car, event] = [world.seed('car', CAR), world.seed('event', EVENT)];
-  const { id } = world.seed('session', { ...SESSION, eventId: event.id, carId: car.id });
-  const { device } = await renderApp({ world, path: 'sync' });
+  const fixture = createFakeFixture();
+  const [car, event] = [fixture.seed('car', CAR), fixture.seed('event', EVENT)];
+  const { id } = fixture.seed('session', { ...SESSION, eventId: event.id, carId: car.id });
+  const { device } = await renderApp({ fixture, path: 'sync' });
 
   await act(async () => {
     device.adapters.setIsOnline(false);
@@ -73,9 +73,9 @@ test('the waiting answers of a debrief share one card, in the user’s words', a
 });
 
 test('a sponsor’s waiting rejection names its post', async () => {
-  const world = createPublishingWorld();
-  const { id: postId, contentVersion } = world.seedPost();
-  const { device } = await renderApp({ world, credentials: world.sponsor, path: 'sync' });
+  const fixture = createPublishingFixture();
+  const { id: postId, contentVersion } = fixture.seedPost();
+  const { device } = await renderApp({ fixture, credentials: fixture.sponsor, path: 'sync' });
   const review = { postId, contentVersion, decision: 'reject', comment: 'Logo is cut off' };
 
   await act(() => {

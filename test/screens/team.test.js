@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createAccountWorld } from '../support/accountWorld';
+import { createAccountFixture } from '../support/accountFixture';
 import {
   expectText,
   fillInput,
@@ -7,7 +7,7 @@ import {
   pressButton,
   pressControl,
 } from '../support/interactions';
-import { createFakeWorld, renderApp } from '../support/renderApp';
+import { createFakeFixture, renderApp } from '../support/renderApp';
 
 test.each([
   ['team', 'Export team data'],
@@ -16,7 +16,7 @@ test.each([
   ['team/subscription', 'Current plan'],
   ['team/delete', 'This can’t be undone'],
 ])('%s opens for the owner', async (path, expectedText) => {
-  await renderApp({ world: createAccountWorld(), path });
+  await renderApp({ fixture: createAccountFixture(), path });
 
   await expectText(expectedText);
 });
@@ -29,10 +29,10 @@ test('a member’s Team screen has no management rows', async () => {
 });
 
 test('a sponsor is listed without the job title of an earlier role', async () => {
-  const world = createFakeWorld();
-  world.api.addMember(world.team, { role: 'sponsor', jobTitle: 'driver' });
+  const fixture = createFakeFixture();
+  fixture.api.addMember(fixture.team, { role: 'sponsor', jobTitle: 'driver' });
 
-  await renderApp({ world, path: 'team/members' });
+  await renderApp({ fixture, path: 'team/members' });
 
   await expectText('Sponsor');
 });
@@ -58,7 +58,7 @@ test('closing the rename sheet asks before it discards the typed name', async ()
 });
 
 test('Invite someone opens the sheet for a new code', async () => {
-  await renderApp({ world: createAccountWorld(), path: 'team/members' });
+  await renderApp({ fixture: createAccountFixture(), path: 'team/members' });
 
   await pressButton('Invite someone');
 
@@ -66,14 +66,14 @@ test('Invite someone opens the sheet for a new code', async () => {
 });
 
 test('the next plan up is preselected', async () => {
-  await renderApp({ world: createFakeWorld({ tier: 'free' }), path: 'team/subscription' });
+  await renderApp({ fixture: createFakeFixture({ tier: 'free' }), path: 'team/subscription' });
 
   expect(await findButton('Upgrade to Plus')).toBeOnTheScreen();
 });
 
 test('the owner orders the selected plan', async () => {
-  const world = createFakeWorld({ tier: 'free' });
-  const { team } = await renderApp({ world, path: 'team/subscription' });
+  const fixture = createFakeFixture({ tier: 'free' });
+  const { team } = await renderApp({ fixture, path: 'team/subscription' });
   await pressControl('radio', 'Pro');
 
   await pressButton('Upgrade to Pro');
@@ -83,19 +83,19 @@ test('the owner orders the selected plan', async () => {
 });
 
 test('an admin is told whom to ask about the plan', async () => {
-  const world = createFakeWorld({ tier: 'free' });
-  world.api.addMember(world.team, { role: 'owner', displayName: 'Mara' });
+  const fixture = createFakeFixture({ tier: 'free' });
+  fixture.api.addMember(fixture.team, { role: 'owner', displayName: 'Mara' });
 
-  await renderApp({ world, role: 'admin', path: 'team/subscription' });
+  await renderApp({ fixture, role: 'admin', path: 'team/subscription' });
 
   await expectText('Only the owner can change the plan. Ask Mara.');
 });
 
 test('the first steps count what the team already has', async () => {
-  const world = createFakeWorld();
-  world.seed('car', { number: '27', name: 'Cayman' });
+  const fixture = createFakeFixture();
+  fixture.seed('car', { number: '27', name: 'Cayman' });
 
-  await renderApp({ world });
+  await renderApp({ fixture });
 
   await expectText('First steps · 1 of 5 done');
 });

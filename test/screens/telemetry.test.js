@@ -3,15 +3,15 @@ import { expectText, pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import {
   createLoggerFile,
-  createTelemetryWorld,
+  createTelemetryFixture,
   stagePickerFile,
   TEXT_FILE,
-} from '../support/telemetryWorld';
+} from '../support/telemetryFixture';
 
-async function openUploadScreen(world = createTelemetryWorld(), screenName = 'data') {
+async function openUploadScreen(fixture = createTelemetryFixture(), screenName = 'data') {
   const pickers = { pickDocuments: jest.fn() };
-  const path = `sessions/${world.session.id}/${screenName}`;
-  const app = await renderApp({ world, role: 'member', path, adapters: { pickers } });
+  const path = `sessions/${fixture.session.id}/${screenName}`;
+  const app = await renderApp({ fixture, role: 'member', path, adapters: { pickers } });
 
   async function chooseFile(loggerFile) {
     pickers.pickDocuments.mockResolvedValue([stagePickerFile(app.device, loggerFile)]);
@@ -21,9 +21,9 @@ async function openUploadScreen(world = createTelemetryWorld(), screenName = 'da
 }
 
 function openWithFile(loggerFile, values) {
-  const world = createTelemetryWorld();
-  world.seedFile(world.session.id, loggerFile, values);
-  return openUploadScreen(world);
+  const fixture = createTelemetryFixture();
+  fixture.seedFile(fixture.session.id, loggerFile, values);
+  return openUploadScreen(fixture);
 }
 
 test('a chosen file shows its format and its best lap', async () => {
@@ -47,7 +47,7 @@ test('offline, the laps show while the upload waits', async () => {
 });
 
 test('a session’s empty analysis opens the picker and then shows the laps', async () => {
-  const { chooseFile } = await openUploadScreen(createTelemetryWorld(), 'analysis');
+  const { chooseFile } = await openUploadScreen(createTelemetryFixture(), 'analysis');
 
   await chooseFile(createLoggerFile());
 
@@ -102,10 +102,10 @@ test('a file is removed after a confirmation', async () => {
 });
 
 test('a lap and those after it move to another run', async () => {
-  const world = createTelemetryWorld();
-  const run = world.addSession('Practice 2');
-  world.seedFile(world.session.id, createLoggerFile());
-  const { team } = await openUploadScreen(world);
+  const fixture = createTelemetryFixture();
+  const run = fixture.addSession('Practice 2');
+  fixture.seedFile(fixture.session.id, createLoggerFile());
+  const { team } = await openUploadScreen(fixture);
 
   await pressButton('Divide laps');
   await pressControl('checkbox', /^Lap 3/);

@@ -8,26 +8,26 @@ import { startDevice } from './testDevice';
 configure({ asyncUtilTimeout: 20_000 });
 
 /** A fake API with one team. `seed(entity, values)` stores a record in it and returns it. */
-export function createFakeWorld(teamOptions) {
+export function createFakeFixture(teamOptions) {
   const api = createFakeApi();
   const team = api.createTeam(teamOptions);
   return { api, team, seed: (entity, values) => api.seedRecord(team, entity, values) };
 }
 
 /**
- * Renders the whole app on the link `path`, synced with `world` and signed in as a new member with
+ * Renders the whole app on the link `path`, synced with `fixture` and signed in as a new member with
  * `role`. A null `role` leaves it signed out. `adapters` replace or add adapters.
  */
 export async function renderApp({
-  world = createFakeWorld(),
+  fixture = createFakeFixture(),
   role = 'owner',
-  credentials = role && world.api.addMember(world.team, { role }),
+  credentials = role && fixture.api.addMember(fixture.team, { role }),
   path = '',
   adapters,
 } = {}) {
   const device = await startDevice({
     credentials,
-    httpAdapter: world.api.httpAdapter,
+    httpAdapter: fixture.api.httpAdapter,
     SheetTextInput: TextInput,
     DateTimePicker: 'DateTimePicker',
     ...adapters,
@@ -38,5 +38,5 @@ export async function renderApp({
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`outlap://${path}`);
   const App = createApp(device.adapters, device);
   render(<App />);
-  return { ...world, device, member: credentials?.member };
+  return { ...fixture, device, member: credentials?.member };
 }

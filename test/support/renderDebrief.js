@@ -1,16 +1,16 @@
 import { renderApp } from './renderApp';
-import { createScheduleWorld, FIXED_CLOCK } from './scheduleWorld';
+import { createScheduleFixture, FIXED_CLOCK } from './scheduleFixture';
 
 /** Opens the debrief of `session` as its driver. `sharePdf` is a mock. */
 export async function renderDebrief({
-  world = createScheduleWorld(),
-  session = world.practice,
+  fixture = createScheduleFixture(),
+  session = fixture.practice,
   query = '',
 } = {}) {
   const sharePdf = jest.fn();
   const app = await renderApp({
-    world,
-    credentials: world.driver,
+    fixture,
+    credentials: fixture.driver,
     path: `sessions/${session.id}/debrief?${query}`,
     adapters: { clock: FIXED_CLOCK, sharing: { sharePdf } },
   });
@@ -18,13 +18,13 @@ export async function renderDebrief({
 }
 
 /** Qualifying runs a softer front anti-roll bar and less fuel than practice. */
-export function createChangedWorld() {
-  const world = createScheduleWorld();
+export function createChangedFixture() {
+  const fixture = createScheduleFixture();
   const createSections = (front, fuelStart) => ({
     suspension: { antiRollBarPosition: { front } },
     build: { fuelStart },
   });
-  world.seedSheet(world.practice, createSections(5, 50));
-  world.seedSheet(world.qualifying, createSections(3, 22));
-  return world;
+  fixture.seedSheet(fixture.practice, createSections(5, 50));
+  fixture.seedSheet(fixture.qualifying, createSections(3, 22));
+  return fixture;
 }

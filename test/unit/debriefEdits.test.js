@@ -2,20 +2,20 @@ import { selectDueItems } from '../../src/store/selectors/actionItems';
 import { selectDebriefCorners } from '../../src/store/selectors/debriefs';
 import { addNote, saveCornerAnswers, saveDebriefAnswers } from '../../src/store/thunks/debriefs';
 import { createRecord } from '../../src/store/thunks/edits';
-import { createScheduleWorld, FIXED_CLOCK, startSyncedDevice } from '../support/scheduleWorld';
+import { createScheduleFixture, FIXED_CLOCK, startSyncedDevice } from '../support/scheduleFixture';
 
 const getTurn3 = (device, sessionId) => selectDebriefCorners(device.getState(), sessionId)[2];
 
 /** Runs `edit(device, sessionId, index)` on two devices before either syncs. Returns the first. */
 async function editOnTwoDevices(edit) {
-  const world = createScheduleWorld();
-  const sessionId = world.practice.id;
-  const devices = [await startSyncedDevice(world), await startSyncedDevice(world)];
+  const fixture = createScheduleFixture();
+  const sessionId = fixture.practice.id;
+  const devices = [await startSyncedDevice(fixture), await startSyncedDevice(fixture)];
   await Promise.all(devices.map((device, index) => edit(device, sessionId, index)));
   for (const device of [...devices, devices[0]]) {
     await device.sync();
   }
-  return { world, device: devices[0], sessionId };
+  return { fixture, device: devices[0], sessionId };
 }
 
 test('two people who start the same debrief keep each other’s answers', async () => {
@@ -64,32 +64,32 @@ test('two notes on the same corner both stay', async () => {
 });
 
 test('a second tap before the first is saved keeps both', async () => {
-  const world = createScheduleWorld();
-  const device = await startSyncedDevice(world);
-  const corner = getTurn3(device, world.practice.id);
+  const fixture = createScheduleFixture();
+  const device = await startSyncedDevice(fixture);
+  const corner = getTurn3(device, fixture.practice.id);
 
   await Promise.all(
     [{ entryBalance: 1 }, { exitBalance: 2 }].map((answers) =>
-      device.dispatch(saveCornerAnswers(world.practice.id, corner, answers)),
+      device.dispatch(saveCornerAnswers(fixture.practice.id, corner, answers)),
     ),
   );
 
-  expect(getTurn3(device, world.practice.id).rating).toMatchObject({
+  expect(getTurn3(device, fixture.practice.id).rating).toMatchObject({
     entryBalance: 1,
     exitBalance: 2,
   });
 });
 
 test('driving goals from two offline devices are all kept, three to a run', async () => {
-  const { world, device } = await editOnTwoDevices(async (editor, sessionId) => {
+  const { fixture, device } = await editOnTwoDevices(async (editor, sessionId) => {
     for (const text of ['Brake later', 'Use the curb']) {
       await editor.dispatch(createRecord('actionItem', { sessionId, kind: 'driving', text }));
     }
   });
-  const race = world.seedSession({ type: 'race', gridTime: '2027-05-16T12:00:00.000Z' });
+  const race = fixture.seedSession({ type: 'race', gridTime: '2027-05-16T12:00:00.000Z' });
   await device.sync();
 
-  const goalCounts = [world.qualifying, race].map(
+  const goalCounts = [fixture.qualifying, race].map(
     ({ id }) => selectDueItems(device.getState(), id, FIXED_CLOCK.now()).length,
   );
 

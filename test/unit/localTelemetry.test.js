@@ -12,25 +12,25 @@ import { addTelemetryFile, removeTelemetryFile } from '../../src/store/thunks/te
 import { cancelUpload, runUploads } from '../../src/store/thunks/uploads';
 import {
   createLoggerFile,
-  createTelemetryWorld,
+  createTelemetryFixture,
   stagePickerFile,
   TEXT_FILE,
-} from '../support/telemetryWorld';
+} from '../support/telemetryFixture';
 import { startDevice } from '../support/testDevice';
 
-async function startPhone(world = createTelemetryWorld(), adapters) {
-  const credentials = world.api.addMember(world.team, { role: 'admin' });
+async function startPhone(fixture = createTelemetryFixture(), adapters) {
+  const credentials = fixture.api.addMember(fixture.team, { role: 'admin' });
   const device = await startDevice({
     credentials,
-    httpAdapter: world.api.httpAdapter,
+    httpAdapter: fixture.api.httpAdapter,
     ...adapters,
   });
   await device.sync();
 
   return {
-    ...world,
+    ...fixture,
     device,
-    listLaps: (sessionId = world.session.id) => selectSessionLaps(device.getState(), sessionId),
+    listLaps: (sessionId = fixture.session.id) => selectSessionLaps(device.getState(), sessionId),
     getImport: (fileId) => selectFileImport(device.getState(), fileId),
     async setIsOnline(isOnline) {
       device.adapters.setIsOnline(isOnline);
@@ -38,7 +38,7 @@ async function startPhone(world = createTelemetryWorld(), adapters) {
     },
     async addFile(loggerFile = createLoggerFile()) {
       const pickedFile = stagePickerFile(device, loggerFile);
-      const fileId = await device.dispatch(addTelemetryFile(world.session.id, pickedFile));
+      const fileId = await device.dispatch(addTelemetryFile(fixture.session.id, pickedFile));
       await device.dispatch(readQueuedFiles());
       return fileId;
     },
@@ -224,9 +224,9 @@ test('cancelling a file’s upload removes its record', async () => {
 });
 
 test('a teammate’s recent laps have their traces without coverage', async () => {
-  const world = createTelemetryWorld();
-  world.seedFile(world.session.id, createLoggerFile());
-  const phone = await startPhone(world);
+  const fixture = createTelemetryFixture();
+  fixture.seedFile(fixture.session.id, createLoggerFile());
+  const phone = await startPhone(fixture);
 
   await phone.device.dispatch(prefetchLapTraces());
   await phone.setIsOnline(false);
@@ -236,12 +236,12 @@ test('a teammate’s recent laps have their traces without coverage', async () =
 });
 
 test('a session’s laps keep their identity when another session gets laps', async () => {
-  const world = createTelemetryWorld();
-  world.seedFile(world.session.id, createLoggerFile());
-  const phone = await startPhone(world);
+  const fixture = createTelemetryFixture();
+  fixture.seedFile(fixture.session.id, createLoggerFile());
+  const phone = await startPhone(fixture);
   const laps = phone.listLaps();
 
-  world.seedFile(world.addSession('Practice 2').id, createLoggerFile());
+  fixture.seedFile(fixture.addSession('Practice 2').id, createLoggerFile());
   await phone.device.sync();
 
   expect(phone.listLaps()).toBe(laps);

@@ -1,20 +1,20 @@
 import { startReminderScheduler } from '../../src/store/reminderScheduler';
 import { signOut } from '../../src/store/thunks/account';
 import { savePreferences } from '../../src/store/thunks/preferences';
-import { createScheduleWorld, FIXED_CLOCK } from '../support/scheduleWorld';
+import { createScheduleFixture, FIXED_CLOCK } from '../support/scheduleFixture';
 import { startDevice } from '../support/testDevice';
 
 async function startDeviceWithReminders() {
-  const world = createScheduleWorld();
+  const fixture = createScheduleFixture();
   const device = await startDevice({
-    credentials: world.driver,
-    httpAdapter: world.api.httpAdapter,
+    credentials: fixture.driver,
+    httpAdapter: fixture.api.httpAdapter,
     clock: FIXED_CLOCK,
   });
   await device.sync();
   await device.dispatch(savePreferences({ reminderLeadMin: 15 }));
   const stopScheduler = startReminderScheduler(device, device.adapters);
-  return { ...world, device, stopScheduler, notifications: device.adapters.notifications };
+  return { ...fixture, device, stopScheduler, notifications: device.adapters.notifications };
 }
 
 test('a reminder names the session, its track time and its car', async () => {

@@ -1,14 +1,14 @@
 import { selectBalanceChanges, selectRunComparison } from '../../src/store/selectors/runComparison';
-import { createScheduleWorld, startSyncedDevice } from '../support/scheduleWorld';
+import { createScheduleFixture, startSyncedDevice } from '../support/scheduleFixture';
 
-function seedRunOfOtherEvent(world) {
-  const event = world.seed('event', { ...world.event, id: undefined });
-  return world.seedSession({ eventId: event.id, gridTime: '2027-06-15T10:00:00.000Z' });
+function seedRunOfOtherEvent(fixture) {
+  const event = fixture.seed('event', { ...fixture.event, id: undefined });
+  return fixture.seedSession({ eventId: event.id, gridTime: '2027-06-15T10:00:00.000Z' });
 }
 
-function seedLap(world, session, timeMs) {
-  const file = world.seed('telemetryFile', { sessionId: session.id, status: 'ready' });
-  world.seed('lap', {
+function seedLap(fixture, session, timeMs) {
+  const file = fixture.seed('telemetryFile', { sessionId: session.id, status: 'ready' });
+  fixture.seed('lap', {
     sessionId: session.id,
     telemetryFileId: file.id,
     number: 2,
@@ -18,23 +18,23 @@ function seedLap(world, session, timeMs) {
 }
 
 test('the lap delta is against the run whose sheet the changes count from', async () => {
-  const world = createScheduleWorld();
-  const sheetlessRun = world.seedSession({ gridTime: '2027-05-15T10:00:00.000Z' });
-  [world.practice, world.qualifying].forEach((session) => world.seedSheet(session, {}));
-  seedLap(world, world.practice, 93_104);
-  seedLap(world, sheetlessRun, 95_000);
-  seedLap(world, world.qualifying, 92_418);
-  const device = await startSyncedDevice(world);
+  const fixture = createScheduleFixture();
+  const sheetlessRun = fixture.seedSession({ gridTime: '2027-05-15T10:00:00.000Z' });
+  [fixture.practice, fixture.qualifying].forEach((session) => fixture.seedSheet(session, {}));
+  seedLap(fixture, fixture.practice, 93_104);
+  seedLap(fixture, sheetlessRun, 95_000);
+  seedLap(fixture, fixture.qualifying, 92_418);
+  const device = await startSyncedDevice(fixture);
 
-  expect(selectRunComparison(device.getState(), world.qualifying.id).lapDeltaMs).toBe(-686);
+  expect(selectRunComparison(device.getState(), fixture.qualifying.id).lapDeltaMs).toBe(-686);
 });
 
 test('laps from another event without a shared layout give no delta', async () => {
-  const world = createScheduleWorld();
-  const nextRun = seedRunOfOtherEvent(world);
-  seedLap(world, world.qualifying, 92_418);
-  seedLap(world, nextRun, 61_000);
-  const device = await startSyncedDevice(world);
+  const fixture = createScheduleFixture();
+  const nextRun = seedRunOfOtherEvent(fixture);
+  seedLap(fixture, fixture.qualifying, 92_418);
+  seedLap(fixture, nextRun, 61_000);
+  const device = await startSyncedDevice(fixture);
 
   expect(selectRunComparison(device.getState(), nextRun.id)).toMatchObject({
     lapDeltaMs: null,
@@ -43,11 +43,11 @@ test('laps from another event without a shared layout give no delta', async () =
 });
 
 test('ratings from another event without a shared layout give no balance changes', async () => {
-  const world = createScheduleWorld();
-  const nextRun = seedRunOfOtherEvent(world);
-  world.seed('cornerRating', { sessionId: world.qualifying.id, corner: 3, midBalance: -2 });
-  world.seed('cornerRating', { sessionId: nextRun.id, corner: 3, midBalance: 1 });
-  const device = await startSyncedDevice(world);
+  const fixture = createScheduleFixture();
+  const nextRun = seedRunOfOtherEvent(fixture);
+  fixture.seed('cornerRating', { sessionId: fixture.qualifying.id, corner: 3, midBalance: -2 });
+  fixture.seed('cornerRating', { sessionId: nextRun.id, corner: 3, midBalance: 1 });
+  const device = await startSyncedDevice(fixture);
 
   expect(selectBalanceChanges(device.getState(), nextRun.id)).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { openEncryptedCache } from '../../../src/services/cache/encryptedCache';
 import { selectCacheDamage } from '../../../src/store/selectors/sync';
 import { updateRecord } from '../../../src/store/thunks/edits';
 import { createTestAdapters } from '../../support/testAdapters';
-import { createSyncWorld } from './syncWorld';
+import { createSyncFixture } from './syncFixture';
 
 const findKey = (device, part) =>
   [...device.adapters.storage.values.keys()].find((key) => key.includes(part));
@@ -15,9 +15,9 @@ async function openScope() {
 }
 
 test('the key-value store holds no readable record, edit or key', async () => {
-  const world = createSyncWorld();
-  const device = await world.addDevice();
-  await device.dispatch(updateRecord('car', world.car.id, { name: 'Secret name' }));
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
+  await device.dispatch(updateRecord('car', fixture.car.id, { name: 'Secret name' }));
   const { values, secrets } = device.adapters.storage;
 
   const storedText = [...values].flatMap(([key, value]) => [key, value, atob(value)]).join();
@@ -41,11 +41,11 @@ test('an entry that is moved to another name is unreadable', async () => {
 test.each(['records/car/', 'records/setupChange/'])(
   'a corrupt %s entry is pulled again, and no edit is lost',
   async (part) => {
-    const world = createSyncWorld();
-    const device = await world.addDevice();
-    await world.changePressure(device, 1.6, 1.7);
+    const fixture = createSyncFixture();
+    const device = await fixture.addDevice();
+    await fixture.changePressure(device, 1.6, 1.7);
     await device.sync();
-    await world.changePressure(device, 1.7, 1.8);
+    await fixture.changePressure(device, 1.7, 1.8);
     device.adapters.storage.values.set(findKey(device, part), 'corrupt');
 
     const restartedDevice = await device.restart();
@@ -59,27 +59,27 @@ test.each(['records/car/', 'records/setupChange/'])(
 );
 
 test('a lost key leads to a new pull, and reports the unsent edits as lost', async () => {
-  const world = createSyncWorld();
-  const device = await world.addDevice();
-  await world.changePressure(device, 1.6, 1.7);
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
+  await fixture.changePressure(device, 1.6, 1.7);
   device.adapters.storage.secrets.delete('outlap.cacheKey');
 
   const restartedDevice = await device.restart();
   await restartedDevice.sync();
 
   expect(selectCacheDamage(restartedDevice.getState())).toEqual({ lostEditCount: 1 });
-  expect(restartedDevice.getRecord('car', world.car.id).name).toBe('Cayman GT4');
+  expect(restartedDevice.getRecord('car', fixture.car.id).name).toBe('Cayman GT4');
 });
 
 test('a failed write rejects with not_saved and shows no edit', async () => {
-  const world = createSyncWorld();
-  const device = await world.addDevice();
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
   device.adapters.keyValueStore.multiSet = () => Promise.reject(new Error('disk full'));
 
   await expect(
-    device.dispatch(updateRecord('car', world.car.id, { name: 'Spare' })),
+    device.dispatch(updateRecord('car', fixture.car.id, { name: 'Spare' })),
   ).rejects.toMatchObject({ code: 'not_saved' });
-  expect(device.getRecord('car', world.car.id).name).toBe('Cayman GT4');
+  expect(device.getRecord('car', fixture.car.id).name).toBe('Cayman GT4');
 });
 
 test('a large blob is split below Android’s row limit and read back whole', async () => {

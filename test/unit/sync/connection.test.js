@@ -1,10 +1,10 @@
 import { startDevice } from '../../support/testDevice';
-import { createSyncWorld } from './syncWorld';
+import { createSyncFixture } from './syncFixture';
 
 async function syncThrough(options) {
-  const world = createSyncWorld();
+  const fixture = createSyncFixture();
   const device = await startDevice({
-    credentials: world.api.addMember(world.team, { role: 'admin' }),
+    credentials: fixture.api.addMember(fixture.team, { role: 'admin' }),
     ...options,
   });
   await device.sync();

@@ -2,34 +2,34 @@ import { CAR } from '../../../server/test/support/records';
 import { selectHeldMergeFields } from '../../../src/store/selectors/sync';
 import { getMergeNoticeName, resolveSheetMerge } from '../../../src/store/thunks/conflicts';
 import { createRecord, deleteRecord, retryOp, updateRecord } from '../../../src/store/thunks/edits';
-import { createSyncWorld } from './syncWorld';
+import { createSyncFixture } from './syncFixture';
 
 const listStatuses = (device) => device.getState().queue.map((op) => op.status);
 
 /** Leaves the device's change of the front left tire to 1.7 held against a teammate's 1.8. */
 async function createHeldMerge() {
-  const world = createSyncWorld();
-  const [device, teammate] = [await world.addDevice(), await world.addDevice()];
-  await world.changePressure(device, 1.6, 1.7);
-  await world.changePressure(teammate, 1.6, 1.8);
+  const fixture = createSyncFixture();
+  const [device, teammate] = [await fixture.addDevice(), await fixture.addDevice()];
+  await fixture.changePressure(device, 1.6, 1.7);
+  await fixture.changePressure(teammate, 1.6, 1.8);
   await teammate.sync();
   await device.sync();
-  return { ...world, device, teammate };
+  return { ...fixture, device, teammate };
 }
 
 test('an offline edit survives a restart', async () => {
-  const world = createSyncWorld();
-  const device = await world.addDevice();
-  await device.dispatch(updateRecord('car', world.car.id, { name: 'Spare' }));
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
+  await device.dispatch(updateRecord('car', fixture.car.id, { name: 'Spare' }));
 
-  expect((await device.restart()).getRecord('car', world.car.id).name).toBe('Spare');
+  expect((await device.restart()).getRecord('car', fixture.car.id).name).toBe('Spare');
 });
 
 test('an unreachable server counts an attempt and keeps the op', async () => {
-  const world = createSyncWorld();
-  const device = await world.addDevice();
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
   device.adapters.setIsOnline(false);
-  await world.changePressure(device, 1.6, 1.7);
+  await fixture.changePressure(device, 1.6, 1.7);
 
   await device.sync();
   await device.sync();
@@ -38,28 +38,31 @@ test('an unreachable server counts an attempt and keeps the op', async () => {
 });
 
 test('the last write wins per changed field', async () => {
-  const world = createSyncWorld();
-  const [first, second] = [await world.addDevice(), await world.addDevice()];
-  await first.dispatch(updateRecord('car', world.car.id, { name: 'First', number: '1' }));
-  await second.dispatch(updateRecord('car', world.car.id, { name: 'Second' }));
+  const fixture = createSyncFixture();
+  const [first, second] = [await fixture.addDevice(), await fixture.addDevice()];
+  await first.dispatch(updateRecord('car', fixture.car.id, { name: 'First', number: '1' }));
+  await second.dispatch(updateRecord('car', fixture.car.id, { name: 'Second' }));
 
   await first.sync();
   await second.sync();
 
-  expect(world.team.getRecord('car', world.car.id)).toMatchObject({ name: 'Second', number: '1' });
+  expect(fixture.team.getRecord('car', fixture.car.id)).toMatchObject({
+    name: 'Second',
+    number: '1',
+  });
 });
 
 test('changes to different fields of a sheet merge by themselves, with a notice', async () => {
-  const world = createSyncWorld();
-  const [device, teammate] = [await world.addDevice(), await world.addDevice()];
-  await world.changePressure(device, 1.6, 1.7, 'fl');
-  await world.changePressure(teammate, 1.6, 1.8, 'fr');
+  const fixture = createSyncFixture();
+  const [device, teammate] = [await fixture.addDevice(), await fixture.addDevice()];
+  await fixture.changePressure(device, 1.6, 1.7, 'fl');
+  await fixture.changePressure(teammate, 1.6, 1.8, 'fr');
 
   await teammate.sync();
   await device.sync();
 
-  expect(world.getServerPressures()).toEqual({ fl: 1.7, fr: 1.8 });
-  expect(device.getState().local[getMergeNoticeName(world.sheet.id)].theirFields).toEqual([
+  expect(fixture.getServerPressures()).toEqual({ fl: 1.7, fr: 1.8 });
+  expect(device.getState().local[getMergeNoticeName(fixture.sheet.id)].theirFields).toEqual([
     { path: 'tires.coldPressure.fr', base: 1.6, theirs: 1.8 },
   ]);
 });
@@ -107,36 +110,36 @@ test('choosing my value logs it as a change from theirs', async () => {
 });
 
 test('a refused create is kept, and applies when retried after an upgrade', async () => {
-  const world = createSyncWorld({ tier: 'plus' });
-  const device = await world.addDevice();
+  const fixture = createSyncFixture({ tier: 'plus' });
+  const device = await fixture.addDevice();
   const carId = await device.dispatch(createRecord('car', CAR));
-  world.seed('team', { id: world.team.id, tier: 'free' });
+  fixture.seed('team', { id: fixture.team.id, tier: 'free' });
   await device.sync();
   const [refusedOp] = device.getState().queue;
-  world.seed('team', { id: world.team.id, tier: 'plus' });
+  fixture.seed('team', { id: fixture.team.id, tier: 'plus' });
   await device.sync();
 
   await device.dispatch(retryOp(refusedOp.key));
   await device.sync();
 
   expect(refusedOp.error.code).toBe('tier_limit');
-  expect(world.team.getRecord('car', carId).number).toBe('27');
+  expect(fixture.team.getRecord('car', carId).number).toBe('27');
 });
 
 test('a 413 halves the batch until it fits', async () => {
-  const world = createSyncWorld();
+  const fixture = createSyncFixture();
   const batchSizes = [];
-  const device = await world.addDevice({
+  const device = await fixture.addDevice({
     httpAdapter(config) {
       const opCount = config.data ? JSON.parse(config.data).ops.length : 0;
       batchSizes.push(opCount);
       return opCount > 2
         ? Promise.resolve({ status: 413, headers: {}, data: '' })
-        : world.api.httpAdapter(config);
+        : fixture.api.httpAdapter(config);
     },
   });
   for (const name of ['A', 'B', 'C', 'D']) {
-    await device.dispatch(updateRecord('car', world.car.id, { name }));
+    await device.dispatch(updateRecord('car', fixture.car.id, { name }));
   }
 
   await device.sync();
@@ -145,43 +148,43 @@ test('a 413 halves the batch until it fits', async () => {
 });
 
 test('an edit during a push is sent afterwards without a conflict', async () => {
-  const world = createSyncWorld();
+  const fixture = createSyncFixture();
   const statuses = [];
   let editDuringPush;
-  const device = await world.addDevice({
+  const device = await fixture.addDevice({
     async httpAdapter(config) {
-      const response = await world.api.httpAdapter(config);
+      const response = await fixture.api.httpAdapter(config);
       statuses.push(response.status);
       await editDuringPush?.();
       editDuringPush = undefined;
       return response;
     },
   });
-  await world.changePressure(device, 1.6, 1.7);
-  editDuringPush = () => world.changePressure(device, 1.7, 1.8);
+  await fixture.changePressure(device, 1.6, 1.7);
+  editDuringPush = () => fixture.changePressure(device, 1.7, 1.8);
 
   await device.sync();
 
-  expect(world.getServerPressures().fl).toBe(1.8);
+  expect(fixture.getServerPressures().fl).toBe(1.8);
   expect(statuses).not.toContain(409);
 });
 
 /** Returns a synced device whose pushes still arrive, while its pulls fail. */
-async function addDeviceWithoutPulls(world) {
+async function addDeviceWithoutPulls(fixture) {
   let isPullBlocked = false;
   const httpAdapter = (config) =>
     isPullBlocked && config.method === 'get'
       ? Promise.reject(new Error('Network Error'))
-      : world.api.httpAdapter(config);
-  const device = await world.addDevice({ httpAdapter });
+      : fixture.api.httpAdapter(config);
+  const device = await fixture.addDevice({ httpAdapter });
   isPullBlocked = true;
   return device;
 }
 
 test('an applied op keeps its side effects when the pull after it fails', async () => {
-  const world = createSyncWorld();
-  const device = await addDeviceWithoutPulls(world);
-  await world.changePressure(device, 1.6, 1.7);
+  const fixture = createSyncFixture();
+  const device = await addDeviceWithoutPulls(fixture);
+  await fixture.changePressure(device, 1.6, 1.7);
 
   await device.sync();
 
@@ -189,9 +192,9 @@ test('an applied op keeps its side effects when the pull after it fails', async 
 });
 
 test('an applied deletion removes its descendants when the pull after it fails', async () => {
-  const world = createSyncWorld();
-  const device = await addDeviceWithoutPulls(world);
-  await device.dispatch(deleteRecord('event', world.event.id));
+  const fixture = createSyncFixture();
+  const device = await addDeviceWithoutPulls(fixture);
+  await device.dispatch(deleteRecord('event', fixture.event.id));
 
   await device.sync();
 

@@ -1,5 +1,5 @@
 import { startSyncScheduler } from '../../../src/store/syncScheduler';
-import { createSyncWorld } from './syncWorld';
+import { createSyncFixture } from './syncFixture';
 
 let stopScheduler;
 beforeEach(() => jest.useFakeTimers());
@@ -9,16 +9,16 @@ afterEach(() => {
 });
 
 async function startScheduledDevice(options) {
-  const world = createSyncWorld();
-  const device = await world.addDevice(options);
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice(options);
   stopScheduler = startSyncScheduler(device, device.adapters);
   await jest.advanceTimersByTimeAsync(0);
-  const renameCarOnServer = () => world.seed('car', { id: world.car.id, name: 'Theirs' });
+  const renameCarOnServer = () => fixture.seed('car', { id: fixture.car.id, name: 'Theirs' });
   return {
-    ...world,
+    ...fixture,
     device,
     renameCarOnServer,
-    getCarName: () => device.getRecord('car', world.car.id).name,
+    getCarName: () => device.getRecord('car', fixture.car.id).name,
   };
 }
 

@@ -1,7 +1,7 @@
 import { DomainError } from '@outlap/domain/errors';
 import { countUnsentWork, signOut, switchTeam } from '../../../src/store/thunks/account';
 import { openSession } from '../../../src/store/thunks/session';
-import { createSyncWorld } from './syncWorld';
+import { createSyncFixture } from './syncFixture';
 
 function listMemberKeys({ adapters, credentials }) {
   return [...adapters.storage.values.keys()].filter((key) => key.includes(credentials.member.id));
@@ -12,31 +12,31 @@ function refuseToken() {
 }
 
 /** Queues an edit, and then ends the device's sign-in on the server for one sync. */
-async function forceSignOut(world) {
+async function forceSignOut(fixture) {
   let isSignInEnded = false;
   const refusal = { status: 401, headers: {}, data: '{"error":{"code":"unauthenticated"}}' };
-  const device = await world.addDevice({
-    httpAdapter: async (config) => (isSignInEnded ? refusal : world.api.httpAdapter(config)),
+  const device = await fixture.addDevice({
+    httpAdapter: async (config) => (isSignInEnded ? refusal : fixture.api.httpAdapter(config)),
   });
-  await world.changePressure(device, 1.6, 1.7);
+  await fixture.changePressure(device, 1.6, 1.7);
   isSignInEnded = true;
   await device.sync();
   isSignInEnded = false;
   return device;
 }
 
-async function switchToNewTeam(world, device) {
-  const credentials = world.api.addMember(world.api.createTeam(), { role: 'owner' });
-  world.api.addRoute('POST', '/memberships/:id/sign-in', () => ({ body: credentials }));
+async function switchToNewTeam(fixture, device) {
+  const credentials = fixture.api.addMember(fixture.api.createTeam(), { role: 'owner' });
+  fixture.api.addRoute('POST', '/memberships/:id/sign-in', () => ({ body: credentials }));
   await device.dispatch(switchTeam(credentials.member.id));
 }
 
 test('a 401 triggers one refresh and then returns to Sign-in', async () => {
-  const world = createSyncWorld();
-  const device = await world.addDevice();
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
   const refreshTokens = jest.fn(() => ({ body: device.credentials }));
-  world.api.addRoute('GET', '/sync', refuseToken);
-  world.api.addRoute('POST', '/auth/refresh', refreshTokens, { isPublic: true });
+  fixture.api.addRoute('GET', '/sync', refuseToken);
+  fixture.api.addRoute('POST', '/auth/refresh', refreshTokens, { isPublic: true });
 
   await device.sync();
 
@@ -45,9 +45,9 @@ test('a 401 triggers one refresh and then returns to Sign-in', async () => {
 });
 
 test('an expired token without a network keeps the member signed in', async () => {
-  const world = createSyncWorld();
-  const device = await world.addDevice();
-  world.api.addRoute('GET', '/sync', () => {
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
+  fixture.api.addRoute('GET', '/sync', () => {
     device.adapters.setIsOnline(false);
     refuseToken();
   });
@@ -61,29 +61,29 @@ test('an expired token without a network keeps the member signed in', async () =
 });
 
 test('a forced sign-out keeps the queue for the same member', async () => {
-  const world = createSyncWorld();
-  const device = await forceSignOut(world);
+  const fixture = createSyncFixture();
+  const device = await forceSignOut(fixture);
 
   await device.dispatch(openSession(device.credentials));
   await device.sync();
 
-  expect(world.getServerPressures().fl).toBe(1.7);
+  expect(fixture.getServerPressures().fl).toBe(1.7);
 });
 
 test('a kept queue is never sent as another member', async () => {
-  const world = createSyncWorld();
-  const device = await forceSignOut(world);
+  const fixture = createSyncFixture();
+  const device = await forceSignOut(fixture);
 
-  await device.dispatch(openSession(world.api.addMember(world.team, { role: 'admin' })));
+  await device.dispatch(openSession(fixture.api.addMember(fixture.team, { role: 'admin' })));
   await device.sync();
 
-  expect(world.getServerPressures().fl).toBe(1.6);
+  expect(fixture.getServerPressures().fl).toBe(1.6);
 });
 
 test('a removed member’s cache is erased at the next contact', async () => {
-  const world = createSyncWorld();
-  const device = await world.addDevice();
-  world.seed('member', { id: device.credentials.member.id, isActive: false });
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
+  fixture.seed('member', { id: device.credentials.member.id, isActive: false });
 
   await device.sync();
 
@@ -91,9 +91,9 @@ test('a removed member’s cache is erased at the next contact', async () => {
 });
 
 test('a demotion to sponsor purges track data from the cache', async () => {
-  const world = createSyncWorld();
-  const device = await world.addDevice();
-  world.seed('member', { id: device.credentials.member.id, role: 'sponsor' });
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
+  fixture.seed('member', { id: device.credentials.member.id, role: 'sponsor' });
 
   await device.sync();
 
@@ -101,19 +101,19 @@ test('a demotion to sponsor purges track data from the cache', async () => {
 });
 
 test('unsent work in the previous team counts at sign-out', async () => {
-  const world = createSyncWorld();
-  const device = await world.addDevice();
-  await world.changePressure(device, 1.6, 1.7);
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
+  await fixture.changePressure(device, 1.6, 1.7);
 
-  await switchToNewTeam(world, device);
+  await switchToNewTeam(fixture, device);
 
   expect(await device.dispatch(countUnsentWork())).toBe(1);
 });
 
 test('sign-out erases the caches of all the account’s teams, and its tokens', async () => {
-  const world = createSyncWorld();
-  const device = await world.addDevice();
-  await switchToNewTeam(world, device);
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
+  await switchToNewTeam(fixture, device);
 
   await device.dispatch(signOut());
 
@@ -125,11 +125,11 @@ test('sign-out erases the caches of all the account’s teams, and its tokens', 
 });
 
 test('a response for the previous team is dropped after a switch', async () => {
-  const world = createSyncWorld();
-  const device = await world.addDevice();
-  world.seed('car', { number: '72', name: 'Late arrival' });
-  world.api.addRoute('GET', '/sync', async ({ member, team }) => {
-    await switchToNewTeam(world, device);
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
+  fixture.seed('car', { number: '72', name: 'Late arrival' });
+  fixture.api.addRoute('GET', '/sync', async ({ member, team }) => {
+    await switchToNewTeam(fixture, device);
     return { body: team.pullChanges(member) };
   });
 

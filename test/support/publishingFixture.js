@@ -1,5 +1,5 @@
 import { getDeliveryId } from '@outlap/domain/posts';
-import { createFakeWorld } from './renderApp';
+import { createFakeFixture } from './renderApp';
 
 const VIDEO = { kind: 'video', width: 1920, height: 1080, durationSec: 22, hasWatermark: true };
 
@@ -9,9 +9,9 @@ const PROFILE_URL = 'https://example.com/apex27';
 export const APPROVED_VALUES = { state: 'scheduled', approvedContentVersion: 1 };
 
 /** A fake team with a sponsor, a Facebook account and the processed video "Pit stop". */
-export function createPublishingWorld(teamOptions) {
-  const world = createFakeWorld(teamOptions);
-  const { api, team, seed } = world;
+export function createPublishingFixture(teamOptions) {
+  const fixture = createFakeFixture(teamOptions);
+  const { api, team, seed } = fixture;
   const sponsor = api.addMember(team, { role: 'sponsor', displayName: 'Sofia Petrov' });
   const { id: assetId } = seed('mediaAsset', { name: 'Pit stop', kind: 'video', status: 'ready' });
   const output = seed('mediaOutput', { ...VIDEO, assetId });
@@ -64,5 +64,5 @@ export function createPublishingWorld(teamOptions) {
 
   const getStoredPost = () => team.listRecords('post')[0];
 
-  return { ...world, getStoredPost, sponsor, asset, seedPost, seedDelivery, seedPublishedPost };
+  return { ...fixture, getStoredPost, sponsor, asset, seedPost, seedDelivery, seedPublishedPost };
 }

@@ -3,18 +3,18 @@ import { analyzeLog, runSteps } from '@outlap/domain/analysis';
 import { encodeTrace } from '@outlap/domain/telemetry';
 import { simulateLog } from '../../server/dev/simulator/index.js';
 import { CAR, EVENT, SESSION } from '../../server/test/support/records.js';
-import { createFakeWorld } from './renderApp';
+import { createFakeFixture } from './renderApp';
 
 const SIMULATION = { lapCount: 3, sampleRateHz: 5, weakCorner: 7 };
 
 /** A team with one event. `seedSession` adds a session with analyzed laps of the simulator. */
-export function createAnalysisWorld(teamOptions) {
-  const world = createFakeWorld(teamOptions);
-  const car = world.seed('car', CAR);
-  const event = world.seed('event', EVENT);
+export function createAnalysisFixture(teamOptions) {
+  const fixture = createFakeFixture(teamOptions);
+  const car = fixture.seed('car', CAR);
+  const event = fixture.seed('event', EVENT);
   const layouts = [];
   const tracesByKey = new Map();
-  world.api.addRoute('GET', '/telemetry/:id/traces/:traceKey', ({ params }) => ({
+  fixture.api.addRoute('GET', '/telemetry/:id/traces/:traceKey', ({ params }) => ({
     body: encodeTrace(tracesByKey.get(params.traceKey)),
   }));
 
@@ -24,14 +24,14 @@ export function createAnalysisWorld(teamOptions) {
     ...sessionValues
   } = {}) {
     const ids = { eventId: event.id, carId: car.id };
-    const session = world.seed('session', { ...SESSION, ...ids, ...sessionValues });
+    const session = fixture.seed('session', { ...SESSION, ...ids, ...sessionValues });
     const result = runSteps(analyzeLog(log, { layouts }));
     if (result.isNewLayout) {
-      layouts.push(world.seed('trackLayout', result.layout));
+      layouts.push(fixture.seed('trackLayout', result.layout));
     }
     const layout = result.isNewLayout ? layouts.at(-1) : result.layout;
     const shared = { sessionId: session.id, layoutId: layout?.id ?? null };
-    const file = world.seed('telemetryFile', {
+    const file = fixture.seed('telemetryFile', {
       ...shared,
       fileName: 'run.vbo',
       status: 'ready',
@@ -41,10 +41,10 @@ export function createAnalysisWorld(teamOptions) {
       const traceKey = randomUUID();
       tracesByKey.set(traceKey, trace);
       const storedValues = { telemetryFileId: file.id, isExcluded: false, traceKey };
-      return world.seed('lap', { ...lap, ...shared, ...storedValues });
+      return fixture.seed('lap', { ...lap, ...shared, ...storedValues });
     });
     return { session, layout, laps, path: `sessions/${session.id}/analysis` };
   }
 
-  return { ...world, car, event, seedSession };
+  return { ...fixture, car, event, seedSession };
 }

@@ -13,7 +13,7 @@ export function createLoggerFile(dialect = 'xrk', recordingOptions) {
 export const TEXT_FILE = { fileName: 'notes.txt', bytes: Buffer.from('Tire pressures') };
 
 /** A fake API with the telemetry routes and one `session`, which starts now. */
-export function createTelemetryWorld() {
+export function createTelemetryFixture() {
   const api = createFakeApi();
   const team = api.createTeam();
   const seed = (entity, values) => api.seedRecord(team, entity, values);
@@ -36,8 +36,8 @@ export function createTelemetryWorld() {
       gridTime,
       durationMin: 30,
     });
-  const world = { api, team, seed, addSession, session: addSession('Practice 1') };
-  return { ...world, ...addFakeTelemetry(world) };
+  const fixture = { api, team, seed, addSession, session: addSession('Practice 1') };
+  return { ...fixture, ...addFakeTelemetry(fixture) };
 }
 
 /** Puts a file where the device's picker finds it, and returns what the picker gives. */

@@ -1,13 +1,13 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { addFakeMedia } from '../fakeApi/fakeMedia';
 import { createdPlayers } from './fakeVideoPlayer';
-import { createFakeWorld } from './renderApp';
+import { createFakeFixture } from './renderApp';
 import { createDeviceStorage } from './testAdapters';
 
-export function createMediaWorld({ tier, ...mediaSettings } = {}) {
+export function createMediaFixture({ tier, ...mediaSettings } = {}) {
   createdPlayers.length = 0;
-  const world = createFakeWorld({ tier });
-  return { ...world, media: addFakeMedia(world, mediaSettings) };
+  const fixture = createFakeFixture({ tier });
+  return { ...fixture, media: addFakeMedia(fixture, mediaSettings) };
 }
 
 export function seedSession({ seed }) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getItemStatusPath, listSafetyItems, setFieldValue } from '@outlap/domain/setup';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from './interactions';
-import { createFakeWorld, renderApp } from './renderApp';
+import { createFakeFixture, renderApp } from './renderApp';
 
 const BASELINE_SECTIONS = {
   build: { engineId: 'E-27' },
@@ -26,9 +26,9 @@ export const PASSED_CHECKLIST = Object.fromEntries(
 );
 
 /** A car with a baseline, a practice whose sheet also holds `valuesByPath`, and a qualifying. */
-export function createSetupWorld(valuesByPath = {}) {
-  const world = createFakeWorld();
-  const { api, team, seed } = world;
+export function createSetupFixture(valuesByPath = {}) {
+  const fixture = createFakeFixture();
+  const { api, team, seed } = fixture;
   const car = seed('car', { number: '27', name: 'Cayman' });
   const event = seed('event', {
     name: 'Round 3',
@@ -83,18 +83,25 @@ export function createSetupWorld(valuesByPath = {}) {
   }
 
   const records = { car, event, practice, qualifying, baseline };
-  return { ...world, ...records, seedSheet, seedEarlierRace, deleteAsTeammate, saveTeammateChange };
+  return {
+    ...fixture,
+    ...records,
+    seedSheet,
+    seedEarlierRace,
+    deleteAsTeammate,
+    saveTeammateChange,
+  };
 }
 
 /** Renders the sheet of `session`, by default the practice, on `section`. Other options go to renderApp. */
 export async function renderSheet({
-  world = createSetupWorld(),
-  session = world.practice,
+  fixture = createSetupFixture(),
+  session = fixture.practice,
   section = 'tires',
   ...options
 } = {}) {
   const path = `sheets/${session.id}?section=${section}`;
-  const app = await renderApp({ world, path, ...options });
+  const app = await renderApp({ fixture, path, ...options });
   await screen.findByText(/^\w+ setup$/);
   return app;
 }

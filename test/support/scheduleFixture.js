@@ -6,7 +6,7 @@ import { startDevice } from './testDevice';
 export const FIXED_CLOCK = { now: () => Date.parse('2027-05-15T11:28:00.000Z') };
 
 /** A team with one car, one driver, and an event with a practice and a qualifying. */
-export function createScheduleWorld(teamOptions) {
+export function createScheduleFixture(teamOptions) {
   const api = createFakeApi();
   const team = api.createTeam(teamOptions);
   const seed = (entity, values) => api.seedRecord(team, entity, values);

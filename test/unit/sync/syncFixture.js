@@ -4,7 +4,7 @@ import { createFakeApi } from '../../fakeApi';
 import { startDevice } from '../../support/testDevice';
 
 /** One team with a sheet at 1.6 bar all round. `addDevice` returns a synced device of a new admin. */
-export function createSyncWorld({ tier } = {}) {
+export function createSyncFixture({ tier } = {}) {
   const api = createFakeApi();
   const team = api.createTeam({ tier });
   const seed = (entity, values) => api.seedRecord(team, entity, values);
