@@ -38,7 +38,7 @@ const createHttpError = (status, code, message) =>
   Object.assign(new DomainError(code, message), { status });
 
 /**
- * Adds the media routes to a world's fake API. An asset moves from pending through processing to
+ * Adds the media routes to a fixture's fake API. An asset moves from pending through processing to
  * ready on a timer of `processingMs`, or fails with `failure`, which is `{ errorCode, error }`.
  * Tests may change the returned `settings` at any time.
  */

@@ -8,7 +8,7 @@ import {
   encodeTrace,
 } from '@outlap/domain/telemetry';
 
-/** Adds the telemetry routes to a world's fake API. A file is parsed as soon as it is complete. */
+/** Adds the telemetry routes to a fixture's fake API. A file is parsed as soon as it is complete. */
 export function addFakeTelemetry({ api, team, seed }) {
   const bytesByFileId = new Map();
   const tracesByKey = new Map();

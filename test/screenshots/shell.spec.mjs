@@ -1,5 +1,5 @@
-import { test } from '../browser/fixtures.mjs';
-import { captureWhenVisible } from '../browser/screenshots.mjs';
+import { expect, getButton, openPath, test } from '../browser/fixtures.mjs';
+import { captureScreen, captureWhenVisible } from '../browser/screenshots.mjs';
 
 test('access denied', async ({ createOwner, openApp }) => {
   const sponsor = await (await createOwner()).addMember('sponsor');
@@ -11,4 +11,33 @@ test('a removed member', async ({ createOwner, openApp }) => {
   const driver = await owner.addMember('member');
   await owner.call('DELETE', `/members/${driver.member.id}`);
   await captureWhenVisible(await openApp(driver), 'no longer in that team', 'shell/removed');
+});
+
+for (const [name, path, apiPath] of [
+  ['invites', '/team/invites', '/invites'],
+  ['passkeys', '/profile/passkeys', '/passkeys'],
+]) {
+  test(`${name} while loading`, async ({ createOwner, openApp }) => {
+    const page = await openApp(await createOwner());
+    await page.route(process.env.API_URL + apiPath, () => {});
+    await openPath(page, path);
+    await expect(getButton(page, 'Back')).toBeVisible();
+    await captureScreen(page, `shell/${name}-loading`);
+  });
+}
+
+test('a screen that has thrown', async ({ createOwner, openApp }) => {
+  const page = await openApp(await createOwner());
+  await page.route(`${process.env.API_URL}/passkeys`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { passkeys: [null] } }),
+  );
+  await openPath(page, '/profile/passkeys');
+  await captureWhenVisible(page, 'This screen ran into a problem', 'shell/screen-failed');
+});
+
+test('credentials that cannot be read', async ({ createOwner, openApp }) => {
+  const page = await openApp(await createOwner());
+  await page.evaluate(() => localStorage.setItem('outlap.credentials', '{'));
+  await page.reload();
+  await captureWhenVisible(page, 'Outlap can’t open its data', 'shell/start-failed');
 });
