@@ -1,4 +1,8 @@
+import { countDaysBetween, getStartMs, getTrackDate, MS_PER_MINUTE } from '@outlap/domain/schedule';
 import moment from 'moment-timezone';
+import { formatTimeSpan } from './format';
+
+const MAX_HOUR_COUNTDOWN_MS = (48 * 60 - 1) * MS_PER_MINUTE;
 
 /** Formats two `YYYY-MM-DD` dates: `14–16 May`. The year shows unless it is that of `nowMs`. */
 export function formatDateRange({ startDate, endDate }, nowMs) {
@@ -10,6 +14,15 @@ export function formatDateRange({ startDate, endDate }, nowMs) {
   return start.isSame(end, 'month')
     ? `${start.format('D')}–${endText}`
     : `${start.format('D MMM')} – ${endText}`;
+}
+
+/** Formats the time until `slot` starts. From 48 hours up, it counts calendar days in `timezone`. */
+export function formatCountdown(slot, timezone, nowMs) {
+  const startMs = getStartMs(slot);
+  if (startMs - nowMs <= MAX_HOUR_COUNTDOWN_MS) {
+    return formatTimeSpan(startMs - nowMs);
+  }
+  return `${countDaysBetween(getTrackDate(nowMs, timezone), getTrackDate(startMs, timezone))} days`;
 }
 
 /** `2027-05-15` gives `Sat 15`. */

@@ -1,4 +1,4 @@
-import { getStartMs, listFirstSessionPerCar } from '@outlap/domain/schedule';
+import { listFirstSessionPerCar } from '@outlap/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -9,8 +9,8 @@ import { selectOpenItemCount } from '../../store/selectors/actionItems';
 import { selectChangeCount, selectSheet } from '../../store/selectors/setups';
 import { selectSafetyState } from '../../store/selectors/sheetSafety';
 import { createUseStyles, MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme';
-import { formatCount, formatDay, formatTime, formatTimeSpan, joinParts } from '../../utils/format';
-import { formatCarLabel } from '../../utils/scheduleFormat';
+import { formatCount, formatDay, formatTime, joinParts } from '../../utils/format';
+import { formatCarLabel, formatCountdown } from '../../utils/scheduleFormat';
 import { CarNumber, Column, Icon, Row, Text, Touchable } from '../common';
 
 const MAX_LARGE_COUNTDOWN_LENGTH = 8;
@@ -84,7 +84,7 @@ export function NextSessionCard({ slot, nowMs }) {
       ? openSheet(mainSession)
       : navigation.navigate('EventDetail', { eventId: event.id });
 
-  const countdown = formatTimeSpan(getStartMs(slot) - nowMs);
+  const countdown = formatCountdown(slot, event.timezone, nowMs);
   const time = formatTime(slot.gridTime, event.timezone);
   const day = formatDay(slot.gridTime, event.timezone);
 

@@ -1,20 +1,21 @@
-import { getSessionStatus, getStartMs, MS_PER_MINUTE } from '@outlap/domain/schedule';
+import { getSessionStatus, MS_PER_MINUTE } from '@outlap/domain/schedule';
 import { Fragment } from 'react';
 import { getSessionName } from '../../config/labels';
 import { SPACING } from '../../theme';
 import { formatTime, formatTimeSpan } from '../../utils/format';
+import { formatCountdown } from '../../utils/scheduleFormat';
 import { Badge, Card, Divider, IconButton, Row, Text } from '../common';
 import { DoubleBookingNotices } from './DoubleBookingNotices';
 import { SessionEntry } from './SessionEntry';
 
 const STRIPES_BY_STATUS = { finished: 'success', running: 'best', upcoming: 'primary' };
 
-function SlotTiming({ slot, status, isNext, nowMs }) {
+function SlotTiming({ slot, timezone, status, isNext, nowMs }) {
   if (status === 'running') {
     return <Badge label="On track" icon="radio-button-on" tone="best" />;
   }
   if (isNext) {
-    const countdown = formatTimeSpan(getStartMs(slot) - nowMs);
+    const countdown = formatCountdown(slot, timezone, nowMs);
     return <Badge label={`in ${countdown}`} icon="time-outline" tone="warning" />;
   }
   return (
@@ -38,7 +39,13 @@ export function SlotCard({ slot, timezone, nowMs, isNext, onOpenSlotMenu, onOpen
           <Text role="heading" variant="cardTitle" style={{ flexShrink: 1 }}>
             {getSessionName(slot)}
           </Text>
-          <SlotTiming slot={slot} status={status} isNext={isNext} nowMs={nowMs} />
+          <SlotTiming
+            slot={slot}
+            timezone={timezone}
+            status={status}
+            isNext={isNext}
+            nowMs={nowMs}
+          />
         </Row>
         {onOpenSlotMenu && (
           <IconButton
