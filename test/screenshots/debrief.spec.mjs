@@ -79,6 +79,8 @@ test('a debrief without telemetry', async ({ createOwner, openApp }) => {
   await chooseOption(page, 'Mid: Oversteer 2');
   await captureWhenVisible(page, '1 of 10 corners', 'debrief/corner-numbered');
   await getButton(page, 'Add note').click();
+  // click() waits for the sheet's animation. Focus during it would scroll the sheet's container.
+  await getInput(page, 'Note').click();
   await getInput(page, 'Note').fill('The rear steps out over the bump, just before the apex.');
   await captureScreen(page, 'debrief/note');
   await getButton(page, 'Save note').click();

@@ -5,7 +5,7 @@ import {
   DRIVER_INPUT_LABELS,
   PHASE_PHRASES,
 } from '../../config/debriefLabels';
-import { Button, Chip, Row, Sheet } from '../common';
+import { Button, Chip, Column, Row, Sheet, Text } from '../common';
 import { Question } from './Question';
 
 const INPUT_QUESTIONS = PHASES.map((phase) => ({
@@ -23,17 +23,20 @@ export function CornerDetailsSheet({ corner: { number, rating }, onAnswer, onClo
       onClose={onClose}
       footer={<Button isFlexible label="Done" onPress={onClose} />}
     >
-      <Row isWrapping style={{ rowGap: 0 }}>
-        {Object.entries(CORNER_TAG_LABELS).map(([tag, label]) => (
-          <Chip
-            key={tag}
-            role="checkbox"
-            label={label}
-            isSelected={rating[tag]}
-            onPress={() => onAnswer({ [tag]: !rating[tag] })}
-          />
-        ))}
-      </Row>
+      <Column style={{ gap: 6 }}>
+        <Text variant="bodyStrong">Problems</Text>
+        <Row isWrapping style={{ rowGap: 0 }}>
+          {Object.entries(CORNER_TAG_LABELS).map(([tag, label]) => (
+            <Chip
+              key={tag}
+              role="checkbox"
+              label={label}
+              isSelected={rating[tag]}
+              onPress={() => onAnswer({ [tag]: !rating[tag] })}
+            />
+          ))}
+        </Row>
+      </Column>
       {[...INPUT_QUESTIONS, CONFIDENCE_QUESTION].map((question) => (
         <Question key={question.field} question={question} answers={rating} onAnswer={onAnswer} />
       ))}

@@ -56,7 +56,7 @@ function NoteButton({ note, onEdit }) {
   const buttonProps = { size: 18, color: 'textMuted', style: BUTTON_STYLE };
 
   if (isAuthor) {
-    return <IconButton {...buttonProps} label="Edit note" icon="pencil-outline" onPress={onEdit} />;
+    return <IconButton {...buttonProps} label="Edit note" icon="create-outline" onPress={onEdit} />;
   }
   return (
     canDelete && (
