@@ -46,7 +46,7 @@ test('an earlier event lists its sessions on request', async () => {
   fixture.seed('session', { ...SESSION, eventId: event.id, name: 'Shakedown', gridTime });
   await renderApp({ fixture, path: 'analysis' });
 
-  await pressButton(/Show 1 session/);
+  await pressButton(/Show 1 run/);
 
   await expectText('Shakedown');
 });

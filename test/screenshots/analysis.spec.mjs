@@ -6,8 +6,8 @@ const getPracticeSession = (demo) => demo.events.live.sessions[2];
 test('analysis tab', async ({ demo, openApp }) => {
   const page = await openApp(demo.users.driver, '/analysis');
   await captureState(page, 'Season comparison', 'tab');
-  await scrollToText(page, /^Show \d+ sessions/);
-  await captureState(page, /^Show \d+ sessions/, 'tab-earlier-event');
+  await scrollToText(page, /^Show \d+ runs/);
+  await captureState(page, /^Show \d+ runs/, 'tab-earlier-event');
 });
 
 test('session analysis', async ({ demo, openApp }) => {

@@ -151,7 +151,11 @@ test('the states of the AI summary', async ({ createOwner, openApp }) => {
   await getButton(page, 'Show pedals and RPM').waitFor();
   const states = [
     ['failed', { status: 'failed', errorCode: 'model_timeout' }, 'No AI summary'],
-    ['model', { source: 'model', summary: 'Fake model text about Turn 8.' }, 'Written by AI'],
+    [
+      'model',
+      { source: 'model', summary: 'Most of the time is in Turn 8, under braking.' },
+      'Written by AI',
+    ],
     ['pending', { status: 'pending' }, 'Writing…'],
   ];
 

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { SPACING } from '../../theme';
 import { listDeltaTones } from '../../utils/analysisFormat';
 import { useCursor } from '../charts/cursor';
-import { Card, IconButton, Notice, ScrollBody, SectionLabel } from '../common';
+import { Card, IconButton, Notice, ScrollBody, SectionLabel, Text } from '../common';
 import { CornerNotes } from '../debrief/CornerNotes';
 import { TimeLostMap } from './ColoredMaps';
 import { CornerCard } from './CornerCard';
@@ -72,6 +72,9 @@ function CornerBrowser({ sessionId, layout, corners, header, cornerNumber, onSel
         onPressDetail={() => navigation.navigate('TrackLayout', { layoutId: layout.id, sessionId })}
       />
       <CornerTable corners={corners} selectedId={corner.id} onSelect={selectFromTable} />
+      <Text variant="secondary" color="textMuted">
+        Lost compares a typical lap with the fastest pass through the corner.
+      </Text>
     </ScrollBody>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { findMinBy, isTimedLap } from '@outlap/domain/analysis';
+import { findMinBy } from '@outlap/domain/analysis';
 import { Fragment } from 'react';
 import { getSessionName } from '../../config/labels';
 import { SPACING } from '../../theme';
@@ -59,7 +59,7 @@ function findFastestLap(entries, layout) {
 function SessionRows({ entries }) {
   const navigation = useNavigation();
   return sortEntries(entries).map((entry) => {
-    const lapCount = entry.laps.filter(isTimedLap).length;
+    const lapCount = entry.laps.length;
     return (
       <Fragment key={entry.session.id}>
         <Divider />
@@ -86,7 +86,7 @@ function CollapsedRow({ entries, layout, onExpand }) {
     <>
       <Divider />
       <ListRow
-        title={`Show ${formatCount(entries.length, 'session')}`}
+        title={`Show ${formatCount(entries.length, 'run')}`}
         titleColor="primary"
         value={fastestLap ? `Best ${formatLapTime(fastestLap.timeMs)}` : 'No lap times'}
         trailing={<Icon name="chevron-down" size={18} color="textMuted" />}
