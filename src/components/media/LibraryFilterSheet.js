@@ -50,8 +50,8 @@ export function LibraryFilterSheet({ filters, onChange, isOpen, onClose }) {
       <Field label="Kind">
         <ChipGroup label="Kind" options={KIND_OPTIONS} {...bindFilter('kind')} />
       </Field>
-      <Field label="State">
-        <ChipGroup label="State" options={STAGE_GROUP_OPTIONS} {...bindFilter('stageGroup')} />
+      <Field label="File state">
+        <ChipGroup label="File state" options={STAGE_GROUP_OPTIONS} {...bindFilter('stageGroup')} />
       </Field>
     </Sheet>
   );

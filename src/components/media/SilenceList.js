@@ -40,7 +40,7 @@ function SilenceRow({ silence, assetPlayback, onToggle }) {
           <Badge label="Kept" icon="checkmark" tone="success" />
         ) : (
           <Text variant="secondary" color="textMuted">
-            {formatSeconds(silence.endMs - silence.startMs)}
+            −{formatSeconds(silence.cut.endMs - silence.cut.startMs)}
           </Text>
         )}
       </Row>

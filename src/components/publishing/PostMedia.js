@@ -73,7 +73,7 @@ export function FramingPreview({ post, network }) {
 
 function MediaNotice(noticeProps) {
   return (
-    <View style={{ padding: SPACING.md, paddingBottom: 0 }}>
+    <View style={{ paddingHorizontal: SPACING.lg, paddingTop: SPACING.md }}>
       <Notice tone="neutral" {...noticeProps} />
     </View>
   );

@@ -79,7 +79,7 @@ function describeNextStep(post, { sponsorName, hasSponsorLeft, isWaitingForConne
       tone: 'warning',
       icon: 'lock-closed-outline',
       title: `Waiting for ${sponsorName}`,
-      message: 'It can’t be scheduled or published until they approve it.',
+      message: 'Nothing goes out until they approve it.',
     };
   }
   return undefined;

@@ -27,6 +27,13 @@ import { selectHasSponsorLeft } from '../../store/selectors/posts';
 import { listPostActions } from '../../utils/postActions';
 import { describePostTime } from '../../utils/postFormat';
 
+function getTimeLabel({ state, publishedAt }) {
+  if (!publishedAt) {
+    return 'Time';
+  }
+  return state === 'published' ? 'Published' : 'First live';
+}
+
 function renderFooterButton({ label, isDestructive, onPress }, index, buttons) {
   const variant = index === buttons.length - 1 ? 'primary' : 'secondary';
   return (
@@ -81,10 +88,7 @@ function PostDetail({ post }) {
           accessory={<Badge {...status} />}
         >
           <Divider />
-          <LabeledValue
-            label={post.publishedAt ? 'Published' : 'Time'}
-            value={describePostTime(post)}
-          />
+          <LabeledValue label={getTimeLabel(post)} value={describePostTime(post)} />
           {post.needsApproval && sponsor && (
             <LabeledValue
               label={isApproved(post) ? 'Approved by' : 'Approver'}

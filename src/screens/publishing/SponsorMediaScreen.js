@@ -25,11 +25,7 @@ function PublishedPostCard({ post }) {
   const networks = usePostDeliveries(post).map((delivery) => delivery.network);
   return (
     <Card isFlush onPress={() => navigation.navigate('SponsorPost', { postId: post.id })}>
-      <RenditionThumbnail
-        post={post}
-        aspectRatio={3 / 2}
-        {...(post.media.kind === 'image' && { tag: 'Photo' })}
-      />
+      <RenditionThumbnail post={post} {...(post.media.kind === 'image' && { tag: 'Photo' })} />
       <Column gap="sm" style={{ padding: SPACING.md }}>
         <Column>
           <Text variant="cardTitle" numberOfLines={1}>
