@@ -70,6 +70,7 @@ test('a new team with long names', async ({ createOwner, openApp }) => {
     tier: 'free',
     teamName: LONG_TEAM_NAME,
     displayName: LONG_NAME,
+    email: 'maximiliana@scuderia-internazionale.example.com',
   });
   const page = await openApp(owner);
   await captureWhenVisible(page, 'First steps', 'accounts/first-steps');
@@ -87,7 +88,7 @@ test('a new team with long names', async ({ createOwner, openApp }) => {
   await openPath(page, '/profile');
   await captureWhenVisible(page, owner.email, 'accounts/profile-long-names');
   await getButton(page, 'Delete my data').click();
-  await captureWhenVisible(page, 'The team needs an owner', 'accounts/delete-data-owner');
+  await captureWhenVisible(page, 'You still own this team', 'accounts/delete-data-owner');
   await openPath(page, '/team/invites');
   await captureWhenVisible(page, 'No open invites', 'accounts/invites-empty');
   await setOffline(page, true);

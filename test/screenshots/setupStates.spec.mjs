@@ -56,7 +56,8 @@ test('setup notices', async ({ createOwner, openApp }) => {
   const saveChanges = (...changes) => owner.updateRecord('setupSheet', sheet.id, { changes });
   const contentHash = hashSignedContent(await saveChanges(...listPassingChanges()));
   await owner.createRecord('safetySignOff', { sheetId: sheet.id, contentHash });
-  const page = await openApp(await owner.addMember('member'), `/sheets/${sheet.id}`);
+  const engineer = await owner.addMember('member', { displayName: 'Rina Endo' });
+  const page = await openApp(engineer, `/sheets/${sheet.id}`);
   await expect(getInput(page, 'Cold pressure FL')).toBeVisible();
 
   await setOffline(page, true);

@@ -56,7 +56,9 @@ export function CatalogField({ label, options, value, onChange, onPick, ...textF
           label={label}
           value={value}
           onChange={onChange}
-          placeholder={hasOptions ? 'Type, or pick from the catalog' : 'Type it in'}
+          placeholder={
+            hasOptions ? 'Type, or pick from the catalog' : `Type the ${label.toLowerCase()}`
+          }
           autoCorrect={false}
           {...textFieldProps}
         />

@@ -2,7 +2,6 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createUseStyles, MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme';
 import { Icon } from './Icon';
-import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -79,7 +78,7 @@ export function ChipTabs({ options, value, onChange }) {
 export function ChipGroup({ label, options, value, onChange }) {
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={label} isWrapping style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -89,7 +88,7 @@ export function ChipGroup({ label, options, value, onChange }) {
           onPress={() => onChange(option.value)}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -110,5 +109,5 @@ const useStyles = createUseStyles((colors) => ({
   label: { fontSize: 14, flexShrink: 1 },
   tabScroller: { flexGrow: 0, flexShrink: 0 },
   tabs: { paddingHorizontal: SPACING.md, paddingVertical: 6, gap: 2 },
-  group: { rowGap: 0 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
 }));

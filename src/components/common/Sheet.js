@@ -73,7 +73,7 @@ function OpenSheet({ title, accessory, header, footer, height, onClose, children
               {!height && footerRow}
             </View>
           </BottomSheetScrollView>
-          {height && footer && <View style={[styles.content, bottomPadding]}>{footerRow}</View>}
+          {height && footer && <View style={[styles.fixedFooter, bottomPadding]}>{footerRow}</View>}
         </IsInSheetContext>
       </NavigationContext>
     </BottomSheetModal>
@@ -99,4 +99,10 @@ const useStyles = createUseStyles((colors) => ({
   titleRow: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
   title: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  fixedFooter: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -27,7 +27,7 @@ export function DeleteAccountRow() {
 
   async function explainOwnership() {
     const routeName = await showDialog({
-      title: 'The team needs an owner',
+      title: 'You still own this team',
       message: hasTeammates
         ? 'Make a teammate the owner, or delete the team. Then you can delete your data.'
         : 'Delete the team first. Then you can delete your data.',

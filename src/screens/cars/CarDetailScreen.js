@@ -12,6 +12,7 @@ import {
   Notice,
   Screen,
   SectionLabel,
+  Text,
 } from '../../components/common';
 import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -104,6 +105,11 @@ function CarDetail({ car, navigation }) {
             <BaselineSection car={car} />
             <CarActionItemSection car={car} nowMs={nowMs} />
             <SectionLabel label="Setup history" icon="time-outline" />
+            {sessionSheets.length > 1 && (
+              <Text variant="secondary" color="textMuted">
+                Changes count from the session before.
+              </Text>
+            )}
             {sessionSheets.length === 0 && (
               <ListGroup>
                 <ListRow

@@ -14,6 +14,7 @@ import { Column, Input, Row, Text } from '../../common';
 import { PositionGrid } from '../fields/FieldGrid';
 import { ValidationMessage } from '../fields/FieldTile';
 import { NumberTile } from '../fields/NumberTile';
+import { useChangeText } from '../fields/useChangeText';
 import { useLastReadings } from '../fields/useLastReadings';
 import { useNumberField } from '../fields/useNumberField';
 import { useDerivedValue } from '../SheetEditorContext';
@@ -85,11 +86,14 @@ function TireTile({ position, ...props }) {
   const fields = useContext(VisibleFieldsContext);
   const { getLastValue } = useLastReadings(fields);
   const treadFields = fields.filter(isTreadField);
+  const isChanged = Boolean(useChangeText(COLD_PRESSURE, position));
   const readingProps = { position, getLastValue };
   return (
     <NumberTile position={position} {...props}>
       {fields.includes(HOT_PRESSURE) && <HotPressureRow {...readingProps} />}
-      {treadFields.length > 0 && <TreadRow fields={treadFields} {...readingProps} />}
+      {treadFields.length > 0 && (
+        <TreadRow fields={treadFields} isTileChanged={isChanged} {...readingProps} />
+      )}
       <TireSummary position={position} />
     </NumberTile>
   );

@@ -24,13 +24,14 @@ const BACKGROUND_INSET = 2;
 export const isTreadField = (field) => field.path in PLACEHOLDERS;
 
 /** While it is empty, it shows the edge's name, and `lastValue` or else the unit. */
-function TreadInput({ field, position, nextPath, lastValue }) {
+function TreadInput({ field, position, nextPath, lastValue, isTileChanged }) {
   const styles = useStyles();
   const units = useUnits();
   const { scheme, colors } = useTheme();
   const { value, validation, inputProps } = useNumberField({ field, position, nextPath });
   const colorIndex = COLOR_LIMITS_CELSIUS.filter((limit) => value > limit).length;
-  const backgroundColor = value === null ? colors.fill : TREAD_COLORS[scheme][colorIndex];
+  const emptyColor = isTileChanged ? colors.card : colors.fill;
+  const backgroundColor = value === null ? emptyColor : TREAD_COLORS[scheme][colorIndex];
   const borderColor = validation ? colors[validation.tone] : backgroundColor;
   const lastText = lastValue !== null && formatFieldNumber(field, lastValue, units);
 
@@ -66,7 +67,7 @@ function TreadInput({ field, position, nextPath, lastValue }) {
 }
 
 /** The inner edge faces the car's center. Next moves across a tire, as a pyrometer does. */
-export function TreadRow({ fields, position, getLastValue }) {
+export function TreadRow({ fields, position, getLastValue, isTileChanged }) {
   const styles = useStyles();
   const paths = POSITIONS_BY_SCOPE.wheel.flatMap((wheelPosition) =>
     fields.map((field) => getLeafPath(field, wheelPosition)),
@@ -82,6 +83,7 @@ export function TreadRow({ fields, position, getLastValue }) {
             position={position}
             nextPath={paths[paths.indexOf(path) + 1]}
             lastValue={getLastValue(path)}
+            isTileChanged={isTileChanged}
           />
         );
       })}
