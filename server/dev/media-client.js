@@ -2,8 +2,6 @@
 import { randomUUID } from 'node:crypto';
 import { waitUntil } from './wait-until.js';
 
-const PROCESSING_TIMEOUT_MS = 180_000;
-
 /** Creates an asset from one file's bytes, or from a list to join, and starts processing it. */
 export async function uploadAsset(client, files, assetFields) {
   const fileList = Array.isArray(files) ? files : [files];
@@ -24,7 +22,7 @@ export function waitForAsset(client, assetId, isExpected) {
       const asset = await client.call('GET', `/media/${assetId}`);
       return isExpected(asset) && asset;
     },
-    { timeoutMs: PROCESSING_TIMEOUT_MS, intervalMs: 200 },
+    { intervalMs: 200 },
   );
 }
 

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
 /** Polls `getResult` until it returns a truthy value, and returns that value. */
-export async function waitUntil(getResult, { timeoutMs = 60_000, intervalMs = 50 } = {}) {
+export async function waitUntil(getResult, { timeoutMs = 180_000, intervalMs = 50 } = {}) {
   const deadline = Date.now() + timeoutMs;
   do {
     const result = await getResult();
