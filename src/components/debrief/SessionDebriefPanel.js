@@ -54,7 +54,7 @@ export function SessionDebriefPanel({ sessionId }) {
           <Button
             isFlexible
             variant="tinted"
-            icon="pencil-outline"
+            icon="create-outline"
             label="Edit debrief"
             onPress={() => openDebrief({ step: 'conditions' })}
           />

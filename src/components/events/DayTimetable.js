@@ -43,7 +43,7 @@ export function DayTimetable({ event, slots, date, nowMs, onAddSession, onDelay 
       {
         label: 'Edit session',
         subtitle: 'Time, length, name and cars',
-        icon: 'pencil-outline',
+        icon: 'create-outline',
         onPress: () =>
           navigation.navigate('SessionForm', { eventId: event.id, sessionId: slot.sessions[0].id }),
       },

@@ -31,7 +31,7 @@ export function LogisticsPanel({ event, onEdit }) {
         ))}
       </ListGroup>
       {onEdit && (
-        <Button variant="tinted" icon="pencil-outline" label="Edit logistics" onPress={onEdit} />
+        <Button variant="tinted" icon="create-outline" label="Edit logistics" onPress={onEdit} />
       )}
     </>
   );

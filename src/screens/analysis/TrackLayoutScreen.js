@@ -68,7 +68,7 @@ function LayoutEditor({ layout }) {
     showMenu(formatCornerTitle(corner), [
       {
         label: 'Rename',
-        icon: 'pencil-outline',
+        icon: 'create-outline',
         onPress: () => setEdit({ type: 'rename', corner }),
       },
       nextCorner && {

@@ -62,7 +62,7 @@ function useCarMenu(car, navigation) {
     showMenu(car.name, [
       {
         label: 'Edit car',
-        icon: 'pencil-outline',
+        icon: 'create-outline',
         onPress: () => navigation.navigate('CarForm', { carId: car.id }),
       },
       {

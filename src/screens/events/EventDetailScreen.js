@@ -67,7 +67,7 @@ function EventDetail({ event, requestedTab, navigation }) {
       icon: 'time-outline',
       onPress: () => setDelayedSlot(nextSlotOfDay),
     },
-    { label: 'Edit event', icon: 'pencil-outline', onPress: editEvent },
+    { label: 'Edit event', icon: 'create-outline', onPress: editEvent },
     {
       label: 'Duplicate event',
       icon: 'copy-outline',

@@ -70,7 +70,7 @@ function AssetView({ asset }) {
 
   const openMenu = () =>
     showMenu(asset.name, [
-      { label: 'Rename', icon: 'pencil-outline', onPress: () => setSheetName('rename') },
+      { label: 'Rename', icon: 'create-outline', onPress: () => setSheetName('rename') },
       { label: 'Link to a session', icon: 'flag-outline', onPress: () => setSheetName('link') },
       {
         label: getProcessingTitle(asset),

@@ -24,7 +24,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useTeamLogo } from '../../hooks/useTeamLogo';
 import { createDeliveryReport } from '../../services/deliveryReport';
 import { renderDeliveryReport } from '../../services/deliveryReportPage';
-import { formatDateTime } from '../../utils/format';
+import { describePostTime } from '../../utils/postFormat';
 import { getPhoneTimezone } from '../../utils/scheduleFormat';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
@@ -113,7 +113,7 @@ function ReportSummary({ report, isCrew, onOpenPost }) {
           <ListRow
             key={post.id}
             title={post.title}
-            subtitle={formatDateTime(post.publishedAt)}
+            subtitle={describePostTime(post)}
             onPress={() => onOpenPost(post.id)}
             trailing={<NetworkIconRow networks={deliveries.map(({ network }) => network)} />}
           />
