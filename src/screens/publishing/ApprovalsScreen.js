@@ -20,8 +20,8 @@ import { useNow } from '../../hooks/useNow';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { selectPostsToReview } from '../../store/selectors/posts';
 import { selectIsOnline, selectIsSyncPending, selectQueue } from '../../store/selectors/sync';
-import { joinParts } from '../../utils/format';
-import { describePostTime, formatPostTime } from '../../utils/postFormat';
+import { formatDateTime, joinParts } from '../../utils/format';
+import { describePostTime } from '../../utils/postFormat';
 import { formatComment } from '../../utils/postHistory';
 import { describeDeadline, isPostOverdue } from '../../utils/postStatus';
 
@@ -61,7 +61,7 @@ function DecisionRow({ review }) {
   const isUnsent = review.version === 0 && !isOnline;
   const summary = joinParts(
     isApproval ? 'Approved' : 'Rejected',
-    isUnsent ? WAITING_FOR_CONNECTION : formatPostTime(review.decidedAt, post?.timezone),
+    isUnsent ? WAITING_FOR_CONNECTION : formatDateTime(review.decidedAt),
     isLive && 'Live',
   );
   return (
