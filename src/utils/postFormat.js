@@ -46,9 +46,7 @@ export function formatPostTime(time, timezone = getPhoneTimezone()) {
   const zonedTime = moment.tz(time, timezone);
   const isPhoneTime = zonedTime.utcOffset() === moment.tz(time, getPhoneTimezone()).utcOffset();
   const zoneName = isPhoneTime ? '' : formatTimezone(timezone, zonedTime.format('YYYY-MM-DD'));
-  // `UTC+08:00` becomes `UTC+8`, which fits a row on a small phone.
-  const shortZoneName = zoneName.replace(/([+-])0/, '$1').replace(/:00$/, '');
-  return `${formatDateTime(time, timezone)} ${shortZoneName}`.trim();
+  return `${formatDateTime(time, timezone)} ${zoneName}`.trim();
 }
 
 export function describePostTime(post) {

@@ -13,10 +13,16 @@ typeParsers.setTypeParser(builtins.NUMERIC, Number);
 
 function memoize(compute) {
   const results = new Map();
-  return (key) => results.get(key) ?? results.set(key, compute(key, results.size)).get(key);
+  return (key) => {
+    if (!results.has(key)) {
+      results.set(key, compute(key));
+    }
+    return results.get(key);
+  };
 }
 
-const getStatementName = memoize((_text, index) => `statement_${index}`);
+let statementCount = 0;
+const getStatementName = memoize(() => `statement_${statementCount++}`);
 const getRowKey = memoize(toCamelCase);
 
 function createRowObject(keys, row) {

@@ -5,13 +5,13 @@ import { idSchema } from '@outlap/domain/validation';
 import { selectRecords, selectRecordState } from './record-queries.js';
 
 /** Returns whether an op that is not yet validated has a known entity and a well-formed ID. */
-export function namesRecord({ entity, entityId }) {
+export function hasValidTarget({ entity, entityId }) {
   return Boolean(getEntity(entity)) && idSchema.safeParse(entityId).success;
 }
 
 /** Returns the first `cachedStates` of a batch: the state of each record that one of `ops` names. */
 export async function loadTargetStates(transaction, ops) {
-  const opsByKey = new Map(ops.filter(namesRecord).map((op) => [op.entity + op.entityId, op]));
+  const opsByKey = new Map(ops.filter(hasValidTarget).map((op) => [op.entity + op.entityId, op]));
   const entries = [...opsByKey].map(async ([key, { entity, entityId }]) => [
     key,
     await selectRecordState(transaction, entity, entityId),

@@ -3,7 +3,7 @@ import { DomainError } from '@outlap/domain/errors';
 import { applyOp, evaluateOp, parseOp } from '@outlap/domain/sync';
 import { translateDatabaseError } from '../../http/errors.js';
 import { reloadMember } from '../teams/membership.js';
-import { loadOpContext, loadTargetStates, namesRecord } from './op-context.js';
+import { loadOpContext, loadTargetStates, hasValidTarget } from './op-context.js';
 import { insertOpOutcomes, selectOpOutcomes, selectTombstones } from './queries.js';
 import { selectRecord } from './record-queries.js';
 import { storeWrites, UnisolatedWriteError } from './writes.js';
@@ -62,7 +62,7 @@ async function getVisibleRecord({ transaction, member }, { entity, id }, loadedR
 async function describeRecords(batch, op, { outcome, records = [] }) {
   const [, ...sideEffectLinks] = outcome.producedVersions ?? [];
   const ownLink = { entity: op.entity, id: op.entityId };
-  const ownRecord = namesRecord(op) ? await getVisibleRecord(batch, ownLink, records[0]) : null;
+  const ownRecord = hasValidTarget(op) ? await getVisibleRecord(batch, ownLink, records[0]) : null;
   const sideEffects = await Promise.all(
     sideEffectLinks.map(async ({ entity, id }, index) => {
       const record = await getVisibleRecord(batch, { entity, id }, records[index + 1]);
