@@ -1,20 +1,16 @@
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { createDatabase } from './db/database.js';
 import { assertDatabaseIsMigrated } from './db/migrations.js';
 import { FEATURES } from './features/index.js';
+import { createHttpServer, stopHttpServer } from './http/http-server.js';
 import { createLogger } from './http/logging.js';
 import { createJobQueue } from './jobs/job-queue.js';
 import { createMailer } from './mail/mailer.js';
 import { StartupError } from './startup-error.js';
 import { createFileSigner } from './storage/file-signer.js';
 import { createFileStorage } from './storage/file-storage.js';
-
-const CONNECTION_DRAIN_TIMEOUT_MS = 10_000;
-// Longer than the idle timeout of common proxies, so that they close a connection first.
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 /** Builds the context that routes, services and jobs receive. `overrides` replace its entries. */
 async function createContext(config, overrides) {
@@ -34,22 +30,13 @@ async function createContext(config, overrides) {
 
 async function startHttpServer(context, appOptions) {
   const { port, host } = context.config;
-  const httpServer = createServer(createApp(context, appOptions));
-  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  const httpServer = createHttpServer(createApp(context, appOptions));
   try {
     await once(httpServer.listen(port, host), 'listening');
   } catch (error) {
     throw new StartupError(`Cannot listen on port ${port} (${error.code}). Set another PORT.`);
   }
   return httpServer;
-}
-
-async function stopHttpServer(httpServer) {
-  const timer = setTimeout(() => httpServer.closeAllConnections(), CONNECTION_DRAIN_TIMEOUT_MS);
-  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 100);
-  await new Promise((resolve) => httpServer.close(resolve));
-  clearTimeout(timer);
-  clearInterval(idleTimer);
 }
 
 /** Starts the API, the job workers or both, as `config.processRole` says. */

@@ -24,13 +24,14 @@ import { uploadsFeature } from './uploads/index.js';
  * - `syncHandlers`: hooks by entity name (see sync/writes.js).
  */
 export const FEATURES = [
+  // Nearly every request is a sync, and each router before it costs a turn of the event loop.
+  syncFeature,
   healthFeature,
   authFeature,
   passkeysFeature,
   accountFeature,
   teamsFeature,
   billingFeature,
-  syncFeature,
   uploadsFeature,
   filesFeature,
   telemetryFeature,
