@@ -5,14 +5,13 @@ import { createQueryable, typeParsers } from './queryable.js';
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 function createScopeSql(teamId) {
-  return `SET LOCAL ROLE outlap_team;
-    SELECT set_config('app.team_id', ${pg.escapeLiteral(teamId)}, true)`;
+  return `SET LOCAL ROLE outlap_team; SET LOCAL app.team_id = ${pg.escapeLiteral(teamId)}`;
 }
 
 function createLockSql(teamId) {
   const teamIdLiteral = pg.escapeLiteral(teamId);
-  return `SELECT set_config('app.locked_team_id', ${teamIdLiteral}, true);
-    UPDATE teams SET revision = revision + 1 WHERE id = ${teamIdLiteral} RETURNING revision`;
+  return `SET LOCAL app.locked_team_id = ${teamIdLiteral};
+    UPDATE teams SET revision = revision + 1 WHERE id = ${teamIdLiteral}`;
 }
 
 function createTransaction(client, teamId) {
@@ -72,13 +71,16 @@ export function createDatabase({ config, logger }) {
   );
   pool.on('error', () => {});
 
-  async function runTransaction(beginSql, teamId, callback) {
+  async function runTransaction(beginSql, teamId, callback, loadState) {
     const client = await pool.connect();
     let rollbackError;
     try {
-      const beginResults = await client.query(beginSql);
       const transaction = createTransaction(client, teamId);
-      const result = await callback(transaction, beginResults);
+      const [beginResults, state] = await Promise.all([
+        client.query(beginSql),
+        loadState?.(transaction),
+      ]);
+      const result = await callback(transaction, beginResults, state);
       await transaction.commit();
       return result;
     } catch (error) {
@@ -92,15 +94,20 @@ export function createDatabase({ config, logger }) {
   return {
     ...createQueryable(pool),
 
-    /** For writes to synced tables. It holds the team lock until it ends, so keep it short. */
-    runInTeamTransaction(teamId, callback) {
+    /**
+     * For writes to synced tables. It holds the team lock until it ends, so keep it short.
+     * `loadState(transaction)` may only read. Its queries are sent with the lock request and run
+     * once that is granted, and its result is the second argument of `callback`.
+     */
+    runInTeamTransaction(teamId, callback, loadState) {
       const beginSql = `BEGIN; ${createScopeSql(teamId)}; ${createLockSql(teamId)}`;
-      return runTransaction(beginSql, teamId, (transaction, beginResults) => {
+      function runLocked(transaction, beginResults, state) {
         if (beginResults.at(-1).rowCount === 0) {
           throw new DomainError('team_deleted', `team ${teamId} does not exist`);
         }
-        return callback(transaction);
-      });
+        return callback(transaction, state);
+      }
+      return runTransaction(beginSql, teamId, runLocked, loadState);
     },
 
     /** For reads, and for writes to team tables that are not synced. It takes no team lock. */

@@ -124,10 +124,11 @@ async function loadBatchState(transaction, signedInMember, ops) {
 /** Applies `ops` in order, up to the first conflict. A repeated op ID returns its first outcome. */
 export async function pushOps(context, signedInMember, ops) {
   const runInTransaction = (usesSavepoints) =>
-    context.database.runInTeamTransaction(signedInMember.teamId, async (transaction) => {
-      const batchState = await loadBatchState(transaction, signedInMember, ops);
-      return runBatch({ context, transaction, usesSavepoints, ...batchState }, ops);
-    });
+    context.database.runInTeamTransaction(
+      signedInMember.teamId,
+      (transaction, state) => runBatch({ context, transaction, usesSavepoints, ...state }, ops),
+      (transaction) => loadBatchState(transaction, signedInMember, ops),
+    );
 
   // A savepoint per op doubles the round trips, and a write is rarely refused this late.
   try {
