@@ -42,9 +42,16 @@ export function hasStaleChange(sections, changes) {
 
 /** Returns the dotted path of every leaf in `sections`. */
 export function listFieldPaths(sections) {
-  return Object.entries(sections).flatMap(([key, child]) =>
-    child !== null && typeof child === 'object'
-      ? listFieldPaths(child).map((path) => `${key}.${path}`)
-      : key,
-  );
+  const paths = [];
+  function addPaths(group, prefix) {
+    for (const key of Object.keys(group)) {
+      if (group[key] !== null && typeof group[key] === 'object') {
+        addPaths(group[key], `${prefix}${key}.`);
+      } else {
+        paths.push(prefix + key);
+      }
+    }
+  }
+  addPaths(sections, '');
+  return paths;
 }
