@@ -5,6 +5,7 @@ import { RecoveryState } from '../components/common/RecoveryScreen';
 import { RouteOptionsContext } from '../components/common/Screen';
 import { ROLE_LABELS } from '../config/labels';
 import { usePermission, useSignedInMember } from '../hooks/useMember';
+import { ScreenStoreProvider } from './ScreenStoreProvider';
 import { listVisibleTabs } from './visibleTabs';
 
 function describeDenial(member, permission) {
@@ -50,9 +51,11 @@ export function RouteGuard({ routeOptions, children }) {
   return (
     <RouteOptionsContext value={routeOptions}>
       <ErrorBoundary Fallback={FailedScreen}>
-        {isAllowed
-          ? children
-          : member && <AccessDeniedScreen member={member} permission={routeOptions.permission} />}
+        {isAllowed ? (
+          <ScreenStoreProvider>{children}</ScreenStoreProvider>
+        ) : (
+          member && <AccessDeniedScreen member={member} permission={routeOptions.permission} />
+        )}
       </ErrorBoundary>
     </RouteOptionsContext>
   );

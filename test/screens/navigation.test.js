@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { CAR } from '../../server/test/support/records';
-import { expectText, findButton, pressButton } from '../support/interactions';
+import { expectText, findButton, pressButton, pressControl } from '../support/interactions';
 import { createFakeFixture, renderApp } from '../support/renderApp';
 
 async function listTabLabels() {
@@ -80,4 +80,29 @@ test('a reminder that starts the app opens its path', async () => {
   await renderApp({ adapters: { notifications } });
 
   expect(await screen.findByRole('heading', { name: 'Cars' })).toBeOnTheScreen();
+});
+
+/** Opens Cars and then Events, and syncs a teammate's renaming of the car to Spare. */
+async function renameCarInCoveredTab() {
+  const fixture = createFakeFixture();
+  const car = fixture.seed('car', CAR);
+  const { device } = await renderApp({ fixture, path: 'cars' });
+  await expectText(CAR.name);
+  await pressControl('tab', 'Events');
+  fixture.seed('car', { id: car.id, name: 'Spare' });
+  await act(() => device.sync());
+}
+
+test('a covered screen does not render a change', async () => {
+  await renameCarInCoveredTab();
+
+  expect(screen.queryByText('Spare', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a covered screen shows a change once it is opened again', async () => {
+  await renameCarInCoveredTab();
+
+  await pressControl('tab', 'Cars');
+
+  await expectText('Spare');
 });
