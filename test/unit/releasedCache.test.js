@@ -2,6 +2,8 @@
 // new format adds a migration, and a fixture of its own.
 import { selectCacheDamage, selectUploads } from '../../src/store/selectors/sync';
 import { saveLocalValue } from '../../src/store/thunks/localValues';
+import { storeChanges } from '../../src/store/thunks/persistence';
+import { createSessionThunk } from '../../src/store/thunks/sessionThunk';
 import releasedStorage from '../fixtures/cache-1.0.0.json';
 import { createDeviceStorage } from '../support/testAdapters';
 import { startDevice } from '../support/testDevice';
@@ -46,6 +48,20 @@ test('the waiting upload, the local values and the preferences are kept', async 
   expect(selectUploads(state)).toMatchObject([{ fileName: 'pit-stop.mp4', status: 'queued' }]);
   expect(state.local['firstSteps/isHidden']).toBe(true);
   expect(state.preferences.theme).toBe('dark');
+});
+
+test('records that are stored later join the released ones', async () => {
+  const device = await openReleasedCache();
+  const [car] = device.listRecords('car');
+  const changes = [
+    { entity: 'car', id: car.id, record: { ...car, number: '7', version: car.version + 1 } },
+    { entity: 'car', id: 'new', record: { ...car, id: 'new', number: '8' } },
+  ];
+
+  await device.dispatch(createSessionThunk(storeChanges)(changes));
+
+  const cars = (await device.restart()).listRecords('car');
+  expect(cars.map(({ number }) => number).sort()).toEqual(['7', '8']);
 });
 
 /** Returns the candidate A of `session` after a restart, given its drafts by base sheet ID. */

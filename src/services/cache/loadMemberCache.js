@@ -44,9 +44,9 @@ export async function loadMemberCache(cache) {
     Object.fromEntries(listEntries(prefix).map(([name, v]) => [name.slice(prefix.length), v]));
 
   return {
+    recordEntries: listEntries(PARTITION_PREFIX),
     contents: {
       cursor: damage ? null : (listEntries(CURSOR_NAME)[0]?.[1] ?? null),
-      partitions: listEntries(PARTITION_PREFIX),
       ops: Object.values(collectValues(OP_PREFIX)),
       uploads: collectValues(UPLOAD_PREFIX),
       localValues: {

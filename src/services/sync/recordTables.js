@@ -1,21 +1,21 @@
-// Server records are kept as `tables[entity][partitionKey][id]`. A partition is one cache entry, so
-// that storing a record rewrites a small part of its table and a cold start decrypts few entries.
+// Server records are kept as `tables[entity][bucketKey]`, a Map by ID. A change copies and indexes
+// only its own bucket.
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { PARTITION_PREFIX } from '../cache/cacheNames';
+import { shallowEqual } from 'react-redux';
 
-const getPartitionKey = (id) => id.slice(0, 2);
+const getBucketKey = (id) => id.slice(0, 2);
 
 export function getStoredRecord(table, id) {
-  return table?.[getPartitionKey(id)]?.[id];
+  return table?.[getBucketKey(id)]?.get(id);
 }
 
 export function listStoredRecords(table = {}) {
-  return Object.values(table).flatMap(Object.values);
+  return Object.values(table).flatMap((bucket) => [...bucket.values()]);
 }
 
-const indexPartition = weakMapMemoize((partition, field) => {
+const indexBucket = weakMapMemoize((bucket, field) => {
   const recordsByValue = new Map();
-  for (const record of Object.values(partition)) {
+  for (const record of bucket.values()) {
     const group = recordsByValue.get(record[field]);
     if (group) {
       group.push(record);
@@ -27,7 +27,7 @@ const indexPartition = weakMapMemoize((partition, field) => {
 });
 
 const listIndexes = weakMapMemoize((table, field) =>
-  Object.values(table).map((partition) => indexPartition(partition, field)),
+  Object.values(table).map((bucket) => indexBucket(bucket, field)),
 );
 
 export function listStoredRecordsWhere(table, field, value) {
@@ -35,38 +35,31 @@ export function listStoredRecordsWhere(table, field, value) {
 }
 
 /**
- * Returns the partitions that `changes` alter, as `[cacheName, partition]`. A record replaces only
- * a lower version of itself.
+ * Returns `tables` after `changes`. A record replaces only a lower version of itself. Whatever no
+ * change alters keeps its identity.
  */
-export function listChangedPartitions(tables, changes) {
-  const partitions = new Map();
-  for (const { entity, id, deleted, record } of changes) {
-    const partitionKey = getPartitionKey(id);
-    const cacheName = `${PARTITION_PREFIX}${entity}/${partitionKey}`;
-    const storedPartition = tables[entity]?.[partitionKey];
-    const current = (partitions.get(cacheName) ?? storedPartition)?.[id];
-    if (deleted ? !current : current?.version >= record.version) {
-      continue;
-    }
-    if (!partitions.has(cacheName)) {
-      partitions.set(cacheName, { ...storedPartition });
-    }
-    if (deleted) {
-      delete partitions.get(cacheName)[id];
-    } else {
-      partitions.get(cacheName)[id] = record;
-    }
-  }
-  return [...partitions];
-}
+export function applyRecordChanges(tables, changes) {
+  const nextTables = { ...tables };
 
-/** Returns `tables` with the given `[cacheName, partition]` entries. */
-export function mergePartitions(tables, partitionEntries) {
-  const changedTables = {};
-  for (const [cacheName, partition] of partitionEntries) {
-    const [, entity, partitionKey] = cacheName.split('/');
-    changedTables[entity] ??= { ...tables[entity] };
-    changedTables[entity][partitionKey] = partition;
+  function getWritableBucket(entity, id) {
+    if (nextTables[entity] === tables[entity]) {
+      nextTables[entity] = { ...tables[entity] };
+    }
+    const table = nextTables[entity];
+    const bucketKey = getBucketKey(id);
+    if (table[bucketKey] === tables[entity]?.[bucketKey]) {
+      table[bucketKey] = new Map(table[bucketKey]);
+    }
+    return table[bucketKey];
   }
-  return { ...tables, ...changedTables };
+
+  for (const { entity, id, deleted, record } of changes) {
+    const storedRecord = getStoredRecord(nextTables[entity], id);
+    if (deleted && storedRecord) {
+      getWritableBucket(entity, id).delete(id);
+    } else if (!deleted && (!storedRecord || storedRecord.version < record.version)) {
+      getWritableBucket(entity, id).set(id, record);
+    }
+  }
+  return shallowEqual(nextTables, tables) ? tables : nextTables;
 }

@@ -6,10 +6,10 @@ import {
   OP_PREFIX,
   PARTITION_PREFIX,
 } from '../../services/cache/cacheNames';
-import { listChangedPartitions } from '../../services/sync/recordTables';
+import { applyRecordChanges } from '../../services/sync/recordTables';
 import { selectTables } from '../selectors/records';
 import { queueChanged } from '../slices/queueSlice';
-import { partitionsStored, snapshotStored } from '../slices/recordsSlice';
+import { tablesStored } from '../slices/recordsSlice';
 
 /** Removal comes last: after a crash, an op that is sent again is only replayed. */
 export async function storeQueueChanges({ cache, dispatch }, { updatedOps = [], removedOps = [] }) {
@@ -22,24 +22,25 @@ export async function storeQueueChanges({ cache, dispatch }, { updatedOps = [], 
 }
 
 /** The cursor is written only after the records before it. */
-export async function storeChanges({ cache, dispatch, getState }, changes, cursor) {
-  const partitions = listChangedPartitions(selectTables(getState()), changes);
-  await cache.writeEntries(partitions);
+export async function storeChanges({ cache, partitions, dispatch, getState }, changes, cursor) {
+  const tables = applyRecordChanges(selectTables(getState()), changes);
+  await cache.writeEntries(partitions.listChangedEntries(tables, changes));
   if (cursor) {
     await cache.writeEntries([[CURSOR_NAME, cursor]]);
   }
-  dispatch(partitionsStored({ partitions, cursor }));
+  dispatch(tablesStored({ tables, cursor }));
 }
 
 /** Replaces every record. Without a cursor in between, a crash leads to a new snapshot. */
-export async function storeSnapshot({ cache, dispatch }, changes, cursor) {
-  const partitions = listChangedPartitions({}, changes);
-  const keptNames = new Set(partitions.map(([name]) => name));
+export async function storeSnapshot({ cache, partitions, dispatch }, changes, cursor) {
+  const tables = applyRecordChanges({}, changes);
+  const entries = partitions.listChangedEntries(tables, changes);
+  const keptNames = new Set(entries.map(([name]) => name));
   const storedNames = filterNames(await cache.listNames(), PARTITION_PREFIX);
 
   await cache.removeEntries([CURSOR_NAME]);
   await cache.removeEntries(storedNames.filter((name) => !keptNames.has(name)));
-  await cache.writeEntries(partitions);
+  await cache.writeEntries(entries);
   await cache.writeEntries([[CURSOR_NAME, cursor]]);
-  dispatch(snapshotStored({ partitions, cursor }));
+  dispatch(tablesStored({ tables, cursor }));
 }

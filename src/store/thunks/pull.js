@@ -38,8 +38,7 @@ function storePull(scope, { isSnapshot, changes, cursor }) {
  * fails, the earlier ones are kept, unless they are part of a snapshot.
  */
 export async function pullChanges(scope) {
-  // The lock waits for the cache to finish loading, which may drop the cursor.
-  const initialCursor = await scope.runExclusive(() => scope.getState().records.cursor);
+  const initialCursor = scope.getState().records.cursor;
   let pull = {
     // Records without a cursor survive from a damaged cache, and may since have been deleted.
     isSnapshot: !initialCursor && selectHasRecords(scope.getState()),

@@ -12,9 +12,12 @@ import {
   eraseMemberCache,
   loadMemberCache,
 } from '../../services/cache/loadMemberCache';
+import { createRecordPartitions } from '../../services/cache/recordPartitions';
+import { applyRecordChanges } from '../../services/sync/recordTables';
+import { selectTables } from '../selectors/records';
 import { sessionClosed, sessionOpened, startFailed } from '../slices/authSlice';
 import { localValueChanged } from '../slices/localSlice';
-import { partitionsStored } from '../slices/recordsSlice';
+import { tablesStored } from '../slices/recordsSlice';
 import { loadPreferences, savePreferences } from './preferences';
 import { createSessionThunk, ignoreClosedSession } from './sessionThunk';
 
@@ -55,6 +58,7 @@ function createSession(dispatch, services, credentials) {
 
   const session = {
     cache,
+    partitions: createRecordPartitions(),
     blobs: createBlobStore(cache, adapters.clock),
     // Serializes every read-modify-write of the records, the queue and the uploads.
     runExclusive: (callback) => mutex.runExclusive(callback),
@@ -72,26 +76,27 @@ function createSession(dispatch, services, credentials) {
   return session;
 }
 
-/** It holds the lock, so that no sync writes a history partition before that has been read. */
-const finishLoading = createSessionThunk(({ dispatch, runExclusive, blobs }, loadHistory) =>
-  runExclusive(async () => {
-    const { entries, damage } = await loadHistory();
-    dispatch(partitionsStored({ partitions: entries, cursor: damage ? null : undefined }));
-    if (damage) {
-      dispatch(localValueChanged({ name: CACHE_DAMAGE_NAME, value: damage }));
-    }
-    await blobs.evictOldBlobs();
-  }),
-);
+/** Edits can be saved meanwhile. Sync waits, because it writes the partitions that this reads. */
+const finishLoading = createSessionThunk(async (scope, loadHistory) => {
+  const { dispatch, getState, partitions, blobs } = scope;
+  const { entries, damage } = await loadHistory();
+  const tables = applyRecordChanges(selectTables(getState()), partitions.loadEntries(entries));
+  dispatch(tablesStored({ tables, cursor: damage ? null : undefined }));
+  if (damage) {
+    dispatch(localValueChanged({ name: CACHE_DAMAGE_NAME, value: damage }));
+  }
+  await blobs.evictOldBlobs();
+});
 
 function resumeSession(credentials) {
   return async (dispatch, _getState, services) => {
     const session = createSession(dispatch, services, credentials);
-    const { contents, loadHistory } = await loadMemberCache(session.cache);
+    const { recordEntries, contents, loadHistory } = await loadMemberCache(session.cache);
+    const tables = applyRecordChanges({}, session.partitions.loadEntries(recordEntries));
     services.session = session;
-    const loadPromise = dispatch(finishLoading(loadHistory));
-    dispatch(sessionOpened({ member: credentials.member, ...contents }));
-    await loadPromise.catch(ignoreClosedSession);
+    session.tasks.cacheLoad = dispatch(finishLoading(loadHistory));
+    dispatch(sessionOpened({ member: credentials.member, tables, ...contents }));
+    await session.tasks.cacheLoad.catch(ignoreClosedSession);
   };
 }
 

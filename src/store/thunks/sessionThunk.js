@@ -2,8 +2,9 @@ import { DomainError } from '@outlap/domain/errors';
 
 /**
  * Creates a thunk that stays bound to the member who was signed in when it started. `run` receives
- * `{ dispatch, getState, adapters, api, cache, blobs, runExclusive, tasks }` and the thunk's
- * arguments. After a sign-out or team switch, `dispatch` and `getState` throw `session_closed`.
+ * `{ dispatch, getState, adapters, api, cache, partitions, blobs, runExclusive, tasks }` and the
+ * thunk's arguments. After a sign-out or team switch, `dispatch` and `getState` throw
+ * `session_closed`.
  */
 export function createSessionThunk(run) {
   return (...thunkArguments) =>

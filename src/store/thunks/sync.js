@@ -23,6 +23,7 @@ async function runSyncRound(scope) {
   const markAsSlow = async () => dispatch(syncSlowed());
   const slowTimer = setTimeout(() => markAsSlow().catch(ignoreClosedSession), SLOW_SYNC_MS);
   try {
+    await scope.tasks.cacheLoad;
     await pushQueue(scope);
     await pullChanges(scope);
     await recordSuccess(scope);
