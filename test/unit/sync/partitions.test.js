@@ -107,6 +107,18 @@ async function syncUntilDiskIsFull(device, writeCount) {
   multiSet.mockRestore();
 }
 
+test('a record that a failed sync left in the cache goes with its deletion', async () => {
+  const fixture = createSyncFixture();
+  const device = await fixture.addDevice();
+  const { id } = fixture.seed('setupSheet', { carId: fixture.car.id });
+  await syncUntilDiskIsFull(device, 1);
+  fixture.team.writeRecord('setupSheet', id, null);
+
+  await device.sync();
+
+  expect((await device.restart()).getRecord('setupSheet', id)).toBeUndefined();
+});
+
 const stepArbitrary = fc.record({
   createCount: fc.nat(2 * SHEET_CAPACITY),
   updatedIndexes: fc.array(fc.nat(), { maxLength: 3 }),
