@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { CAR, EVENT, SESSION } from '../../server/test/support/records';
 import { ENTITY_NOUNS } from '../../src/config/editLabels';
 import { syncFailed } from '../../src/store/slices/syncSlice';
-import { createRecord, updateRecord } from '../../src/store/thunks/edits';
+import { createRecord, deleteRecord, updateRecord } from '../../src/store/thunks/edits';
 import { openSession } from '../../src/store/thunks/session';
 import { expectText, pressButton } from '../support/interactions';
 import { createPublishingFixture } from '../support/publishingFixture';
@@ -95,6 +95,25 @@ test('an edit of a deleted record stays, with the reason and its content', async
 
   await expectText('A teammate deleted this.');
   expect(screen.getByText('Seeblick')).toBeOnTheScreen();
+});
+
+test('a refused edit names its record after that was deleted', async () => {
+  const { team, event, reconnect } = await renderWithQueuedEdit({ hotel: 'Seeblick' });
+  team.writeRecord('event', event.id, null);
+
+  await reconnect();
+
+  await expectText('A teammate deleted this.');
+  await expectText(new RegExp(`^${EVENT.name} · `));
+});
+
+test('a waiting deletion names its record', async () => {
+  const { device, event } = await renderWithQueuedEdit({ hotel: 'Seeblick' });
+
+  await act(() => device.dispatch(deleteRecord('event', event.id)));
+
+  await expectText('Deleted event');
+  await expectText(EVENT.name);
 });
 
 test('a refused edit is discarded only after a question', async () => {

@@ -3,6 +3,7 @@
 // - `sequence`: its position in the queue
 // - `status`: `pending`, `held` (a sheet merge waits for the user) or `rejected` (with `error`)
 // - `attempts` and `queuedAt`
+// - `target`: describeOpTarget as it was when queued. Ops queued before release 1.2.0 have none
 import { listLinkedRecords, listParents } from '@outlap/domain/sync';
 import { getStoredRecord } from './recordTables';
 

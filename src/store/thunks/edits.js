@@ -1,6 +1,7 @@
 import { getEntity } from '@outlap/domain/entities';
 import { evaluateOp, parseOp } from '@outlap/domain/sync';
 import { convertCreateToUpdate } from '../../services/sync/lastWriteWins';
+import { describeOpTarget } from '../../services/sync/opTarget';
 import { createQueueView } from '../../services/sync/recordView';
 import { selectSignedInMember, selectTables } from '../selectors/records';
 import { selectQueue } from '../selectors/sync';
@@ -30,6 +31,7 @@ function prepareOps({ adapters, getState }, edits) {
       status: 'pending',
       attempts: 0,
       queuedAt,
+      target: describeOpTarget(parsedOp, view.context.getRecord),
     };
     evaluateOp(queuedOp, { ...view.context, now: queuedAt });
     view.addOp(queuedOp);
