@@ -150,6 +150,8 @@ export async function createSimulation(server) {
     }
     await Promise.all(devices.map((device) => device.deliverDelayedRequests()));
     await Promise.all(devices.map((device) => device.store.sync()));
+    // What is compared with the server is then what the cache holds.
+    await Promise.all(devices.map((device) => device.restart()));
   }
 
   return { users, devices, savedOps, appliedOps, abandonedChangeIds, runStep, settle };
