@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createOp } from '../../dev/api-client.js';
-import { CAR, createPressureChange, createWeekendWithSheet, EVENT } from '../support/records.js';
+import {
+  CAR,
+  createPressureChange,
+  createWeekendWithSheet,
+  EVENT,
+  SESSION,
+} from '../support/records.js';
 import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -33,6 +39,53 @@ test('a value that PostgreSQL refuses rejects only its own op', async () => {
     results.map((result) => result.status),
     ['rejected', 'applied'],
   );
+});
+
+test('an op cannot build on a record of its batch that PostgreSQL refused', async () => {
+  const owner = await server.createOwner();
+  const event = await owner.createRecord('event', EVENT);
+  const carId = randomUUID();
+  const ops = [
+    createOp('create', 'car', carId, { ...CAR, name: 'nul\u0000byte' }),
+    createOp('update', 'car', carId, { name: 'Spare' }),
+    createOp('create', 'session', randomUUID(), { ...SESSION, eventId: event.id, carId }),
+  ];
+
+  const { results } = await owner.call('POST', '/sync/ops', { ops });
+
+  assert.deepEqual(
+    results.map((result) => result.error.code),
+    ['invalid', 'not_found', 'parent_not_found'],
+  );
+});
+
+test('each result of a batch holds the version and record that its op stored', async () => {
+  const owner = await server.createOwner();
+  const carId = randomUUID();
+  const ops = [
+    createOp('create', 'car', carId, CAR),
+    createOp('update', 'car', carId, { name: 'Spare' }),
+    createOp('update', 'car', carId, { number: '7' }),
+  ];
+
+  const { results } = await owner.call('POST', '/sync/ops', { ops });
+
+  assert.deepEqual(
+    results.map(({ version, record }) => [version, record.version, record.name, record.number]),
+    [
+      [1, 1, CAR.name, CAR.number],
+      [2, 2, 'Spare', CAR.number],
+      [3, 3, 'Spare', '7'],
+    ],
+  );
+});
+
+test('the team lock does not count as a version of the team', async () => {
+  const owner = await server.createOwner();
+
+  const result = await owner.pushOp('update', 'team', owner.member.teamId, { name: 'Apex' });
+
+  assert.equal(result.version, (await owner.getRecord('team', owner.member.teamId)).version);
 });
 
 test('a car that has sessions cannot be deleted', async () => {

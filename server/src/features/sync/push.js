@@ -1,12 +1,12 @@
-import { projectRecord } from '@outlap/domain/entities';
+import { setImmediate } from 'node:timers/promises';
 import { DomainError } from '@outlap/domain/errors';
 import { applyOp, evaluateOp, parseOp } from '@outlap/domain/sync';
 import { translateDatabaseError } from '../../http/errors.js';
 import { reloadMember } from '../teams/membership.js';
-import { loadOpContext, loadTargetStates, hasValidTarget } from './op-context.js';
+import { loadOpContext, loadTargetStates } from './op-context.js';
+import { createOpResult } from './op-results.js';
 import { insertOpOutcomes, selectOpOutcomes, selectTombstones } from './queries.js';
-import { selectRecord } from './record-queries.js';
-import { storeWrites, UnisolatedWriteError } from './writes.js';
+import { isUnisolatedWriteFailure, storeWrites } from './writes.js';
 
 function getOwnVersions(batch, entity, id) {
   if (!batch.ownVersionsByKey.has(entity + id)) {
@@ -15,7 +15,7 @@ function getOwnVersions(batch, entity, id) {
   return batch.ownVersionsByKey.get(entity + id);
 }
 
-/** Returns the op's outcome, and the `records` that are already loaded, the op's own first. */
+/** Returns the op's outcome, and the `records` that need no further read, the op's own first. */
 async function executeOp(batch, rawOp) {
   const { context, member } = batch;
   const op = parseOp(rawOp, member);
@@ -24,19 +24,17 @@ async function executeOp(batch, rawOp) {
 
   const decision = evaluateOp(op, opContext, getOwnVersions(batch, op.entity, op.entityId));
   if (decision === 'conflict') {
-    return {
-      outcome: { status: 'conflict' },
-      records: [opContext.getRecord(op.entity, op.entityId)],
-    };
+    return { outcome: { status: 'conflict' } };
   }
   const writes = decision === 'apply' ? applyOp(op, opContext) : [];
-  const records = await storeWrites(batch, op, opContext, writes);
+  const storedWrites = await storeWrites(batch, op, opContext, writes);
 
   const producedVersions = writes.map(({ entity, id }, index) => ({
     entity,
     id,
-    version: records[index]?.version,
+    version: storedWrites[index].version,
   }));
+  const records = storedWrites.map(({ record }) => record);
   return { outcome: { status: 'applied', producedVersions }, records };
 }
 
@@ -52,41 +50,28 @@ async function attemptOp(batch, op) {
   }
 }
 
-/** Returns the record as it is now, or null when it is gone or the caller's role may not see it. */
-async function getVisibleRecord({ transaction, member }, { entity, id }, loadedRecord) {
-  const record = loadedRecord ?? (await selectRecord(transaction, entity, id));
-  return record ? projectRecord(entity, record, member) : null;
-}
-
-/** Returns the op's `record`, and its `sideEffects` on other records in the format of a pull. */
-async function describeRecords(batch, op, { outcome, records = [] }) {
-  const [, ...sideEffectLinks] = outcome.producedVersions ?? [];
-  const ownLink = { entity: op.entity, id: op.entityId };
-  const ownRecord = hasValidTarget(op) ? await getVisibleRecord(batch, ownLink, records[0]) : null;
-  const sideEffects = await Promise.all(
-    sideEffectLinks.map(async ({ entity, id }, index) => {
-      const record = await getVisibleRecord(batch, { entity, id }, records[index + 1]);
-      return { entity, id, deleted: !record, record };
-    }),
-  );
-  return { record: ownRecord ?? undefined, sideEffects };
-}
-
 async function runBatch(batch, ops) {
   const { transaction, member, storedOutcomes } = batch;
   const newOutcomes = new Map();
-  const results = [];
-  let conflict;
+  const resultPromises = [];
+  let hasDeleted = false;
 
   for (const op of ops) {
+    if (resultPromises.length > 0) {
+      // An op may wait for no query, and a long batch would then hold up every other request.
+      await setImmediate();
+    }
     const opId = op.id.toLowerCase();
     const knownOutcome = storedOutcomes.get(opId) ?? newOutcomes.get(opId);
     const attempt = knownOutcome ? { outcome: knownOutcome } : await attemptOp(batch, op);
-    const { status, error, producedVersions = [] } = attempt.outcome;
-    const { record, sideEffects } = await describeRecords(batch, op, attempt);
+    const { status, producedVersions = [] } = attempt.outcome;
+
+    const resultPromise = createOpResult(batch, op, attempt);
+    // It is awaited with the commit. Without a handler until then, a failure would end the process.
+    resultPromise.catch(() => {});
+    resultPromises.push(resultPromise);
 
     if (status === 'conflict') {
-      conflict = { id: op.id, record };
       break;
     }
     if (!knownOutcome) {
@@ -95,19 +80,17 @@ async function runBatch(batch, ops) {
     for (const { entity, id, version } of producedVersions) {
       getOwnVersions(batch, entity, id).add(version);
     }
-    const version = producedVersions[0]?.version;
-    results.push({ id: op.id, status, error, version, record, sideEffects });
+    hasDeleted ||= status === 'applied' && op.op === 'delete';
   }
 
-  const hasDeleted = results.some(
-    ({ status }, index) => status === 'applied' && ops[index].op === 'delete',
-  );
-  const [deletions] = await Promise.all([
+  const [results, deletions] = await Promise.all([
+    Promise.all(resultPromises),
     hasDeleted ? selectTombstones(transaction, member.teamRevision) : [],
     insertOpOutcomes(transaction, member.id, newOutcomes),
     transaction.commit(),
   ]);
-  return { results, deletions, conflict };
+  const conflict = results.at(-1)?.status === 'conflict' ? results.pop() : undefined;
+  return { results, deletions, conflict: conflict && { id: conflict.id, record: conflict.record } };
 }
 
 /** The team's other writers wait for each round trip, so these reads share one. */
@@ -134,7 +117,7 @@ export async function pushOps(context, signedInMember, ops) {
   try {
     return await runInTransaction(false);
   } catch (error) {
-    if (!(error instanceof UnisolatedWriteError)) {
+    if (!isUnisolatedWriteFailure(error)) {
       throw error;
     }
     return runInTransaction(true);
