@@ -1,5 +1,6 @@
 import { getSessionStatus } from '@outlap/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
+import { createSelector } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { getSessionName } from '../../config/labels';
 import { useExpiringSafetyItems } from '../../hooks/useExpiringSafetyItems';
@@ -9,10 +10,13 @@ import { formatCount, formatDateTime, joinParts } from '../../utils/format';
 import { Card, Divider, Icon, RecordSyncBadge, Row, Text } from '../common';
 import { CarHeading } from './CarHeading';
 
+const selectNextSession = createSelector(
+  [selectCarSessions, (_state, _carId, nowMs) => nowMs],
+  (sessions, nowMs) => sessions.find((session) => getSessionStatus(session, nowMs) === 'upcoming'),
+);
+
 function describeNextSession(state, carId, nowMs) {
-  const session = selectCarSessions(state, carId).find(
-    (carSession) => getSessionStatus(carSession, nowMs) === 'upcoming',
-  );
+  const session = selectNextSession(state, carId, nowMs);
   const timezone = selectSessionEvent(state, session?.id)?.timezone;
   return session && joinParts(getSessionName(session), formatDateTime(session.gridTime, timezone));
 }

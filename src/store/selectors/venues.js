@@ -1,15 +1,19 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { selectEventLayout } from './analysis';
 import { selectRecord, selectRecordsWhere } from './records';
 
-/** Returns the event's layout or, until it has data, that of the latest event with its track name. */
-export function selectVenueLayout(state, eventId) {
-  const ownLayout = selectEventLayout(state, eventId);
-  if (ownLayout) {
-    return ownLayout;
-  }
-  const track = selectRecord(state, 'event', eventId)?.track;
+// Memoized, because every card of an event at the track asks for it.
+const selectLatestTrackLayout = weakMapMemoize((state, track) => {
   const measuredEvent = [...selectRecordsWhere(state, 'event', 'track', track)]
     .sort((a, b) => b.startDate.localeCompare(a.startDate))
     .find((event) => selectEventLayout(state, event.id));
   return measuredEvent && selectEventLayout(state, measuredEvent.id);
+});
+
+/** Returns the event's layout or, until it has data, that of the latest event with its track name. */
+export function selectVenueLayout(state, eventId) {
+  return (
+    selectEventLayout(state, eventId) ??
+    selectLatestTrackLayout(state, selectRecord(state, 'event', eventId)?.track)
+  );
 }
