@@ -12,9 +12,9 @@ const createText = (icon, tone, title, note) => ({ icon, tone, title, note });
 // By event type. Each function receives the event's details, with `sponsorName`, `networkName` and
 // `timeText` resolved.
 const EVENT_FORMATTERS = {
-  created: () => createText('create-outline', 'neutral', 'Draft created'),
+  created: () => createText('document-outline', 'neutral', 'Draft created'),
   edited: ({ changes }) =>
-    createText('pencil', 'neutral', `Changed the ${formatContentFields(changes)}`),
+    createText('create-outline', 'neutral', `Changed the ${formatContentFields(changes)}`),
   approver_changed: ({ needsApproval, sponsorName }) =>
     createText(
       'person-outline',

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, Fragment, useContext, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useDispatch, useSelector } from 'react-redux';
@@ -58,8 +58,8 @@ export function ScrollBody({ isRefreshable = false, gap = 'md', ...props }) {
   );
 }
 
-/** Shows a skeleton, or the reason, until the first pull has arrived, and `children` afterwards. */
-export function FirstSyncGate({ children }) {
+/** Shows `skeleton`, or the reason, until the first pull has arrived, and `children` afterwards. */
+export function FirstSyncGate({ skeleton = <SkeletonCards />, children }) {
   const dispatch = useDispatch();
   const hasRecords = useSelector(selectHasRecords);
   const errorCode = useSelector((state) => state.sync.errorCode);
@@ -71,7 +71,7 @@ export function FirstSyncGate({ children }) {
       {errorCode ? (
         <ErrorState error={{ code: errorCode }} onRetry={() => dispatch(syncNow())} />
       ) : (
-        <SkeletonCards />
+        skeleton
       )}
     </ScrollBody>
   );
@@ -82,34 +82,39 @@ function ItemSeparator() {
 }
 
 /** A FlashList with pull to refresh. `header` scrolls with it; `emptyState` replaces the rows. */
-export function ListBody({ data, header, emptyState, needsRecords = true, ...listProps }) {
+export function ListBody({
+  data,
+  header,
+  emptyState,
+  skeleton,
+  needsRecords = true,
+  ...listProps
+}) {
   const padding = useContentPadding();
   const refreshControl = useRefreshControl();
   const { rowLimit, viewabilityProps } = useRowLimit();
-  const Gate = needsRecords ? FirstSyncGate : Fragment;
   if (rowLimit === 0) {
     return null;
   }
-  return (
-    <Gate>
-      <FlashList
-        data={data.length > rowLimit ? data.slice(0, rowLimit) : data}
-        keyExtractor={(item) => item.id}
-        ListHeaderComponent={
-          header && <View style={{ gap: SPACING.md, marginBottom: SPACING.md }}>{header}</View>
-        }
-        ListEmptyComponent={
-          emptyState && <View style={{ paddingTop: SPACING.xxl }}>{emptyState}</View>
-        }
-        ItemSeparatorComponent={ItemSeparator}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        contentContainerStyle={padding}
-        {...viewabilityProps}
-        {...listProps}
-      />
-    </Gate>
+  const list = (
+    <FlashList
+      data={data.length > rowLimit ? data.slice(0, rowLimit) : data}
+      keyExtractor={(item) => item.id}
+      ListHeaderComponent={
+        header && <View style={{ gap: SPACING.md, marginBottom: SPACING.md }}>{header}</View>
+      }
+      ListEmptyComponent={
+        emptyState && <View style={{ paddingTop: SPACING.xxl }}>{emptyState}</View>
+      }
+      ItemSeparatorComponent={ItemSeparator}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      contentContainerStyle={padding}
+      {...viewabilityProps}
+      {...listProps}
+    />
   );
+  return needsRecords ? <FirstSyncGate skeleton={skeleton}>{list}</FirstSyncGate> : list;
 }

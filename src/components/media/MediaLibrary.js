@@ -10,6 +10,7 @@ import { selectFilteredAssets, selectUsedMediaBytes } from '../../store/selector
 import { formatBytes } from '../../utils/format';
 import { Column, EmptyState, ListBody, Notice, Row, SectionLabel } from '../common';
 import { AssetCard } from './AssetCard';
+import { LibrarySkeleton } from './LibrarySkeleton';
 
 const STORAGE_WARNING_FRACTION = 0.9;
 
@@ -92,6 +93,7 @@ export function MediaLibrary({ filters, onClearFilters, onUpload }) {
       renderItem={renderRow}
       getItemType={(row) => row.type}
       emptyState={emptyState}
+      skeleton={<LibrarySkeleton />}
       header={
         usedBytes >= quotaBytes * STORAGE_WARNING_FRACTION ? (
           <StorageNotice isFull={usedBytes >= quotaBytes} />

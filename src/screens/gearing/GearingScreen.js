@@ -134,7 +134,7 @@ function GearingOptimizer({ session, targetId }) {
             <Button
               isFlexible
               variant="secondary"
-              icon="pencil"
+              icon="create-outline"
               label={`Edit ${candidate.name}`}
               onPress={() => setPanel('candidate')}
             />

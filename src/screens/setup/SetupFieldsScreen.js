@@ -46,7 +46,7 @@ function FieldRow({ field, isHidden, onEdit }) {
         field.recordId && (
           <IconButton
             label={`Edit ${field.label}`}
-            icon="pencil"
+            icon="create-outline"
             size={18}
             color="primary"
             style={{ marginHorizontal: -8 }}

@@ -99,7 +99,7 @@ export function useSheetActions(sheet, title, openPanel) {
       onPress: () => navigation.navigate('SetupFields'),
     },
     canManage &&
-      !sessionId && { label: 'Rename', icon: 'pencil', onPress: () => openPanel('rename') },
+      !sessionId && { label: 'Rename', icon: 'create-outline', onPress: () => openPanel('rename') },
     canManage &&
       !sessionId && {
         label: 'Delete',

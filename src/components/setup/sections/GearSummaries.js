@@ -38,7 +38,7 @@ export function GearSpeeds() {
               <Text variant="secondary" color="textMuted" style={{ flex: 1 }}>
                 {joinParts(
                   `${formatDecimal(overallRatio, 2)} overall`,
-                  rpmAfterUpshift && `drops to ${formatInteger(rpmAfterUpshift)}`,
+                  rpmAfterUpshift && `drops to ${formatInteger(rpmAfterUpshift)} rpm`,
                 )}
               </Text>
               <Text variant="bodyStrong">{formatQuantity(speedKph, 'speed', units, 1)}</Text>
