@@ -1,14 +1,15 @@
-// The fixture is a phone's storage as release 1.0.0 wrote it. It never changes: a release with a
-// new format adds a migration, and a fixture of its own.
+// Each fixture is a phone's storage as that release wrote it. It never changes: a release with a
+// new format keeps reading it, and adds a fixture of its own.
 import { selectCacheDamage, selectUploads } from '../../src/store/selectors/sync';
 import { saveLocalValue } from '../../src/store/thunks/localValues';
 import { storeChanges } from '../../src/store/thunks/persistence';
 import { createSessionThunk } from '../../src/store/thunks/sessionThunk';
-import releasedStorage from '../fixtures/cache-1.0.0.json';
+import storageOfRelease100 from '../fixtures/cache-1.0.0.json';
+import storageOfRelease120 from '../fixtures/cache-1.2.0.json';
 import { createDeviceStorage } from '../support/testAdapters';
 import { startDevice } from '../support/testDevice';
 
-function openReleasedCache() {
+function openReleasedCache(releasedStorage = storageOfRelease100) {
   const storage = {
     ...createDeviceStorage(),
     secrets: new Map(Object.entries(releasedStorage.secrets)),
@@ -48,6 +49,14 @@ test('the waiting upload, the local values and the preferences are kept', async 
   expect(selectUploads(state)).toMatchObject([{ fileName: 'pit-stop.mp4', status: 'queued' }]);
   expect(state.local['firstSteps/isHidden']).toBe(true);
   expect(state.preferences.theme).toBe('dark');
+});
+
+test('the records of release 1.2.0 show with the queued edits on top', async () => {
+  const device = await openReleasedCache(storageOfRelease120);
+
+  expect(device.listRecords('car')).toMatchObject([{ number: '27' }]);
+  expect(device.listRecords('setupChange')).toMatchObject([{ oldValue: 1.6, newValue: 1.7 }]);
+  expect(device.getState().queue).toMatchObject([{ op: 'delete', target: { subject: 'Spare' } }]);
 });
 
 test('records that are stored later join the released ones', async () => {
