@@ -22,7 +22,7 @@ module.exports = () => {
   return {
     name: 'Outlap',
     slug: 'outlap',
-    version: '1.1.0',
+    version: '1.2.0',
     scheme: 'outlap',
     platforms: ['ios', 'android'],
     orientation: 'portrait',

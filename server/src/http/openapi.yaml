@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Outlap API
-  version: 1.1.0
+  version: 1.2.0
   description: >-
     An operation needs a bearer token unless its `security` is empty, and the caller's role must
     hold the permission that its `x-permission` names. The team is always the token's team.
