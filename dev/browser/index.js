@@ -8,6 +8,13 @@ import { keyValueStore } from './keyValueStore';
 import { notifications } from './notifications';
 import { sharing } from './sharing';
 
+// expo-video's web player drops the promise of play(), which rejects when a pause overtakes it.
+globalThis.addEventListener('unhandledrejection', (event) => {
+  if (event.reason?.name === 'AbortError' && event.reason.message.includes('play()')) {
+    event.preventDefault();
+  }
+});
+
 const secureStore = {
   getItem: async (name) => localStorage.getItem(name),
   setItem: async (name, value) => localStorage.setItem(name, value),

@@ -99,7 +99,7 @@ export const test = baseTest.extend({
         credentials: user && { accessToken, refreshToken, member },
       });
       const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error.stack));
+      page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
       const session = await context.newCDPSession(page);
       devToolsSessions.set(page, session);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
