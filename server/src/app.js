@@ -10,6 +10,8 @@ import { createRequestLogger } from './http/logging.js';
 
 const OPENAPI_PATH = fileURLToPath(new URL('../openapi.yaml', import.meta.url));
 const MAX_JSON_BYTES = 2 * 1024 * 1024;
+// A smaller response fits TCP's initial window, so compressing it costs CPU and saves no round trip.
+const MIN_COMPRESSED_BYTES = 8 * 1024;
 
 /** Phones would otherwise keep responses in their HTTP cache, which is not encrypted. */
 function disableCaching(_request, response, next) {
@@ -24,7 +26,7 @@ export function createApp(context, { middleware = [], validateResponses = false 
   app.set('etag', false);
 
   app.use(createRequestLogger(context.logger), helmet(), disableCaching, ...middleware);
-  app.use(compression({ level: 1 }));
+  app.use(compression({ level: 1, threshold: MIN_COMPRESSED_BYTES }));
   app.use(express.json({ limit: MAX_JSON_BYTES }));
   app.use(
     OpenApiValidator.middleware({
