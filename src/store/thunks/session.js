@@ -78,14 +78,13 @@ function createSession(dispatch, services, credentials) {
 
 /** Edits can be saved meanwhile. Sync waits, because it writes the partitions that this reads. */
 const finishLoading = createSessionThunk(async (scope, loadHistory) => {
-  const { dispatch, getState, partitions, blobs } = scope;
+  const { dispatch, getState, partitions } = scope;
   const { entries, damage } = await loadHistory();
   const tables = applyRecordChanges(selectTables(getState()), partitions.loadEntries(entries));
   dispatch(tablesStored({ tables, cursor: damage ? null : undefined }));
   if (damage) {
     dispatch(localValueChanged({ name: CACHE_DAMAGE_NAME, value: damage }));
   }
-  await blobs.evictOldBlobs();
 });
 
 function resumeSession(credentials) {
@@ -96,7 +95,7 @@ function resumeSession(credentials) {
     services.session = session;
     session.tasks.cacheLoad = dispatch(finishLoading(loadHistory));
     dispatch(sessionOpened({ member: credentials.member, tables, ...contents }));
-    await session.tasks.cacheLoad.catch(ignoreClosedSession);
+    await session.tasks.cacheLoad.then(session.blobs.evictOldBlobs).catch(ignoreClosedSession);
   };
 }
 
