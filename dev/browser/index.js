@@ -8,7 +8,7 @@ import { keyValueStore } from './keyValueStore';
 import { notifications } from './notifications';
 import { sharing } from './sharing';
 
-// expo-video's web player drops the promise of play(), which rejects when a pause overtakes it.
+// expo-video's web player ignores the promise of play(), which rejects when pause() interrupts it.
 globalThis.addEventListener('unhandledrejection', (event) => {
   if (event.reason?.name === 'AbortError' && event.reason.message.includes('play()')) {
     event.preventDefault();

@@ -107,7 +107,7 @@ async function syncUntilDiskIsFull(device, writeCount) {
   multiSet.mockRestore();
 }
 
-test('a record that a failed sync left in the cache goes with its deletion', async () => {
+test('a tombstone removes a record that a failed sync wrote to the cache', async () => {
   const fixture = createSyncFixture();
   const device = await fixture.addDevice();
   const { id } = fixture.seed('setupSheet', { carId: fixture.car.id });

@@ -58,7 +58,7 @@ async function runBatch(batch, ops) {
 
   for (const op of ops) {
     if (resultPromises.length > 0) {
-      // An op may wait for no query, and a long batch would then hold up every other request.
+      // Yields to the event loop, which a batch of ops that await no query would otherwise block.
       await setImmediate();
     }
     const opId = op.id.toLowerCase();
